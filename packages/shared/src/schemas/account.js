@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { compactCode } from '../text.js';
+import { calendarDate, text } from './fields.js';
+
+export const email = text(254, 'Enter your e-mail address.')
+  .toLowerCase()
+  .regex(z.regexes.html5Email, 'Enter an e-mail address such as name@example.com.')
+  .regex(/@.+\./, 'Enter an e-mail address such as name@example.com.');
+
+export const newPassword = z
+  .string('Choose a password.')
+  .min(8, 'Use at least 8 characters.')
+  .max(128, 'Use at most 128 characters.');
+
+export const password = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .max(128, 'Use at most 128 characters.');
+
+const name = text(200, 'Enter your name.');
+
+const birthDate = calendarDate
+  .refine((date) => date < new Date().toISOString().slice(0, 10), 'Enter a date in the past.')
+  .refine((date) => date >= '1900-01-01', 'Enter a year from 1900 on.');
+
+export const taxId = text(40, 'Enter your tax ID.').refine(
+  (value) => compactCode(value) !== '',
+  'Enter the letters and digits of your tax ID.',
+);
+
+export const registration = z.object({
+  name,
+  email,
+  password: newPassword,
+  birthDate,
+  taxId,
+  acceptTerms: z.literal(true, 'Accept the terms to join.'),
+});
+
+export const credentials = z.object({ email, password });
+
+export const profileChanges = z
+  .object({ name, email, birthDate, taxId, campaignPushOptIn: z.boolean(), password })
+  .partial();
+
+export const passwordChange = z.object({ currentPassword: password, password: newPassword });
+
+export const resetCodeRequest = z.object({ email });
+
+export const passwordReset = z.object({
+  email,
+  code: text(40, 'Enter the code.'),
+  password: newPassword,
+});
+
+export const accountDeletion = z.object({ password });

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { toCents } from '../money.js';
+
+// PostgreSQL cannot store a NUL, and half a surrogate pair cannot be written as UTF-8.
+const storable = (value) => !/[\0\p{Surrogate}]/u.test(value);
+
+/** Trimmed text of at most `max` characters, which may be empty. */
+export const optionalText = (max, missing = 'Enter some text.') =>
+  z
+    .string(missing)
+    .trim()
+    .max(max, `Use at most ${max} characters.`)
+    .refine(storable, 'Remove the unreadable characters.');
+
+export const text = (max, missing = 'Fill this in.') => optionalText(max, missing).min(1, missing);
+
+export const id = text(64, 'Give an id.');
+
+const NOT_MONEY = 'Enter an amount with at most two decimal places, such as 3.60.';
+
+/** Takes a decimal string or a JSON number, and gives whole cents. */
+export const money = z
+  .union([z.string(), z.number()], NOT_MONEY)
+  .transform(toCents)
+  .pipe(z.int(NOT_MONEY).min(0, 'The amount cannot be negative.'));
+
+/** Takes ISO 8601 with a zone, and gives milliseconds since 1970. */
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Give a date and time such as 2027-01-31T09:30:00Z.' })
+  .transform(Date.parse);
+
+export const calendarDate = z.iso.date('Enter a real date.');
+
+export const month = z
+  .string()
+  .regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/, 'Give a month such as 2027-01.');

@@ -1,0 +1,19 @@
+// Letters that Unicode does not split into a base letter and an accent.
+const PLAIN_LETTERS = { æ: 'ae', œ: 'oe', ø: 'o', ß: 'ss', ł: 'l', đ: 'd', ı: 'i' };
+
+/** Lower case without accents, so that "sao" finds São Paulo. */
+export function fold(text) {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/[æœøßłđı]/g, (letter) => PLAIN_LETTERS[letter]);
+}
+
+/** The form in which codes and tax IDs are compared: upper case, without spaces or punctuation. */
+export function compactCode(code) {
+  return code
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
