@@ -1,0 +1,101 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+
+import { hasEnded } from './doses';
+import { matchSystem } from './match-system';
+import { readClock } from './phone-clock';
+import { reminderFormSchema } from './reminder-schema';
+import { readReminders, writeReminders } from './reminder-storage';
+import { askPermission, dismissDelivered } from './system-notifications';
+
+/**
+ * `storage` is `loading`, `ready` or `unreadable`. `coverage` tells, by reminder id, what the
+ * system holds; it is null when the system could not be asked.
+ */
+export const useReminders = create(() => ({
+  storage: 'loading',
+  reminders: [],
+  permission: null,
+  coverage: {},
+}));
+
+let lastTurn = Promise.resolve();
+
+/** One change at a time: a save and a return to the app must not interleave. */
+function inTurn(step) {
+  const turn = lastTurn.then(step);
+  lastTurn = turn.catch(() => {});
+  return turn;
+}
+
+/** Stores first and schedules second, so that the next open finishes whatever was interrupted. */
+async function storeAndSchedule(changed) {
+  const clock = readClock();
+  const coldStart = useReminders.getState().permission === null;
+  const reminders = changed.map((one) =>
+    hasEnded(one, clock) ? { ...one, status: 'paused' } : one,
+  );
+  await writeReminders(reminders);
+
+  try {
+    const { permission, coverage } = await matchSystem(reminders, clock, { coldStart });
+    const scheduled = reminders.map((one) => ({
+      ...one,
+      notificationIds: coverage[one.id]?.notificationIds ?? [],
+    }));
+    await writeReminders(scheduled);
+    useReminders.setState({ storage: 'ready', reminders: scheduled, permission, coverage });
+  } catch {
+    useReminders.setState({ storage: 'ready', reminders, coverage: null });
+  }
+}
+
+const change = (edit) => inTurn(async () => storeAndSchedule(edit(await readReminders())));
+
+const update = (id, changesTo) =>
+  change((reminders) =>
+    reminders.map((one) =>
+      one.id === id ? { ...one, ...changesTo(one), updatedAt: new Date().toISOString() } : one,
+    ),
+  );
+
+/** If the list cannot be read, it and its notifications are left exactly as they are. */
+export const refreshReminders = () =>
+  change((reminders) => reminders).catch(() => useReminders.setState({ storage: 'unreadable' }));
+
+/** Shows the system's prompt where it still can be shown. */
+export async function allowNotifications() {
+  await askPermission();
+  await refreshReminders();
+}
+
+export async function addReminder(form) {
+  const reminder = {
+    id: randomUUID(),
+    ...reminderFormSchema.parse(form),
+    status: 'active',
+    notificationIds: [],
+    updatedAt: new Date().toISOString(),
+  };
+  await change((reminders) => [...reminders, reminder]);
+  if (useReminders.getState().permission === 'askable') await allowNotifications();
+}
+
+/** A course that paused itself by ending starts again when it is given more days. */
+export const editReminder = (id, form) =>
+  update(id, (before) => ({
+    ...reminderFormSchema.parse(form),
+    status: hasEnded(before, readClock()) ? 'active' : before.status,
+  }));
+
+export const switchReminder = (id, on) => update(id, () => ({ status: on ? 'active' : 'paused' }));
+
+export const deleteReminder = (id) =>
+  change((reminders) => reminders.filter((one) => one.id !== id));
+
+/** Erases every reminder, unreadable ones too, and their notifications. */
+export const eraseReminders = () =>
+  inTurn(async () => {
+    await storeAndSchedule([]);
+    await dismissDelivered();
+  });
