@@ -1,0 +1,2 @@
+/** Every kind of file that can be imported, by the name that the command and the back-office use. */
+export const importers = {};

@@ -1,0 +1,70 @@
+import { buffer } from 'node:stream/consumers';
+import { unzipSync } from 'fflate';
+import readExcelFile from 'read-excel-file/node';
+import { withBestHeader } from './header.js';
+import { ImportFileError, tooLarge } from './import-file-error.js';
+import { BATCH_ROWS, MAX_UNPACKED_WORKBOOK_BYTES, MEGABYTE } from './limits.js';
+
+/** A spreadsheet keeps 15 significant digits: anything beyond them is noise, or already lost. */
+const DIGITS_KEPT = 15;
+
+/** A cell as the same text that a CSV file would hold. */
+function cellText(value) {
+  if (typeof value === 'number') {
+    if (Math.abs(value) >= 10 ** DIGITS_KEPT) return value.toExponential().toUpperCase();
+    return String(Number(value.toPrecision(DIGITS_KEPT)));
+  }
+  // A date cell has no zone. The library gives its wall time as if in UTC, a millisecond or so off.
+  if (value instanceof Date) {
+    return new Date(Math.round(value / 1000) * 1000).toISOString().slice(0, 19);
+  }
+  return String(value ?? '');
+}
+
+function unpackedSize(bytes) {
+  let size = 0;
+  const countAndSkip = (entry) => {
+    size += entry.originalSize;
+    return false;
+  };
+  unzipSync(bytes, { filter: countAndSkip });
+  return size;
+}
+
+async function readSheets(bytes) {
+  try {
+    if (unpackedSize(bytes) <= MAX_UNPACKED_WORKBOOK_BYTES) return await readExcelFile(bytes);
+  } catch {
+    throw new ImportFileError(
+      'The file is not a readable .xlsx workbook. Save it again as .xlsx or CSV.',
+    );
+  }
+  throw tooLarge(
+    `The workbook unpacks to over ${MAX_UNPACKED_WORKBOOK_BYTES / MEGABYTE} MB. Save it as CSV.`,
+  );
+}
+
+function* inBatches(rows) {
+  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
+    const batch = rows.slice(start, start + BATCH_ROWS);
+    yield { rows: batch, fraction: (start + batch.length) / rows.length };
+  }
+}
+
+/** Reads the sheet whose header names most columns. */
+export async function readWorkbook(source, names) {
+  const sheets = (await readSheets(await buffer(source.stream()))).map(({ sheet, data }) => ({
+    sheet,
+    data,
+    rows: data.map((values, index) => ({ line: index + 1, cells: values.map(cellText) })),
+  }));
+  if (sheets.length === 0) throw new ImportFileError('The workbook has no sheet.');
+  const { sheet, data, rows, header } = withBestHeader(sheets, names);
+  const others = sheets.filter((other) => other.sheet !== sheet && other.rows.length > 0);
+  return {
+    header,
+    batches: inBatches(rows),
+    warnings: others.map((other) => `Only the sheet "${sheet}" was read, not "${other.sheet}".`),
+    holdsNumbers: (position) => data.some((values) => typeof values[position] === 'number'),
+  };
+}
