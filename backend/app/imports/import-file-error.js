@@ -1,10 +1,11 @@
-/** The file as a whole cannot be imported. The message is fit to show. */
-export class ImportFileError extends Error {
-  constructor(message, { statusCode = 400 } = {}) {
-    super(message);
-    this.name = 'ImportFileError';
-    this.statusCode = statusCode;
+import { Refusal } from '#backend/http/refusal';
+
+/** The file as a whole cannot be imported. */
+export class ImportFileError extends Refusal {
+  constructor(message, { status = 400, code = 'unreadable_file' } = {}) {
+    super(status, code, message);
   }
 }
 
-export const tooLarge = (message) => new ImportFileError(message, { statusCode: 413 });
+export const tooLarge = (message) =>
+  new ImportFileError(message, { status: 413, code: 'too_large' });

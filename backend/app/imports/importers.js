@@ -1,2 +1,4 @@
+import { unitsImporter } from '#backend/units/importer';
+
 /** Every kind of file that can be imported, by the name that the command and the back-office use. */
-export const importers = {};
+export const importers = { units: unitsImporter };

@@ -31,11 +31,16 @@ const specialHours = z
   )
   .overwrite((dates) => [...dates].sort((a, b) => a.date.localeCompare(b.date)));
 
+// Asking Intl is slow, and a file names the same zone on every row.
+const knownZones = new Set();
+
 function isTimeZone(timeZone) {
+  // Intl would take an abbreviation, and read BST as Bangladesh.
+  if (!/^([A-Z]\w+\/|UTC$)/.test(timeZone)) return false;
   try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    // An abbreviation such as BST is accepted by Intl, as Bangladesh.
-    return /^(\w+\/|UTC$)/i.test(timeZone);
+    if (!knownZones.has(timeZone)) new Intl.DateTimeFormat('en-US', { timeZone });
+    knownZones.add(timeZone);
+    return true;
   } catch {
     return false;
   }
@@ -54,7 +59,9 @@ export const unitFields = {
   city: text(100, 'Give the city.'),
   lat: degrees('latitude', 90).nullable(),
   lng: degrees('longitude', 180).nullable(),
-  phone: optionalText(40),
+  phone: optionalText(40)
+    .nullable()
+    .overwrite((phone) => phone ?? ''),
   timeZone: text(64).refine(isTimeZone, 'Give a time zone such as Europe/London.').nullable(),
   hours: weekHours.nullable(),
   specialHours,
