@@ -1,0 +1,61 @@
+import { palette } from '@pharmacy-club/shared/palette';
+import { QueryView, Screen } from '@shared/components';
+import { useClub } from '@shared/hooks/useClub';
+import { useEntrance } from '@shared/session/entrance';
+import { useMemberQuery } from '@shared/session/member';
+import { useSignedIn } from '@shared/session/store';
+import { Stack } from 'expo-router';
+
+const SIGNED_OUT = ['welcome', 'register', 'sign-in', 'forgot-password'];
+const SIGNED_IN = [
+  'choose-unit',
+  'units/index',
+  'units/[id]',
+  'profile/index',
+  'profile/details',
+  'profile/password',
+  'profile/sign-in-again',
+  'profile/delete',
+];
+const WITH_HOME_UNIT = [
+  'card',
+  'balance',
+  'use-cashback',
+  'voucher/[id]',
+  'history',
+  'purchase/[id]',
+  'product/[id]',
+  'favourites',
+  'campaigns/index',
+  'campaigns/[id]',
+  'partners/index',
+  'partners/[id]',
+];
+
+const OPTIONS = { headerShown: false, contentStyle: { backgroundColor: palette.page } };
+
+const screens = (names) => names.map((name) => <Stack.Screen key={name} name={name} />);
+
+/** A closed screen leaves the history, and gives way to the tabs, which lead to the entrance. */
+export function GuardedStack() {
+  const signedIn = useSignedIn();
+  const member = useMemberQuery();
+  const entrance = useEntrance();
+  const clubName = useClub((club) => club.name);
+
+  if (signedIn && !member.data) {
+    return (
+      <Screen title={clubName} back={false}>
+        <QueryView query={member} />
+      </Screen>
+    );
+  }
+  return (
+    <Stack screenOptions={OPTIONS}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={!signedIn}>{screens(SIGNED_OUT)}</Stack.Protected>
+      <Stack.Protected guard={signedIn}>{screens(SIGNED_IN)}</Stack.Protected>
+      <Stack.Protected guard={!entrance}>{screens(WITH_HOME_UNIT)}</Stack.Protected>
+    </Stack>
+  );
+}

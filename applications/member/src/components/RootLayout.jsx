@@ -1,0 +1,56 @@
+import '../../global.css';
+import { restoreClub } from '@shared/hooks/useClub';
+import { restoreSession, useSession } from '@shared/session/store';
+import { fontFiles } from '@shared/theme/fonts';
+import { paperTheme } from '@shared/theme/paper';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { BackgroundWork } from './BackgroundWork';
+import { GuardedStack } from './GuardedStack';
+import { ToastHost } from './ToastHost';
+
+SplashScreen.preventAutoHideAsync();
+
+/** The splash stays until the first screen can be drawn whole, from disk. */
+function useStarted() {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const [restored, setRestored] = useState(false);
+  const started = restored && Boolean(fontsLoaded || fontError);
+  useEffect(() => {
+    Promise.allSettled([restoreSession(), restoreClub()]).then(() => setRestored(true));
+  }, []);
+  useEffect(() => {
+    if (started) SplashScreen.hideAsync();
+  }, [started]);
+  return started;
+}
+
+export function RootLayout() {
+  const started = useStarted();
+  const queryClient = useSession((session) => session.queryClient);
+  const memberId = useSession((session) => session.memberId);
+  if (!started) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar style="dark" />
+        <View className="flex-1 items-center bg-line">
+          <View className="w-full flex-1 web:max-w-[520px]">
+            {/* The key drops every screen's state along with the account. */}
+            <QueryClientProvider key={memberId} client={queryClient}>
+              <GuardedStack />
+              <BackgroundWork />
+            </QueryClientProvider>
+            <ToastHost />
+          </View>
+        </View>
+      </PaperProvider>
+    </GestureHandlerRootView>
+  );
+}

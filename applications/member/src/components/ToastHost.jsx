@@ -1,0 +1,57 @@
+import { IconButton, IconDisc, Text } from '@shared/components';
+import { hideToast, useToast } from '@shared/utils/toast';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const ICONS = { green: 'check', red: 'alert-circle-outline', blue: 'bell-outline' };
+const TO_READ_MS = 5000;
+const TO_ACT_MS = 12_000;
+// Below the top bar, so that the back arrow stays within reach.
+const BELOW_BAR = 60;
+
+export function ToastHost() {
+  const toast = useToast((state) => state.toast);
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility([toast.title, toast.message].join(' '));
+    const timer = setTimeout(hideToast, toast.onPress ? TO_ACT_MS : TO_READ_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <View
+      role="status"
+      className="absolute inset-x-4 flex-row items-center rounded-2xl bg-sky-ink pr-1"
+      style={{ top: top + BELOW_BAR, pointerEvents: toast.onPress ? 'auto' : 'none' }}
+    >
+      <Pressable
+        role={toast.onPress && 'button'}
+        focusable={Boolean(toast.onPress)}
+        className="flex-1 flex-row items-center gap-3 p-3 active:opacity-70"
+        onPress={() => {
+          hideToast();
+          toast.onPress?.();
+        }}
+      >
+        <IconDisc name={ICONS[toast.tone] ?? ICONS.blue} tone={toast.tone} size={36} />
+        <View className="flex-1">
+          {toast.title ? (
+            <Text weight="semibold" tone="white">
+              {toast.title}
+            </Text>
+          ) : null}
+          <Text variant={toast.title ? 'small' : 'body'} tone="white">
+            {toast.message}
+          </Text>
+        </View>
+      </Pressable>
+      {toast.onPress && (
+        <IconButton icon="close" label="Dismiss" tone="white" onPress={hideToast} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { IconButton } from '@shared/components/Icon';
+import { SearchField } from '@shared/components/SearchField';
+import { Text } from '@shared/components/Text';
+import { useSignedIn } from '@shared/session/store';
+import { goBack } from '@shared/utils/navigation';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+function AccountButton() {
+  const signedIn = useSignedIn();
+  return (
+    <IconButton
+      icon={signedIn ? 'account-circle' : 'login'}
+      label={signedIn ? 'Profile' : 'Sign in'}
+      size={30}
+      onPress={() => router.push(signedIn ? '/profile' : '/sign-in')}
+    />
+  );
+}
+
+/** `back` is false for no arrow, or the route to fall back on when there is nothing behind. */
+export function TopBar({ title, tab = false, back = !tab, actions, search }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View role="banner" className="bg-sky" style={{ paddingTop: top }}>
+      <View className={`min-h-14 flex-row items-center gap-1 py-1 pr-2 ${back ? 'pl-1' : 'pl-4'}`}>
+        {back && (
+          <IconButton
+            icon="arrow-left"
+            label="Back"
+            onPress={() => goBack(back === true ? '/' : back)}
+          />
+        )}
+        <Text variant="heading" aria-level={1} numberOfLines={2} className="flex-1">
+          {title}
+        </Text>
+        {actions}
+        {tab && <AccountButton />}
+      </View>
+      {search && (
+        <View className="px-4 pb-3">
+          <SearchField {...search} />
+        </View>
+      )}
+    </View>
+  );
+}

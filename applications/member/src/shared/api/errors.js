@@ -1,0 +1,25 @@
+const WORDS = {
+  offline: "You're offline. Check your connection and try again.",
+  timeout: 'The server took too long to answer. Please try again.',
+  server: 'Something went wrong on our side. Please try again.',
+};
+
+/** A failed call. `kind` is offline, timeout, server or refused; `message` is fit to show. */
+export class ApiError extends Error {
+  constructor(kind, { status, code, message = WORDS[kind], fields } = {}) {
+    super(message);
+    Object.assign(this, { name: 'ApiError', kind, status, code, fields });
+  }
+}
+
+export function toApiError({ response, code }) {
+  if (!response?.status) return new ApiError(code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+  const { status, data } = response;
+  // A proxy's own error page has no message of ours.
+  if (status >= 500 || !data?.error?.message) return new ApiError('server', { status });
+  return new ApiError('refused', { ...data.error, status });
+}
+
+/** Words for any failure. A fault in the app or the phone never shows its technical text. */
+export const errorMessage = (error) =>
+  error instanceof ApiError ? error.message : 'Something went wrong. Please try again.';

@@ -1,0 +1,47 @@
+import { TopBar } from '@components/TopBar';
+import { palette } from '@pharmacy-club/shared/palette';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+
+function ScrollingBody({ onRefresh, children }) {
+  const pull = usePullToRefresh(onRefresh);
+  return (
+    <ScrollView
+      testID="screen-scroll"
+      // Lets a keyboard scroll a page that has nothing else to focus.
+      tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow gap-4 p-4 pb-6"
+      refreshControl={
+        onRefresh && (
+          <RefreshControl {...pull} tintColor={palette.skyDeep} colors={[palette.skyDeep]} />
+        )
+      }
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The frame of every screen. What it does not name itself goes to the top bar. */
+export function Screen({ scroll = true, onRefresh, footer, overlay, children, ...bar }) {
+  const insets = useSafeAreaInsets();
+  return (
+    // Android draws edge to edge, so it needs the same padding for the keyboard as iOS.
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.page }}>
+      <TopBar {...bar} />
+      <View
+        role="main"
+        className={`flex-1 ${footer ? 'bg-white' : ''}`}
+        style={{ paddingBottom: bar.tab ? 0 : insets.bottom }}
+      >
+        <View className="flex-1 bg-page">
+          {scroll ? <ScrollingBody onRefresh={onRefresh}>{children}</ScrollingBody> : children}
+          {overlay}
+        </View>
+        {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,45 @@
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { IconButton } from '../Icon';
+import { Field } from './Field';
+import { PickerInput } from './PickerInput';
+
+/** The value is `YYYY-MM-DD`, or `HH:mm` with `mode="time"`. Cleared, it is null. */
+export function DateField({
+  form,
+  name,
+  label,
+  hint,
+  mode = 'date',
+  clearable = false,
+  placeholder,
+  right,
+  className,
+}) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message} className={className}>
+      <View className="flex-row items-center gap-1">
+        <PickerInput
+          mode={mode}
+          label={label}
+          placeholder={placeholder}
+          invalid={fieldState.invalid}
+          value={field.value}
+          onChange={field.onChange}
+        />
+        {clearable && field.value ? (
+          <IconButton
+            icon="close"
+            label={`Clear ${label}`}
+            tone="muted"
+            onPress={() => field.onChange(null)}
+          />
+        ) : null}
+        {right}
+      </View>
+    </Field>
+  );
+}
+
+export const TimeField = (props) => <DateField mode="time" {...props} />;

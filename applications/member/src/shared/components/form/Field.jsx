@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { useFormState } from 'react-hook-form';
+import { Icon } from '../Icon';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+
+export function FieldError({ message }) {
+  if (!message) return null;
+  return (
+    <View role="alert" className="flex-row gap-1.5">
+      <Icon name="alert-circle" size={18} tone="red" />
+      <Text variant="small" weight="medium" tone="red" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+/** A label above a control, and its error or its hint below. */
+export function Field({ label, hint, error, className = '', children }) {
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      {label ? (
+        <Text weight="medium" tone="ink">
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** A failure that belongs to no single field. */
+export function FormError({ form }) {
+  const { errors } = useFormState({ control: form.control });
+  return errors.root ? <Notice tone="red">{errors.root.message}</Notice> : null;
+}

@@ -1,0 +1,15 @@
+import { useState } from 'react';
+
+/** Props for a list or a RefreshControl. The spinner shows for a pull, not a background fetch. */
+export function usePullToRefresh(refresh) {
+  const [refreshing, setRefreshing] = useState(false);
+  async function onRefresh() {
+    setRefreshing(true);
+    try {
+      await refresh();
+    } finally {
+      setRefreshing(false);
+    }
+  }
+  return { refreshing, onRefresh };
+}

@@ -1,0 +1,58 @@
+import dayjs from 'dayjs';
+import { getCalendars, getLocales } from 'expo-localization';
+
+export const locale = getLocales()[0].languageTag;
+
+// Building a formatter is slow on a phone, and lists format hundreds of values.
+const formatters = new Map();
+function formatter(Kind, options) {
+  const key = JSON.stringify(options);
+  if (!formatters.has(key)) formatters.set(key, new Kind(locale, options));
+  return formatters.get(key);
+}
+
+export const formatNumber = (number) => formatter(Intl.NumberFormat, {}).format(number);
+
+export const formatPoints = (points) =>
+  `${formatNumber(points)} ${Math.abs(points) === 1 ? 'point' : 'points'}`;
+
+/** Takes a decimal string from the server. It is only shown, never calculated with. */
+export function formatMoney(amount, currency, { signed = false } = {}) {
+  const shown = formatter(Intl.NumberFormat, {
+    ...(currency && { style: 'currency', currency }),
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  }).format(Number(amount));
+  return signed && Number(amount) > 0 ? `+${shown}` : shown;
+}
+
+const uses24hourClock = getCalendars()[0].uses24hourClock;
+const DAY = { day: 'numeric', month: 'short', year: 'numeric' };
+const CLOCK = {
+  hour: 'numeric',
+  minute: '2-digit',
+  ...(uses24hourClock != null && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
+};
+
+const formatInstant = (instant, options) =>
+  formatter(Intl.DateTimeFormat, options).format(new Date(instant));
+
+export const formatDate = (instant) => formatInstant(instant, DAY);
+export const formatTime = (instant) => formatInstant(instant, CLOCK);
+export const formatDateTime = (instant) => formatInstant(instant, { ...DAY, ...CLOCK });
+
+// A calendar date or a time of day has no zone. Reading and showing it in UTC never shifts it.
+const formatZoneless = (iso, options) => formatInstant(`${iso}Z`, { ...options, timeZone: 'UTC' });
+
+export const formatCalendarDate = (date) => formatZoneless(`${date}T12:00:00`, DAY);
+export const formatTimeOfDay = (time) => formatZoneless(`2000-01-01T${time}:00`, CLOCK);
+export const formatMonth = (month) =>
+  formatZoneless(`${month}-15T12:00:00`, { month: 'long', year: 'numeric' });
+
+export function formatAgo(instant, now) {
+  for (const unit of ['day', 'hour', 'minute']) {
+    const count = dayjs(now).diff(instant, unit);
+    if (count >= 1) return `${count} ${unit}${count === 1 ? '' : 's'} ago`;
+  }
+  return 'just now';
+}
