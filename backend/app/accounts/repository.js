@@ -1,0 +1,46 @@
+import { locked, statement } from '#backend/db/statement';
+
+const living = (db) => db.selectFrom('members').selectAll().where('deletedAt', 'is', null);
+
+const byId = statement((db, { id }) => living(db).where('id', '=', id));
+const lockedById = statement((db, { id }) => locked(db, living(db).where('id', '=', id)));
+
+export const findMember = (session, id) => byId.first(session, { id });
+
+export const lockMember = (tx, id) => lockedById.first(tx, { id });
+
+export const findMemberBy = (session, column, value) =>
+  living(session).where(column, '=', value).executeTakeFirst();
+
+/** Answers nothing when the e-mail, tax ID or member number is taken. */
+export const insertMember = (tx, member) =>
+  tx
+    .insertInto('members')
+    .values(member)
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+
+export const updateMember = (tx, id, changes) =>
+  tx
+    .updateTable('members')
+    .set((eb) => ({ ...changes, revision: eb('revision', '+', 1) }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export const insertResetCode = (tx, code) => tx.insertInto('resetCodes').values(code).execute();
+
+export const findResetCode = (session, codeHash, now) =>
+  session
+    .selectFrom('resetCodes')
+    .select('memberId')
+    .where('codeHash', '=', codeHash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+
+export const deleteResetCodes = (tx, memberId) =>
+  tx.deleteFrom('resetCodes').where('memberId', '=', memberId).execute();
+
+export const deleteLapsedResetCodes = (tx, now) =>
+  tx.deleteFrom('resetCodes').where('expiresAt', '<=', now).execute();

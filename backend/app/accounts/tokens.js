@@ -1,0 +1,37 @@
+import { createHmac } from 'node:crypto';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
+
+const HOUR_SECONDS = 3600;
+const LIFETIME_SECONDS = { member: 90 * 24 * HOUR_SECONDS, admin: 12 * HOUR_SECONDS };
+
+export function createTokens(secret, clock) {
+  const sign = createSigner({ key: secret, algorithm: 'HS256' });
+  const verify = createVerifier({ key: secret, algorithms: ['HS256'], ignoreExpiration: true });
+  // Only the signature check is remembered. Whether the sign-in still stands is read every time.
+  const verified = new LRUCache({ max: 20_000 });
+
+  function claimsOf(token) {
+    try {
+      const claims = verify(token);
+      verified.set(token, claims);
+      return claims;
+    } catch {
+      return null;
+    }
+  }
+
+  return {
+    issue(role, { id, tokenVersion }) {
+      const iat = Math.floor(clock.now() / 1000);
+      return sign({ sub: id, role, version: tokenVersion, iat, exp: iat + LIFETIME_SECONDS[role] });
+    },
+    /** The claims of a token of that role that has not lapsed, or null. */
+    read(role, token) {
+      const claims = verified.get(token) ?? claimsOf(token);
+      return claims?.role === role && claims.exp * 1000 > clock.now() ? claims : null;
+    },
+    /** A keyed hash, for storing something that must be recognised but never read back. */
+    fingerprint: (text) => createHmac('sha256', `${secret}:fingerprint`).update(text).digest('hex'),
+  };
+}

@@ -1,0 +1,63 @@
+import { randomBytes } from 'node:crypto';
+import pino from 'pino';
+import { createTokens } from '#backend/accounts/tokens';
+import { openDatabase } from '#backend/db/database';
+import { createEvents } from '#backend/db/events';
+import { migrate } from '#backend/db/migrate';
+import { lockName } from '#backend/db/statement';
+import { readValues, saveValue } from './repository.js';
+import { ensureTerms } from './terms.js';
+
+const systemClock = { now: () => Date.now() };
+
+// A database error carries the row that caused it, so only its kind and place are logged.
+const logSerializers = { err: ({ name, code, stack }) => ({ name, code, stack }) };
+
+/** What every server of a club must agree on is stored. A setting replaces the stored value. */
+async function agreeOnValues(tx, settings) {
+  const stored = await readValues(tx);
+  const values = {
+    secret: stored.secret ?? randomBytes(32).toString('base64url'),
+    name: settings.name ?? stored.name ?? 'Pharmacy Club',
+    currency: settings.currency ?? stored.currency ?? 'USD',
+    timeZone:
+      settings.timeZone ?? stored.timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  };
+  for (const [name, value] of Object.entries(values)) {
+    if (value !== stored[name]) await saveValue(tx, name, value);
+  }
+  return values;
+}
+
+/** Opens and migrates the database. The answer, a "club", is what every service is handed. */
+export async function openClub(settings, { clock = systemClock, logStream } = {}) {
+  const log = pino(
+    { level: settings.logLevel, serializers: logSerializers },
+    logStream ?? process.stderr,
+  );
+  const db = openDatabase(settings);
+  try {
+    await migrate(db);
+    const { secret, ...agreed } = await db.write(async (tx) => {
+      await lockName(tx, 'club values');
+      await ensureTerms(tx, clock.now());
+      return agreeOnValues(tx, settings);
+    });
+    const events = createEvents({ db, databaseUrl: settings.databaseUrl, log });
+    return {
+      settings: { ...settings, ...agreed },
+      tokens: createTokens(secret, clock),
+      clock,
+      db,
+      events,
+      log,
+      async close() {
+        await events.close();
+        await db.close();
+      },
+    };
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+}

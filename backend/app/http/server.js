@@ -1,0 +1,44 @@
+import Fastify, { LogController } from 'fastify';
+import { readRevision } from '#backend/db/revisions';
+import { serveMetrics } from '#backend/operations/metrics';
+import { API_PREFIX, serveApi } from './api.js';
+import { answerError, validateWithZod } from './errors.js';
+import { serveWebBuilds, WEB_BUILDS } from './web-builds.js';
+
+const BODY_LIMIT_BYTES = 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
+
+/** Builds the server without listening. `prepare` lets the stand-in add its hooks before any route. */
+export async function buildServer(club, { webBuilds = WEB_BUILDS, prepare } = {}) {
+  const server = Fastify({
+    loggerInstance: club.log,
+    // An address can hold what a member searched for, so requests are not logged.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (log) => log,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: club.settings.trustProxy ?? false,
+    frameworkErrors: answerError,
+    return503OnClosing: false,
+  });
+  server.setValidatorCompiler(validateWithZod);
+  server.setSerializerCompiler(() => JSON.stringify);
+  server.setErrorHandler(answerError);
+
+  // Many clients name JSON as the type of a call that has no body, such as cancelling a voucher.
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+
+  await prepare?.(server);
+  serveMetrics(server, club);
+  server.get('/health', async () => {
+    await readRevision(club.db.read, 'health');
+    return { status: 'ok' };
+  });
+  await server.register(serveApi, { prefix: API_PREFIX, club });
+  await serveWebBuilds(server, webBuilds);
+  await club.events.listen();
+  return server;
+}

@@ -1,0 +1,48 @@
+import { Cron } from 'croner';
+import { DateTime } from 'luxon';
+import { deleteLapsedResetCodes } from '#backend/accounts/repository';
+import { readValues, saveValue } from '#backend/club/repository';
+import { lockName } from '#backend/db/statement';
+import { forgetOldAttempts } from '#backend/http/rate-limit';
+import { expireAllDue } from '#backend/ledger/expiry';
+
+const NIGHT_HOUR = 3;
+
+/**
+ * Runs the job unless some server has already taken tonight's, and answers whether it did. A run
+ * that is cut short harms no balance, since whatever is due also expires on a read.
+ */
+export async function runNightlyJob(club) {
+  const now = club.clock.now();
+  const night = DateTime.fromMillis(now, { zone: club.settings.timeZone })
+    .minus({ hours: NIGHT_HOUR })
+    .toISODate();
+  const taken = await club.db.write(async (tx) => {
+    await lockName(tx, 'nightly job');
+    if ((await readValues(tx)).lastNight === night) return false;
+    await saveValue(tx, 'lastNight', night);
+    await forgetOldAttempts(tx, now);
+    await deleteLapsedResetCodes(tx, now);
+    return true;
+  });
+  if (taken) {
+    await expireAllDue(club);
+    club.log.info({ night }, 'The nightly job is done');
+  }
+  return taken;
+}
+
+/** Looks every hour, so that a night when no server was up is made up for. */
+export function scheduleNightlyJob(club) {
+  let running;
+  const run = () =>
+    (running = runNightlyJob(club).catch((err) =>
+      club.log.error({ err }, 'The nightly job failed'),
+    ));
+  const cron = new Cron('0 * * * *', { timezone: club.settings.timeZone, protect: true }, run);
+  cron.trigger();
+  return async function stop() {
+    cron.stop();
+    await running;
+  };
+}

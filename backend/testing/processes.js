@@ -1,0 +1,61 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { createClient } from './client.js';
+
+export const BIN = path.join(import.meta.dirname, '../bin/pharmacy-club.js');
+
+const environmentOf = (place, env) => ({
+  ...process.env,
+  HOST: '127.0.0.1',
+  PORT: '0',
+  RATE_LIMITS: 'off',
+  LOG_LEVEL: 'error',
+  ...place.env,
+  ...env,
+});
+
+/** Runs `pharmacy-club` on the club in `place`. Answers `{ code, stdout, stderr }`. */
+export function runCommand(place, args, { env, bin = BIN } = {}) {
+  const options = { cwd: place.folder, env: environmentOf(place, env), maxBuffer: 2 ** 26 };
+  return new Promise((resolve) => {
+    execFile(process.execPath, [bin, ...args], options, (error, stdout, stderr) =>
+      resolve({ code: error ? (error.code ?? 1) : 0, stdout, stderr }),
+    );
+  });
+}
+
+/** Creates an administrator as an operator would, and answers their token. */
+export async function signInNewAdmin(place, url, options) {
+  const email = `admin-${crypto.randomUUID()}@example.com`;
+  const password = (await runCommand(place, ['admin', 'add', email], options)).stdout.trim();
+  return (await createClient(url).anyone.post('/admin/sign-in', { email, password })).token;
+}
+
+/** Starts `pharmacy-club serve` as its own process, with a client that is signed in to manage it. */
+export async function startServer(place, { env, bin = BIN, command = [process.execPath] } = {}) {
+  const child = spawn(command[0], [...command.slice(1), bin, 'serve'], {
+    cwd: place.folder,
+    env: environmentOf(place, env),
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  let log = '';
+  child.stderr.on('data', (chunk) => (log += chunk));
+  const exited = once(child, 'close');
+  const [url] = await Promise.race([
+    once(createInterface(child.stdout), 'line'),
+    exited.then(() => []),
+  ]);
+  if (!url) throw new Error(`The server did not start:\n${log}`);
+  return {
+    ...createClient(url, { adminToken: await signInNewAdmin(place, url, { env, bin }) }),
+    pid: child.pid,
+    log: () => log,
+    /** Answers the exit code. */
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return (await exited)[0];
+    },
+  };
+}
