@@ -5,7 +5,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
 export default [
-  { ignores: ['**/dist/', '**/.expo/', 'data/', 'demo-data/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'data/', 'test-results/'] },
   js.configs.recommended,
   {
     rules: {

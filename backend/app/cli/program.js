@@ -4,6 +4,8 @@ import { isDatabaseAway, isDiskFull } from '#backend/db/database';
 import { Refusal } from '#backend/http/refusal';
 import { addAdminCommand } from './commands/admin.js';
 import { addAuditCommand } from './commands/audit.js';
+import { addCopyCommands } from './commands/copy.js';
+import { addDemoCommand } from './commands/demo.js';
 import { addImportCommand } from './commands/import.js';
 import { addServeCommand } from './commands/serve.js';
 import { addTillKeyCommand } from './commands/till-key.js';
@@ -11,10 +13,12 @@ import { Failure } from './failure.js';
 
 const COMMANDS = [
   addServeCommand,
+  addDemoCommand,
   addImportCommand,
   addTillKeyCommand,
   addAdminCommand,
   addAuditCommand,
+  addCopyCommands,
 ];
 
 function explain(error) {

@@ -1,5 +1,8 @@
+import { existsSync } from 'node:fs';
 import { openClub } from '#backend/club/open-club';
 import { readSettings } from '#backend/club/settings';
+import { sqliteFileIn } from '#backend/db/database';
+import { Failure } from './failure.js';
 
 /** Opens the club that the settings name for the length of one command. */
 export async function withClub(work, settings = readSettings(process.env)) {
@@ -9,4 +12,12 @@ export async function withClub(work, settings = readSettings(process.env)) {
   } finally {
     await club.close();
   }
+}
+
+/** For a command that would report success on an empty club, were it run in the wrong folder. */
+export function withExistingClub(work, settings = readSettings(process.env)) {
+  if (!settings.databaseUrl && !existsSync(sqliteFileIn(settings.dataDir))) {
+    throw new Failure(`There is no club in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL.`);
+  }
+  return withClub(work, settings);
 }

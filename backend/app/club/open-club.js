@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import pino from 'pino';
 import { createTokens } from '#backend/accounts/tokens';
+import { Failure } from '#backend/cli/failure';
 import { openDatabase } from '#backend/db/database';
 import { createEvents } from '#backend/db/events';
 import { migrate } from '#backend/db/migrate';
@@ -16,6 +17,9 @@ const logSerializers = { err: ({ name, code, stack }) => ({ name, code, stack })
 /** What every server of a club must agree on is stored. A setting replaces the stored value. */
 async function agreeOnValues(tx, settings) {
   const stored = await readValues(tx);
+  if (stored.movedAt) {
+    throw new Failure(`This club moved to PostgreSQL on ${stored.movedAt}. Set DATABASE_URL.`);
+  }
   const values = {
     secret: stored.secret ?? randomBytes(32).toString('base64url'),
     name: settings.name ?? stored.name ?? 'Pharmacy Club',

@@ -37,4 +37,7 @@ export function openDatabase(location) {
 
 export const isDiskFull = (error) => /^(SQLITE_FULL|SQLITE_IOERR|53100)/.test(error.code);
 
-export const isDatabaseAway = (error) => error.databaseLost || /^SQLITE_BUSY/.test(error.code);
+export const CLUB_MOVED = 'this club has moved to PostgreSQL';
+
+export const isDatabaseAway = (error) =>
+  error.databaseLost || /^SQLITE_BUSY/.test(error.code) || error.message === CLUB_MOVED;

@@ -1,0 +1,50 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+
+// These scripts run before anything is installed, so they use only what Node has.
+
+export const ROOT = path.join(import.meta.dirname, '..');
+
+/** Runs a program with its output on standard error, and answers whether it succeeded. */
+export function succeeds(command, args, { env, cwd = ROOT } = {}) {
+  const { status } = spawnSync(command, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: ['inherit', process.stderr, 'inherit'],
+    shell: process.platform === 'win32',
+  });
+  return status === 0;
+}
+
+export function run(command, args, options) {
+  if (succeeds(command, args, options)) return;
+  console.error(`\nThis failed: ${command} ${args.join(' ')}`);
+  process.exit(1);
+}
+
+const folders = () => process.env.PATH.split(path.delimiter);
+
+export const findOnPath = (names, extraFolders = []) =>
+  names
+    .flatMap((name) => [...extraFolders, ...folders()].map((folder) => path.resolve(folder, name)))
+    .find(existsSync);
+
+export const findChromium = () =>
+  process.env.CHROMIUM_PATH ??
+  findOnPath([
+    'chromium',
+    'chromium-browser',
+    'google-chrome',
+    '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  ]);
+
+/** Debian keeps PostgreSQL's server programs off the PATH. */
+export function findPostgresProgram(name) {
+  const debian = '/usr/lib/postgresql';
+  const versions = existsSync(debian) ? readdirSync(debian).sort((a, b) => b - a) : [];
+  return findOnPath(
+    [name],
+    versions.map((version) => path.join(debian, version, 'bin')),
+  );
+}

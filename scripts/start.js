@@ -1,0 +1,6 @@
+import { install } from './install.js';
+
+await install();
+await import('./build.js');
+const { runProgram } = await import('#backend/cli/program');
+await runProgram([...process.argv.slice(0, 2), 'demo']);
