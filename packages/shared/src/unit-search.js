@@ -1,5 +1,8 @@
 import { fold } from './text.js';
 
+// From Thai onwards, Unicode's scripts are often written without spaces between words.
+const UNSPACED_SCRIPT = /^[\u0e00-\uffff]/;
+
 const plainWords = (text) =>
   fold(text)
     .replace(/['’.]/g, '')
@@ -13,6 +16,6 @@ export const searchableText = (...fields) => ` ${plainWords(fields.join(' '))}`;
 export function matcherFor(query) {
   const starts = plainWords(query)
     .split(' ')
-    .map((word) => ` ${word}`);
+    .map((word) => (UNSPACED_SCRIPT.test(word) ? word : ` ${word}`));
   return (text) => starts.every((start) => text.includes(start));
 }

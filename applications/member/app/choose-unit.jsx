@@ -1,0 +1,1 @@
+export { ChooseUnitScreen as default } from '@features/units/ChooseUnitScreen';

@@ -1,0 +1,21 @@
+import { openingState } from '@pharmacy-club/shared/hours/opening-state';
+import { Badge } from '@shared/components';
+import { useMinute } from './useMinute';
+
+const LOOKS = {
+  open: { tone: 'green', icon: 'clock-check-outline' },
+  closing: { tone: 'amber', icon: 'clock-alert-outline' },
+  closed: { tone: 'red', icon: 'clock-remove-outline' },
+  unknown: { tone: 'grey', icon: 'clock-outline' },
+};
+
+/** `{status, label, tone, icon}` for a unit, kept current. */
+export function useOpeningState(unit) {
+  const state = openingState(unit, useMinute());
+  return { ...state, ...LOOKS[state.status] };
+}
+
+export function OpeningBadge({ unit }) {
+  const { label, tone, icon } = useOpeningState(unit);
+  return <Badge label={label} tone={tone} icon={icon} />;
+}

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { Button } from '@shared/components';
+import { callUnit, openInMaps, phoneUrl } from './unit-links';
+
+/** Call, where the unit has a number, and open in the maps app. `children` are further buttons. */
+export function UnitActions({ unit, children }) {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {phoneUrl(unit) && (
+        <Button
+          compact
+          variant="outlined"
+          icon="phone-outline"
+          label="Call"
+          aria-label={`Call ${unit.name}`}
+          onPress={() => callUnit(unit)}
+        />
+      )}
+      <Button
+        compact
+        variant="outlined"
+        icon="map-marker-outline"
+        label="Open in maps"
+        aria-label={`Open in maps: ${unit.name}`}
+        onPress={() => openInMaps(unit)}
+      />
+      {children}
+    </View>
+  );
+}

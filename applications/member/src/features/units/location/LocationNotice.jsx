@@ -1,0 +1,58 @@
+import { Notice } from '@shared/components';
+import { askForPosition } from '../usePosition';
+import { deviceLocation } from './device-location';
+
+const ask = (label) => ({ label, onPress: askForPosition });
+
+const settings = (status) =>
+  deviceLocation.openSettings && {
+    label: 'Open settings',
+    onPress: () => deviceLocation.openSettings(status),
+  };
+
+const NOTICES = {
+  unasked: {
+    tone: 'blue',
+    icon: 'crosshairs-gps',
+    text: 'See the nearest units first. Your location never leaves this phone.',
+    action: ask('Use my location'),
+  },
+  denied: {
+    text: 'Without your location, units are listed from A to Z.',
+    action: ask('Use my location'),
+  },
+  blocked: {
+    text: deviceLocation.openSettings
+      ? 'To see the nearest units first, allow location for this app.'
+      : "To see the nearest units first, allow location in your browser's settings.",
+    action: settings('blocked'),
+  },
+  off: {
+    text: 'Location is switched off on this phone. Switch it on to see the nearest units first.',
+    action: settings('off'),
+  },
+  locating: { tone: 'blue', icon: 'crosshairs', text: 'Finding where you are…' },
+  unanswered: {
+    tone: 'amber',
+    icon: 'crosshairs-question',
+    text: "We couldn't find where you are. You can search by city instead.",
+    action: ask('Try again'),
+  },
+  approximate: {
+    icon: 'map-marker-radius-outline',
+    text: 'Your location is approximate, so distances and order are too.',
+    action: settings('approximate'),
+  },
+};
+
+/** Says what the member's location does for the list, and the one thing to do about it. */
+export function LocationNotice({ location: { status, position } }) {
+  const notice = NOTICES[position?.approximate ? 'approximate' : status];
+  if (!notice) return null;
+  const { tone = 'grey', icon = 'crosshairs-off', text, action } = notice;
+  return (
+    <Notice tone={tone} icon={icon} action={action}>
+      {text}
+    </Notice>
+  );
+}

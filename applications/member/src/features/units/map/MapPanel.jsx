@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { hasPosition, nearestFirst } from '../distance';
+import { regionAround } from './region';
+import { UnitsMap } from './UnitsMap';
+
+const UNITS_FRAMED = 6;
+
+/**
+ * Frames the units nearest to the member, else to the home unit, else all of them.
+ * A search is framed by its results alone, which may be far from both.
+ */
+export function MapPanel({
+  finder: {
+    rows,
+    location: { position },
+    text,
+  },
+  homeUnit,
+}) {
+  const searching = text.trim() !== '';
+  const { units, region } = useMemo(() => {
+    const listed = rows.map(({ unit }) => unit);
+    const centre = searching ? null : (position ?? homeUnit);
+    if (!hasPosition(centre)) return { units: listed, region: regionAround(listed) };
+    const near = position ? listed : nearestFirst(listed, centre).map(({ unit }) => unit);
+    return { units: near, region: regionAround([centre, ...near.slice(0, UNITS_FRAMED)]) };
+  }, [rows, position, homeUnit, searching]);
+
+  if (!region || units.length === 0) return null;
+  return (
+    <View className="h-1/3 border-b border-line">
+      <UnitsMap units={units} region={region} position={position} homeUnitId={homeUnit?.id} />
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
+import { palette } from '@pharmacy-club/shared/palette';
+import { fullAddress } from '../unit-text';
+import { unitsToDraw } from './region';
+import { UnitsPlot } from './UnitsPlot';
+
+const MARKER_GRID = { columns: 10, rows: 6 };
+const FILL = { flex: 1 };
+
+function StreetMap({ units, region, position, homeUnitId }) {
+  const map = useRef(null);
+  const [inView, setInView] = useState(region);
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+  // By value, so that a list that refreshes does not undo the member's own panning.
+  useEffect(() => {
+    map.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
+  }, [latitude, longitude, latitudeDelta, longitudeDelta]);
+  const drawn = useMemo(() => unitsToDraw(units, inView, MARKER_GRID), [units, inView]);
+
+  return (
+    <MapView
+      ref={map}
+      style={FILL}
+      initialRegion={region}
+      onRegionChangeComplete={setInView}
+      showsUserLocation={position !== null}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+    >
+      {drawn.map((unit) => (
+        <Marker
+          // Android does not repaint a pin whose colour changes.
+          key={`${unit.id} ${unit.id === homeUnitId}`}
+          coordinate={{ latitude: unit.lat, longitude: unit.lng }}
+          title={unit.name}
+          description={fullAddress(unit)}
+          pinColor={unit.id === homeUnitId ? palette.red : palette.skyDeep}
+          onCalloutPress={() => router.push(`/units/${unit.id}`)}
+        />
+      ))}
+    </MapView>
+  );
+}
+
+export function UnitsMap(props) {
+  // Google's map crashes an Android build that has no key.
+  const canShowMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsKey;
+  return canShowMap ? <StreetMap {...props} /> : <UnitsPlot {...props} />;
+}

@@ -1,0 +1,1 @@
+export { UnitsPlot as UnitsMap } from './UnitsPlot';

@@ -1,0 +1,40 @@
+import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
+import { showToast } from '@shared/utils/toast';
+import { hasPosition } from './distance';
+import { fullAddress } from './unit-text';
+
+// Android reads brackets as the ends of a pin's label.
+const encode = (text) => encodeURIComponent(text).replace(/\(/g, '%28').replace(/\)/g, '%29');
+
+export function mapsUrl(unit, system = Platform.OS) {
+  const { lat, lng } = unit;
+  const [name, address] = [unit.name, fullAddress(unit)].map(encode);
+  const [pinned, searched] = {
+    ios: [
+      `https://maps.apple.com/?ll=${lat},${lng}&q=${name}`,
+      `https://maps.apple.com/?q=${address}`,
+    ],
+    android: [`geo:0,0?q=${lat},${lng}(${name})`, `geo:0,0?q=${address}`],
+    web: [
+      `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}`,
+      `https://www.openstreetmap.org/search?query=${address}`,
+    ],
+  }[system];
+  return hasPosition(unit) ? pinned : searched;
+}
+
+/** The first number in the field, without its extension or a bracketed trunk zero. Null if none. */
+export function phoneUrl({ phone }) {
+  const [number] = phone?.replace(/^(\+\d+)\s*\(0\)/, '$1').match(/\+?\(?\d[\d\s().-]+/) ?? [];
+  return number ? `tel:${number.replace(/[^\d+]/g, '')}` : null;
+}
+
+const open = (url, failure) =>
+  Linking.openURL(url).catch(() => showToast(failure, { tone: 'red' }));
+
+export const openInMaps = (unit) =>
+  open(mapsUrl(unit), `No maps app opened. The address is ${fullAddress(unit)}.`);
+
+export const callUnit = (unit) =>
+  open(phoneUrl(unit), `This device cannot call. The number is ${unit.phone}.`);

@@ -1,0 +1,23 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { MS_PER_MINUTE } from '@pharmacy-club/shared/hours/calendar';
+
+const currentMinute = () => Date.now() - (Date.now() % MS_PER_MINUTE);
+
+function subscribe(onTick) {
+  let timer;
+  const tickOnTheMinute = () => {
+    clearTimeout(timer);
+    timer = setTimeout(tickOnTheMinute, currentMinute() + MS_PER_MINUTE - Date.now());
+    onTick();
+  };
+  tickOnTheMinute();
+  const returning = AppState.addEventListener('change', tickOnTheMinute);
+  return () => {
+    clearTimeout(timer);
+    returning.remove();
+  };
+}
+
+/** The start of this minute. It turns with the clock, so every label changes as the doors close. */
+export const useMinute = () => useSyncExternalStore(subscribe, currentMinute);

@@ -1,0 +1,64 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { metresBetween } from './distance';
+import { deviceLocation } from './location/device-location';
+
+const PATIENCE_MS = 10_000;
+const APPROXIMATE_METRES = 1000;
+/** A phone at rest reports positions that wander. Less than this is not worth a new order. */
+const MOVED_METRES = 100;
+
+// Held in memory alone: the position is never stored, and never sent anywhere.
+const useLocation = create(() => ({ status: 'checking', position: null }));
+let latestAttempt = null;
+
+function settled({ latitude: lat, longitude: lng, accuracy }) {
+  const { position } = useLocation.getState();
+  const next = { lat, lng, approximate: accuracy > APPROXIMATE_METRES };
+  const same =
+    position?.approximate === next.approximate && metresBetween(position, next) < MOVED_METRES;
+  return same ? position : next;
+}
+
+async function locate({ ask }) {
+  // Android's prompt sends the app to the back and returns it, which must not start another attempt.
+  if (!ask && latestAttempt?.prompting) return;
+  const attempt = (latestAttempt = { prompting: ask });
+  const report = (state) => latestAttempt === attempt && useLocation.setState(state);
+  const reportIfLost = (status) => useLocation.getState().position || report({ status });
+  let patience;
+  try {
+    const access = await deviceLocation.access({ ask }).finally(() => (attempt.prompting = false));
+    if (access !== 'granted') {
+      report({ status: access, position: null });
+      return;
+    }
+    reportIfLost('locating');
+    // A position that comes after this is still taken.
+    patience = setTimeout(() => reportIfLost('unanswered'), PATIENCE_MS);
+    report({ status: 'found', position: settled(await deviceLocation.coordinates()) });
+  } catch {
+    reportIfLost('unanswered');
+  } finally {
+    clearTimeout(patience);
+  }
+}
+
+/** Shows the system's prompt. Call it only from a press, beside a line that says why. */
+export const askForPosition = () => locate({ ask: true });
+
+/**
+ * `{position, status}`. `position` is `{lat, lng, approximate}` or null; using this never prompts.
+ * `status` is checking, unasked, denied, blocked, off, locating, unanswered or found.
+ */
+export function usePosition() {
+  useEffect(() => {
+    locate({ ask: false });
+    const returning = AppState.addEventListener('change', (state) => {
+      if (state === 'active') locate({ ask: false });
+    });
+    return () => returning.remove();
+  }, []);
+  return useLocation();
+}

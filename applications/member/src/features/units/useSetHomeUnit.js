@@ -1,0 +1,81 @@
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { api } from '@shared/api/client';
+import { errorMessage } from '@shared/api/errors';
+import { useOnline } from '@shared/hooks/useOnline';
+import { memberKey, refreshMember, storeMember, useMember } from '@shared/session/member';
+import { showToast } from '@shared/utils/toast';
+import { unitsKey } from './useUnits';
+
+const mutationKey = ['home-unit'];
+
+function showAsHome(queryClient, homeUnit) {
+  const member = queryClient.getQueryData(memberKey);
+  if (member && member.homeUnitId !== homeUnit.id) {
+    queryClient.setQueryData(memberKey, { ...member, homeUnit, homeUnitId: homeUnit.id });
+  }
+}
+
+/** Shows a unit as home until told to stop, even over an answer that left the server before it. */
+function keepShowing(queryClient, unit) {
+  showAsHome(queryClient, unit);
+  return queryClient.getQueryCache().subscribe(() => showAsHome(queryClient, unit));
+}
+
+const homeUnitMutation = (queryClient) => ({
+  mutationKey,
+  mutationFn: ({ unit }) => api.put('/me/home-unit', { unitId: unit.id }),
+  // Only the reply may have been lost, and asking twice does no harm.
+  retry: (failures, error) => failures < 1 && error.kind !== 'refused',
+  retryDelay: 300,
+  onMutate: ({ unit, atOnce }) => ({ stopShowing: atOnce ? keepShowing(queryClient, unit) : null }),
+  onSuccess(member, { unit }, { stopShowing }) {
+    stopShowing?.();
+    storeMember(member);
+    showToast(`${unit.name} is now your home unit.`);
+  },
+  onError(error, { previous }, { stopShowing }) {
+    stopShowing?.();
+    if (previous) showAsHome(queryClient, previous);
+    const title = previous
+      ? `Your home unit is still ${previous.name}`
+      : 'Your choice was not saved';
+    showToast(errorMessage(error), { tone: 'red', title });
+    refreshMember();
+    if (error.kind === 'refused') queryClient.invalidateQueries({ queryKey: unitsKey });
+  },
+});
+
+/**
+ * `choose(unit)` makes it the home unit; `savingId` names the unit being saved, on any screen.
+ * A change shows at once and is put back if it fails. A first choice, with nothing to put back,
+ * waits for the server, and then always leads to Home.
+ */
+export function useSetHomeUnit({ thenGoHome = false } = {}) {
+  const queryClient = useQueryClient();
+  const online = useOnline();
+  const homeUnit = useMember()?.homeUnit;
+  const previous = homeUnit?.active ? homeUnit : null;
+  const { mutate } = useMutation(homeUnitMutation(queryClient));
+  const [savingId = null] = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: ({ state }) => state.variables.unit.id,
+  });
+
+  const [leaveWith, setLeaveWith] = useState(null);
+  useEffect(() => {
+    if (leaveWith && leaveWith === previous?.id) router.dismissTo('/');
+  }, [leaveWith, previous?.id]);
+
+  const choose = useCallback(
+    (unit) => {
+      if (queryClient.isMutating({ mutationKey })) return;
+      if (thenGoHome || !previous) setLeaveWith(unit.id);
+      if (unit.id !== previous?.id) mutate({ unit, previous, atOnce: online && previous !== null });
+    },
+    [mutate, online, previous, queryClient, thenGoHome],
+  );
+  const homeUnitId = previous?.id ?? null;
+  return useMemo(() => ({ choose, savingId, homeUnitId }), [choose, savingId, homeUnitId]);
+}
