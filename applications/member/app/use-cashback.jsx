@@ -1,0 +1,1 @@
+export { CashbackScreen as default } from '@features/vouchers/CashbackScreen';

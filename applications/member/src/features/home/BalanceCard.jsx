@@ -1,0 +1,138 @@
+import { ClubPanel } from '@features/wallet/ClubPanel';
+import { Figure, LabelledFigure } from '@features/wallet/Figure';
+import { useHeardRevision } from '@features/wallet/useLiveChannel';
+import { describeEarning } from '@features/wallet/wallet-words';
+import { Button, Icon, Skeleton, Text } from '@shared/components';
+import { useMoney } from '@shared/hooks/useMoney';
+import { useNow } from '@shared/hooks/useNow';
+import { useOnline } from '@shared/hooks/useOnline';
+import { formatNumber, formatDateTime } from '@shared/utils/format';
+import { router } from 'expo-router';
+import { Platform, Pressable, View } from 'react-native';
+
+// A phone is told of a change by an announcement, which a browser lacks.
+const LIVE_REGION = Platform.select({ web: 'polite' });
+
+/** Says whether the figures are live. Offline or after a failure, the line above the card does. */
+function Age({ query }) {
+  const online = useOnline();
+  const heard = useHeardRevision();
+  if (!online || query.isError) return null;
+  const live = heard !== null && (heard <= query.data.revision || query.isFetchedAfterMount);
+  return (
+    <View aria-live="off" className="flex-row items-center gap-1.5">
+      {live && <View className="h-2 w-2 rounded-full bg-green-tint" />}
+      <Text variant="caption" tone="white">
+        {live ? 'Up to date' : `Updated at ${formatDateTime(query.dataUpdatedAt)}`}
+      </Text>
+    </View>
+  );
+}
+
+function LatestEarning({ earning }) {
+  const money = useMoney();
+  const now = useNow();
+  return (
+    <View className="flex-row items-center gap-1.5 self-start rounded-2xl bg-sky-ink/40 px-3 py-1">
+      <Icon name={earning ? 'trending-up' : 'barcode-scan'} size={16} tone="white" />
+      <Text variant="small" weight="medium" tone="white" className="shrink">
+        {earning ? describeEarning(earning, money, now) : 'Show your card to start earning'}
+      </Text>
+    </View>
+  );
+}
+
+function Figures({ query }) {
+  const money = useMoney();
+  const wallet = query.data;
+  return (
+    <Pressable
+      role="button"
+      aria-live={LIVE_REGION}
+      accessibilityHint="Explains your balance"
+      onPress={() => router.push('/balance')}
+      className="active:opacity-70"
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text weight="medium" tone="white">
+          Cashback balance
+        </Text>
+        <Age query={query} />
+      </View>
+      <Figure variant="display" testID="cashback-balance" maxFontSizeMultiplier={1.5}>
+        {money(wallet.cashbackBalance)}
+      </Figure>
+      <LatestEarning earning={wallet.latestEarning} />
+      <View className="mt-4 flex-row items-center border-t border-white/20 pt-3">
+        <View className="flex-1 flex-row flex-wrap gap-x-4 gap-y-2">
+          <LabelledFigure label="Total earned" testID="cashback-earned">
+            {money(wallet.cashbackEarnedTotal)}
+          </LabelledFigure>
+          <LabelledFigure label="Points" testID="points-balance">
+            {formatNumber(wallet.pointsBalance)}
+          </LabelledFigure>
+        </View>
+        <Icon name="chevron-right" tone="white" />
+      </View>
+    </Pressable>
+  );
+}
+
+// Never 0.00: a member would take that for their balance.
+function MissingFigures({ query }) {
+  if (query.isError) {
+    return (
+      <View role="alert" className="gap-1">
+        <Text variant="heading" tone="white">
+          Your balance could not be loaded
+        </Text>
+        <Text tone="white">{query.error.message}</Text>
+        <Button
+          label="Try again"
+          icon="refresh"
+          variant="light"
+          compact
+          className="mt-2 self-start"
+          onPress={() => query.refetch()}
+        />
+      </View>
+    );
+  }
+  return (
+    <View accessible role="progressbar" aria-label="Loading your balance">
+      <Text weight="medium" tone="white">
+        Cashback balance
+      </Text>
+      <View className="opacity-40">
+        <Skeleton className="my-1.5 h-10 w-40 rounded-xl" />
+        <Skeleton className="h-7 w-56 rounded-2xl" />
+        <Skeleton className="mb-1 mt-7 h-12 rounded-xl" />
+      </View>
+    </View>
+  );
+}
+
+export function BalanceCard({ query }) {
+  return (
+    <ClubPanel className="gap-4 rounded-3xl p-5">
+      {query.data ? <Figures query={query} /> : <MissingFigures query={query} />}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="My card"
+          icon="barcode"
+          variant="light"
+          compact
+          className="grow"
+          onPress={() => router.push('/card')}
+        />
+        <Button
+          label="Use cashback"
+          variant="light"
+          compact
+          className="grow"
+          onPress={() => router.push('/use-cashback')}
+        />
+      </View>
+    </ClubPanel>
+  );
+}

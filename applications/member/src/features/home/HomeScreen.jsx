@@ -1,0 +1,62 @@
+import { HomeCampaigns } from '@features/campaigns/HomeCampaigns';
+import { HomeUnitCard } from '@features/units/HomeUnitCard';
+import { HomeUnitPill } from '@features/units/HomeUnitPill';
+import { BelowZeroNotice } from '@features/wallet/BelowZeroNotice';
+import { useWallet } from '@features/wallet/wallet-query';
+import { Freshness, Screen, Section, Text } from '@shared/components';
+import { useClub } from '@shared/hooks/useClub';
+import { useNow } from '@shared/hooks/useNow';
+import { useMember } from '@shared/session/member';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { BalanceCard } from './BalanceCard';
+import { Shortcuts } from './Shortcuts';
+import { HeldInVouchers, NextExpiry } from './WalletNotes';
+
+function Greeting({ name }) {
+  const hour = new Date(useNow()).getHours();
+  const partOfDay = hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening';
+  return (
+    <Text variant="title" weight="medium" tone="text" numberOfLines={3}>
+      Good {partOfDay},{' '}
+      <Text variant="title" role="none" weight="bold" tone="blue">
+        {name.split(/\s/)[0]}
+      </Text>
+    </Text>
+  );
+}
+
+export function HomeScreen() {
+  const queryClient = useQueryClient();
+  const clubName = useClub((club) => club.name);
+  const { name, homeUnit } = useMember();
+  const query = useWallet();
+  const wallet = query.data;
+  return (
+    <Screen
+      tab
+      title={clubName}
+      search={{
+        placeholder: 'Search medicines and products',
+        onPress: () => router.navigate('/search'),
+      }}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <View className="gap-2">
+        <Greeting name={name} />
+        <HomeUnitPill unit={homeUnit} />
+      </View>
+      <Freshness query={query} />
+      <BalanceCard query={query} />
+      {wallet && <BelowZeroNotice wallet={wallet} />}
+      <Shortcuts />
+      {wallet && <HeldInVouchers wallet={wallet} />}
+      <NextExpiry expiry={wallet?.nextExpiry} />
+      <Section title="Your pharmacy">
+        <HomeUnitCard unit={homeUnit} />
+      </Section>
+      <HomeCampaigns />
+    </Screen>
+  );
+}

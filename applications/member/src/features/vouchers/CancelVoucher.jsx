@@ -1,0 +1,60 @@
+import { refreshWalletAndDetails } from '@features/wallet/wallet-query';
+import { api } from '@shared/api/client';
+import { Button, ConfirmDialog, OfflineNotice, Text } from '@shared/components';
+import { useMoney } from '@shared/hooks/useMoney';
+import { useOnline } from '@shared/hooks/useOnline';
+import { showToast } from '@shared/utils/toast';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { voucherKey, voucherPath } from './voucher-queries';
+import { describeRefund } from './voucher-words';
+
+// After a lost reply the retry finds the voucher cancelled, which is what was asked for.
+const LOST_TO = ['voucher_used', 'voucher_expired'];
+
+export function CancelVoucher({ voucher }) {
+  const queryClient = useQueryClient();
+  const money = useMoney();
+  const online = useOnline();
+  const [asking, setAsking] = useState(false);
+  const cancel = useMutation({
+    mutationFn: () => api.post(`${voucherPath(voucher.id)}/cancel`, {}),
+    onSuccess(cancelled) {
+      queryClient.setQueryData(voucherKey(voucher.id), cancelled);
+      refreshWalletAndDetails(queryClient);
+    },
+    async onError({ status, code, message }) {
+      if (LOST_TO.includes(code)) showToast(message, { tone: 'red', title: 'Not cancelled' });
+      if (status === 409) await refreshWalletAndDetails(queryClient);
+    },
+  });
+
+  function close() {
+    setAsking(false);
+    cancel.reset();
+  }
+
+  return (
+    <>
+      <Button label="Cancel voucher" variant="text" tone="red" onPress={() => setAsking(true)} />
+      <ConfirmDialog
+        visible={asking}
+        title="Cancel this voucher?"
+        confirmLabel={cancel.isError ? 'Try again' : 'Yes, cancel it'}
+        cancelLabel="Keep it"
+        danger
+        busy={cancel.isPending}
+        confirmDisabled={!online && cancel.isIdle}
+        error={cancel.error}
+        onConfirm={cancel.mutate}
+        onCancel={close}
+      >
+        <Text>
+          Its code stops working, and you get {describeRefund(voucher, money)} back.
+          {voucher.source === 'points' && ' The points keep their original expiry dates.'}
+        </Text>
+        {cancel.isIdle && <OfflineNotice>Cancelling needs a connection.</OfflineNotice>}
+      </ConfirmDialog>
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+import { BelowZeroNotice } from '@features/wallet/BelowZeroNotice';
+import { ClubPanel } from '@features/wallet/ClubPanel';
+import { Figure } from '@features/wallet/Figure';
+import { SumLine } from '@features/wallet/SumLine';
+import { useWallet } from '@features/wallet/wallet-query';
+import { isBelowZero } from '@features/wallet/wallet-words';
+import { toCents } from '@pharmacy-club/shared/money';
+import {
+  Button,
+  Chip,
+  Notice,
+  OfflineNotice,
+  QueryView,
+  Screen,
+  Text,
+  TextField,
+} from '@shared/components';
+import { useClub } from '@shared/hooks/useClub';
+import { useMoney } from '@shared/hooks/useMoney';
+import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { ConfirmVoucher } from './ConfirmVoucher';
+import { FullNotice } from './FullNotice';
+import { cashbackForm, hasCashbackToUse, isFull, LEAST_CASHBACK } from './voucher-rules';
+import { counted } from './voucher-words';
+
+const ROUND_AMOUNTS = ['5.00', '10.00', '20.00'];
+
+function AmountField({ form, balance }) {
+  const money = useMoney();
+  const typed = form.watch('amount');
+  const offered = [...ROUND_AMOUNTS.filter((round) => toCents(round) < toCents(balance)), balance];
+  return (
+    <View className="gap-3">
+      <TextField
+        form={form}
+        name="amount"
+        label="Amount"
+        hint={`From ${money(LEAST_CASHBACK)} up to your balance.`}
+        inputMode="decimal"
+        maxLength={15}
+        last
+      />
+      <View className="flex-row flex-wrap gap-2">
+        {offered.map((amount) => (
+          <Chip
+            key={amount}
+            label={amount === balance ? `All ${money(amount)}` : money(amount)}
+            selected={amount === typed}
+            onPress={() => form.setValue('amount', amount, { shouldValidate: true })}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function ConfirmAmount({ amount, onClose }) {
+  const money = useMoney();
+  const days = useClub((club) => club.cashbackVoucherDays);
+  return (
+    <ConfirmVoucher
+      title="Make a cashback voucher?"
+      order={{ cashbackAmount: amount }}
+      confirmLabel={`Use ${money(amount)}`}
+      onClose={onClose}
+      onMade={(voucher) => router.replace(`/voucher/${voucher.id}`)}
+    >
+      <SumLine label="Amount" value={money(amount)} />
+      {days ? <SumLine label="Valid for" value={counted(days, 'day')} /> : null}
+      <Text variant="small">If you cancel it or it expires, the money comes back to you.</Text>
+    </ConfirmVoucher>
+  );
+}
+
+function CashbackForm({ wallet }) {
+  const money = useMoney();
+  const balance = wallet.cashbackBalance;
+  const [confirming, setConfirming] = useState(null);
+  const form = useSubmitForm({
+    schema: cashbackForm(balance, money),
+    defaultValues: { amount: '' },
+    onSubmit({ amount }) {
+      Keyboard.dismiss();
+      setConfirming(amount);
+    },
+  });
+  const possible = hasCashbackToUse(wallet) && !isFull(wallet);
+  return (
+    <Screen
+      title="Use cashback"
+      footer={possible && <Button label="Continue" onPress={form.submit} />}
+    >
+      <OfflineNotice>Making a voucher needs a connection.</OfflineNotice>
+      <ClubPanel className="rounded-3xl p-5">
+        <Text weight="medium" tone="white">
+          Available to use
+        </Text>
+        <Figure variant="display" maxFontSizeMultiplier={1.5}>
+          {money(balance)}
+        </Figure>
+      </ClubPanel>
+      {possible && <AmountField form={form} balance={balance} />}
+      <FullNotice wallet={wallet} />
+      {isBelowZero(balance) && <BelowZeroNotice wallet={wallet} />}
+      {!isBelowZero(balance) && !hasCashbackToUse(wallet) && (
+        <Notice
+          title={`You can use cashback from ${money(LEAST_CASHBACK)}`}
+          action={{ label: 'Show my card', onPress: () => router.replace('/card') }}
+        >
+          Show your member card each time you pay, and it will build up.
+        </Notice>
+      )}
+      <Text variant="small" tone="muted">
+        You get a voucher to show at the till. It pays for anything, prescriptions too, and whatever
+        your purchase does not need goes back to your balance.
+      </Text>
+      {confirming && <ConfirmAmount amount={confirming} onClose={() => setConfirming(null)} />}
+    </Screen>
+  );
+}
+
+export function CashbackScreen() {
+  const query = useWallet();
+  if (query.data) return <CashbackForm wallet={query.data} />;
+  return (
+    <Screen title="Use cashback">
+      <QueryView query={query} />
+    </Screen>
+  );
+}

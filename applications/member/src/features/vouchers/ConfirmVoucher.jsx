@@ -1,0 +1,89 @@
+import { refreshWallet, useWallet } from '@features/wallet/wallet-query';
+import { ConfirmDialog, Notice, OfflineNotice } from '@shared/components';
+import { useMoney } from '@shared/hooks/useMoney';
+import { useOnline } from '@shared/hooks/useOnline';
+import { formatPoints } from '@shared/utils/format';
+import { showToast } from '@shared/utils/toast';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { requestVoucher } from './request-voucher';
+import { voucherKey, voucherTypesKey } from './voucher-queries';
+
+function Conflict({ error, order }) {
+  const money = useMoney();
+  const { data: wallet, isError } = useWallet();
+  const balance = order.typeId ? formatPoints(wallet.pointsBalance) : money(wallet.cashbackBalance);
+  return (
+    <>
+      <Notice role="alert" tone="amber">
+        {error.message}
+      </Notice>
+      {!isError && <Notice icon="wallet-outline">Your balance is now {balance}.</Notice>}
+    </>
+  );
+}
+
+/** One confirmation of `order`, the body of the request. The children state the cost and terms. */
+export function ConfirmVoucher({ title, order, confirmLabel, children, onMade, onClose }) {
+  const queryClient = useQueryClient();
+  const online = useOnline();
+  const { data: wallet } = useWallet();
+  const [heldBefore] = useState(wallet.activeVouchers);
+  const tries = useRef(0);
+  const sending = useRef(false);
+
+  const request = useMutation({
+    mutationFn: () => requestVoucher(order, { isRetry: tries.current++ > 0 }),
+    onSuccess(voucher) {
+      queryClient.setQueryData(voucherKey(voucher.id), voucher);
+      refreshWallet(queryClient);
+    },
+    async onError({ status }) {
+      if (status !== 409) return;
+      await Promise.all([
+        refreshWallet(queryClient),
+        queryClient.invalidateQueries({ queryKey: voucherTypesKey }),
+      ]);
+    },
+    onSettled: () => (sending.current = false),
+  });
+
+  function show(voucher) {
+    if (heldBefore.some(({ id }) => id === voucher.id)) {
+      showToast('You were not charged again.', { title: 'This voucher was already made' });
+    }
+    onMade(voucher);
+  }
+
+  function confirm() {
+    // A double tap is quicker than the button's change to busy.
+    if (sending.current) return;
+    sending.current = true;
+    request.mutate(undefined, { onSuccess: show });
+  }
+
+  const { error } = request;
+  const conflict = error?.status === 409;
+  const unanswered = ['offline', 'timeout', 'server'].includes(error?.kind);
+  return (
+    <ConfirmDialog
+      visible
+      title={conflict ? 'No voucher was made' : title}
+      confirmLabel={unanswered ? 'Try again' : confirmLabel}
+      cancelLabel={error ? 'Close' : 'Not now'}
+      busy={request.isPending}
+      confirmDisabled={conflict || (!online && request.isIdle)}
+      error={conflict || unanswered ? null : error}
+      onConfirm={confirm}
+      onCancel={onClose}
+    >
+      {conflict ? <Conflict error={error} order={order} /> : children}
+      {request.isIdle && <OfflineNotice>Making a voucher needs a connection.</OfflineNotice>}
+      {unanswered && (
+        <Notice role="alert" tone="amber" title="Not confirmed yet">
+          {error.message} You will never be charged twice.
+        </Notice>
+      )}
+    </ConfirmDialog>
+  );
+}

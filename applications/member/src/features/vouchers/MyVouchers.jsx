@@ -1,0 +1,62 @@
+import { itemsOf } from '@shared/api/lists';
+import { Button, Card, ErrorState, Section, Segments, Spinner, Text } from '@shared/components';
+import { useState } from 'react';
+import { usePastVouchers } from './voucher-queries';
+import { VoucherTicket } from './VoucherTicket';
+
+const GROUPS = [
+  { value: 'active', label: 'Active' },
+  { value: 'used', label: 'Used' },
+  { value: 'expired', label: 'Expired' },
+];
+
+function Tickets({ vouchers, whenEmpty }) {
+  if (vouchers.length > 0) {
+    return vouchers.map((voucher) => <VoucherTicket key={voucher.id} voucher={voucher} />);
+  }
+  return (
+    <Card>
+      <Text tone="muted" className="text-center">
+        {whenEmpty}
+      </Text>
+    </Card>
+  );
+}
+
+function PastTickets({ query, whenEmpty }) {
+  if (!query.data) {
+    return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Spinner />;
+  }
+  return (
+    <>
+      <Tickets vouchers={itemsOf(query.data)} whenEmpty={whenEmpty} />
+      {query.hasNextPage && (
+        <Button
+          label={query.isFetchNextPageError ? 'Could not load more. Try again' : 'Show more'}
+          variant="text"
+          loading={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}
+
+export function MyVouchers({ active }) {
+  const [group, setGroup] = useState('active');
+  // Both are fetched before they are asked for, so that they are there offline.
+  const used = usePastVouchers('used');
+  const expired = usePastVouchers('expired,cancelled');
+  return (
+    <Section title="My vouchers">
+      <Segments label="My vouchers" options={GROUPS} value={group} onChange={setGroup} />
+      {group === 'active' && (
+        <Tickets vouchers={active} whenEmpty="No active vouchers. Use cashback or spend points." />
+      )}
+      {group === 'used' && <PastTickets query={used} whenEmpty="No used vouchers yet." />}
+      {group === 'expired' && (
+        <PastTickets query={expired} whenEmpty="No expired or cancelled vouchers." />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,127 @@
+import { ClubPanel } from '@features/wallet/ClubPanel';
+import { ScanPanel } from '@features/wallet/ScanPanel';
+import { SumLine } from '@features/wallet/SumLine';
+import { refreshWalletAndDetails } from '@features/wallet/wallet-query';
+import { isZero } from '@features/wallet/wallet-words';
+import { palette } from '@pharmacy-club/shared/palette';
+import { Badge, Button, Card, IconDisc, QueryView, Screen, Text } from '@shared/components';
+import { useMoney } from '@shared/hooks/useMoney';
+import { useNow } from '@shared/hooks/useNow';
+import { formatDateTime, formatPoints } from '@shared/utils/format';
+import { useQueryClient } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { CancelVoucher } from './CancelVoucher';
+import { useVoucher } from './voucher-queries';
+import { describeEnd, describeTimeLeft, describeValue, endsSoon } from './voucher-words';
+
+const FADED = [palette.muted, palette.text];
+
+function Countdown({ expiresAt }) {
+  const queryClient = useQueryClient();
+  const now = useNow(5000);
+  const over = now >= Date.parse(expiresAt);
+  // The phone's clock may be wrong, so it is the server that says whether the voucher has expired.
+  useEffect(() => {
+    if (over) refreshWalletAndDetails(queryClient);
+  }, [over, queryClient]);
+  return (
+    <Badge
+      icon="timer-outline"
+      tone={endsSoon(expiresAt, now) ? 'amber' : 'green'}
+      label={describeTimeLeft(expiresAt, now)}
+      className="mt-2"
+    />
+  );
+}
+
+function Ending({ voucher }) {
+  const { label, story, tone, icon } = describeEnd(voucher, useMoney());
+  return (
+    <View role="status" className="items-center gap-1 bg-white p-6">
+      <IconDisc name={icon} tone={tone} size={64} />
+      <Text variant="title" tone={tone} className="text-center">
+        {label}
+      </Text>
+      <Text className="text-center">{story}</Text>
+    </View>
+  );
+}
+
+function Terms({ voucher }) {
+  const money = useMoney();
+  const { status, source, code, minPurchase, unitName, expiresAt, pointsCost } = voucher;
+  return (
+    <Card className="gap-3">
+      {status === 'active' ? (
+        <SumLine label="Valid until" value={formatDateTime(expiresAt)} />
+      ) : (
+        <SumLine label="Code" value={code} />
+      )}
+      <SumLine label="Minimum purchase" value={isZero(minPurchase) ? 'None' : money(minPurchase)} />
+      <SumLine label="Where" value={unitName ? `Only at ${unitName}` : 'Any of our pharmacies'} />
+      {source === 'points' && <SumLine label="Cost" value={formatPoints(pointsCost)} />}
+      {status === 'active' && (
+        <Text variant="small" tone="muted">
+          {source === 'points'
+            ? 'One points voucher for each purchase. It does not apply to prescription items.'
+            : 'Whatever your purchase does not need goes back to your balance.'}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function Voucher({ voucher }) {
+  const money = useMoney();
+  const active = voucher.status === 'active';
+  const ending = active ? null : describeEnd(voucher, money).label;
+  const seenActive = useRef(active);
+  useEffect(() => {
+    if (seenActive.current && ending) {
+      AccessibilityInfo.announceForAccessibility(`Voucher ${ending.toLowerCase()}`);
+    }
+  }, [ending]);
+
+  return (
+    <>
+      <Card padded={false} className="rounded-3xl">
+        <ClubPanel colors={active ? undefined : FADED} className="p-5">
+          <Text weight="medium" tone="white">
+            {voucher.title}
+          </Text>
+          <Text variant="display" tone="white" maxFontSizeMultiplier={1.5}>
+            {describeValue(voucher, money)}
+            {voucher.source === 'points' && ' off'}
+          </Text>
+          {active && <Countdown expiresAt={voucher.expiresAt} />}
+        </ClubPanel>
+        {active ? (
+          <ScanPanel value={voucher.code} label="Voucher code" />
+        ) : (
+          <Ending voucher={voucher} />
+        )}
+      </Card>
+      <Terms voucher={voucher} />
+      {active && <CancelVoucher voucher={voucher} />}
+      {voucher.purchaseId && (
+        <Button
+          label="See the purchase"
+          variant="outlined"
+          onPress={() => router.push(`/purchase/${voucher.purchaseId}`)}
+        />
+      )}
+    </>
+  );
+}
+
+export function VoucherScreen() {
+  const queryClient = useQueryClient();
+  const query = useVoucher(useLocalSearchParams().id);
+  return (
+    <Screen title="Voucher" back="/vouchers" onRefresh={() => refreshWalletAndDetails(queryClient)}>
+      <QueryView query={query}>{(voucher) => <Voucher voucher={voucher} />}</QueryView>
+    </Screen>
+  );
+}

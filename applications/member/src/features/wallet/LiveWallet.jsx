@@ -1,0 +1,38 @@
+import { useMoney } from '@shared/hooks/useMoney';
+import { refreshMember } from '@shared/session/member';
+import { showToast } from '@shared/utils/toast';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useHeardRevision, useLiveChannel } from './useLiveChannel';
+import { refreshWalletDetails, useWallet } from './wallet-query';
+import { describeChange } from './wallet-words';
+
+// For a network that lets no WebSocket through.
+const POLL_EVERY_MS = 30_000;
+
+/** Keeps the wallet current on every screen, and tells the member when it changes. */
+export function LiveWallet() {
+  useLiveChannel();
+  const queryClient = useQueryClient();
+  const money = useMoney();
+  const connected = useHeardRevision((revision) => revision !== null);
+  const { data: wallet } = useWallet({
+    refetchInterval: connected ? false : POLL_EVERY_MS,
+  });
+  const last = useRef(wallet);
+
+  useEffect(() => {
+    const before = last.current;
+    last.current = wallet;
+    if (!before || !wallet || before.revision === wallet.revision) return;
+    refreshWalletDetails(queryClient);
+    refreshMember();
+    const change = describeChange(before, wallet, money);
+    // A toast is read out as well as shown.
+    if (change?.title) showToast(change.message, { title: change.title });
+    else if (change) AccessibilityInfo.announceForAccessibility(change.message);
+  }, [wallet, queryClient, money]);
+
+  return null;
+}
