@@ -28,29 +28,30 @@ function inTurn(step) {
   return turn;
 }
 
-/** Stores first and schedules second, so that the next open finishes whatever was interrupted. */
-async function storeAndSchedule(changed) {
+/** Pauses courses that have ended, then makes the system match. Every change ends here. */
+async function schedule(stored) {
   const clock = readClock();
   const coldStart = useReminders.getState().permission === null;
-  const reminders = changed.map((one) =>
-    hasEnded(one, clock) ? { ...one, status: 'paused' } : one,
-  );
-  await writeReminders(reminders);
-
-  try {
-    const { permission, coverage } = await matchSystem(reminders, clock, { coldStart });
-    const scheduled = reminders.map((one) => ({
-      ...one,
-      notificationIds: coverage[one.id]?.notificationIds ?? [],
-    }));
-    await writeReminders(scheduled);
-    useReminders.setState({ storage: 'ready', reminders: scheduled, permission, coverage });
-  } catch {
-    useReminders.setState({ storage: 'ready', reminders, coverage: null });
-  }
+  const current = stored.map((one) => (hasEnded(one, clock) ? { ...one, status: 'paused' } : one));
+  const outcome = await matchSystem(current, clock, { coldStart }).catch(() => ({
+    coverage: null,
+  }));
+  const reminders = current.map((one) => ({
+    ...one,
+    notificationIds: outcome.coverage?.[one.id]?.notificationIds ?? [],
+  }));
+  // This write holds only what the next open works out again, so its failure loses nothing.
+  await writeReminders(reminders).catch(() => {});
+  useReminders.setState({ storage: 'ready', reminders, ...outcome });
 }
 
-const change = (edit) => inTurn(async () => storeAndSchedule(edit(await readReminders())));
+/** Stores first and schedules second, so that the next open finishes whatever was interrupted. */
+async function replaceAll(reminders) {
+  await writeReminders(reminders);
+  await schedule(reminders);
+}
+
+const change = (edit) => inTurn(async () => replaceAll(edit(await readReminders())));
 
 const update = (id, changesTo) =>
   change((reminders) =>
@@ -61,7 +62,9 @@ const update = (id, changesTo) =>
 
 /** If the list cannot be read, it and its notifications are left exactly as they are. */
 export const refreshReminders = () =>
-  change((reminders) => reminders).catch(() => useReminders.setState({ storage: 'unreadable' }));
+  inTurn(() =>
+    readReminders().then(schedule, () => useReminders.setState({ storage: 'unreadable' })),
+  );
 
 /** Shows the system's prompt where it still can be shown. */
 export async function allowNotifications() {
@@ -96,6 +99,6 @@ export const deleteReminder = (id) =>
 /** Erases every reminder, unreadable ones too, and their notifications. */
 export const eraseReminders = () =>
   inTurn(async () => {
-    await storeAndSchedule([]);
+    await replaceAll([]);
     await dismissDelivered();
   });

@@ -113,9 +113,9 @@ class FakePhone {
     this.shown.push({ when: this.#localNow().toFormat(LOCAL_FORMAT), ...request.content, request });
   }
 
-  /** Moves Jest's clock to a local time, firing what falls due. Returns what was shown meanwhile. */
-  async runUntil(localTime) {
-    const end = this.instantOf(localTime);
+  /** Moves Jest's clock to a local time or an instant, and fires what falls due. Returns what showed. */
+  async runUntil(time) {
+    const end = typeof time === 'string' ? this.instantOf(time) : time;
     const shownBefore = this.shown.length;
     for (;;) {
       const [due] = [...this.alarms.values()]

@@ -1,0 +1,60 @@
+import { Button, EmptyState, Notice, Screen, SkeletonList } from '@shared/components';
+import { useNow } from '@shared/hooks/useNow';
+import { router } from 'expo-router';
+
+import { DeliveryNotice } from './DeliveryNotice';
+import { readClock } from './phone-clock';
+import { useReminders } from './reminder-store';
+import { ReminderCard } from './ReminderCard';
+import { hasExactAlarmSetting, openExactAlarmSetting } from './system-notifications';
+import { UnreadableReminders } from './UnreadableReminders';
+
+const ADD = { label: 'Add reminder', icon: 'plus', onPress: () => router.push('/reminder/new') };
+
+function ReminderList({ reminders }) {
+  useNow();
+  const clock = readClock();
+  if (reminders.length === 0) {
+    return (
+      <EmptyState
+        icon="bell-outline"
+        title="No reminders yet"
+        message="Add a medication and its times. Reminders stay on this phone and work offline."
+        action={ADD}
+      />
+    );
+  }
+  return (
+    <>
+      {reminders.map((reminder) => (
+        <ReminderCard key={reminder.id} reminder={reminder} clock={clock} />
+      ))}
+      {hasExactAlarmSetting() && (
+        <Notice
+          icon="alarm"
+          title="Get reminders on time"
+          action={{ label: 'Check the setting', onPress: openExactAlarmSetting }}
+        >
+          Unless “Alarms & reminders” is allowed for this app, Android can ring up to an hour late.
+        </Notice>
+      )}
+    </>
+  );
+}
+
+export function RemindersScreen() {
+  const { storage, reminders } = useReminders();
+  const listed = storage === 'ready' && reminders.length > 0;
+  return (
+    <Screen tab title="Reminders" footer={listed && <Button {...ADD} />}>
+      {storage === 'loading' && <SkeletonList />}
+      {storage === 'unreadable' && <UnreadableReminders />}
+      {storage === 'ready' && (
+        <>
+          <DeliveryNotice />
+          <ReminderList reminders={reminders} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { Bookmark } from '@features/favourites/Bookmark';
+import { Badge, Card, Text } from '@shared/components';
+import { useMoney } from '@shared/hooks/useMoney';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { PrescriptionLabel } from './PrescriptionLabel';
+import { ProductName } from './ProductName';
+import { ProductPicture } from './ProductPicture';
+import { previewProduct } from './queries';
+import { StockAge } from './StockAge';
+import { StockBadge } from './StockBadge';
+
+// The notice above the results scrolls away, so every guessed card says so itself.
+const GUESSES = { spelling: 'Similar spelling', other_strength: 'Other strength' };
+
+/** `difference` tells the product from others of the same name. */
+export const ProductCard = memo(function ProductCard({ product, difference, onOpen }) {
+  const money = useMoney();
+  const queryClient = useQueryClient();
+  const { availability, category, match, price, requiresPrescription } = product;
+
+  function open() {
+    Keyboard.dismiss();
+    onOpen?.();
+    previewProduct(queryClient, product);
+    router.push(`/product/${product.id}`);
+  }
+
+  return (
+    <View testID="product-card" className="grow">
+      <Card padded={false} className="grow" onPress={open}>
+        <ProductPicture product={product} className="h-20" />
+        <View className="grow gap-1 px-2.5 pb-3 pt-2">
+          {GUESSES[match] && <Badge label={GUESSES[match]} />}
+          {category ? (
+            <Text variant="caption" numberOfLines={1}>
+              {category}
+            </Text>
+          ) : null}
+          <ProductName product={product} />
+          {difference ? (
+            <Text variant="caption" tone="text" numberOfLines={5}>
+              {difference}
+            </Text>
+          ) : null}
+          <View className="mt-auto gap-1 pt-1">
+            {requiresPrescription && <PrescriptionLabel />}
+            <Text variant="heading" role="none" weight="bold" tone="blue">
+              {money(price)}
+            </Text>
+            {availability && <StockBadge level={availability.level} />}
+            {availability && <StockAge stock={availability} brief />}
+          </View>
+        </View>
+      </Card>
+      <Bookmark product={product} className="absolute right-0.5 top-0.5" />
+    </View>
+  );
+});

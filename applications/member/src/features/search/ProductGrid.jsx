@@ -1,0 +1,58 @@
+import { Card, Skeleton } from '@shared/components';
+import { useLargeText } from '@shared/hooks/useLargeText';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { tellNamesakesApart } from './product-name';
+import { ProductCard } from './ProductCard';
+
+const MARGINS = { padding: 8 };
+// FlashList would otherwise hold on to a card that stays, and push the new best match off the top.
+const KEEP_OFFSET = { disabled: true };
+
+/** Cards in two columns, or in one when the text is large. Other props go to FlashList. */
+export function ProductGrid({ products, header, footer, onOpen, ...list }) {
+  const columns = useLargeText() ? 1 : 2;
+  const differences = useMemo(() => tellNamesakesApart(products), [products]);
+  return (
+    <FlashList
+      key={columns}
+      testID="product-grid"
+      data={products}
+      numColumns={columns}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <View className="grow p-1">
+          <ProductCard product={item} difference={differences.get(item.id)} onOpen={onOpen} />
+        </View>
+      )}
+      ListHeaderComponent={header ? <View className="gap-2 p-1 pb-2">{header}</View> : null}
+      ListFooterComponent={footer}
+      contentContainerStyle={MARGINS}
+      maintainVisibleContentPosition={KEEP_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      {...list}
+    />
+  );
+}
+
+export function ProductGridSkeleton() {
+  return (
+    <View className="-m-2 flex-row flex-wrap">
+      {[0, 1, 2, 3].map((place) => (
+        <View key={place} className="w-1/2 p-1">
+          <Card padded={false}>
+            <Skeleton className="h-20" />
+            <View className="gap-3 p-3">
+              <Skeleton className="h-4 w-5/6 rounded" />
+              <Skeleton className="h-4 w-1/2 rounded" />
+              <Skeleton className="mt-4 h-5 w-2/5 rounded" />
+              <Skeleton className="h-5 w-3/5 rounded-full" />
+            </View>
+          </Card>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { IconButton, Screen } from '@shared/components';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { FilterChips } from './FilterChips';
+import { SearchResults } from './SearchResults';
+import { SearchStart } from './SearchStart';
+import { useRecentSearches } from './useRecentSearches';
+import { useSettled } from './useSettled';
+
+const NO_FILTERS = { category: undefined, inStock: false };
+const LONGEST_QUERY = 200;
+// Shorter than the gap between two letters for most thumbs, yet it spares a held backspace.
+const TYPING_PAUSE_MS = 80;
+
+export function SearchScreen() {
+  const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const recent = useRecentSearches();
+  const text = useSettled(typed.trim(), TYPING_PAUSE_MS);
+  const filtered = Boolean(filters.category) || filters.inStock;
+  const remember = () => recent.remember(typed.trim());
+
+  return (
+    <Screen
+      tab
+      title="Search"
+      scroll={false}
+      actions={
+        <IconButton
+          icon="bookmark-multiple-outline"
+          label="Favourites"
+          onPress={() => router.push('/favourites')}
+        />
+      }
+      search={{
+        value: typed,
+        onChangeText: setTyped,
+        onSubmit: remember,
+        label: 'Search products',
+        placeholder: 'Medicine, brand or ingredient',
+        maxLength: LONGEST_QUERY,
+      }}
+    >
+      <FilterChips filters={filters} onChange={setFilters} />
+      {text || filtered ? (
+        <SearchResults
+          search={{ text, ...filters }}
+          onOpen={remember}
+          onClear={() => (filtered ? setFilters(NO_FILTERS) : setTyped(''))}
+        />
+      ) : (
+        <SearchStart
+          recent={recent}
+          onSearch={setTyped}
+          onBrowse={(category) => setFilters({ ...filters, category })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { Badge } from '@shared/components';
+
+import { LEVELS } from './availability';
+
+export const StockBadge = ({ level }) => <Badge {...LEVELS[level]} />;
