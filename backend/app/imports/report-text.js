@@ -1,0 +1,27 @@
+const count = (number) => number.toLocaleString('en');
+
+// JSON's quoting keeps a cell's line breaks and control codes from acting on the terminal.
+const quoted = JSON.stringify;
+
+function describeProblem({ line, column, value, message }) {
+  const place = [`Line ${line}`, column && `column ${column}`, value && quoted(value)];
+  return `${place.filter(Boolean).join(', ')}: ${message}`;
+}
+
+/** What an operator should read about an import, a line each: ignored columns, warnings, bad rows. */
+export function describeRemarks({ ignoredColumns, warnings, problems, invalid }) {
+  const unlisted = invalid - new Set(problems.map(({ line }) => line)).size;
+  return [
+    ...ignoredColumns.map((title) => `Ignored the unknown column ${quoted(title)}.`),
+    ...warnings.map((warning) => `Warning: ${warning}`),
+    ...problems.map(describeProblem),
+    ...(unlisted > 0 ? [`And ${count(unlisted)} more bad rows.`] : []),
+  ];
+}
+
+export function describeOutcome({ kind, applied, added, changed, unchanged, invalid }) {
+  const counts = Object.entries({ added, changed, unchanged, invalid }).map(
+    ([name, number]) => `${number} ${name}`,
+  );
+  return `${applied ? 'Imported' : 'Dry run of'} ${kind}: ${counts.join(', ')}.`;
+}

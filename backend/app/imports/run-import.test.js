@@ -1,0 +1,189 @@
+import { zipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import { describe, expect, test } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
+import { optionalText } from '#shared/schemas/fields';
+import * as cells from './cells.js';
+import { MAX_LISTED_PROBLEMS, MAX_UNPACKED_WORKBOOK_BYTES, MAX_WORKBOOK_BYTES } from './limits.js';
+import { runImport } from './run-import.js';
+
+/** Runs a file through an importer that only keeps what it is given. */
+async function read(file, options) {
+  const rows = [];
+  const importer = {
+    kind: 'goods',
+    maxRows: 10_000,
+    columns: () => ({
+      sku: cells.code,
+      fullName: optionalText(50),
+      price: cells.money,
+      seenAt: cells.instant('Europe/Paris'),
+    }),
+    required: ['sku', 'fullName'],
+    uniqueBy: 'sku',
+    begin: () => ({
+      add: (batch) => void rows.push(...batch),
+      finish: () => ({ added: rows.length, changed: 0, unchanged: 0 }),
+    }),
+  };
+  const report = await runImport(importer, {}, { file: Buffer.from(file), ...options });
+  return { ...report, values: rows.map(({ values }) => values) };
+}
+
+const workbook = (...sheets) =>
+  writeExcelFile(sheets.map((data, index) => ({ data, sheet: `Sheet ${index + 1}` }))).toBuffer();
+
+describe('however a file was saved, it reads the same', () => {
+  const CLEAN = 'sku,fullName,price\n007,"Crème, São Paulo’s",3.60\n8,Plain,\n';
+  const FRENCH = 'SKU;Full name;Price\r\n007;Crème, São Paulo’s;3,60\r\n8;Plain;\r\n';
+
+  test.each(
+    Object.entries({
+      clean: CLEAN,
+      'semicolons, decimal commas and CRLF': FRENCH,
+      'a byte-order mark': `\uFEFF${CLEAN}`,
+      'Windows-1252': iconv.encode(FRENCH, 'windows-1252'),
+      'UTF-16 with tabs': iconv.encode(FRENCH.replaceAll(';', '\t'), 'utf-16le', { addBOM: true }),
+      'big-endian UTF-16': iconv.encode(CLEAN, 'utf-16be', { addBOM: true }),
+      'a title above the header': `Price list, January;;\r\nSKU;;\r\n\r\n${FRENCH}`,
+      'empty rows, and the header again': `${CLEAN.replace('\n8', '\n\n, ,\nsku,fullName,price\n8')},,\n\n`,
+      'columns in another order, and short rows':
+        'FULL_NAME,sku,price\r "Crème, São Paulo’s", 007 ,3.6\rPlain,8',
+      'decomposed accents': CLEAN.normalize('NFD'),
+      'a workbook with a cover sheet': workbook(
+        [['Read me']],
+        [
+          ['Prices'],
+          [],
+          ['SKU', 'Full name', 'Price'],
+          ['007', 'Crème, São Paulo’s', 1.2 * 3],
+          [8, 'Plain'],
+        ],
+      ),
+    }),
+  )('%s', async (name, file) => {
+    const { values, problems } = await read(await file);
+    expect(problems).toEqual([]);
+    expect(values).toEqual([
+      { sku: '007', fullName: 'Crème, São Paulo’s', price: 360 },
+      { sku: '8', fullName: 'Plain', price: null },
+    ]);
+  });
+});
+
+describe('bad rows', () => {
+  const FILE =
+    'Title\r\nsku,fullName,price,Colour\r\n1,"Two\r\nlines",1\r\n\r\n2,,x\r\n1,Again\r\n3,A,1,red,more\r\n4,Good\r\n';
+
+  test('are each named by the line that an editor shows, with column and cause', async () => {
+    const report = await read(FILE);
+    expect(report).toMatchObject({
+      applied: false,
+      rows: 5,
+      invalid: 3,
+      ignoredColumns: ['Colour'],
+    });
+    expect(report.problems).toEqual([
+      { line: 6, column: 'fullName', value: '', message: 'This cell must be filled in.' },
+      {
+        line: 6,
+        column: 'price',
+        value: 'x',
+        message: expect.stringContaining('two decimal places'),
+      },
+      { line: 7, column: 'sku', value: '1', message: 'Line 3 has the same sku.' },
+      { line: 8, column: null, value: 'more', message: expect.stringContaining('more cells') },
+    ]);
+  });
+
+  test('can be skipped, though never in a dry run', async () => {
+    expect(await read(FILE, { skipInvalid: true })).toMatchObject({ applied: true, added: 2 });
+    expect(await read(FILE, { skipInvalid: true, dryRun: true })).toMatchObject({ applied: false });
+  });
+
+  test('are all counted, though only so many are listed, and progress is reported', async () => {
+    const progress = [];
+    const report = await read(`sku,fullName\n${'1,\n'.repeat(4500)}`, {
+      onProgress: (step) => progress.push(step),
+    });
+    expect(report.invalid).toBe(4500);
+    expect(report.problems).toHaveLength(MAX_LISTED_PROBLEMS);
+    expect(progress).toHaveLength(3);
+    expect(progress.at(-1)).toEqual({ rows: 4500, fraction: 1 });
+  });
+
+  test('include letters that cannot be read, far down a file that began as plain ASCII', async () => {
+    const ascii = Array.from({ length: 9000 }, (_, sku) => `${sku},${'a'.repeat(40)}\n`).join('');
+    const { problems } = await read(
+      iconv.encode(`sku,fullName\n${ascii}x,Crème\n`, 'windows-1252'),
+    );
+    expect(problems).toMatchObject([
+      { line: 9002, column: 'fullName', message: expect.stringContaining('UTF-8') },
+    ]);
+  });
+});
+
+test("a workbook's numbers and dates are read as shown, with a warning about codes", async () => {
+  const { values, warnings, problems } = await read(
+    await workbook([
+      ['sku', 'fullName', 'seenAt'],
+      [
+        3400949497294,
+        'Whole',
+        { value: new Date('2027-01-31T09:30:00Z'), format: 'yyyy-mm-dd hh:mm' },
+      ],
+      [2 ** 60, 'Digits lost'],
+    ]),
+  );
+  expect(values).toEqual([
+    { sku: '3400949497294', fullName: 'Whole', seenAt: Date.UTC(2027, 0, 31, 8, 30) },
+  ]);
+  expect(warnings).toEqual([expect.stringContaining('sku holds numbers')]);
+  expect(problems).toMatchObject([{ line: 3, column: 'sku' }]);
+});
+
+test.each([
+  ['nothing', () => '', 400, 'is empty'],
+  ['no rows', () => 'sku,fullName\n', 400, 'no rows'],
+  ['no header', () => '1,Plain\n', 400, 'No header row'],
+  ['a missing column', () => 'Title\nsku,price\n1,2\n', 400, 'Line 2: the header lacks fullName'],
+  ['a column twice', () => 'sku,fullName,SKU\n1,a,2\n', 400, 'sku appears twice'],
+  ['an open quote', () => 'sku,fullName\n1,a\n2,"b\n3,c\n', 400, 'Line 3: A quotation mark'],
+  [
+    'a quote that swallows a row',
+    () => 'sku,fullName\n1,"a\n2,"b"\n',
+    400,
+    'Line 2: A quotation mark',
+  ],
+  [
+    'an endless row',
+    () => `sku,fullName\n1,${'a'.repeat(200_000)}`,
+    400,
+    'Line 2: The row is longer',
+  ],
+  ['an old workbook', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 400, 'old .xls'],
+  [
+    'another kind of zip',
+    () => zipSync({ 'notes.txt': new Uint8Array(1) }),
+    400,
+    'not a readable .xlsx',
+  ],
+  ['too many rows', () => `sku,fullName\n${'1,a\n'.repeat(10_001)}`, 413, 'over 10,000 rows'],
+  [
+    'too large a workbook',
+    () => Buffer.alloc(MAX_WORKBOOK_BYTES + 1, '504b0304', 'hex'),
+    413,
+    'at most 20 MB',
+  ],
+  [
+    'a workbook that unpacks too large',
+    () => zipSync({ 'a.xml': new Uint8Array(MAX_UNPACKED_WORKBOOK_BYTES + 1) }, { level: 1 }),
+    413,
+    'unpacks to over',
+  ],
+])('a file with %s is refused whole', async (name, file, status, words) => {
+  await expect(read(file())).rejects.toMatchObject({
+    status,
+    message: expect.stringContaining(words),
+  });
+});
