@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { forAdmin, forAnyone } from '#backend/http/access';
+import { idParams } from '#backend/http/paging';
+import { notFound } from '#backend/http/refusal';
+import { MAX_IMAGE_MEGABYTES } from '#shared/schemas/image';
+import { findImage } from './repository.js';
+import { storeImage } from './store-image.js';
+
+const imageAnswer = z.object({ id: z.string(), url: z.string(), width: z.int(), height: z.int() });
+
+export function imageRoutes(api, club) {
+  api.get(
+    '/images/:id',
+    forAnyone({ summary: 'An uploaded picture, as WebP', params: idParams }),
+    async ({ params }, reply) => {
+      const image = await findImage(club.db.read, params.id);
+      if (!image) throw notFound('There is no such picture.', 'image_not_found');
+      // The id is a hash of the bytes, so what it names never changes.
+      reply.header('cache-control', 'public, max-age=31536000, immutable');
+      return reply.type('image/webp').send(image.bytes);
+    },
+  );
+
+  api.register(async (uploads) => {
+    uploads.removeAllContentTypeParsers();
+    uploads.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, file) => file);
+    uploads.post(
+      '/admin/images',
+      forAdmin(
+        {
+          summary: `Upload a picture. The body is a JPEG, PNG or WebP file of up to ${MAX_IMAGE_MEGABYTES} MB.`,
+          response: { 201: imageAnswer },
+        },
+        { bodyLimit: MAX_IMAGE_MEGABYTES * 1024 * 1024 },
+      ),
+      async ({ body }, reply) => {
+        const image = await storeImage(club, body);
+        return reply.code(201).send(image);
+      },
+    );
+  });
+}
