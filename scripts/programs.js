@@ -6,19 +6,19 @@ import path from 'node:path';
 
 export const ROOT = path.join(import.meta.dirname, '..');
 
-/** Runs a program with its output on standard error, and answers whether it succeeded. */
-export function succeeds(command, args, { env, cwd = ROOT } = {}) {
+export function succeeds(command, args, { env, cwd = ROOT, output = 'inherit' } = {}) {
   const { status } = spawnSync(command, args, {
     cwd,
     env: { ...process.env, ...env },
-    stdio: ['inherit', process.stderr, 'inherit'],
+    stdio: ['inherit', output, 'inherit'],
     shell: process.platform === 'win32',
   });
   return status === 0;
 }
 
+/** For a step on the way: its output is progress, so it goes to standard error. */
 export function run(command, args, options) {
-  if (succeeds(command, args, options)) return;
+  if (succeeds(command, args, { ...options, output: process.stderr })) return;
   console.error(`\nThis failed: ${command} ${args.join(' ')}`);
   process.exit(1);
 }

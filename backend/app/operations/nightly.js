@@ -1,6 +1,7 @@
 import { Cron } from 'croner';
 import { DateTime } from 'luxon';
 import { deleteLapsedResetCodes } from '#backend/accounts/repository';
+import { forgetEndedMessages } from '#backend/campaigns/inbox';
 import { readValues, saveValue } from '#backend/club/repository';
 import { lockName } from '#backend/db/statement';
 import { forgetOldAttempts } from '#backend/http/rate-limit';
@@ -27,6 +28,7 @@ export async function runNightlyJob(club) {
   });
   if (taken) {
     await expireAllDue(club);
+    await forgetEndedMessages(club);
     club.log.info({ night }, 'The nightly job is done');
   }
   return taken;

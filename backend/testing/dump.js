@@ -1,0 +1,14 @@
+import { listTables } from '#backend/operations/copy-club';
+
+let tables;
+
+/** Every row of the club, by table and in key order. */
+export async function dumpClub(db) {
+  tables ??= await listTables();
+  const dump = {};
+  for (const { name, key } of tables) {
+    const ordered = key.reduce((query, column) => query.orderBy(column), db.read.selectFrom(name));
+    dump[name] = await ordered.selectAll().execute();
+  }
+  return dump;
+}
