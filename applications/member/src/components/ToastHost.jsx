@@ -44,7 +44,11 @@ export function ToastHost() {
               {toast.title}
             </Text>
           ) : null}
-          <Text variant={toast.title ? 'small' : 'body'} tone="white">
+          <Text
+            variant={toast.title ? 'small' : 'body'}
+            tone="white"
+            numberOfLines={toast.onPress && 2}
+          >
             {toast.message}
           </Text>
         </View>

@@ -30,11 +30,11 @@ http.interceptors.response.use(
     onlineManager.setOnline(true);
     return response;
   },
-  async (failure) => {
+  (failure) => {
     if (axios.isCancel(failure)) throw failure;
     const error = toApiError(failure);
     if (error.kind !== 'timeout') onlineManager.setOnline(error.kind !== 'offline');
-    if (error.status === 401) await endRejectedSession(failure.config.headers.Authorization);
+    if (error.status === 401) endRejectedSession(failure.config.headers.Authorization);
     throw error;
   },
 );

@@ -15,6 +15,7 @@ export { TextField } from './form/TextField';
 export { Freshness } from './Freshness';
 export { Gradient } from './Gradient';
 export { Icon, IconButton, IconDisc } from './Icon';
+export { ListScreen } from './ListScreen';
 export { Notice, OfflineNotice } from './Notice';
 export { Picture } from './Picture';
 export { QueryView } from './QueryView';

@@ -76,8 +76,8 @@ export async function renewSession(call) {
 
 export async function endSession(endedBy) {
   const { memberId } = useSession.getState();
-  if (!memberId) return;
-  switchTo({ ...SIGNED_OUT, ...openGuestCache(), endedBy });
+  if (memberId) switchTo({ ...SIGNED_OUT, ...openGuestCache(), endedBy });
+  else useSession.setState({ endedBy });
   endListeners.forEach((listener) => listener());
   // After a 401 the member is expected back, so a voucher request still in doubt keeps its key.
   const prefix = endedBy === 'rejected' ? queryPrefix(memberId) : ANY_MEMBER;

@@ -51,7 +51,7 @@ export function BirthDateField({ form, name, label }) {
               onChangeText={(text) => type(index, text)}
               inputMode="numeric"
               maxLength={length}
-              autoComplete={`birthdate-${part}`}
+              autoComplete={`bday-${part}`}
             />
           </View>
         ))}

@@ -1,0 +1,31 @@
+const path = require('node:path');
+const { compilerOptions } = require('./jsconfig.json');
+
+const aliases = Object.entries(compilerOptions.paths).map(([alias, [folder]]) => [
+  `^${alias.replace('*', '(.*)')}$`,
+  `<rootDir>/${folder.replace('*', '$1')}`,
+]);
+
+function projectFor(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ['<rootDir>/app', '<rootDir>/src'],
+    testEnvironment: '<rootDir>/src/testing/environment.mjs',
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      ...Object.fromEntries(aliases),
+      '\\.css$': '<rootDir>/src/testing/no-styles.js',
+      // The phone's build of axios needs a native XMLHttpRequest.
+      '^axios$': require.resolve('axios'),
+      '^@tanstack/(query-core|react-query)$': path.join(
+        path.dirname(require.resolve('@tanstack/react-query/package.json')),
+        '../$1/build/modern/index.cjs',
+      ),
+    },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000 };

@@ -1,0 +1,48 @@
+import { Badge, Button, Row, RowGroup, Section } from '@shared/components';
+import { useMember } from '@shared/session/member';
+import { formatNumber } from '@shared/utils/format';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+const FIRST_SHOWN = 4;
+const MORE_SHOWN = 50;
+
+/** The member's own pharmacy comes first, since it is the one that they are looking for. */
+export function ParticipatingUnits({ campaign: { unitIds, units } }) {
+  const { homeUnitId } = useMember();
+  const [shown, setShown] = useState(FIRST_SHOWN);
+
+  if (unitIds.length === 0) {
+    return (
+      <RowGroup>
+        <Row icon="storefront-outline" title="At all our pharmacies" />
+      </RowGroup>
+    );
+  }
+  if (!units?.length) return null;
+
+  const isHome = (unit) => unit.id === homeUnitId;
+  const ordered = [...units].sort((a, b) => isHome(b) - isHome(a));
+  return (
+    <Section title="Participating pharmacies">
+      <RowGroup>
+        {ordered.slice(0, shown).map((unit) => (
+          <Row
+            key={unit.id}
+            title={unit.name}
+            subtitle={`${unit.address}, ${unit.city}`}
+            right={isHome(unit) && <Badge label="Yours" tone="green" className="self-center" />}
+            onPress={() => router.push(`/units/${unit.id}`)}
+          />
+        ))}
+      </RowGroup>
+      {units.length > shown && (
+        <Button
+          label={`Show more (${formatNumber(units.length - shown)})`}
+          variant="text"
+          onPress={() => setShown(shown + MORE_SHOWN)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,71 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { arriveAt, club, goOffline, openApp, tap } from '@testing/app';
+import { addCampaign, daysFromNow } from './testing/campaigns';
+
+let unit;
+let member;
+
+beforeEach(async () => {
+  unit = await club.addUnit({ name: 'Harbour' });
+  member = await club.addMember({ unit });
+});
+
+test('acceptance 12: a campaign that has ended is not on Home or Campaigns', async () => {
+  await addCampaign({ title: 'Winter care' });
+  await addCampaign({ title: 'Summer sale', startsAt: daysFromNow(-9), endsAt: daysFromNow(-1) });
+
+  await openApp('/', { member });
+  expect(await screen.findByText('Winter care')).toBeOnTheScreen();
+  expect(screen.queryByText('Summer sale')).toBeNull();
+
+  await tap('See all campaigns');
+  await arriveAt('/campaigns');
+  expect(await screen.findByText('Winter care')).toBeOnTheScreen();
+  expect(screen.queryByText('Summer sale')).toBeNull();
+});
+
+test('a campaign that ends while offline leaves the cached list too', async () => {
+  await club.moveClock({ now: daysFromNow(-2) });
+  await addCampaign({ title: 'Winter care', startsAt: daysFromNow(-9) });
+  const ended = await addCampaign({
+    title: 'Summer sale',
+    startsAt: daysFromNow(-9),
+    endsAt: daysFromNow(-1),
+  });
+  expect((await member.get('/campaigns')).items).toHaveLength(2);
+  await openApp('/campaigns', { member });
+  await screen.findByText('Winter care');
+  await goOffline();
+
+  await openApp('/campaigns');
+  expect(await screen.findByText('Winter care')).toBeOnTheScreen();
+  expect(screen.queryByText('Summer sale')).toBeNull();
+  await openApp(`/campaigns/${ended.id}`);
+  expect(await screen.findByText('This campaign has ended')).toBeOnTheScreen();
+});
+
+test('Home shows three campaigns at most', async () => {
+  for (const number of [1, 2, 3, 4]) await addCampaign({ title: `Offer ${number}` });
+  await openApp('/', { member });
+  expect(await screen.findAllByText(/^Offer \d/)).toHaveLength(3);
+  await tap('See all campaigns');
+  await waitFor(() => expect(screen.getAllByText(/^Offer \d/)).toHaveLength(4));
+});
+
+test('the detail shows early access, units and products, and the products open', async () => {
+  const product = await club.addProduct({ name: 'Hand cream', price: '4.20' });
+  await addCampaign({
+    title: 'Winter care',
+    earlyAccessUntil: daysFromNow(1),
+    unitIds: [unit.id],
+    productIds: [product.id],
+  });
+  await openApp('/campaigns', { member });
+  await tap(/Winter care/);
+
+  expect(await screen.findByText('$4.20')).toBeOnTheScreen();
+  expect(screen.getByText('Members first')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Harbour/ })).toHaveTextContent(/Yours/);
+  await tap(/Hand cream/);
+  await arriveAt(`/product/${product.id}`);
+});

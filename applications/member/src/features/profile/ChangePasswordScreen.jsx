@@ -1,0 +1,30 @@
+import { NewPasswordField, PasswordField } from '@features/auth/AccountFields';
+import { passwordChange } from '@pharmacy-club/shared/schemas/account';
+import { api } from '@shared/api/client';
+import { Button, FormError, OfflineNotice, Screen, Text } from '@shared/components';
+import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { renewSession } from '@shared/session/store';
+import { goBack } from '@shared/utils/navigation';
+import { showToast } from '@shared/utils/toast';
+
+export function ChangePasswordScreen() {
+  const form = useSubmitForm({
+    schema: passwordChange,
+    defaultValues: { currentPassword: '', password: '' },
+    async onSubmit(change) {
+      await renewSession(api.put('/me/password', change));
+      showToast('Your password is changed.');
+      goBack('/profile');
+    },
+  });
+  return (
+    <Screen title="Change password" back="/profile">
+      <OfflineNotice>Changing your password needs a connection.</OfflineNotice>
+      <Text>You stay signed in here. Every other device is signed out.</Text>
+      <PasswordField form={form} name="currentPassword" label="Current password" next="password" />
+      <NewPasswordField form={form} label="New password" last />
+      <FormError form={form} />
+      <Button label="Save" loading={form.submitting} onPress={form.submit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { PasswordField } from '@features/auth/AccountFields';
+import { accountDeletion } from '@pharmacy-club/shared/schemas/account';
+import { api } from '@shared/api/client';
+import {
+  Button,
+  FormError,
+  Notice,
+  QueryView,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+} from '@shared/components';
+import { useMoney } from '@shared/hooks/useMoney';
+import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { formatNumber } from '@shared/utils/format';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { EraseRemindersChoice } from './EraseRemindersChoice';
+import { leaveAccount } from './leave-account';
+
+function Losses({ wallet }) {
+  const money = useMoney();
+  return (
+    <Section title="What you will lose">
+      <RowGroup>
+        <Row icon="cash-refund" title="Cashback" value={money(wallet.cashbackBalance)} />
+        <Row icon="star-outline" title="Points" value={formatNumber(wallet.pointsBalance)} />
+        {wallet.activeVouchers.map(({ id, title, kind, value }) => (
+          <Row
+            key={id}
+            icon="ticket-percent-outline"
+            title={title}
+            subtitle="Active voucher"
+            value={kind === 'percent' ? `${formatNumber(value)}%` : money(value)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function Confirmation() {
+  const [erasingReminders, setErasingReminders] = useState(false);
+  const form = useSubmitForm({
+    schema: accountDeletion,
+    defaultValues: { password: '' },
+    async onSubmit(data) {
+      await api.delete('/me', { data });
+      await leaveAccount({ erasingReminders, farewell: 'Your account is deleted.' });
+    },
+  });
+  return (
+    <>
+      <Text>Your personal data is erased. Your purchases are kept, without your name.</Text>
+      <EraseRemindersChoice value={erasingReminders} onValueChange={setErasingReminders} />
+      <PasswordField form={form} hint="Enter it to confirm." />
+      <FormError form={form} />
+      <Button
+        label="Delete my account"
+        variant="danger"
+        loading={form.submitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+}
+
+export function DeleteAccountScreen() {
+  // Never from the cache: the member agrees to lose what they have now.
+  const wallet = useQuery({
+    queryKey: ['account-losses'],
+    queryFn: ({ signal }) => api.get('/me/wallet', { signal }),
+    gcTime: 0,
+  });
+  return (
+    <Screen title="Delete account" back="/profile">
+      <QueryView query={wallet}>
+        {(current) => (
+          <>
+            <Notice tone="amber" title="This cannot be undone">
+              You can register again later, but you will start from nothing.
+            </Notice>
+            <Losses wallet={current} />
+            <Confirmation />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

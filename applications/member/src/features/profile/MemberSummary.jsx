@@ -1,0 +1,30 @@
+import { Card, Text } from '@shared/components';
+import { formatDate } from '@shared/utils/format';
+import { View } from 'react-native';
+
+function initialsOf(name) {
+  const [first, ...others] = name.split(/\s+/).map((word) => [...word][0]);
+  return `${first}${others.at(-1) ?? ''}`.toUpperCase();
+}
+
+export function MemberSummary({ member }) {
+  return (
+    <Card className="items-center gap-1">
+      <View
+        aria-hidden
+        className="mb-1 min-h-20 min-w-20 items-center justify-center rounded-full bg-sky-light p-3"
+      >
+        <Text variant="title" weight="bold" role="none">
+          {initialsOf(member.name)}
+        </Text>
+      </View>
+      <Text variant="heading" className="max-w-full text-center">
+        {member.name}
+      </Text>
+      <Text className="max-w-full text-center">{member.email}</Text>
+      <Text variant="small" tone="muted" className="text-center">
+        Member since {formatDate(member.createdAt)}
+      </Text>
+    </Card>
+  );
+}

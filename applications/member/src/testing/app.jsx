@@ -1,0 +1,59 @@
+import path from 'node:path';
+import { phone as notifications } from '@features/reminders/testing/fake-phone';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { tokenVault } from '@shared/session/token-vault';
+import { useSession } from '@shared/session/store';
+import { hideToast } from '@shared/utils/toast';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { store } from 'expo-router/build/global-state/router-store';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { Platform } from 'react-native';
+import { phone } from './phone';
+
+export { notifications, phone };
+
+/** The real backend, empty at the start of each test: see backend/testing/client.js. */
+export const club = global.standIn;
+
+const routes = getMockContext(path.join(__dirname, '../../app'));
+
+/** Ends the app as the system would. What is on disk stays. */
+export function closeApp() {
+  cleanup();
+  hideToast();
+  useSession.getState().closeCache?.();
+}
+
+beforeEach(() => notifications.reset({ os: Platform.OS }));
+afterEach(closeApp);
+
+/** Starts the whole app at `route`. Without `member`, the phone's session stays as it is. */
+export async function openApp(route = '/', { member } = {}) {
+  closeApp();
+  if (member) {
+    await tokenVault.write(member.token);
+    await AsyncStorage.setItem('session:member-id', member.id);
+  }
+  render(<ExpoRoot context={routes} location={route} />);
+  await screen.findAllByRole('heading');
+}
+
+export const currentPath = () => store.getRouteInfo().pathname;
+
+export const arriveAt = (route) => waitFor(() => expect(currentPath()).toBe(route));
+
+/** Waits for the control to be there and enabled, then presses it. */
+export const tap = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+
+export const fillIn = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const pullToRefresh = () =>
+  act(() => screen.getByTestId('screen-scroll').props.refreshControl.props.onRefresh());
+
+export const goOffline = () => act(async () => phone.setConnected(false));
+export const goOnline = () => act(async () => phone.setConnected(true));
+export const leaveApp = () => act(async () => phone.setAppState('background'));
+export const returnToApp = () => act(async () => phone.setAppState('active'));

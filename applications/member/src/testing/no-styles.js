@@ -1,0 +1,1 @@
+// Jest draws nothing, so it has no use for the style sheet.
