@@ -19,12 +19,12 @@ function decodeCursor(cursor, shape, context) {
 }
 
 /** The query of a list. `position` is the schema of what its cursor holds, such as `[instant, id]`. */
-export const pageQuery = (position) =>
+export const pageQuery = (position, maxCursorLength = 2000) =>
   z.object({
     limit: z.coerce.number(LIMIT).int(LIMIT).min(1, LIMIT).max(100, LIMIT).default(20),
     cursor: z
       .string()
-      .max(2000, CURSOR)
+      .max(maxCursorLength, CURSOR)
       .transform((cursor, context) => decodeCursor(cursor, position, context))
       .optional(),
   });

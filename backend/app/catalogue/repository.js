@@ -1,0 +1,83 @@
+import { sql } from 'kysely';
+import { jsonList } from '#backend/db/json-rows';
+import { raiseRevision } from '#backend/db/revisions';
+import { statement } from '#backend/db/statement';
+import { fold } from '#shared/text';
+
+export const CATALOGUE_REVISION = 'products';
+
+/** Turns a product's fields, as far as they are given, into columns. */
+export function toColumns({ imageUrls, requiresPrescription, active, ...fields }) {
+  return {
+    ...fields,
+    ...(fields.name != null && { foldedName: fold(fields.name) }),
+    ...(imageUrls != null && { imageUrls: JSON.stringify(imageUrls) }),
+    ...(requiresPrescription != null && { requiresPrescription: Number(requiresPrescription) }),
+    ...(active != null && { active: Number(active) }),
+  };
+}
+
+function selectWhereIn(column, selection) {
+  const query = statement((db, { values }) =>
+    selection(db.selectFrom('products')).where(column, 'in', jsonList(db, values, 'text')),
+  );
+  return async (session, values) => {
+    const rows = await query.all(session, { values: JSON.stringify(values) });
+    return new Map(rows.map((row) => [row[column], row]));
+  };
+}
+
+// Each gives a map by what was asked for. Deactivated products are included.
+export const findProductsByIds = selectWhereIn('id', (from) => from.selectAll());
+export const findProductsBySkus = selectWhereIn('sku', (from) => from.selectAll());
+export const findNumbersBySkus = selectWhereIn('sku', (from) => from.select(['sku', 'number']));
+
+export const findProduct = async (session, id) => (await findProductsByIds(session, [id])).get(id);
+
+const changedAfter = statement((db, { revision, number, limit }) =>
+  db
+    .selectFrom('products')
+    .selectAll()
+    .where(sql`(revision, number)`, '>', sql`(${revision}, ${number})`)
+    .orderBy('revision')
+    .orderBy('number')
+    .limit(limit),
+);
+
+/** Products in the order in which they last changed, from just after `position`. */
+export const listChangedProducts = (session, position, limit) =>
+  changedAfter.all(session, { ...position, limit });
+
+/** Every write starts here: writers then take turns, and every server learns of the change. */
+export const startCatalogueChange = (tx) => raiseRevision(tx, CATALOGUE_REVISION);
+
+export const insertProduct = (tx, columns) =>
+  tx.insertInto('products').values(columns).returningAll().executeTakeFirst();
+
+export const updateProductRow = (tx, id, columns) =>
+  tx.updateTable('products').set(columns).where('id', '=', id).returningAll().executeTakeFirst();
+
+const contains = (column, word) =>
+  sql`${column} like ${`%${word.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
+
+/** The back-office's plain search: each word is part of the name, ingredient, SKU or barcode. */
+export function listProducts(session, { q, category, active, cursor, limit }) {
+  let query = session.selectFrom('products').selectAll();
+  const others = sql`lower(sku || ' ' || barcode || ' ' || "activeIngredient")`;
+  for (const word of fold(q).split(/\s+/).filter(Boolean)) {
+    query = query.where((eb) =>
+      eb.or([contains(sql.ref('foldedName'), word), contains(others, word)]),
+    );
+  }
+  if (category) query = query.where('category', '=', category);
+  if (active !== undefined) query = query.where('active', '=', Number(active));
+  if (cursor) {
+    const last = sql`(select "foldedName", number from products where number = ${cursor})`;
+    query = query.where(sql`("foldedName", number)`, '>', last);
+  }
+  return query
+    .orderBy('foldedName')
+    .orderBy('number')
+    .limit(limit + 1)
+    .execute();
+}
