@@ -1,3 +1,4 @@
+import { indexMemberName } from '#backend/back-office/member-names';
 import { locked, statement } from '#backend/db/statement';
 
 const living = (db) => db.selectFrom('members').selectAll().where('deletedAt', 'is', null);
@@ -13,21 +14,26 @@ export const findMemberBy = (session, column, value) =>
   living(session).where(column, '=', value).executeTakeFirst();
 
 /** Answers nothing when the e-mail, tax ID or member number is taken. */
-export const insertMember = (tx, member) =>
-  tx
+export async function insertMember(tx, member) {
+  const row = await tx
     .insertInto('members')
     .values(member)
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
+  if (row) await indexMemberName(tx, row.id, row.name);
+  return row;
+}
 
-export const updateMember = (tx, id, changes) =>
-  tx
+export async function updateMember(tx, id, changes) {
+  if (changes.name !== undefined) await indexMemberName(tx, id, changes.name);
+  return tx
     .updateTable('members')
     .set((eb) => ({ ...changes, revision: eb('revision', '+', 1) }))
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
 
 export const insertResetCode = (tx, code) => tx.insertInto('resetCodes').values(code).execute();
 
