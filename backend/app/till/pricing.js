@@ -5,10 +5,10 @@ export const lineAmount = (line) => line.qty * line.unitPrice;
 /** What a points voucher sees of a line: nothing, if it is on prescription. */
 export const discountableAmount = (line) => (line.requiresPrescription ? 0 : lineAmount(line));
 
-export function earningsOn(total, { pointsPerUnit, cashbackRate }) {
+export function earningsOn(total, { pointsPerHundredUnits, cashbackBasisPoints }) {
   return {
-    pointsEarned: shareOf(total, 1, 100) * pointsPerUnit,
-    cashbackEarned: shareOf(total, cashbackRate, WHOLE),
+    pointsEarned: shareOf(shareOf(total, 1, 100), pointsPerHundredUnits, 100),
+    cashbackEarned: shareOf(total, cashbackBasisPoints, WHOLE),
   };
 }
 

@@ -4,7 +4,7 @@ import { spread, sum } from '#backend/ledger/arithmetic';
 import { earningsOn, priceBasket } from './pricing.js';
 import { keptQuantities, pickLines, priceReturn } from './return-rules.js';
 
-const RATES = { pointsPerUnit: 1, cashbackRate: 300 };
+const RATES = { pointsPerHundredUnits: 100, cashbackBasisPoints: 300 };
 const SEEDED = { seed: 4, numRuns: 2000 };
 
 const line = (unitPrice, qty = 1, more = {}) => ({ sku: 'A', unitPrice, qty, ...more });
@@ -49,7 +49,7 @@ describe('pricing', () => {
   });
 
   it('counts whole units before it applies the rate of points', () => {
-    expect(earningsOn(1099, { pointsPerUnit: 2, cashbackRate: 250 })).toEqual({
+    expect(earningsOn(1099, { pointsPerHundredUnits: 200, cashbackBasisPoints: 250 })).toEqual({
       pointsEarned: 20,
       cashbackEarned: 27,
     });

@@ -1,0 +1,23 @@
+import { DateTime } from 'luxon';
+
+export const DAY_MS = 24 * 60 * 60_000;
+
+const periodFrom = (first) => ({
+  month: first.toFormat('yyyy-MM'),
+  start: first.startOf('month').toMillis(),
+  end: first.endOf('month').toMillis() + 1,
+});
+
+/** The instants at which `"2027-01"` starts and ends in the zone. No month gives no period. */
+export const monthPeriod = (month, zone) => month && periodFrom(DateTime.fromISO(month, { zone }));
+
+/** The `count` months up to the present one, oldest first. */
+export function latestMonths(now, zone, count) {
+  const today = DateTime.fromMillis(now, { zone });
+  return Array.from({ length: count }, (_, index) =>
+    periodFrom(today.minus({ months: count - 1 - index })),
+  );
+}
+
+export const endOfDay = (instant, zone) =>
+  DateTime.fromMillis(instant, { zone }).endOf('day').toMillis();
