@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { adminAccountRoutes } from '#backend/accounts/admin-routes';
 import { accountRoutes } from '#backend/accounts/routes';
 import { backOfficeRoutes } from '#backend/back-office/routes';
@@ -79,5 +80,7 @@ export async function serveApi(api, { club }) {
 
   guardRoutes(api, club);
   for (const addRoutes of DOMAINS) await addRoutes(api, club);
-  api.get('/openapi.json', forAnyone({ hide: true }), () => api.swagger());
+  api.get('/openapi.json', forAnyone({ hide: true, response: { 200: z.looseObject({}) } }), () =>
+    api.swagger(),
+  );
 }

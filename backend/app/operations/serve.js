@@ -10,6 +10,12 @@ function explainListenError(error, { host, port }) {
   return error;
 }
 
+/** A connection that is kept alive after its last answer would hold the server up for a minute. */
+async function finishAndClose(server) {
+  const sweeper = setInterval(() => server.server.closeIdleConnections(), 50);
+  await server.close().finally(() => clearInterval(sweeper));
+}
+
 /** Serves until SIGINT or SIGTERM, then finishes the requests that are under way. */
 export async function serveUntilStopped(club, onListening) {
   const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
@@ -24,6 +30,6 @@ export async function serveUntilStopped(club, onListening) {
     await stopped;
     await stopNightlyJob();
   } finally {
-    await server.close();
+    await finishAndClose(server);
   }
 }

@@ -27,6 +27,7 @@ export const money = z
 /** Takes ISO 8601 with a zone, and gives milliseconds since 1970. */
 export const instant = z.iso
   .datetime({ offset: true, error: 'Give a date and time such as 2027-01-31T09:30:00Z.' })
+  .regex(/^(19[7-9]|2\d\d)\d-/, 'Give a year from 1970 to 2999.')
   .transform(Date.parse);
 
 export const calendarDate = z.iso.date('Enter a real date.');

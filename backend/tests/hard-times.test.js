@@ -1,0 +1,102 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { openDatabase } from '#backend/db/database';
+import { ENGINES } from '#testing/databases';
+import { runCommand } from '#testing/processes';
+import { keepSelling, placeForTest, purchaseIdsOf, serverForTest } from '#testing/scoped';
+import { startPostgres } from '../../scripts/postgres.js';
+
+async function shop(place, options) {
+  const server = await serverForTest(place, options);
+  const unit = await server.addUnit();
+  return { server, till: await server.addTill(unit), member: await server.addMember({ unit }) };
+}
+
+const saleOf = (member, receiptId) => ({
+  receiptId,
+  member: { memberNumber: member.memberNumber },
+  items: [{ sku: 'GOODS', qty: 1, unitPrice: '10.00' }],
+});
+
+describe.each(ENGINES)('on %s', (engine) => {
+  test('shutting down finishes the sale that is under way', async () => {
+    const place = await placeForTest(engine);
+    const { server, till, member } = await shop(place);
+    const sale = request(`${server.url}/api/v1/till/purchases`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${till.key}`,
+        'content-type': 'application/json',
+        expect: '100-continue',
+      },
+    });
+    await once(sale, 'continue');
+    const exited = server.stop();
+    const isListening = () => fetch(`${server.url}/health`).then(Boolean, () => false);
+    await expect.poll(isListening, { timeout: 20_000 }).toBe(false);
+
+    const [answer] = await once(sale.end(JSON.stringify(saleOf(member, 'LATE'))), 'response');
+    expect(answer.resume().statusCode).toBe(201);
+    expect(await exited).toBe(0);
+    const again = await serverForTest(place);
+    expect((await again.as(member.token).get('/me')).pointsBalance).toBe(10);
+  });
+
+  test('a database from a newer version is refused', async () => {
+    const place = await placeForTest(engine);
+    await runCommand(place, ['admin', 'list']);
+    const db = openDatabase({ dataDir: place.env.DATA_DIR, databaseUrl: place.env.DATABASE_URL });
+    const later = { name: '999-from-the-future', timestamp: '2999-01-01T00:00:00.000Z' };
+    await db.write((tx) => tx.insertInto('kysely_migration').values(later).execute());
+    await db.close();
+    const { code, stderr } = await runCommand(place, ['serve']);
+    expect([code, stderr]).toEqual([1, expect.stringMatching(/^This database .* newer version/)]);
+  });
+});
+
+test('a full disk refuses the sale, and keeps every earlier one', async () => {
+  const place = await placeForTest();
+  // A limit on file size fails a write as a full disk does, and needs no rights to set.
+  const command = ['bash', '-c', 'ulimit -f 2500 && exec "$@"', 'bash', process.execPath];
+  const { server, till, member } = await shop(place, { command });
+  const selling = keepSelling(till, member);
+  await expect.poll(() => server.log(), { timeout: 60_000 }).toMatch(/SQLITE_(FULL|IOERR)/);
+  const acknowledged = await selling.stop();
+
+  let refused;
+  for (let n = 0; !refused; n += 1) {
+    const answer = await till.call('POST', '/till/purchases', saleOf(member, `FULL-${n}`));
+    if (answer.status === 201) acknowledged.push(answer.body.id);
+    else refused = answer;
+  }
+  expect([refused.status, refused.body.error.code]).toEqual([503, 'storage_full']);
+  expect((await member.get('/me')).pointsBalance).toBe(acknowledged.length * 10);
+  await server.stop('SIGKILL');
+
+  expect((await runCommand(place, ['audit'])).code).toBe(0);
+  const again = await serverForTest(place);
+  expect((await purchaseIdsOf(again.as(member.token))).sort()).toEqual(acknowledged.sort());
+});
+
+test('losing PostgreSQL gives 503, and the server recovers by itself', async ({ skip }) => {
+  const postgres = await startPostgres();
+  skip(!postgres, 'PostgreSQL is not installed');
+  onTestFinished(() => postgres.remove());
+  const place = await placeForTest();
+  place.env.DATABASE_URL = postgres.url;
+  const { server, till, member } = await shop(place);
+  const health = async () => (await fetch(`${server.url}/health`)).status;
+
+  postgres.halt();
+  expect(await health()).toBe(503);
+  const refused = await till.call('POST', '/till/purchases', saleOf(member, 'OUTAGE'));
+  expect([refused.status, refused.body.error.code]).toEqual([503, 'unavailable']);
+  expect((await member.call('GET', '/me')).status).toBe(503);
+  expect((await runCommand(place, ['audit'])).stderr).toMatch(/^Cannot reach the database/);
+
+  postgres.start();
+  await expect.poll(health, { timeout: 20_000 }).toBe(200);
+  await till.post('/till/purchases', saleOf(member, 'OUTAGE'));
+  expect((await member.get('/me')).pointsBalance).toBe(10);
+});
