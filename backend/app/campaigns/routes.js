@@ -29,7 +29,7 @@ export function campaignRoutes(api, club) {
       params: idParams,
       response: { 200: campaignDetailAnswer },
     }),
-    async ({ params }) => ({ ...(await showCampaign(club, params.id)), products: [] }),
+    ({ params, member }) => showCampaign(club, params.id, member.homeUnitId),
   );
 
   api.get(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { recordFilter } from '#backend/back-office/record-filter';
+import { foundProductAnswer } from '#backend/catalogue/schemas';
 import { instantAnswer } from '#backend/http/answers';
 import { pageQuery } from '#backend/http/paging';
 import { id } from '#shared/schemas/fields';
@@ -25,7 +26,7 @@ const unit = z.object({ id: z.string(), name: z.string(), address: z.string(), c
 
 export const campaignDetailAnswer = campaignAnswer.extend({
   units: z.array(unit),
-  products: z.array(z.any()),
+  products: z.array(foundProductAnswer),
 });
 
 export const adminCampaignAnswer = campaignAnswer.extend({

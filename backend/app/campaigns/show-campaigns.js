@@ -1,3 +1,4 @@
+import { showProducts } from '#backend/catalogue/show-products';
 import { toPage } from '#backend/http/paging';
 import { notFound } from '#backend/http/refusal';
 import { presentCampaign, presentCampaignToAdmin } from './present.js';
@@ -28,7 +29,8 @@ export async function showCampaigns({ db, clock }, list, page) {
   return toPage(campaigns, page.limit, positionOf, (campaign) => presentCampaign(campaign, now));
 }
 
-export async function showCampaign({ db, clock }, id) {
+export async function showCampaign(club, id, homeUnitId) {
+  const { db, clock } = club;
   const now = clock.now();
   const found = await findRunningCampaign(db.read, id, now);
   if (!found) throw notFound('This campaign is not running.', 'campaign_not_found');
@@ -37,6 +39,7 @@ export async function showCampaign({ db, clock }, id) {
   return {
     ...presentCampaign(campaign, now),
     units: units.flatMap(({ active, ...unit }) => (active ? unit : [])),
+    products: await showProducts(club, campaign.productIds, homeUnitId),
   };
 }
 

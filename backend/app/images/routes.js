@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { forAdmin, forAnyone } from '#backend/http/access';
+import { postUpload } from '#backend/back-office/upload';
+import { forAnyone } from '#backend/http/access';
 import { idParams } from '#backend/http/paging';
 import { notFound } from '#backend/http/refusal';
-import { MAX_IMAGE_MEGABYTES } from '#shared/schemas/image';
+import { MAX_IMAGE_MEGABYTES } from '#shared/upload-limits';
 import { findImage } from './repository.js';
 import { storeImage } from './store-image.js';
 
@@ -21,22 +22,17 @@ export function imageRoutes(api, club) {
     },
   );
 
-  api.register(async (uploads) => {
-    uploads.removeAllContentTypeParsers();
-    uploads.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, file) => file);
-    uploads.post(
-      '/admin/images',
-      forAdmin(
-        {
-          summary: `Upload a picture. The body is a JPEG, PNG or WebP file of up to ${MAX_IMAGE_MEGABYTES} MB.`,
-          response: { 201: imageAnswer },
-        },
-        { bodyLimit: MAX_IMAGE_MEGABYTES * 1024 * 1024 },
-      ),
-      async ({ body }, reply) => {
-        const image = await storeImage(club, body);
-        return reply.code(201).send(image);
-      },
-    );
-  });
+  postUpload(
+    api,
+    '/admin/images',
+    {
+      summary: 'Upload a JPEG, PNG or WebP picture',
+      megabytes: MAX_IMAGE_MEGABYTES,
+      response: { 201: imageAnswer },
+    },
+    async ({ file }, reply) => {
+      const image = await storeImage(club, file);
+      return reply.code(201).send(image);
+    },
+  );
 }

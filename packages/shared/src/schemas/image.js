@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { text } from './fields.js';
 
-export const MAX_IMAGE_MEGABYTES = 10;
 export const IMAGE_PATH = '/api/v1/images/';
 
 const ADDRESS = new RegExp(`^(https?://[^\\s/]\\S*|${IMAGE_PATH}[0-9a-f]{32})$`);

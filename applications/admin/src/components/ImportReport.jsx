@@ -1,0 +1,64 @@
+import { Button } from 'react-bootstrap';
+import { countOf, formatCount } from '../services/formats.js';
+import { FieldTable } from './FieldTable.jsx';
+import { Figures } from './Figures.jsx';
+import { Notice } from './Notice.jsx';
+import { Heading } from './Page.jsx';
+
+const PROBLEM_FIELDS = [
+  { name: 'line', label: 'Line' },
+  { name: 'column', label: 'Column' },
+  { name: 'value', label: 'Value' },
+  { name: 'message', label: 'Problem' },
+];
+
+function NextStep({ report: { applied, added, changed, invalid }, onApply }) {
+  if (applied) return <Notice tone="green">The file has been imported.</Notice>;
+  if (added + changed === 0) return <Notice tone="blue">This file would change nothing.</Notice>;
+  return (
+    <div className="d-flex align-items-center mb-4 flex-wrap gap-3">
+      <Button onClick={() => onApply({ skipInvalid: invalid > 0 })}>
+        {invalid > 0 ? `Import, skipping ${countOf(invalid, 'bad row')}` : 'Import'}
+      </Button>
+      Nothing has changed yet.{invalid > 0 && ' You can also correct the file and choose it again.'}
+    </div>
+  );
+}
+
+export function ImportReport({ fileName, report, onApply }) {
+  const { applied, rows, invalid, problems, warnings, ignoredColumns } = report;
+  const counts = {
+    [applied ? 'Added' : 'To add']: report.added,
+    [applied ? 'Changed' : 'To change']: report.changed,
+    Unchanged: report.unchanged,
+    'Bad rows': invalid,
+  };
+  const listedLines = new Set(problems.map(({ line }) => line)).size;
+  return (
+    <>
+      <Heading>
+        {fileName}: {countOf(rows, 'row')}
+      </Heading>
+      <Figures
+        quiet
+        figures={Object.entries(counts).map(([label, count]) => ({
+          label,
+          value: formatCount(count),
+        }))}
+      />
+      {ignoredColumns.length > 0 && (
+        <Notice tone="amber">
+          These columns are unknown, and are ignored: {ignoredColumns.join(', ')}.
+        </Notice>
+      )}
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="amber">
+          {warning}
+        </Notice>
+      ))}
+      <NextStep report={report} onApply={onApply} />
+      {invalid > 0 && <FieldTable label="Bad rows" fields={PROBLEM_FIELDS} records={problems} />}
+      {listedLines < invalid && <p>Only the first {countOf(listedLines, 'bad row')} are listed.</p>}
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+export function Notice({ tone, children }) {
+  return (
+    <div
+      role={tone === 'red' ? 'alert' : undefined}
+      className={`tone-${tone} text-break mb-3 rounded p-3`}
+    >
+      {children}
+    </div>
+  );
+}
+
+export const Failure = ({ error }) => error && <Notice tone="red">{error.message}</Notice>;

@@ -1,0 +1,1 @@
+export const Pill = ({ tone, children }) => <span className={`pill tone-${tone}`}>{children}</span>;

@@ -1,0 +1,91 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { Button, Form } from 'react-bootstrap';
+import { useListState } from '../hooks/useListState.js';
+import { reading } from '../services/api.js';
+import { FieldTable } from './FieldTable.jsx';
+import { Loaded } from './Loaded.jsx';
+import { SearchBox } from './SearchBox.jsx';
+
+const PAGE_SIZE = 25;
+
+function Pager({ cursors, nextCursor, busy, onTurn }) {
+  if (cursors.length === 0 && !nextCursor) return null;
+  const button = { variant: 'outline-primary', size: 'sm' };
+  return (
+    <nav aria-label="Pages" className="d-flex align-items-center justify-content-end gap-3">
+      <Button
+        {...button}
+        disabled={cursors.length === 0}
+        onClick={() => onTurn(cursors.slice(0, -1))}
+      >
+        Previous
+      </Button>
+      Page {cursors.length + 1}
+      <Button
+        {...button}
+        disabled={!nextCursor}
+        onClick={() => busy || onTurn([...cursors, nextCursor])}
+      >
+        Next
+      </Button>
+    </nav>
+  );
+}
+
+/**
+ * A list on the server, page by page. `searchBy` adds a search box, and `inactive`, the word for a
+ * record that is switched off, adds a filter. With `opens`, each row leads to its own page.
+ */
+export function RecordList({ path, params, searchBy, inactive, opens, empty, ...table }) {
+  const [list, changeList] = useListState();
+  const { q, active, cursors } = list;
+  const wanted = { q: q || undefined, active: active || undefined, cursor: cursors.at(-1) };
+  const query = useQuery({
+    ...reading(path, { ...params, ...wanted, limit: PAGE_SIZE }),
+    placeholderData: keepPreviousData,
+  });
+
+  return (
+    <>
+      {searchBy && (
+        <div className="d-flex mb-3 gap-2">
+          <SearchBox
+            label={`Search by ${searchBy}`}
+            value={q}
+            onSearch={(text) => changeList({ q: text })}
+          />
+          {inactive && (
+            <Form.Select
+              aria-label="Status"
+              className="w-auto"
+              value={active ?? ''}
+              onChange={({ target }) => changeList({ active: target.value })}
+            >
+              <option value="">All</option>
+              <option value="true">Active</option>
+              <option value="false">{inactive}</option>
+            </Form.Select>
+          )}
+        </div>
+      )}
+      <Loaded query={query}>
+        {({ items, nextCursor }) => (
+          <div aria-busy={query.isPlaceholderData}>
+            <FieldTable
+              {...table}
+              records={items}
+              empty={q || active ? 'Nothing matches. Try other words, or clear the search.' : empty}
+              linkOf={opens && (({ id }) => ({ to: id, state: { parentList: list } }))}
+            />
+            <Pager
+              cursors={cursors}
+              nextCursor={nextCursor}
+              busy={query.isPlaceholderData}
+              onTurn={(turned) => changeList({ cursors: turned })}
+            />
+          </div>
+        )}
+      </Loaded>
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { toDecimal, typedToCents } from '@pharmacy-club/shared/money';
+import { DateTime } from 'luxon';
+import { Form } from 'react-bootstrap';
+import { formatCount, formatInstant, formatMoney } from '../services/formats.js';
+import { Unreadable } from './form-values.js';
+
+const control = (attributes) =>
+  function Input({ field, ...input }) {
+    return (
+      <Form.Control
+        autoComplete="off"
+        isInvalid={input['aria-invalid']}
+        {...attributes}
+        {...field.attributes}
+        {...input}
+      />
+    );
+  };
+
+const unlessEmpty = (read) => (typed, club) =>
+  typed.trim() === '' ? null : read(typed.trim(), club);
+
+export const text = { Input: control() };
+
+export const textOrNull = { ...text, toWire: unlessEmpty(String) };
+
+export const longText = { Input: control({ as: 'textarea', rows: 4 }) };
+
+export const email = { Input: control({ type: 'email', autoComplete: 'username' }) };
+
+export const password = (autoComplete) => ({ Input: control({ type: 'password', autoComplete }) });
+
+const numberLike = (pattern, problem) => ({
+  Input: control(),
+  numeric: true,
+  show: formatCount,
+  toWire: unlessEmpty((typed) => {
+    if (!pattern.test(typed)) throw new Unreadable(problem);
+    return Number(typed.replace(',', '.'));
+  }),
+});
+
+export const wholeNumber = numberLike(/^\d+$/, 'Enter a whole number, in digits only.');
+
+export const decimal = numberLike(/^-?\d+([.,]\d+)?$/, 'Enter a number such as -2.59.');
+
+export const money = {
+  Input: control({ inputMode: 'decimal' }),
+  numeric: true,
+  show: formatMoney,
+  toWire(typed) {
+    const cents = typedToCents(typed.trim() || '0');
+    if (cents === null) throw new Unreadable('Enter an amount with at most two decimal places.');
+    return toDecimal(cents);
+  },
+};
+
+export const instant = {
+  Input: control({ type: 'datetime-local', max: '9999-12-31T23:59' }),
+  hint: ({ timeZone }) => `Club time: ${timeZone}`,
+  show: (value, club) => <span className="text-nowrap">{formatInstant(value, club)}</span>,
+  toForm: (value, { timeZone }) =>
+    value ? DateTime.fromISO(value, { zone: timeZone }).toFormat("yyyy-MM-dd'T'HH:mm") : '',
+  toWire: unlessEmpty((typed, { timeZone }) =>
+    DateTime.fromISO(typed, { zone: timeZone }).toUTC().toISO(),
+  ),
+};
+
+export const yesNo = {
+  ownLabel: true,
+  toForm: Boolean,
+  Input: ({ field, value, ...input }) => (
+    <Form.Check label={field.label} checked={value} {...input} />
+  ),
+};
+
+export const Options = ({ labels }) =>
+  Object.entries(labels).map(([value, label]) => (
+    <option key={value} value={value}>
+      {label}
+    </option>
+  ));
+
+/** `labels` maps each value to its words. The first is the default. */
+export const choice = (labels) => ({
+  show: (value) => labels[value],
+  toForm: (value) => value ?? Object.keys(labels)[0],
+  toWire: (value) => value || null,
+  Input: ({ field, ...input }) => (
+    <Form.Select {...field.attributes} {...input}>
+      <Options labels={labels} />
+    </Form.Select>
+  ),
+});

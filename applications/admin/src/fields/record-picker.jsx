@@ -1,0 +1,78 @@
+import { palette } from '@pharmacy-club/shared/palette';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import Select from 'react-select';
+import { useDebounced } from '../hooks/useDebounced.js';
+import { reading } from '../services/api.js';
+
+const theme = (base) => ({
+  ...base,
+  borderRadius: 12,
+  spacing: { ...base.spacing, controlHeight: 44 },
+  colors: {
+    ...base.colors,
+    primary: palette.skyDeep,
+    primary25: palette.skyTint,
+    neutral10: palette.skyTint,
+    neutral20: palette.outline,
+    neutral30: palette.outline,
+    neutral40: palette.muted,
+    neutral50: palette.muted,
+  },
+});
+
+export const UNITS = {
+  path: '/admin/units',
+  placeholder: 'Search the units',
+  labelOf: ({ name, address, city }) => [name, address, city].filter(Boolean).join(', '),
+};
+
+export const PRODUCTS = {
+  path: '/admin/products',
+  placeholder: 'Search the products',
+  labelOf: ({ name, requiresPrescription }) =>
+    requiresPrescription ? `${name} (prescription)` : name,
+};
+
+/** Picks active records out of thousands, by searching on the server. Its value is whole records. */
+export function RecordPicker({ source, id, field, ...select }) {
+  const [text, setText] = useState('');
+  const [open, setOpen] = useState(false);
+  const q = useDebounced(text);
+  const found = useQuery({
+    ...reading(source.path, { q, active: true }),
+    placeholderData: keepPreviousData,
+    enabled: open,
+  });
+  const current = q === text && !found.isPlaceholderData && !found.isPending;
+  return (
+    <Select
+      inputId={id}
+      theme={theme}
+      placeholder={source.placeholder}
+      isClearable={field?.optional}
+      // Enter must never pick from the answer to an earlier search.
+      options={current ? found.data?.items : []}
+      isLoading={open && !current}
+      filterOption={null}
+      getOptionValue={(record) => record.id}
+      getOptionLabel={source.labelOf}
+      noOptionsMessage={() => found.error?.message ?? 'Nothing matches.'}
+      onInputChange={(typed) => setText(typed)}
+      onMenuOpen={() => setOpen(true)}
+      onMenuClose={() => setOpen(false)}
+      {...select}
+    />
+  );
+}
+
+export const oneOf = (source) => ({
+  Input: (input) => <RecordPicker source={source} {...input} />,
+  toForm: () => null,
+  toWire: (record) => record?.id ?? null,
+});
+
+export const severalOf = (source) => ({
+  Input: (input) => <RecordPicker source={source} isMulti {...input} />,
+  toWire: (records) => records.map(({ id }) => id),
+});

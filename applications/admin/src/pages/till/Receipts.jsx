@@ -1,0 +1,53 @@
+import { FieldTable } from '../../components/FieldTable.jsx';
+import { Heading } from '../../components/Page.jsx';
+import { AskingButton } from '../../components/Question.jsx';
+import { money, wholeNumber } from '../../fields/plain-types.jsx';
+import { useChange } from '../../hooks/useChange.js';
+import { formatMoney } from '../../services/formats.js';
+
+function Return({ till, receipt, onReturned }) {
+  const { receiptId } = receipt;
+  const giveBack = useChange(async () => {
+    const { refund } = await till.post('returns', { receiptId, returnId: `${receiptId}-BACK` });
+    onReturned({ ...receipt, refund });
+  }, 'Returned');
+  return (
+    <AskingButton
+      label="Return"
+      title="Return everything on this receipt?"
+      size="sm"
+      change={giveBack}
+    >
+      What it earned is taken back, and what its vouchers cost is given back.
+    </AskingButton>
+  );
+}
+
+export function Receipts({ till, onReturned }) {
+  const fields = [
+    { name: 'receiptId', label: 'Receipt' },
+    { name: 'total', label: 'Paid', type: money },
+    { name: 'pointsEarned', label: 'Points earned', type: wholeNumber },
+    { name: 'cashbackEarned', label: 'Cashback earned', type: money },
+    {
+      label: 'Return',
+      show: (receipt, club) =>
+        receipt.refund ? (
+          `${formatMoney(receipt.refund, club)} handed back`
+        ) : (
+          <Return till={till} receipt={receipt} onReturned={onReturned} />
+        ),
+    },
+  ];
+  return (
+    <>
+      <Heading>Receipts</Heading>
+      <FieldTable
+        label="Receipts"
+        fields={fields}
+        records={till.receipts}
+        empty="Nothing has been sold at this till yet."
+      />
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { campaigns } from './campaigns.jsx';
+import { partners } from './partners.js';
+import { products } from './products.jsx';
+import { units } from './units.js';
+import { voucherTypes } from './voucher-types.js';
+
+/**
+ * Each gets a list and a form from its `fields`. Those with a `column` number are in the table, in
+ * that order, and those with a `type` are in the form. `switchOff` words the `active` flag.
+ */
+export const RESOURCES = [units, products, campaigns, partners, voucherTypes];

@@ -1,0 +1,46 @@
+import { createBrowserRouter } from 'react-router';
+import { Entrance } from './layouts/Entrance.jsx';
+import { AccountPage } from './pages/AccountPage.jsx';
+import { ChangesPage } from './pages/ChangesPage.jsx';
+import { ImportPage } from './pages/ImportPage.jsx';
+import { MemberPage } from './pages/MemberPage.jsx';
+import { MembersPage } from './pages/MembersPage.jsx';
+import { CrashPage, MissingPage } from './pages/Mishaps.jsx';
+import { OverviewPage } from './pages/OverviewPage.jsx';
+import { EditRecordPage, NewRecordPage } from './pages/RecordPage.jsx';
+import { ResourcePage } from './pages/ResourcePage.jsx';
+import { StockPage } from './pages/StockPage.jsx';
+import { TermsPage } from './pages/TermsPage.jsx';
+import { TillPage } from './pages/till/TillPage.jsx';
+import { TillKeysPage } from './pages/TillKeysPage.jsx';
+import { RESOURCES } from './resources/index.js';
+
+// The key keeps one resource's search and form from carrying over to the next.
+const routesOf = (resource) => ({
+  path: resource.path,
+  children: [
+    { index: true, element: <ResourcePage key={resource.path} resource={resource} /> },
+    { path: 'new', element: <NewRecordPage key={resource.path} resource={resource} /> },
+    { path: ':id', element: <EditRecordPage key={resource.path} resource={resource} /> },
+  ],
+});
+
+const pages = [
+  { index: true, Component: OverviewPage },
+  ...RESOURCES.map(routesOf),
+  { path: 'members', Component: MembersPage },
+  { path: 'members/:id', Component: MemberPage },
+  { path: 'stock', Component: StockPage },
+  { path: 'import', Component: ImportPage },
+  { path: 'till-keys', Component: TillKeysPage },
+  { path: 'terms', Component: TermsPage },
+  { path: 'changes', Component: ChangesPage },
+  { path: 'account', Component: AccountPage },
+  { path: 'till', Component: TillPage },
+  { path: '*', Component: MissingPage },
+];
+
+export const router = createBrowserRouter(
+  [{ Component: Entrance, ErrorBoundary: CrashPage, children: pages }],
+  { basename: '/admin' },
+);

@@ -1,0 +1,20 @@
+import { DateTime } from 'luxon';
+
+export const formatCount = (count) => Number(count).toLocaleString();
+
+export const countOf = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Takes the wire's decimal string, which Intl formats without rounding it through a float. */
+export const formatMoney = (amount, { currency }, options) =>
+  new Intl.NumberFormat(undefined, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: 2,
+    ...options,
+  }).format(amount);
+
+export const formatInstant = (instant, { timeZone }) =>
+  DateTime.fromISO(instant, { zone: timeZone }).toLocaleString(DateTime.DATETIME_MED);
+
+export const formatCalendarDate = (date) =>
+  DateTime.fromISO(date).toLocaleString(DateTime.DATE_MED);

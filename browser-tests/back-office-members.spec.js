@@ -1,0 +1,113 @@
+import { expect, expectAccessible, screenshot } from './support/fixtures.js';
+import { test } from './support/office.js';
+
+test('a member is found, adjusted, given a reset code and has their tax ID released', async ({
+  club,
+  office,
+  openOffice,
+  page,
+  unit,
+}) => {
+  const member = await club.addMember({ name: 'Zoë <b>x</b>', unit });
+  await club.addMember({ name: 'Other Member' });
+  await (await club.addTill(unit)).sell(member, '120.00');
+  await openOffice('/members');
+  await page.getByRole('searchbox').fill('zoe');
+  await expect(office.row('Other Member')).toHaveCount(0);
+  await office.follow('Zoë <b>x</b>');
+  await expect(office.figure('Cashback')).toHaveText('$3.60');
+
+  await office.fill({ Amount: '1,000', Reason: 'A thousand' });
+  await office.press('Adjust');
+  await expect(office.field('Amount')).toHaveAttribute('aria-invalid', 'true');
+  await office.field('Balance').selectOption('Cashback');
+  await office.fill({ Amount: '-1,10', Reason: 'Scanned twice' });
+  await office.press('Adjust');
+  await expect(office.figure('Cashback')).toHaveText('$2.50');
+  await expect(office.row('Scanned twice')).toContainText('-$1.10');
+  await expect(office.field('Amount')).toBeEmpty();
+
+  await office.confirm('Release tax ID');
+  await expect(office.figure('Tax ID')).toHaveText('Released');
+
+  await office.confirm('Issue reset code');
+  const code = await office.dialog.getByRole('code').textContent();
+  const reset = { email: member.email, code, password: 'a new password' };
+  expect((await club.anyone.post('/auth/password-resets', reset)).member.id).toBe(member.id);
+  await office.press('Done');
+
+  await office.goTo('Overview');
+  await expect(office.figure('Members')).toContainText(/^2/);
+  await expect(office.figure('Points owed')).toContainText(/^120/);
+  await expect(office.figure('Cashback owed')).toContainText(/^\$2\.50/);
+});
+
+test('the front page counts money in vouchers as owed, and lists debts written off', async ({
+  club,
+  member,
+  office,
+  openOffice,
+  unit,
+}) => {
+  const till = await club.addTill(unit);
+  await till.sell(member, '100.00');
+  await member.post('/me/vouchers', { cashbackAmount: '2.00' });
+  const leaver = await club.addMember();
+  await till.sell(leaver, '50.00', { receiptId: 'GONE' });
+  await leaver.delete('/me', { password: leaver.password });
+  await till.post('/till/returns', { receiptId: 'GONE', returnId: 'BACK' });
+
+  await openOffice('/');
+  await expect(office.figure('Cashback owed')).toHaveText('$3.00$2.00 of it in active vouchers');
+  await expect(office.figure('Written off')).toContainText('$1.50and 50 points');
+  await expect(office.row('GONE')).toContainText('$1.50');
+});
+
+test('outside the demo there is no till page', async ({ openOffice, page }) => {
+  await openOffice('/till');
+  await expect(page.getByRole('heading', { name: 'There is no such page' })).toBeVisible();
+});
+
+test.describe('in the demo', () => {
+  test.use({ clubOptions: { demo: true } });
+
+  test('the till sells, takes a voucher and returns, through the till API', async ({
+    club,
+    member,
+    office,
+    openOffice,
+    page,
+  }) => {
+    const balances = async () => {
+      const { pointsBalance, cashbackBalance } = await member.get('/me');
+      return [pointsBalance, cashbackBalance];
+    };
+    await club.addProduct({ name: 'Thermometer', price: '60.00' });
+    await openOffice('/');
+    await office.goTo('Demo till');
+    await office.pick('Unit', 'Harbour');
+    await office.press('Open till');
+    await office.pick('Add a product', 'Thermometer');
+    await office.press('One more Thermometer');
+    await office.press('Card of Test Member');
+    await expect(office.figure('Test earns')).toHaveText('120 points, $3.60');
+    await office.press('Pay');
+    await expect(office.row('$120.00')).toContainText('$3.60');
+    expect(await balances()).toEqual([120, '3.60']);
+
+    const { code } = await member.post('/me/vouchers', { cashbackAmount: '3.60' });
+    await office.pick('Add a product', 'Thermometer');
+    await office.fill({ 'Voucher codes': 'AAAAAAAAAA' });
+    await expect(page.getByRole('alert')).toBeVisible();
+    await office.fill({ 'Voucher codes': code.toLowerCase() });
+    await expect(office.figure('To pay')).toHaveText('$56.40');
+    await expectAccessible(page);
+    await screenshot(page, 'office-till-sale');
+    await office.press('Pay');
+
+    await office.press('Return', office.row('$56.40'));
+    await office.press('Return', office.dialog);
+    await expect(page.getByText('$56.40 handed back')).toBeVisible();
+    expect(await balances()).toEqual([120, '3.60']);
+  });
+});

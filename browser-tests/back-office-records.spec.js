@@ -1,0 +1,222 @@
+import { addAdmin, setAdminPassword } from '#backend/accounts/admins';
+import { expect, expectAccessible, screenshot } from './support/fixtures.js';
+import { test } from './support/office.js';
+
+const csv = (...lines) => ({
+  name: 'list.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from(lines.join('\n')),
+});
+
+test('a unit gets hours and a special date, and is closed and reopened', async ({
+  club,
+  office,
+  openOffice,
+  page,
+  unit,
+}) => {
+  const stored = () => club.admin.get(`/admin/units/${unit.id}`);
+  await openOffice('/units');
+  await office.follow('Harbour');
+  await office.fill({ Monday: 'mornings', Latitude: '95', City: '' });
+  await office.press('Save');
+  await expect(page.getByRole('alert')).toHaveText([
+    'Fill this in.',
+    'A latitude is a number from -90 to 90.',
+    'The hours for Monday cannot be read.',
+  ]);
+  await expect(office.field('City')).toBeFocused();
+  await expectAccessible(page);
+  await screenshot(page, 'office-unit-errors');
+
+  await office.fill({
+    Monday: '8:30-13:00, 19:00-2:00',
+    Sunday: '',
+    Latitude: '51,5',
+    City: 'Bath',
+  });
+  await office.press('Add a special date');
+  await office.fill({
+    'Date of special date 1': '2031-12-25',
+    'Note of special date 1': 'Christmas',
+  });
+  // Someone else changes another field meanwhile.
+  await club.admin.patch(`/admin/units/${unit.id}`, { phone: '0117 000' });
+  await office.press('Save');
+  await office.announced('Saved');
+  const saved = await stored();
+  expect(saved).toMatchObject({ city: 'Bath', lat: 51.5, phone: '0117 000' });
+  expect(saved.specialHours).toEqual([{ date: '2031-12-25', spans: [], note: 'Christmas' }]);
+  expect(saved.hours.filter(({ day }) => day < 2)).toEqual([
+    { day: 1, open: '08:30', close: '13:00' },
+    { day: 1, open: '19:00', close: '02:00' },
+  ]);
+
+  await office.confirm('Close unit');
+  await office.announced('Closed');
+  await office.follow('Units');
+  await expect(office.row('Bath')).toContainText('Closed');
+  await office.follow('Harbour');
+  await office.confirm('Reopen unit');
+  await office.announced('Active again');
+  expect(await stored()).toEqual(saved);
+});
+
+test('a list searches, filters and pages, and is found again as it was left', async ({
+  club,
+  office,
+  openOffice,
+  page,
+}) => {
+  for (let number = 10; number < 40; number += 1) {
+    await club.admin.post('/admin/partners', {
+      name: `Gym ${number}`,
+      benefit: 'A towel',
+      active: number !== 12,
+    });
+  }
+  await club.admin.post('/admin/partners', { name: 'Pool', benefit: 'A swim' });
+  const search = page.getByRole('searchbox');
+  await openOffice('/partners');
+  await search.fill('pool');
+  await expect(office.row('Gym')).toHaveCount(0);
+  await search.fill('gym');
+  await expect(office.row('Gym')).toHaveCount(25);
+  await office.press('Next');
+  await office.follow('Gym 39');
+  await office.fill({ Benefit: 'Two towels' });
+  await office.press('Save');
+  await office.announced('Saved');
+  await office.follow('Partners');
+  await expect(office.row('Gym 39')).toContainText('Two towels');
+  await expect(search).toHaveValue('gym');
+
+  await page.getByLabel('Status').selectOption('Deactivated');
+  await expect(office.row('Gym')).toHaveText([/Gym 12/]);
+  await search.fill('nothing');
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+  await office.goTo('Partners');
+  await expect(search).toBeEmpty();
+});
+
+test('typed text outlives a refusal, a lost server, a lapsed sign-in and a stray click', async ({
+  club,
+  office,
+  page,
+}) => {
+  const login = { email: 'owner@example.com', password: 'first password' };
+  await addAdmin(club.club, login.email, login.password);
+  await club.addProduct({ sku: 'TAKEN' });
+  await page.goto('/admin/products/new');
+  await office.signIn(login);
+  await office.fill({ Name: 'Gauze', SKU: 'TAKEN', Price: '1.50' });
+  await office.field('Pictures').setInputFiles({ ...csv('no picture'), name: 'photo.jpg' });
+  await expect(page.getByRole('alert')).toContainText('not a picture');
+  await office.press('Save');
+  await expect(office.field('SKU')).toHaveAccessibleDescription(/SKU/);
+
+  await office.fill({ SKU: 'FREE' });
+  await page.context().setOffline(true);
+  await office.press('Save');
+  await expect(page.getByText('The server did not answer')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await page.getByRole('link', { name: 'Members' }).click();
+  await expectAccessible(page);
+  await office.press('Keep editing');
+
+  await setAdminPassword(club.club, login.email, 'second password');
+  await office.press('Save');
+  await expect(office.dialog).toContainText('Please sign in again');
+  await screenshot(page, 'office-sign-in-again');
+  await office.signIn({ ...login, password: 'second password' });
+  await expect(office.dialog).toBeHidden();
+  await office.press('Save');
+  await expect(page.getByRole('heading', { name: 'Gauze' })).toBeVisible();
+});
+
+test('an import shows what would change and each bad row, and then applies', async ({
+  club,
+  office,
+  openOffice,
+  page,
+}) => {
+  await club.addProduct({ sku: 'OLD', name: 'Old name' });
+  await openOffice('/products');
+  await office.follow('Import a file');
+  await office.field('File').setInputFiles(csv('name,price', 'Gauze,1'));
+  await expect(page.getByRole('alert')).toContainText('sku');
+
+  await office
+    .field('File')
+    .setInputFiles(
+      csv('sku,name,price,shelf', 'OLD,New name,2.50,1', 'A,Gauze,1.50,2', 'B,Tape,<b>x</b>,3'),
+    );
+  await expect(office.figure('To add')).toHaveText('1');
+  await expect(office.figure('To change')).toHaveText('1');
+  await expect(office.row('<b>x</b>')).toContainText('4price');
+  await expect(page.getByText('are ignored: shelf')).toBeVisible();
+  expect((await club.admin.get('/admin/products')).items).toMatchObject([{ name: 'Old name' }]);
+  await expectAccessible(page);
+  await screenshot(page, 'office-import-preview');
+
+  await office.press('Import, skipping 1 bad row');
+  await expect(page.getByText('The file has been imported.')).toBeVisible();
+  await office.goTo('Products');
+  await expect(office.row(/Gauze|New name/)).toHaveCount(2);
+});
+
+test('a campaign says how many will get its message, and sends it once', async ({
+  club,
+  member,
+  office,
+  openOffice,
+  page,
+}) => {
+  await member.patch('/me', { campaignPushOptIn: true });
+  await club.addMember();
+  const { id } = await club.admin.post('/admin/campaigns', {
+    title: 'Sun care',
+    body: '20% off',
+    startsAt: '2000-01-01T00:00:00Z',
+    endsAt: '2999-01-01T00:00:00Z',
+  });
+  await openOffice(`/campaigns/${id}`);
+  await expect(page.getByText('1 opted-in member')).toBeVisible();
+  await office.confirm('Send message');
+  await expect(page.getByText('Sent to 1 member on')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send message' })).toHaveCount(0);
+  expect((await member.get('/me/messages')).items).toMatchObject([{ campaignId: id }]);
+});
+
+test('a till key is shown once, works, and stops when it is revoked', async ({
+  club,
+  member,
+  office,
+  openOffice,
+  page,
+}) => {
+  await openOffice('/till-keys');
+  await office.pick('Unit', 'Harbour');
+  await office.press('Create key');
+  const key = await office.dialog.getByRole('code').textContent();
+  await expectAccessible(page);
+  await screenshot(page, 'office-new-key');
+  await office.press('Done');
+  await expect(page.getByText(key)).toHaveCount(0);
+
+  const basket = { member: { taxId: member.taxId }, items: [{ sku: 'A', qty: 1, unitPrice: 1 }] };
+  const quote = async () => (await club.as(key).call('POST', '/till/quotes', basket)).status;
+  expect(await quote()).toBe(200);
+  await office.confirm('Revoke');
+  await expect(office.row('Harbour')).toContainText('Revoked');
+  expect(await quote()).toBe(401);
+});
+
+test('new terms reach the app', async ({ club, office, openOffice, page }) => {
+  await openOffice('/terms');
+  await office.fill({ Text: 'Be kind.' });
+  await office.press('Publish');
+  await expect(page.getByRole('heading', { name: 'Version 2' })).toBeVisible();
+  expect(await club.anyone.get('/club/terms')).toEqual({ version: 2, text: 'Be kind.' });
+});
