@@ -40,8 +40,10 @@ function numberParts(cell) {
 const significant = (fraction) => (fraction.length === 3 ? fraction : fraction.replace(/0+$/, ''));
 
 export const decimal = readBy((cell) => {
-  const parts = numberParts(cell);
-  return parts && Number(`${parts.sign}${parts.whole}.${parts.fraction}`);
+  // A longitude near Greenwich is often exported as -5E-05.
+  const [, digits, exponent = ''] = /^(.*?)(e[+-]\d{1,2})?$/is.exec(cell);
+  const parts = numberParts(digits);
+  return parts && Number(`${parts.sign}${parts.whole}.${parts.fraction}${exponent}`);
 }, 'Write a number such as 53.48 or 53,48.');
 
 export const wholeNumber = readBy((cell) => {

@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { withBestHeader } from './header.js';
 import { ImportFileError, tooLarge } from './import-file-error.js';
@@ -21,27 +21,37 @@ function cellText(value) {
   return String(value ?? '');
 }
 
-function unpackedSize(bytes) {
+function unpack(bytes) {
   let size = 0;
-  const countAndSkip = (entry) => {
-    size += entry.originalSize;
-    return false;
+  const filter = ({ name, originalSize }) => {
+    if (!/\.(xml|rels)$/.test(name)) return false;
+    size += originalSize;
+    if (size <= MAX_UNPACKED_WORKBOOK_BYTES) return true;
+    throw tooLarge(
+      `The workbook unpacks to over ${MAX_UNPACKED_WORKBOOK_BYTES / MEGABYTE} MB. Save it as CSV.`,
+    );
   };
-  unzipSync(bytes, { filter: countAndSkip });
-  return size;
+  return unzipSync(bytes, { filter });
+}
+
+/** The library reads a cell that shows #N/A as empty, which would clear a field. Retyped, it is text. */
+function withErrorsAsText(parts) {
+  for (const name of Object.keys(parts).filter((each) => each.includes('worksheets/'))) {
+    const xml = Buffer.from(parts[name]).toString();
+    parts[name] = Buffer.from(xml.replace(/(<[\w:]*c\s[^<>]*\bt=)"e"/g, '$1"str"'));
+  }
+  return Buffer.from(zipSync(parts, { level: 0 }));
 }
 
 async function readSheets(bytes) {
   try {
-    if (unpackedSize(bytes) <= MAX_UNPACKED_WORKBOOK_BYTES) return await readExcelFile(bytes);
-  } catch {
+    return await readExcelFile(withErrorsAsText(unpack(bytes)));
+  } catch (error) {
+    if (error instanceof ImportFileError) throw error;
     throw new ImportFileError(
       'The file is not a readable .xlsx workbook. Save it again as .xlsx or CSV.',
     );
   }
-  throw tooLarge(
-    `The workbook unpacks to over ${MAX_UNPACKED_WORKBOOK_BYTES / MEGABYTE} MB. Save it as CSV.`,
-  );
 }
 
 function* inBatches(rows) {

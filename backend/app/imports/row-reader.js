@@ -1,4 +1,5 @@
 const UNREADABLE = '\uFFFD';
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|CALC!)$/;
 const INVISIBLE = /[\u200B\uFEFF]/g;
 
 /** Trimmed, without what copying and pasting leaves behind. Accents are composed, as typed ones are. */
@@ -50,6 +51,8 @@ export function createRowReader(header, schemas, { required, uniqueBy }) {
         if (needed) message = 'This cell must be filled in.';
       } else if (value.includes(UNREADABLE)) {
         message = 'Some letters are unreadable. Save the file as "CSV UTF-8".';
+      } else if (FORMULA_ERROR.test(value)) {
+        message = "This cell holds a formula's error instead of a value.";
       } else {
         const result = schema.safeParse(value);
         values[name] = result.data;

@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
@@ -140,6 +140,22 @@ test("a workbook's numbers and dates are read as shown, with a warning about cod
   ]);
   expect(warnings).toEqual([expect.stringContaining('sku holds numbers')]);
   expect(problems).toMatchObject([{ line: 3, column: 'sku' }]);
+});
+
+test("a formula's error is a bad row, never an empty cell", async () => {
+  const parts = unzipSync(
+    await workbook([
+      ['sku', 'fullName', 'price'],
+      ['1', 'Looked up', 12345],
+    ]),
+  );
+  const sheet = 'xl/worksheets/sheet1.xml';
+  parts[sheet] = strToU8(
+    strFromU8(parts[sheet]).replace(/<c r="C2".*?<\/c>/, '<c r="C2" t="e"><v>#N/A</v></c>'),
+  );
+  expect((await read(zipSync(parts))).problems).toMatchObject([
+    { line: 2, column: 'price', value: '#N/A' },
+  ]);
 });
 
 test.each([

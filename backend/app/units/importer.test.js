@@ -18,7 +18,7 @@ describeOnEachDatabase('importing units', (club) => {
     await importLines(
       `${BASIC},lat,lng,${WEEK}`,
       '0071,A,1 Way,Leeds,"53,8",-1.55,"14:00-17:30,8:30-13:00",19:00 - 2:00,24H,CLOSED,,,10:00-00:00',
-      '0072,B,2 Way,Leeds,,,,,,,,,',
+      '0072,B,"Unit 3\r\n2  Way",Leeds,,,,,,,,,',
       `0073,C,3 Way,Leeds,,${',closed'.repeat(7)}`,
     );
     expect(await unitCoded('0071')).toMatchObject({
@@ -33,7 +33,11 @@ describeOnEachDatabase('importing units', (club) => {
         { day: 3, open: '00:00', close: '00:00' },
       ],
     });
-    expect(await unitCoded('0072')).toMatchObject({ lat: null, hours: null });
+    expect(await unitCoded('0072')).toMatchObject({
+      address: 'Unit 3, 2 Way',
+      lat: null,
+      hours: null,
+    });
     expect((await unitCoded('0073')).hours).toEqual([]);
   });
 

@@ -1,5 +1,6 @@
 import { raiseRevision } from '#backend/db/revisions';
 import { conflict, invalidField } from '#backend/http/refusal';
+import { cancelVouchersOfUnits } from '#backend/vouchers/cancel-unit-vouchers';
 import { findUnitByCode, upsertUnits } from './repository.js';
 import { HALF_A_POSITION, isClosing, missingCoordinate } from './unit-rules.js';
 
@@ -19,10 +20,7 @@ export async function saveUnits(club, tx, changes) {
     changes.map(({ after }) => after),
   );
   const closingIds = changes.filter(isClosing).map(({ after }) => after.id);
-  if (closingIds.length > 0) {
-    const { cancelVouchersOfUnits } = await import('#backend/vouchers/cancel-unit-vouchers');
-    await cancelVouchersOfUnits(club, tx, closingIds);
-  }
+  if (closingIds.length > 0) await cancelVouchersOfUnits(club, tx, closingIds);
 }
 
 /** Checks and stores one unit from the back-office. */

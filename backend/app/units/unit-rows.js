@@ -9,11 +9,17 @@ const DAY_COLUMNS = DAY_NAMES.map((name) => name.toLowerCase());
 
 const dayCell = cells.readBy(parseDayText, DAY_TEXT_HINT).pipe(daySpans);
 
+/** A cell that was typed over several lines, as addresses often are, becomes one line. */
+const oneLine = (schema, joiner = ' ') =>
+  schema
+    .transform((text) => text.replace(/,? *[\r\n]\s*/g, joiner).replace(/\s+/g, ' '))
+    .pipe(schema);
+
 export const UNIT_COLUMNS = {
   code: cells.code,
-  name: unitFields.name,
-  address: unitFields.address,
-  city: unitFields.city,
+  name: oneLine(unitFields.name),
+  address: oneLine(unitFields.address, ', '),
+  city: oneLine(unitFields.city),
   lat: cells.decimal.pipe(unitFields.lat),
   lng: cells.decimal.pipe(unitFields.lng),
   phone: unitFields.phone,
