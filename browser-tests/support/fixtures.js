@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { startStandIn } from '#testing/stand-in';
 
 export { expect };
-export { expectAccessible, expectNoSidewaysScroll, screenshot, enlargeText } from './screens.js';
+export * from './screens.js';
 
 export const test = base.extend({
   /** Options for the stand-in: `test.use({ clubOptions: { demo: true, env: { ... } } })`. */

@@ -3,7 +3,12 @@ import { expect } from '@playwright/test';
 const PRESCRIBED = { category: 'Antibiotics', requiresPrescription: true };
 
 const PRODUCTS = {
-  amoxicillin250: { ...PRESCRIBED, name: 'AMOXICILLIN 250MG CAPSULE', activeIngredient: 'AMOXICILLIN', price: '6.20' },
+  amoxicillin250: {
+    ...PRESCRIBED,
+    name: 'AMOXICILLIN 250MG CAPSULE',
+    activeIngredient: 'AMOXICILLIN',
+    price: '6.20',
+  },
   amoxicillin500: {
     ...PRESCRIBED,
     name: 'AMOXICILLIN 500MG CAPSULE',
@@ -23,7 +28,10 @@ const PRODUCTS = {
 
 /** Adds a few products, and gives them by the keys above. */
 export async function addShelf(club) {
-  const added = Object.entries(PRODUCTS).map(async ([key, fields]) => [key, await club.addProduct(fields)]);
+  const added = Object.entries(PRODUCTS).map(async ([key, fields]) => [
+    key,
+    await club.addProduct(fields),
+  ]);
   return Object.fromEntries(await Promise.all(added));
 }
 
@@ -41,7 +49,7 @@ export async function expectCards(page, patterns) {
       all
         .map((card) => ({ box: card.getBoundingClientRect(), text: card.innerText }))
         .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
-        .map(({ text }) => text.replace(/\u200b/g, '').replace(/\s+/g, ' ')),
+        .map(({ text }) => text.replace(/[\u200b\u00ad]/g, '').replace(/\s+/g, ' ')),
     );
   await expect.poll(drawn).toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
 }

@@ -40,3 +40,13 @@ export async function screenshot(page, name) {
   const folder = process.env.SCREENSHOT_DIR;
   if (folder) await page.screenshot({ path: path.join(folder, `${name}.png`) });
 }
+
+/** Waits for `landmark`, then checks the screen's layout and accessibility, and pictures it. */
+export async function inspectScreen(page, name, landmark) {
+  await expect(landmark).toBeVisible();
+  await screenshot(page, name);
+  await expectNoSidewaysScroll(page);
+  await expectAccessible(page);
+}
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });

@@ -4,7 +4,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { tokenVault } from '@shared/session/token-vault';
 import { useSession } from '@shared/session/store';
 import { hideToast } from '@shared/utils/toast';
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
@@ -19,8 +26,8 @@ export const club = global.standIn;
 const routes = getMockContext(path.join(__dirname, '../../app'));
 
 /** Ends the app as the system would. What is on disk stays. */
-export function closeApp() {
-  cleanup();
+export async function closeApp() {
+  await cleanupAsync();
   hideToast();
   useSession.getState().closeCache?.();
 }
@@ -30,7 +37,7 @@ afterEach(closeApp);
 
 /** Starts the whole app at `route`. Without `member`, the phone's session stays as it is. */
 export async function openApp(route = '/', { member } = {}) {
-  closeApp();
+  await closeApp();
   if (member) {
     await tokenVault.write(member.token);
     await AsyncStorage.setItem('session:member-id', member.id);

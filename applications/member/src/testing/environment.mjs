@@ -11,6 +11,8 @@ export default class PhoneAndClubEnvironment extends TestEnvironment {
 
   async setup() {
     await super.setup();
+    // The app's long timers, such as the cache's clean-up, must not keep Jest running.
+    this.global.setTimeout = (...timer) => setTimeout(...timer).unref();
     this.global.NodeWebSocket = WebSocket;
     this.global.standIn = { restart: (options) => this.restartClub(options) };
     await this.restartClub();

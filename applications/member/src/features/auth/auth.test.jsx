@@ -20,10 +20,10 @@ test('acceptance 1: a new member registers, picks a unit and sees 0 points and 0
   await tap('Join the club');
 
   await arriveAt('/choose-unit');
-  await tap(/Harbour/);
+  await tap(/^Harbour/);
   await arriveAt('/');
-  expect(await screen.findAllByText('$0.00')).not.toHaveLength(0);
-  expect(screen.getByText(/^0( points)?$/)).toBeOnTheScreen();
+  expect(await screen.findByTestId('cashback-balance')).toHaveTextContent('$0.00');
+  expect(screen.getByTestId('points-balance')).toHaveTextContent('0');
 
   const credentials = { email: 'new@example.com', password: 'correct horse' };
   const { member } = await club.anyone.post('/auth/sign-in', credentials);

@@ -1,13 +1,9 @@
-import dayjs from 'dayjs';
 import { View } from 'react-native';
 import { useOnline } from '../hooks/useOnline';
-import { formatDateTime, formatTime } from '../utils/format';
+import { formatUpdatedAt } from '../utils/format';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-const updatedAt = (instant) =>
-  dayjs().isSame(instant, 'day') ? formatTime(instant) : formatDateTime(instant);
 
 /** Says how old a query's data is, whenever it may be out of date. Otherwise shows nothing. */
 export function Freshness({ query, className = '' }) {
@@ -20,7 +16,7 @@ export function Freshness({ query, className = '' }) {
     >
       <Icon name={online ? 'alert-outline' : 'wifi-off'} size={18} tone="amber" />
       <Text variant="small" weight="medium" tone="amber" className="flex-1 py-2 pr-2">
-        {online ? 'Could not refresh' : 'Offline'} · Updated at {updatedAt(query.dataUpdatedAt)}
+        {online ? 'Could not refresh' : 'Offline'} · {formatUpdatedAt(query.dataUpdatedAt)}
       </Text>
       {online && (
         <Button

@@ -1,17 +1,26 @@
-import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { api } from '../api/client';
 import { beginSession, useSession, useSignedIn } from './store';
 
 export const memberKey = ['member'];
 
-const newerOf = (known, answer) =>
-  known?.revision > answer.revision ? known : replaceEqualDeep(known, answer);
+const newerOf = (known, answer) => (known?.revision > answer.revision ? known : answer);
+
+/**
+ * Only what was learnt while the call was on its way can be newer than its answer. An earlier copy
+ * with a higher revision means that the server was restored from a backup, and the server wins.
+ */
+async function fetchMember({ client, signal }) {
+  const before = client.getQueryData(memberKey);
+  const answer = await api.get('/me', { signal });
+  const known = client.getQueryData(memberKey);
+  return known?.revision === before?.revision ? answer : newerOf(known, answer);
+}
 
 export function useMemberQuery() {
   return useQuery({
     queryKey: memberKey,
-    queryFn: ({ signal }) => api.get('/me', { signal }),
-    structuralSharing: newerOf,
+    queryFn: fetchMember,
     enabled: useSignedIn(),
     meta: { persist: true },
   });

@@ -48,6 +48,8 @@ export function keepSavingQueries(queryClient, memberId) {
   return cache.subscribe(({ query }) => {
     const { data, dataUpdatedAt: updatedAt, dataUpdateCount } = query.state;
     if (!query.meta?.persist || data === undefined) return;
+    // The disk is read only at start, so what is saved must also stay in memory.
+    if (query.gcTime !== Infinity) query.setOptions({ ...query.options, gcTime: Infinity });
     if (savedCounts.get(query) === dataUpdateCount) return;
     savedCounts.set(query, dataUpdateCount);
     const saved = { format: FORMAT, queryKey: query.queryKey, updatedAt, data: firstPages(data) };

@@ -41,6 +41,9 @@ export const formatDate = (instant) => formatInstant(instant, DAY);
 export const formatTime = (instant) => formatInstant(instant, CLOCK);
 export const formatDateTime = (instant) => formatInstant(instant, { ...DAY, ...CLOCK });
 
+export const formatUpdatedAt = (instant) =>
+  `Updated at ${dayjs().isSame(instant, 'day') ? formatTime(instant) : formatDateTime(instant)}`;
+
 // A calendar date or a time of day has no zone. Reading and showing it in UTC never shifts it.
 const formatZoneless = (iso, options) => formatInstant(`${iso}Z`, { ...options, timeZone: 'UTC' });
 
