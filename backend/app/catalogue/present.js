@@ -2,7 +2,8 @@ import { strengthLabel } from '#backend/search/text/strength-label';
 import { tokenize } from '#backend/search/text/tokenize';
 import { toDecimal } from '#shared/money';
 
-export const presentProduct = (row, strength = strengthLabel(tokenize(row.name))) => ({
+/** What a product is found by. */
+export const presentIdentity = (row, strength) => ({
   id: row.id,
   sku: row.sku,
   barcode: row.barcode || null,
@@ -11,9 +12,18 @@ export const presentProduct = (row, strength = strengthLabel(tokenize(row.name))
   category: row.category,
   description: row.description,
   activeIngredient: row.activeIngredient,
+});
+
+/** What can change without changing how a product is found. */
+export const presentOffer = (row) => ({
   price: toDecimal(row.price),
   imageUrls: JSON.parse(row.imageUrls),
   requiresPrescription: Boolean(row.requiresPrescription),
+});
+
+export const presentProduct = (row) => ({
+  ...presentIdentity(row, strengthLabel(tokenize(row.name))),
+  ...presentOffer(row),
 });
 
 export const presentForAdmin = (row) => ({ ...presentProduct(row), active: Boolean(row.active) });

@@ -11,6 +11,7 @@ export function toColumns({ imageUrls, requiresPrescription, active, ...fields }
   return {
     ...fields,
     ...(fields.name != null && { foldedName: fold(fields.name) }),
+    ...(fields.activeIngredient != null && { foldedIngredient: fold(fields.activeIngredient) }),
     ...(imageUrls != null && { imageUrls: JSON.stringify(imageUrls) }),
     ...(requiresPrescription != null && { requiresPrescription: Number(requiresPrescription) }),
     ...(active != null && { active: Number(active) }),
@@ -57,17 +58,15 @@ export const insertProduct = (tx, columns) =>
 export const updateProductRow = (tx, id, columns) =>
   tx.updateTable('products').set(columns).where('id', '=', id).returningAll().executeTakeFirst();
 
-const contains = (column, word) =>
-  sql`${column} like ${`%${word.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
+const holdsWord = (word) =>
+  sql`("foldedName" || ' ' || "foldedIngredient" || ' ' || lower(sku) || ' ' || lower(barcode))
+    like ${`%${word.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
 
 /** The back-office's plain search: each word is part of the name, ingredient, SKU or barcode. */
 export function listProducts(session, { q, category, active, cursor, limit }) {
   let query = session.selectFrom('products').selectAll();
-  const others = sql`lower(sku || ' ' || barcode || ' ' || "activeIngredient")`;
   for (const word of fold(q).split(/\s+/).filter(Boolean)) {
-    query = query.where((eb) =>
-      eb.or([contains(sql.ref('foldedName'), word), contains(others, word)]),
-    );
+    query = query.where(holdsWord(word));
   }
   if (category) query = query.where('category', '=', category);
   if (active !== undefined) query = query.where('active', '=', Number(active));

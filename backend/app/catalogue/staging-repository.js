@@ -12,6 +12,7 @@ const DEFAULTS = {
   description: '',
   barcode: '',
   activeIngredient: '',
+  foldedIngredient: '',
   imageUrls: '[]',
   price: 0,
   requiresPrescription: 0,

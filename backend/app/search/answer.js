@@ -1,4 +1,6 @@
-import { levelIn, momentIn, toAvailability, trustedSince } from '#backend/stock/levels';
+import { LRUCache } from 'lru-cache';
+import { toInstant } from '#backend/http/answers';
+import { levelIn, momentIn, shownLevel, toAvailability, trustedSince } from '#backend/stock/levels';
 import { fold } from '#shared/text';
 import { compareText } from './index/sorted.js';
 import { matchProducts } from './match.js';
@@ -7,10 +9,17 @@ import { selectPage } from './select-page.js';
 
 const NO_SUCH_CATEGORY = -1;
 
+const UNREPORTED = JSON.stringify(toAvailability(undefined));
+
+// A unit reports many products at one moment, and writing a date costs more than finding them.
+const writtenMoments = new LRUCache({ max: 10_000, memoMethod: toInstant });
+
 function availabilityJson(packed, since) {
-  const record =
-    packed === undefined ? undefined : { level: levelIn(packed), updatedAt: momentIn(packed) };
-  return JSON.stringify(toAvailability(record, since));
+  if (packed === undefined) return UNREPORTED;
+  const updatedAt = momentIn(packed);
+  const level = shownLevel({ level: levelIn(packed), updatedAt }, since);
+  const written = writtenMoments.get(updatedAt) ?? writtenMoments.memo(updatedAt);
+  return `{"level":"${level}","updatedAt":"${written}"}`;
 }
 
 /** The answer to a search as JSON text, joined from each product's ready-made JSON. */
@@ -29,7 +38,8 @@ export function answerSearch({ clock, settings }, index, shelf, query) {
 
   const items = slots.map((slot) => {
     const availability = availabilityJson(shelf.packedOf(index.numbers[slot]), since);
-    return `${index.products[slot].json},"availability":${availability},"match":"${matches.match}"}`;
+    const { identityJson, offerJson } = index.products[slot];
+    return `{${identityJson},${offerJson},"availability":${availability},"match":"${matches.match}"}`;
   });
   const rest = JSON.stringify({ nextCursor: next && encodeSearchCursor(next), ...matches.guesses });
   return `{"items":[${items.join(',')}],${rest.slice(1)}`;

@@ -49,8 +49,8 @@ export function createLiveIndex({ db, log }) {
 
   return {
     /** The index, with the latest edits unless they would keep the caller waiting. */
-    async get() {
-      const revision = await storedRevision();
+    async get(knownRevision) {
+      const revision = knownRevision ?? (await storedRevision());
       while (revision > loadedRevision) {
         startCatchingUp(revision);
         if (!(await briefWait)) break;

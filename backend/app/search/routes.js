@@ -1,4 +1,5 @@
 import { forMember } from '#backend/http/access';
+import { requireShelf } from '#backend/stock/read-stock';
 import { createShelfCache } from '#backend/stock/shelf-cache';
 import { answerSearch, listCategories } from './answer.js';
 import { keepRunning } from './keep-running.js';
@@ -20,10 +21,10 @@ export async function searchRoutes(api, club) {
       response: { 200: searchAnswer },
     }),
     async ({ query, member }, reply) => {
-      const [index, shelf] = await Promise.all([
-        liveIndex.get(),
-        shelves.shelfOf(query.unitId || member.homeUnitId),
-      ]);
+      const unitId = query.unitId || member.homeUnitId;
+      const stored = unitId ? await requireShelf(club.db.read, unitId) : undefined;
+      const index = await liveIndex.get(stored?.catalogueRevision);
+      const shelf = await shelves.asOf(stored);
       reply.type('application/json; charset=utf-8');
       return answerSearch(club, index, shelf, query);
     },

@@ -1,7 +1,7 @@
 import { fieldIn, idIn, ownerIn } from './index/product-index.js';
 import { MAX_TERMS } from './terms.js';
 import { FIELD } from './text/describe-product.js';
-import { WHOLE_PRODUCT } from './text/ingredients.js';
+import { WHOLE_PRODUCT } from './text/owners.js';
 
 // By field, for a prefix and then for a whole word.
 const WEIGHTS = Int32Array.from(

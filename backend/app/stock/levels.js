@@ -25,9 +25,12 @@ export function momentOf({ updatedAt }, now) {
 export const trustedSince = (now, { stockUnknownAfterDays }) =>
   now - stockUnknownAfterDays * DAY_MS;
 
+export const shownLevel = (record, since) =>
+  record?.updatedAt >= since ? record.level : 'unknown';
+
 /** `record` is `{level, updatedAt}`, or undefined where the unit never reported the product. */
 export const toAvailability = (record, since) => ({
-  level: record?.updatedAt >= since ? record.level : 'unknown',
+  level: shownLevel(record, since),
   updatedAt: toInstant(record?.updatedAt),
 });
 

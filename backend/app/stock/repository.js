@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { CATALOGUE_REVISION } from '#backend/catalogue/repository';
 import { cell, jsonList, jsonRows } from '#backend/db/json-rows';
 import { statement } from '#backend/db/statement';
 
@@ -25,10 +26,16 @@ const shelvesOfUnits = (db) =>
     .select(['units.id as unitId', 'shelves.number', 'shelves.revision', 'importedRevision']);
 
 const shelfOfUnit = statement((db, { unitId }) =>
-  shelvesOfUnits(db).where('units.id', '=', unitId),
+  shelvesOfUnits(db)
+    .leftJoin('revisions', (join) => join.on('revisions.name', '=', sql.lit(CATALOGUE_REVISION)))
+    .select('revisions.value as catalogueRevision')
+    .where('units.id', '=', unitId),
 );
 
-/** Undefined for an unknown unit. `number` is null until the unit first reports stock. */
+/**
+ * Undefined for an unknown unit. `number` is null until the unit first reports stock. The
+ * catalogue's revision comes along, so that one query tells a search whether its memory is current.
+ */
 export const findShelf = (session, unitId) => shelfOfUnit.first(session, { unitId });
 
 export const listShelves = (session) =>

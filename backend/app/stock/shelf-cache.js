@@ -2,7 +2,6 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { readRevision } from '#backend/db/revisions';
 import { STOCK_IMPORTS_REVISION } from './batch-repository.js';
-import { requireShelf } from './read-stock.js';
 import { listRowsSince, listShelves } from './repository.js';
 import { loadShelf, Shelf } from './shelf.js';
 
@@ -10,7 +9,7 @@ const MAX_BYTES = 200 * 2 ** 20;
 const EMPTY = new Shelf();
 
 /**
- * Units' stock in memory. Every use first reads the shelf's revision from the database, so that no
+ * Units' stock in memory. Every use names the revision that the database has just given, so that no
  * answer is older than an update that any server has acknowledged.
  */
 export function createShelfCache({ db }) {
@@ -34,7 +33,9 @@ export function createShelfCache({ db }) {
     return { revision, shelf };
   }
 
+  /** `stored` is what `findShelf` gave, or undefined for no unit. */
   async function asOf(stored) {
+    if (!stored?.number) return EMPTY;
     const { number, revision } = stored;
     let held = cache.get(number);
     // A load that was already under way may have started before this revision.
@@ -51,11 +52,7 @@ export function createShelfCache({ db }) {
   }
 
   return {
-    async shelfOf(unitId) {
-      if (!unitId) return EMPTY;
-      const stored = await requireShelf(db.read, unitId);
-      return stored.number === null ? EMPTY : asOf(stored);
-    },
+    asOf,
 
     /** At the start and after each import, loads the shelves before a member has to wait for one. */
     async warm(isStopped) {

@@ -1,4 +1,4 @@
-import { presentProduct } from '#backend/catalogue/present';
+import { presentIdentity, presentOffer } from '#backend/catalogue/present';
 import { compactCode, fold } from '#shared/text';
 import { describeProduct, FIELD } from '../text/describe-product.js';
 import { compareText, mergeSorted } from './sorted.js';
@@ -14,10 +14,10 @@ const MIN_WASTED_SLOTS = 1000;
 
 /** Names sort with their numbers by size, so that 5 mg comes before 10 mg. */
 const toSortKey = (foldedName) =>
-  foldedName.replace(
-    /(?<![.,\d])\d+/g,
-    (digits) => String.fromCharCode(47 + digits.length) + digits,
-  );
+  foldedName.replace(/(?<![.,\d])\d+/g, (digits) => `${Math.min(digits.length, 9)}${digits}`);
+
+/** Without its braces, for an answer to join with others. */
+const toJsonFields = (fields) => JSON.stringify(fields).slice(1, -1);
 
 /**
  * The catalogue in memory. Each version of a product takes a new slot, by which the lists here are
@@ -38,9 +38,12 @@ export class ProductIndex {
   places = new Int32Array(0);
   slotsByName = new Int32Array(0);
   slotsByNumber = new Map();
+  /** By folded name. */
   categories = new Map();
+  #sortKeys = [];
   #slotsByCode = new Map();
   #stagedByName = this.slotsByName;
+  #stagedOffers = new Map();
   #publishedSlots = 0;
 
   /** True once replaced versions outweigh current ones, and a fresh index would be worth building. */
@@ -49,24 +52,26 @@ export class ProductIndex {
   }
 
   stage(rows) {
-    const { products } = this;
-    const slots = rows.map((row) => this.#add(row));
+    const slots = rows.filter((row) => !this.#stageOffer(row)).map((row) => this.#add(row));
+    if (slots.length === 0) return;
+    const { numbers } = this;
+    const keys = this.#sortKeys;
+    const byName = (a, b) => compareText(keys[a], keys[b]) || numbers[a] - numbers[b];
+    this.#stagedByName = mergeSorted(this.#stagedByName, slots, byName);
     this.vocabulary.sort();
-    this.#stagedByName = mergeSorted(
-      this.#stagedByName,
-      slots,
-      (a, b) =>
-        compareText(products[a].sortKey, products[b].sortKey) || this.numbers[a] - this.numbers[b],
-    );
   }
 
   publish() {
+    for (const [product, offerJson] of this.#stagedOffers) product.offerJson = offerJson;
+    this.#stagedOffers.clear();
+    if (this.#publishedSlots === this.products.length) return;
+
     for (let slot = this.#publishedSlots; slot < this.products.length; slot += 1) {
       const replaced = this.slotsByNumber.get(this.numbers[slot]);
       if (replaced !== undefined) {
         this.#count(replaced, -1);
         this.isOnSale[replaced] = false;
-        this.products[replaced] = null;
+        this.products[replaced] = this.#sortKeys[replaced] = null;
       }
       this.slotsByNumber.set(this.numbers[slot], slot);
       this.isOnSale[slot] = this.products[slot].active;
@@ -86,6 +91,17 @@ export class ProductIndex {
     return slots === undefined ? [] : [slots].flat().filter((slot) => this.isOnSale[slot]);
   }
 
+  /** A new price needs no new slot, which makes a whole price list quick to take in. */
+  #stageOffer(row) {
+    const product = this.products[this.slotsByNumber.get(row.number)];
+    if (!product || product.isOutdated) return false;
+    product.isOutdated =
+      product.active !== Boolean(row.active) ||
+      product.identityJson !== toJsonFields(presentIdentity(row, product.strength));
+    if (!product.isOutdated) this.#stagedOffers.set(product, toJsonFields(presentOffer(row)));
+    return !product.isOutdated;
+  }
+
   #add(row) {
     const slot = this.products.length;
     const { keys, isCombination, titleLength, strength } = describeProduct(row);
@@ -102,26 +118,35 @@ export class ProductIndex {
     this.isCombination.push(isCombination);
     this.isOnSale.push(false);
     this.categoryIds.push(category.id);
+    this.#sortKeys.push(toSortKey(row.foldedName));
     this.products.push({
       active: Boolean(row.active),
+      isOutdated: false,
       category,
-      sortKey: toSortKey(row.foldedName),
-      // Left open, for an answer to add the availability and the match.
-      json: row.active ? JSON.stringify(presentProduct(row, strength)).slice(0, -1) : null,
+      strength,
+      identityJson: toJsonFields(presentIdentity(row, strength)),
+      offerJson: toJsonFields(presentOffer(row)),
     });
-    for (const code of new Set([row.sku, row.barcode].map(compactCode))) {
-      const others = this.#slotsByCode.get(code);
-      if (code) this.#slotsByCode.set(code, others === undefined ? slot : [others, slot].flat());
-    }
+    this.#addCode(row.sku, slot);
+    if (row.barcode) this.#addCode(row.barcode, slot);
     return slot;
   }
 
+  /** Most codes name one product, and a list for each would weigh more than the code. */
+  #addCode(code, slot) {
+    const key = compactCode(code);
+    const others = this.#slotsByCode.get(key);
+    if (key === '' || others === slot) return;
+    this.#slotsByCode.set(key, others === undefined ? slot : [...new Set([others, slot].flat())]);
+  }
+
+  /** Spellings that differ only in case or accents are one category, named by the latest. */
   #categoryNamed(name) {
     const key = fold(name);
-    if (!this.categories.has(key)) {
-      this.categories.set(key, { id: this.categories.size, name, productCount: 0 });
-    }
-    return Object.assign(this.categories.get(key), name && { name });
+    const category = this.categories.get(key) ?? { id: this.categories.size, productCount: 0 };
+    category.name = name;
+    this.categories.set(key, category);
+    return category;
   }
 
   /** The words of a deactivated product stay reserved, so that they are never corrected. */

@@ -23,4 +23,4 @@ export function mergeSorted(sorted, additions, compare) {
   return merged;
 }
 
-export const compareText = (a, b) => (a < b ? -1 : Number(a > b));
+export const compareText = (a, b) => (a === b ? 0 : a < b ? -1 : 1);

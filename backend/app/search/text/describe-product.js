@@ -1,4 +1,4 @@
-import { assignOwners, WHOLE_PRODUCT } from './ingredients.js';
+import { assignOwners, WHOLE_PRODUCT } from './owners.js';
 import { strengthLabel } from './strength-label.js';
 import {
   concentrationKey,
