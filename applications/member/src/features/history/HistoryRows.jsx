@@ -1,9 +1,9 @@
+import { SumLine } from '@features/wallet/SumLine';
 import { Badge, Card, Text } from '@shared/components';
-import { useLargeText } from '@shared/hooks/useLargeText';
+
 import { useMoney } from '@shared/hooks/useMoney';
 import { formatDate, formatDateTime, formatPoints } from '@shared/utils/format';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
 const RETURNED = { part: 'Partly returned', whole: 'Returned' };
 
@@ -12,18 +12,10 @@ export function ReturnedBadge({ purchase }) {
   return label ? <Badge label={label} tone="amber" icon="keyboard-return" /> : null;
 }
 
-function HistoryRow({ title, value, tone = 'ink', href, children }) {
-  const layout = useLargeText() ? '' : 'flex-row justify-between gap-3';
+function HistoryRow({ title, value, tone, href, children }) {
   return (
     <Card className="mb-2 gap-0.5 py-3" onPress={href ? () => router.push(href) : undefined}>
-      <View className={layout}>
-        <Text weight="medium" tone="ink" className="shrink">
-          {title}
-        </Text>
-        <Text weight="semibold" tone={tone}>
-          {value}
-        </Text>
-      </View>
+      <SumLine label={title} value={value} tone={tone} strong />
       {children}
     </Card>
   );

@@ -2,7 +2,7 @@ import { SumLine } from '@features/wallet/SumLine';
 import { asDeduction, isZero } from '@features/wallet/wallet-words';
 import { Card, QueryView, Row, RowGroup, Screen, Section, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
-import { formatDate, formatDateTime, formatNumber, formatPoints } from '@shared/utils/format';
+import { formatDate, formatDateTime, formatNumber } from '@shared/utils/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { usePurchase } from './history-queries';
@@ -56,7 +56,7 @@ function Purchase({ purchase }) {
   return (
     <>
       <View className="gap-1">
-        <Text variant="title">{unitName}</Text>
+        <Text variant="heading">{unitName}</Text>
         <Text variant="small" tone="muted">
           {formatDateTime(date)} · Receipt {receiptId}
         </Text>
@@ -66,7 +66,7 @@ function Purchase({ purchase }) {
       <Section title="You earned">
         <Card className="gap-3">
           <SumLine label="Cashback" value={money(purchase.cashbackEarned)} tone="green" />
-          <SumLine label="Points" value={formatPoints(purchase.pointsEarned)} tone="green" />
+          <SumLine label="Points" value={formatNumber(purchase.pointsEarned)} tone="green" />
         </Card>
       </Section>
       {vouchers.length > 0 && (

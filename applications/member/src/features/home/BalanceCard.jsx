@@ -6,7 +6,7 @@ import { Button, Icon, Skeleton, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useNow } from '@shared/hooks/useNow';
 import { useOnline } from '@shared/hooks/useOnline';
-import { formatNumber, formatDateTime } from '@shared/utils/format';
+import { formatNumber, formatUpdatedAt } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { Platform, Pressable, View } from 'react-native';
 
@@ -18,12 +18,12 @@ function Age({ query }) {
   const online = useOnline();
   const heard = useHeardRevision();
   if (!online || query.isError) return null;
-  const live = heard !== null && (heard <= query.data.revision || query.isFetchedAfterMount);
+  const live = heard !== null && heard <= query.data.revision;
   return (
     <View aria-live="off" className="flex-row items-center gap-1.5">
       {live && <View className="h-2 w-2 rounded-full bg-green-tint" />}
       <Text variant="caption" tone="white">
-        {live ? 'Up to date' : `Updated at ${formatDateTime(query.dataUpdatedAt)}`}
+        {live ? 'Up to date' : formatUpdatedAt(query.dataUpdatedAt)}
       </Text>
     </View>
   );
@@ -59,9 +59,7 @@ function Figures({ query }) {
         </Text>
         <Age query={query} />
       </View>
-      <Figure variant="display" testID="cashback-balance" maxFontSizeMultiplier={1.5}>
-        {money(wallet.cashbackBalance)}
-      </Figure>
+      <Figure testID="cashback-balance">{money(wallet.cashbackBalance)}</Figure>
       <LatestEarning earning={wallet.latestEarning} />
       <View className="mt-4 flex-row items-center border-t border-white/20 pt-3">
         <View className="flex-1 flex-row flex-wrap gap-x-4 gap-y-2">
@@ -104,7 +102,7 @@ function MissingFigures({ query }) {
         Cashback balance
       </Text>
       <View className="opacity-40">
-        <Skeleton className="my-1.5 h-10 w-40 rounded-xl" />
+        <Skeleton className="my-2 h-10 w-40 rounded-xl" />
         <Skeleton className="h-7 w-56 rounded-2xl" />
         <Skeleton className="mb-1 mt-7 h-12 rounded-xl" />
       </View>

@@ -5,6 +5,7 @@ import { BelowZeroNotice } from '@features/wallet/BelowZeroNotice';
 import { useWallet } from '@features/wallet/wallet-query';
 import { Freshness, Screen, Section, Text } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
+import { useLargeText } from '@shared/hooks/useLargeText';
 import { useNow } from '@shared/hooks/useNow';
 import { useMember } from '@shared/session/member';
 import { useQueryClient } from '@tanstack/react-query';
@@ -15,12 +16,13 @@ import { Shortcuts } from './Shortcuts';
 import { HeldInVouchers, NextExpiry } from './WalletNotes';
 
 function Greeting({ name }) {
+  const variant = useLargeText() ? 'body' : 'title';
   const hour = new Date(useNow()).getHours();
   const partOfDay = hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening';
   return (
-    <Text variant="title" weight="medium" tone="text" numberOfLines={3}>
+    <Text variant={variant} role="heading" weight="medium" tone="text" numberOfLines={2}>
       Good {partOfDay},{' '}
-      <Text variant="title" role="none" weight="bold" tone="blue">
+      <Text variant={variant} role="none" weight="bold" tone="blue">
         {name.split(/\s/)[0]}
       </Text>
     </Text>
@@ -33,19 +35,21 @@ export function HomeScreen() {
   const { name, homeUnit } = useMember();
   const query = useWallet();
   const wallet = query.data;
+  // With large text the pill would push the balance out of sight. The card below says the same.
+  const roomForPill = !useLargeText();
   return (
     <Screen
       tab
       title={clubName}
       search={{
         placeholder: 'Search medicines and products',
-        onPress: () => router.navigate('/search'),
+        onPress: () => router.navigate('/search?focus=1'),
       }}
       onRefresh={() => queryClient.invalidateQueries()}
     >
       <View className="gap-2">
         <Greeting name={name} />
-        <HomeUnitPill unit={homeUnit} />
+        {roomForPill && <HomeUnitPill unit={homeUnit} />}
       </View>
       <Freshness query={query} />
       <BalanceCard query={query} />

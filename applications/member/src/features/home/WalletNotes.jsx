@@ -1,8 +1,8 @@
 import { VoucherTicket } from '@features/vouchers/VoucherTicket';
-import { describeExpiry, isZero } from '@features/wallet/wallet-words';
+import { isZero } from '@features/wallet/wallet-words';
 import { Row, RowGroup, Section, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
-import { formatPoints } from '@shared/utils/format';
+import { formatDate, formatPoints } from '@shared/utils/format';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
 
@@ -36,7 +36,8 @@ export function NextExpiry({ expiry }) {
       <Row
         icon="timer-sand"
         tone={soon ? 'amber' : undefined}
-        title={describeExpiry(expiry)}
+        title={`Next to expire: ${formatPoints(expiry.points)}`}
+        subtitle={`On ${formatDate(expiry.expiresAt)}`}
         onPress={() => router.navigate('/vouchers')}
       />
     </RowGroup>

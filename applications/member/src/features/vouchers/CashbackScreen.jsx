@@ -98,9 +98,7 @@ function CashbackForm({ wallet }) {
         <Text weight="medium" tone="white">
           Available to use
         </Text>
-        <Figure variant="display" maxFontSizeMultiplier={1.5}>
-          {money(balance)}
-        </Figure>
+        <Figure>{money(balance)}</Figure>
       </ClubPanel>
       {possible && <AmountField form={form} balance={balance} />}
       <FullNotice wallet={wallet} />

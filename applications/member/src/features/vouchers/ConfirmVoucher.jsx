@@ -9,17 +9,18 @@ import { useRef, useState } from 'react';
 import { requestVoucher } from './request-voucher';
 import { voucherKey, voucherTypesKey } from './voucher-queries';
 
-function Conflict({ error, order }) {
-  const money = useMoney();
-  const { data: wallet, isError } = useWallet();
-  const balance = order.typeId ? formatPoints(wallet.pointsBalance) : money(wallet.cashbackBalance);
+const balanceFor = (order, wallet, money) =>
+  order.typeId ? formatPoints(wallet.pointsBalance) : money(wallet.cashbackBalance);
+
+function Conflict({ error, before, now }) {
   return (
-    <>
-      <Notice role="alert" tone="amber">
-        {error.message}
-      </Notice>
-      {!isError && <Notice icon="wallet-outline">Your balance is now {balance}.</Notice>}
-    </>
+    <Notice
+      role="alert"
+      tone="amber"
+      title={before !== now && `Your balance changed from ${before} to ${now}`}
+    >
+      {error.message} Nothing was taken for this request.
+    </Notice>
   );
 }
 
@@ -28,7 +29,8 @@ export function ConfirmVoucher({ title, order, confirmLabel, children, onMade, o
   const queryClient = useQueryClient();
   const online = useOnline();
   const { data: wallet } = useWallet();
-  const [heldBefore] = useState(wallet.activeVouchers);
+  const [walletBefore] = useState(wallet);
+  const money = useMoney();
   const tries = useRef(0);
   const sending = useRef(false);
 
@@ -49,7 +51,7 @@ export function ConfirmVoucher({ title, order, confirmLabel, children, onMade, o
   });
 
   function show(voucher) {
-    if (heldBefore.some(({ id }) => id === voucher.id)) {
+    if (walletBefore.activeVouchers.some(({ id }) => id === voucher.id)) {
       showToast('You were not charged again.', { title: 'This voucher was already made' });
     }
     onMade(voucher);
@@ -77,7 +79,15 @@ export function ConfirmVoucher({ title, order, confirmLabel, children, onMade, o
       onConfirm={confirm}
       onCancel={onClose}
     >
-      {conflict ? <Conflict error={error} order={order} /> : children}
+      {conflict ? (
+        <Conflict
+          error={error}
+          before={balanceFor(order, walletBefore, money)}
+          now={balanceFor(order, wallet, money)}
+        />
+      ) : (
+        children
+      )}
       {request.isIdle && <OfflineNotice>Making a voucher needs a connection.</OfflineNotice>}
       {unanswered && (
         <Notice role="alert" tone="amber" title="Not confirmed yet">

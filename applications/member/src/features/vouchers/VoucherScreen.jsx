@@ -1,4 +1,5 @@
 import { ClubPanel } from '@features/wallet/ClubPanel';
+import { Figure } from '@features/wallet/Figure';
 import { ScanPanel } from '@features/wallet/ScanPanel';
 import { SumLine } from '@features/wallet/SumLine';
 import { refreshWalletAndDetails } from '@features/wallet/wallet-query';
@@ -20,14 +21,14 @@ const FADED = [palette.muted, palette.text];
 
 function Countdown({ expiresAt }) {
   const queryClient = useQueryClient();
-  const now = useNow(5000);
-  const over = now >= Date.parse(expiresAt);
+  const now = useNow();
   // The phone's clock may be wrong, so it is the server that says whether the voucher has expired.
   useEffect(() => {
-    if (over) refreshWalletAndDetails(queryClient);
-  }, [over, queryClient]);
+    if (now >= Date.parse(expiresAt)) refreshWalletAndDetails(queryClient);
+  }, [now, expiresAt, queryClient]);
   return (
     <Badge
+      large
       icon="timer-outline"
       tone={endsSoon(expiresAt, now) ? 'amber' : 'green'}
       label={describeTimeLeft(expiresAt, now)}
@@ -75,6 +76,7 @@ function Terms({ voucher }) {
 
 function Voucher({ voucher }) {
   const money = useMoney();
+  const value = describeValue(voucher, money);
   const active = voucher.status === 'active';
   const ending = active ? null : describeEnd(voucher, money).label;
   const seenActive = useRef(active);
@@ -91,10 +93,7 @@ function Voucher({ voucher }) {
           <Text weight="medium" tone="white">
             {voucher.title}
           </Text>
-          <Text variant="display" tone="white" maxFontSizeMultiplier={1.5}>
-            {describeValue(voucher, money)}
-            {voucher.source === 'points' && ' off'}
-          </Text>
+          <Figure>{voucher.source === 'points' ? `${value} off` : value}</Figure>
           {active && <Countdown expiresAt={voucher.expiresAt} />}
         </ClubPanel>
         {active ? (

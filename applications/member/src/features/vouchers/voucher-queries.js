@@ -16,6 +16,7 @@ export const useVoucherTypes = () =>
   useQuery({
     queryKey: voucherTypesKey,
     queryFn: ({ signal }) => fetchAll('/voucher-types', { signal }),
+    staleTime: 0,
     meta: { persist: true },
   });
 

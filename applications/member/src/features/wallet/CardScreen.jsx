@@ -1,5 +1,6 @@
 import { Card, Notice, Screen, Text } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
+import { useLargeText } from '@shared/hooks/useLargeText';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useMember } from '@shared/session/member';
 import { ClubPanel } from './ClubPanel';
@@ -9,8 +10,9 @@ import { describeRates } from './wallet-words';
 const inFours = (digits) => digits.replace(/\d{4}(?=\d)/g, '$& ');
 
 export function CardScreen() {
-  const { name, memberNumber } = useMember();
+  const { name, memberNumber, taxId } = useMember();
   const club = useClub();
+  const largeText = useLargeText();
   const rates = describeRates(club, useMoney());
   return (
     <Screen title="Member card">
@@ -19,15 +21,20 @@ export function CardScreen() {
           <Text weight="medium" tone="white">
             {club.name}
           </Text>
-          <Text variant="title" tone="white" numberOfLines={2}>
+          <Text
+            variant={largeText ? 'body' : 'title'}
+            weight="semibold"
+            tone="white"
+            numberOfLines={2}
+          >
             {name}
           </Text>
         </ClubPanel>
         <ScanPanel value={memberNumber} printed={inFours(memberNumber)} label="Member number" />
       </Card>
-      <Notice icon="barcode-scan" title="Show this at the till before you pay">
+      <Notice icon="barcode-scan" title="Show this before you pay">
         {rates && `You earn ${rates}. `}
-        The card works without a connection, and your tax ID does the same job.
+        The card works without a connection.{taxId && ' No phone? Give your tax ID instead.'}
       </Notice>
     </Screen>
   );

@@ -1,25 +1,39 @@
 import { Text } from '@shared/components';
+import { useFontScale } from '@shared/hooks/useFontScale';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 const ARRIVE = {
   animationName: {
-    from: { opacity: 0, transform: [{ translateY: 14 }] },
+    from: { opacity: 0.2, transform: [{ translateY: 12 }] },
     to: { opacity: 1, transform: [{ translateY: 0 }] },
   },
   animationDuration: '450ms',
   animationTimingFunction: 'ease-out',
 };
 
+const WIDEST_PAGE = 520;
+const MARGINS = 96;
+const DIGIT_WIDTH = 0.64;
+
+/** Grows with the phone's text size, but only while it fits: an amount is never cut or broken. */
+function useFittingSize(size, text) {
+  const room = Math.min(useWindowDimensions().width, WIDEST_PAGE) - MARGINS;
+  const wanted = size * Math.min(useFontScale(), 2);
+  const fontSize = Math.floor(Math.min(wanted, room / (text.length * DIGIT_WIDTH)));
+  return { fontSize, lineHeight: Math.round(fontSize * 1.3) };
+}
+
 /** A figure that rises into place when it changes. It never counts through values nobody sent. */
-export function Figure({ children, ...text }) {
+export function Figure({ size = 44, weight = 'bold', testID, children }) {
+  const fitting = useFittingSize(size, children);
   const [seen, setSeen] = useState({ value: children, changes: 0 });
   if (seen.value !== children) setSeen({ value: children, changes: seen.changes + 1 });
   const still = useReducedMotion() || seen.changes === 0;
   return (
     <Animated.View key={seen.changes} style={still ? undefined : ARRIVE}>
-      <Text role="none" tone="white" numberOfLines={1} adjustsFontSizeToFit {...text}>
+      <Text testID={testID} tone="white" weight={weight} allowFontScaling={false} style={fitting}>
         {children}
       </Text>
     </Animated.View>
@@ -32,7 +46,7 @@ export function LabelledFigure({ label, ...figure }) {
       <Text variant="small" tone="white">
         {label}
       </Text>
-      <Figure variant="title" {...figure} />
+      <Figure size={24} weight="semibold" {...figure} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useVoucherTypes } from '@features/vouchers/voucher-queries';
 import { useMoney } from '@shared/hooks/useMoney';
 import { refreshMember } from '@shared/session/member';
 import { showToast } from '@shared/utils/toast';
@@ -14,6 +15,8 @@ const POLL_EVERY_MS = 30_000;
 /** Keeps the wallet current on every screen, and tells the member when it changes. */
 export function LiveWallet() {
   useLiveChannel();
+  // Saved for a first visit to the Vouchers tab that happens offline.
+  useVoucherTypes();
   const queryClient = useQueryClient();
   const money = useMoney();
   const connected = useHeardRevision((revision) => revision !== null);
