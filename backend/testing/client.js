@@ -9,11 +9,12 @@ const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open: '08:00', clos
  * Calls a club over HTTP, as its users do. It imports nothing of the backend, so every test runner
  * can load it. A real server needs `adminToken`; the stand-in hands one out.
  */
-export function createClient(url, { adminToken } = {}) {
+export function createClient(url, { adminToken, onAnswer } = {}) {
   const http = axios.create({ baseURL: url, validateStatus: null, proxy: false, adapter: 'http' });
 
   /** Answers `{ status, body, headers }`, whatever the status. */
   async function call(method, path, { token, body, headers } = {}) {
+    const start = performance.now();
     const answer = await http.request({
       method,
       url: `/api/v1${path}`,
@@ -24,6 +25,7 @@ export function createClient(url, { adminToken } = {}) {
         ...headers,
       },
     });
+    onAnswer?.(`${method} ${path}`, performance.now() - start);
     return { status: answer.status, body: answer.data, headers: answer.headers };
   }
 

@@ -1,10 +1,13 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { Failure } from '#backend/cli/failure';
 import { openDatabase } from '#backend/db/database';
 import { migrate } from '#backend/db/migrate';
 import { IN_MEMORY } from '#backend/db/sqlite';
+import { bulkLoad } from './bulk-load.js';
 
-const ROWS_AT_A_TIME = 500;
+const ROWS_AT_A_TIME = 2000;
+const PICTURES_AT_A_TIME = 20;
 // What a database holds merely because a server once started on it.
 const STARTUP_TABLES = ['clubValues', 'terms', 'revisions', 'attempts'];
 
@@ -13,24 +16,28 @@ export async function listTables() {
   const blank = openDatabase({ sqliteFile: IN_MEMORY });
   await migrate(blank);
   const { rows } = await sql`
-    select tables.name, json_group_array(columns.name order by columns.pk) as key
+    select tables.name, max(columns.type = 'BLOB') as "hasBytes",
+      json_group_array(columns.name order by columns.pk) filter (where columns.pk > 0) as key
     from sqlite_schema as tables, pragma_table_info(tables.name) as columns
-    where tables.type = 'table' and columns.pk > 0
+    where tables.type = 'table'
       and tables.name not like 'kysely%' and tables.name not like 'staged%'
     group by tables.rowid order by tables.rowid`.execute(blank.read);
   await blank.close();
-  return rows.map(({ name, key }) => ({ name, key: JSON.parse(key) }));
+  return rows.map((table) => ({ ...table, key: JSON.parse(table.key) }));
 }
 
-async function* pagesOf(session, { name, key }) {
-  const columns = sql.join(key.map((column) => sql.ref(column)));
-  const first = session.selectFrom(name).selectAll().orderBy(columns).limit(ROWS_AT_A_TIME);
-  let rows = await first.execute();
-  while (rows.length > 0) {
-    yield rows;
-    const last = sql.join(key.map((column) => rows.at(-1)[column]));
-    rows = await first.where(sql`(${columns}) > (${last})`).execute();
-  }
+async function copyTable(source, table, insert) {
+  const columns = sql.join(table.key.map((column) => sql.ref(column)));
+  const size = table.hasBytes ? PICTURES_AT_A_TIME : ROWS_AT_A_TIME;
+  const page = source.selectFrom(table.name).selectAll().orderBy(columns).limit(size);
+  const pageAfter = async (row) => {
+    // Lets the page before get on its way, so that it is written while this one is read.
+    await setImmediate();
+    const last = sql.join(table.key.map((column) => row[column]));
+    return page.where(sql`(${columns}) > (${last})`).execute();
+  };
+  let rows = await page.execute();
+  while (rows.length > 0) [rows] = await Promise.all([pageAfter(rows.at(-1)), insert(table, rows)]);
 }
 
 async function clearUnusedClub(tx, tables) {
@@ -42,17 +49,6 @@ async function clearUnusedClub(tx, tables) {
   }
 }
 
-/** PostgreSQL's counters do not follow ids that were written out. */
-async function advanceCounters(tx) {
-  const { rows } = await sql`
-    select table_name as "table", column_name as "column" from information_schema.columns
-    where is_identity = 'YES' and table_schema = current_schema()`.execute(tx);
-  for (const { table, column } of rows) {
-    await sql`select setval(pg_get_serial_sequence(${`"${table}"`}, ${column}), max(${sql.ref(column)}))
-      from ${sql.table(table)}`.execute(tx);
-  }
-}
-
 /** Copies a whole club, all or nothing, from a session on either engine into an unused database. */
 export async function copyClub(source, location) {
   const tables = await listTables();
@@ -61,14 +57,12 @@ export async function copyClub(source, location) {
     await migrate(target);
     await target.write(async (tx) => {
       await clearUnusedClub(tx, tables);
-      for (const table of tables) {
-        for await (const rows of pagesOf(source, table)) {
-          await tx.insertInto(table.name).values(rows).execute();
+      await bulkLoad(tx, async (insert) => {
+        for (const table of tables) {
+          await copyTable(source, table, insert);
         }
-      }
-      if (tx.engine === 'postgres') await advanceCounters(tx);
+      });
     });
-    await sql`analyze`.execute(target.read);
   } finally {
     await target.close();
   }
