@@ -77,6 +77,8 @@ test.each(Object.keys(SOURCES))('installed from %s, it runs the main job', async
 
   for (const page of ['/', '/units', '/admin', '/admin/units']) {
     const statuses = await statusesOfPage(server.url + page);
+    const own = (address) => address.startsWith('/admin') === page.startsWith('/admin');
+    expect(Object.keys(statuses).every(own), page).toBe(true);
     expect(Object.entries(statuses).filter(([, status]) => status !== 200)).toEqual([]);
   }
 });

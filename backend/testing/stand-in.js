@@ -49,6 +49,10 @@ export async function startStandIn({ env, demo = false, logStream } = {}) {
   // Issued afresh each time, so that moving the clock does not sign the tests out.
   server.get('/stand-in/admin-token', () => ({ token: club.tokens.issue('admin', admin) }));
 
+  // A call that a fault left hanging would keep the server from closing.
+  const sockets = [];
+  server.server.on('connection', (socket) => sockets.push(socket));
+
   const url = await server.listen({ host: '127.0.0.1', port: settings.port });
   return {
     ...createClient(url),
@@ -57,7 +61,7 @@ export async function startStandIn({ env, demo = false, logStream } = {}) {
     server,
     async close() {
       const closed = server.close();
-      server.server.closeAllConnections();
+      for (const socket of sockets) socket.destroy();
       await closed;
       await club.close();
     },

@@ -35,8 +35,9 @@ async function singlePageApp(scope, { root }) {
         HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
       ),
   });
+  scope.get('/', (request, reply) => reply.sendFile('index.html'));
   scope.setNotFoundHandler((request, reply) => {
-    const isPage = request.method === 'GET' && !path.extname(request.url.split('?')[0]);
+    const isPage = /^(GET|HEAD)$/.test(request.method) && !path.extname(request.url.split('?')[0]);
     if (!isPage) throw notFound('There is no such file.');
     return reply.sendFile('index.html');
   });
