@@ -27,8 +27,10 @@ export function useSetFavourite() {
   return useMutation({
     mutationKey: KEY,
     scope: { id: 'favourites' },
-    mutationFn: ({ product, wanted }) =>
-      api[wanted ? 'put' : 'delete'](`/me/favourites/${product.id}`),
+    mutationFn({ product, wanted }) {
+      const path = `/me/favourites/${product.id}`;
+      return wanted ? api.put(path, {}) : api.delete(path);
+    },
     async onSuccess(_, { product, wanted }) {
       await queryClient.cancelQueries({ queryKey: KEY });
       queryClient.setQueryData(KEY, (list) => {

@@ -2,7 +2,7 @@ import { Notice } from '@shared/components';
 
 /** Says plainly when the results are not quite what was typed. */
 export function GuessNotice({ answer }) {
-  const { search, searchedFor, alsoSearchedFor = [], missingStrength } = answer;
+  const { search, items, searchedFor, alsoSearchedFor = [], missingStrength } = answer;
   return (
     <>
       {searchedFor ? (
@@ -15,7 +15,11 @@ export function GuessNotice({ answer }) {
         </Notice>
       ) : null}
       {missingStrength ? (
-        <Notice role="alert" tone="amber" title={`No ${missingStrength}. Other strengths:`} />
+        <Notice
+          role="alert"
+          tone="amber"
+          title={`No ${missingStrength}.${items.length > 0 ? ' Other strengths:' : ''}`}
+        />
       ) : null}
     </>
   );

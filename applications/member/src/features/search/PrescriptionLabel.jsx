@@ -5,7 +5,7 @@ export function PrescriptionLabel({ variant = 'caption' }) {
   return (
     <View className="max-w-full flex-row items-center gap-0.5">
       <Icon name="prescription" size={variant === 'caption' ? 14 : 20} tone="red" />
-      <Text variant={variant} weight="medium" tone="red" className="shrink">
+      <Text variant={variant} weight="medium" tone="red" className="shrink tracking-[-0.3px]">
         Prescription required
       </Text>
     </View>

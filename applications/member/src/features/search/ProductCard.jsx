@@ -32,27 +32,27 @@ export const ProductCard = memo(function ProductCard({ product, difference, onOp
   return (
     <View testID="product-card" className="grow">
       <Card padded={false} className="grow" onPress={open}>
-        <ProductPicture product={product} className="h-20" />
-        <View className="grow gap-1 px-2.5 pb-3 pt-2">
+        <ProductPicture product={product} className="h-[72px]" />
+        <View className="grow gap-1 px-2.5 pb-2.5 pt-2">
+          {availability && <StockBadge level={availability.level} />}
+          {availability && <StockAge stock={availability} brief />}
           {GUESSES[match] && <Badge label={GUESSES[match]} />}
-          {category ? (
-            <Text variant="caption" numberOfLines={1}>
-              {category}
-            </Text>
-          ) : null}
           <ProductName product={product} />
           {difference ? (
             <Text variant="caption" tone="text" numberOfLines={5}>
               {difference}
             </Text>
           ) : null}
-          <View className="mt-auto gap-1 pt-1">
+          <View className="mt-auto">
+            {category ? (
+              <Text variant="caption" numberOfLines={1}>
+                {category}
+              </Text>
+            ) : null}
             {requiresPrescription && <PrescriptionLabel />}
             <Text variant="heading" role="none" weight="bold" tone="blue">
               {money(price)}
             </Text>
-            {availability && <StockBadge level={availability.level} />}
-            {availability && <StockAge stock={availability} brief />}
           </View>
         </View>
       </Card>

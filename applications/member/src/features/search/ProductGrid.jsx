@@ -43,7 +43,7 @@ export function ProductGridSkeleton() {
       {[0, 1, 2, 3].map((place) => (
         <View key={place} className="w-1/2 p-1">
           <Card padded={false}>
-            <Skeleton className="h-20" />
+            <Skeleton className="h-[72px]" />
             <View className="gap-3 p-3">
               <Skeleton className="h-4 w-5/6 rounded" />
               <Skeleton className="h-4 w-1/2 rounded" />

@@ -6,16 +6,24 @@ import { splitName } from './product-name';
 // A word this long would break in the middle on half of a small phone.
 const LONG_WORD = /[^\s/-]{15}/;
 
-// Lets a line break after a slash, which Android and browsers do not do by themselves.
-const breakable = (text) => text.replaceAll('/', '/\u200b');
+// Lets a line break after a slash, and with a hyphen in a word that cannot fit whole.
+const breakable = (text) =>
+  text.replaceAll('/', '/\u200b').replace(/([a-zà-ÿ]{12})(?=[a-zà-ÿ]{6})/gi, '$1\u00ad');
 
 /** The whole name, never cut short: two medicines can differ by their last word alone. */
 export function ProductName({ product, large = false }) {
   const { title, strength, form } = splitName(product);
-  const titleSize = LONG_WORD.test(title) ? ['small', 'heading'] : ['body', 'title'];
+  const tight = LONG_WORD.test(title);
+  const [onCard, onDetail] = tight ? ['small', 'heading'] : ['body', 'title'];
   return (
     <View>
-      <Text variant={titleSize[Number(large)]} weight="semibold" tone="ink">
+      <Text
+        variant={large ? onDetail : onCard}
+        weight="semibold"
+        tone="ink"
+        android_hyphenationFrequency="normal"
+        className={tight ? 'tracking-[-0.3px]' : ''}
+      >
         {breakable(title)}
       </Text>
       {strength ? (

@@ -63,7 +63,7 @@ function Answer({ query, onOpen, onClear }) {
       onOpen={onOpen}
       header={
         <>
-          <Freshness query={query} />
+          {!query.isFetchNextPageError && <Freshness query={query} />}
           <GuessNotice answer={answer} />
           {products.length > 0 && <HomeUnitLine />}
         </>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { FilterChips } from './FilterChips';
 import { SearchResults } from './SearchResults';
 import { SearchStart } from './SearchStart';
+import { useFieldFocus } from './useFieldFocus';
 import { useRecentSearches } from './useRecentSearches';
 import { useSettled } from './useSettled';
 
@@ -16,6 +17,7 @@ const TYPING_PAUSE_MS = 80;
 export function SearchScreen() {
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
+  const field = useFieldFocus();
   const recent = useRecentSearches();
   const text = useSettled(typed.trim(), TYPING_PAUSE_MS);
   const filtered = Boolean(filters.category) || filters.inStock;
@@ -34,6 +36,7 @@ export function SearchScreen() {
         />
       }
       search={{
+        ref: field,
         value: typed,
         onChangeText: setTyped,
         onSubmit: remember,

@@ -7,6 +7,9 @@ const SPELLINGS = {
   GM: 'g',
   ML: 'mL',
   MEQ: 'mEq',
+  EQ: 'eq',
+  BASE: 'base',
+  UNITS: 'units',
   GEL: 'Gel',
   OIL: 'Oil',
   KIT: 'Kit',
@@ -32,26 +35,26 @@ export const readable = (text) =>
     .replace(/;(?=\S)/g, '; ')
     .replace(/^[\s,;]+|[\s,;]+$/g, '');
 
-/** Brackets go with the strength that they hold: "XENETIX (350 mg d'Iode/mL), solution". */
-function widenToBrackets(name, start, end) {
-  const opensBefore = (at) => {
-    const opening = name.lastIndexOf('(', at);
-    return opening > name.lastIndexOf(')', at) ? opening : -1;
-  };
-  return [
-    opensBefore(start) < 0 ? start : opensBefore(start),
-    opensBefore(end - 1) < 0 ? end : name.indexOf(')', end) + 1 || name.length,
-  ];
+/**
+ * Where the strength's line starts and ends, or null if a cut there would part a figure from what
+ * it measures. Of strengths in several places, the fullest gets the line.
+ */
+function placeOf(strength, name) {
+  const [fullest] = strength.split(', ').sort((a, b) => b.length - a.length);
+  const at = name.lastIndexOf(fullest);
+  const start = name.slice(0, Math.max(at, 0)).search(/ \(?(EQ )?$/);
+  if (start < 0 || /(\([^)]*|[/-])$/.test(name.slice(0, start))) return null;
+
+  const end = at + fullest.length;
+  const [clause] = name.slice(end).split(', ');
+  const goesOn = /\d$/.test(fullest) || /[\d)]|(\/|par )m[lg]/i.test(clause);
+  return [start, goesOn ? end + clause.length : end];
 }
 
 /** `{ title, strength, form }`. Together they hold every word of the name, in its order. */
 export function splitName({ name, strength }) {
-  const at = strength ? name.indexOf(strength) : -1;
-  const [start, end] = at > 0 ? widenToBrackets(name, at, at + strength.length) : [0];
-  if (start === 0) {
-    const [title, ...form] = name.split(', ');
-    return { title: readable(title), strength: '', form: readable(form.join(', ')) };
-  }
+  const comma = name.includes(', ') ? name.indexOf(', ') : name.length;
+  const [start, end] = (strength && placeOf(strength, name)) || [comma, comma];
   return {
     title: readable(name.slice(0, start)),
     strength: readable(name.slice(start, end)),

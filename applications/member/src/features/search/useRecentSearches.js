@@ -3,7 +3,7 @@ import { memberStorage } from '@shared/storage/member-storage';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 const NAME = 'recent-searches';
-const KEPT = 8;
+const KEPT = 6;
 
 export function useRecentSearches() {
   const queryClient = useQueryClient();

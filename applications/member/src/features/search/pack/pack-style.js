@@ -3,18 +3,35 @@ import { fold } from '@pharmacy-club/shared/text';
 // Inks for drawings only. No text or meaning rests on them.
 const INKS = ['#1A73A0', '#0E8A7D', '#8A4FBF', '#D1456F', '#C9701A', '#3D8B40', '#4A5FC1'];
 
-// English and French words for a form. The first that matches wins: "solution injectable" is a vial.
+// Each shape, with English and French words for its forms and for the categories that it suits.
+// The first that matches wins: "solution injectable" is a vial.
 const SHAPES = [
-  ['tablets', /\b(tablet|comprime|lozenge|pastille|oral[e]?$)/],
-  ['capsules', /\b(capsule|gelule|softgel|vitamin)/],
-  ['vial', /(inject|perfusion|\bvial|intrave|intramus|subcut|sous-cut)/],
-  ['spray', /\b(spray|aerosol|inhal|pulveris|nasal)/],
-  ['dropper', /\b(drops|collyre|goutte|oph?tal|ophthal|eye)/],
-  ['tube', /\b(cream|creme|ointment|pommade|gel\b|topical|cutanee|skin|toothpaste|dental)/],
-  ['bottle', /\b(syrup|sirop|solution|suspension|elixir|lotion|shampoo|liquid|wash|cough)/],
+  {
+    shape: 'tablets',
+    form: /\b(tablet|comprime|lozenge|pastille)/,
+    category: /oral|sublingual|pain|heart|allerg/,
+  },
+  { shape: 'capsules', form: /\b(capsule|gelule|softgel)/, category: /vitamin|antibiot|mind/ },
+  {
+    shape: 'vial',
+    form: /inject|perfusion|\bvial/,
+    category: /inject|intra|subcut|sous-cut|diabet/,
+  },
+  { shape: 'spray', form: /\b(spray|aerosol|inhal|pulveris)/, category: /inhal|nasal|asthma/ },
+  { shape: 'dropper', form: /\b(drops|collyre|goutte)/, category: /ophth?al|eye/ },
+  {
+    shape: 'tube',
+    form: /\b(cream|creme|ointment|pommade|gel\b|toothpaste)/,
+    category: /topical|cutan|skin/,
+  },
+  {
+    shape: 'bottle',
+    form: /\b(syrup|sirop|solution|suspension|lotion|shampoo|liquid)/,
+    category: /cough|cold|stomach/,
+  },
 ];
 
-const shapeNamedIn = (text) => SHAPES.find(([, words]) => words.test(fold(text)))?.[0];
+const shapeBy = (clue, text) => SHAPES.find((entry) => entry[clue].test(fold(text)))?.shape;
 
 /** The same category always gets the same ink, on every phone. */
 function inkOf(category) {
@@ -26,6 +43,6 @@ function inkOf(category) {
 }
 
 export const packStyle = ({ name = '', category = '' }) => ({
-  shape: shapeNamedIn(name) ?? shapeNamedIn(category) ?? 'carton',
+  shape: shapeBy('form', name) ?? shapeBy('category', category) ?? 'carton',
   ink: inkOf(category),
 });

@@ -1,0 +1,137 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  arriveAt,
+  club,
+  fillIn,
+  goOffline,
+  leaveApp,
+  notifications,
+  openApp,
+  returnToApp,
+  tap,
+} from '@testing/app';
+import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
+
+import * as storage from './reminder-storage';
+import { addReminder } from './reminder-store';
+import { firingsUntil, reminderForm, setUpPhone } from './testing/phone-scenario';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openSettings: jest.fn(),
+}));
+
+beforeEach(() => setUpPhone({ at: '2027-01-06 07:00' }));
+
+/** The system's picker answers with an instant in the phone's zone. */
+async function pick(label, localTime) {
+  await tap(label);
+  fireEvent(screen.getByTestId('picker'), 'valueChange', {}, new Date(localTime));
+  if (Platform.OS === 'ios') await tap('Done');
+}
+
+async function addThroughForm() {
+  await tap('Add reminder');
+  await fillIn('Medication name', 'Metformin');
+  await pick('Time 1', '2027-01-06T07:02');
+  await tap('Save reminder');
+  await arriveAt('/reminders');
+}
+
+test('acceptance 7: added offline and signed out, it shows at its time with the app open', async () => {
+  Object.assign(notifications, { permission: 'undetermined', inForeground: true });
+  await goOffline();
+  await openApp('/reminders');
+  await addThroughForm();
+
+  await screen.findByText(/Next: today, 7:02\sAM/);
+  expect(screen.queryByText('Not scheduled')).toBeNull();
+  expect(await firingsUntil('2027-01-07 08:00')).toEqual(['2027-01-06 07:02', '2027-01-07 07:02']);
+});
+
+test('acceptance 8: the switch pauses and resumes', async () => {
+  await addReminder(reminderForm());
+  await openApp('/reminders');
+  await tap('Remind me of Amoxicillin', 'switch');
+  await screen.findByText('Paused');
+  expect(await firingsUntil('2027-01-06 09:00')).toEqual([]);
+
+  await tap('Remind me of Amoxicillin', 'switch');
+  await screen.findByText(/Next: tomorrow/);
+  expect(await firingsUntil('2027-01-07 09:00')).toEqual(['2027-01-07 08:00']);
+});
+
+test('refused permission leaves it saved and marked, until settings allow it', async () => {
+  Object.assign(notifications, { permission: 'undetermined', promptAnswer: 'denied' });
+  await openApp('/reminders');
+  await addThroughForm();
+  await screen.findByText('Not scheduled');
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  await leaveApp();
+  notifications.permission = 'granted';
+  await returnToApp();
+  await waitFor(() => expect(screen.queryByText('Not scheduled')).toBeNull());
+  expect(await firingsUntil('2027-01-06 09:00')).toEqual(['2027-01-06 07:02']);
+});
+
+test('a picked day is stored and shown as that day, at either end of it', async () => {
+  await openApp('/reminder/new');
+  await fillIn('Medication name', 'Warfarin');
+  await pick('Start date', '2027-03-10T00:00');
+  await pick('End date', '2027-03-10T23:59');
+  await tap('Save reminder');
+  await screen.findByText(/Next: Mar 10, 2027/);
+  expect(await storage.readReminders()).toMatchObject([
+    { startDate: '2027-03-10', endDate: '2027-03-10' },
+  ]);
+});
+
+test('tapping a notification opens Reminders, from a closed app and from a running one', async () => {
+  const member = await club.addMember({ unit: await club.addUnit() });
+  await addReminder(reminderForm());
+  const [first] = await notifications.runUntil('2027-01-06 08:01');
+  notifications.tap(first);
+  await openApp('/', { member });
+  await arriveAt('/reminders');
+
+  await openApp('/favourites');
+  await arriveAt('/favourites');
+  const [second] = await notifications.runUntil('2027-01-07 08:01');
+  await act(async () => notifications.tap(second));
+  await arriveAt('/reminders');
+});
+
+test('a 401 leaves reminders ringing and within reach', async () => {
+  const member = await club.addMember({ unit: await club.addUnit() });
+  await addReminder(reminderForm());
+  await club.setFaults({ path: '/me', status: 401 });
+  await openApp('/', { member });
+  await arriveAt('/sign-in');
+
+  await tap(/reminders/i);
+  await screen.findByText('Amoxicillin');
+  expect(await firingsUntil('2027-01-06 09:00')).toEqual(['2027-01-06 08:00']);
+});
+
+test('a save that the disk refuses is shown, and keeps what was typed', async () => {
+  await openApp('/reminder/new');
+  await fillIn('Medication name', 'Metformin');
+  jest.spyOn(storage, 'writeReminders').mockRejectedValueOnce(new Error('Disk full'));
+  await tap('Save reminder');
+  await screen.findByText(/Something went wrong/);
+  expect(screen.getByLabelText('Medication name')).toHaveDisplayValue('Metformin');
+  expect(notifications.pending()).toEqual([]);
+});
+
+test('an unreadable list is erased only after a confirmation', async () => {
+  await AsyncStorage.setItem(storage.STORAGE_KEY, 'damaged');
+  await openApp('/reminders');
+  await tap('Erase and start again');
+  expect(await AsyncStorage.getItem(storage.STORAGE_KEY)).toBe('damaged');
+  await tap('Erase');
+  expect(await screen.findByText('No reminders yet')).toBeOnTheScreen();
+});
