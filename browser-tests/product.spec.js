@@ -1,5 +1,5 @@
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
-import { addShelf, setStock } from './support/pharmacy-shelf.js';
+import { addShelf, cards, expectCards, searchBox, setStock } from './support/pharmacy-shelf.js';
 
 const hoursAgo = (hours) => new Date(Date.now() - hours * 3_600_000).toISOString();
 const stockCards = (page) => page.getByTestId('unit-stock');
@@ -32,7 +32,7 @@ test('the detail lists the home unit, then the nearest that have it, with ages',
 
   await expect(stockCards(page)).toHaveText([
     /In stock.*Updated.*Harbour/,
-    /Low stock.*Updated 2 days ago, may have changed.*Market.*(Open|Close).*Call.*Open in maps/,
+    /Low stock.*As of 2 days ago, may have changed.*Market.*(Open|Close).*Call.*Open in maps/,
     /In stock.*Updated 3 hours ago.*Hilltop/,
   ]);
   await expect(page.getByText(/\d\s(mi|km)\b/)).toHaveCount(0);
@@ -78,4 +78,32 @@ test('a product that was withdrawn says so', async ({ page, club, member, openAp
   await expect(page.getByText('This product is no longer listed')).toBeVisible();
   await page.getByRole('button', { name: 'Search products' }).click();
   await expect(page).toHaveURL(/\/search$/);
+});
+
+test('a brand leads to the other products with its ingredient', async ({
+  page,
+  club,
+  member,
+  openApp,
+}) => {
+  await club.addProduct({ name: 'Moxal 1 g tablets', activeIngredient: 'AMOXICILLIN' });
+  await openApp('/search', { member });
+  await searchBox(page).fill('moxal');
+  await cards(page).getByText('Moxal').click();
+  await page.getByRole('button', { name: 'Search by this ingredient' }).click();
+  await expect(searchBox(page)).toHaveValue('Amoxicillin');
+  await expectCards(page, [/Amoxicillin/, /Amoxicillin/, /Moxal/]);
+});
+
+test('each photo can be brought to the front', async ({ page, club, member, openApp }) => {
+  const imageUrls = ['front', 'back'].map((side) => `https://photos.example/${side}.png`);
+  await page.route('https://photos.example/*', (route) =>
+    route.fulfill({ path: 'applications/member/assets/icon.png' }),
+  );
+  await club.admin.patch(`/admin/products/${product.id}`, { imageUrls });
+  await openApp(`/product/${product.id}`, { member });
+  await page.getByRole('button', { name: 'Photo 2 of 2' }).click();
+  await expect(page.locator('img[src$="back.png"]')).toHaveCount(2);
+  await expectAccessible(page);
+  await screenshot(page, 'product-photos');
 });

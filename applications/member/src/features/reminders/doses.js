@@ -1,28 +1,33 @@
-import { DateTime } from 'luxon';
+import {
+  dateOf,
+  dayNumberOf,
+  MINUTES_PER_DAY,
+  minutesOf,
+  MS_PER_MINUTE,
+} from '@pharmacy-club/shared/hours/calendar';
+import { zoneClock } from '@pharmacy-club/shared/hours/zone-clock';
 
 // A clock is `{ now, timeZone }`: milliseconds and the phone's IANA zone.
 // A dose is `{ date, time, at }`: a calendar date, a wall-clock time and their instant.
 
-const calendarDay = (date) => DateTime.fromISO(date, { zone: 'utc' });
+export const addDays = (date, days) => dateOf(dayNumberOf(date) + days);
 
-export const addDays = (date, days) => calendarDay(date).plus({ days }).toISODate();
-
-export const todayOn = ({ now, timeZone }) =>
-  DateTime.fromMillis(now, { zone: timeZone }).toISODate();
+export const todayOn = ({ now, timeZone }) => dateOf(zoneClock(timeZone, now).today);
 
 export const hasEnded = ({ endDate }, clock) => endDate !== null && endDate < todayOn(clock);
 
-/** A time that the clocks skip moves forward with them; one that they repeat counts the first time. */
+/** A time that the clocks skip comes as they jump; one that they repeat counts the first time. */
 function instantOf(date, time, timeZone) {
-  const readings = DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).getPossibleOffsets();
-  return Math.min(...readings.map((reading) => reading.toMillis()));
+  const wall = dayNumberOf(date) * MINUTES_PER_DAY + minutesOf(time);
+  // Read as UTC, a wall time is always within a day of its real instant.
+  const near = wall * MS_PER_MINUTE;
+  return near + zoneClock(timeZone, near).minutesUntil(wall) * MS_PER_MINUTE;
 }
 
 function dosesOn(date, times, { now, timeZone }) {
   return times
     .map((time) => ({ date, time, at: instantOf(date, time, timeZone) }))
-    .filter(({ at }) => at > now)
-    .sort((a, b) => a.at - b.at);
+    .filter(({ at }) => at > now);
 }
 
 function firstDayLeft({ startDate }, clock) {
@@ -46,7 +51,7 @@ export function countDosesLeft(reminder, clock) {
   const { times, endDate } = reminder;
   if (endDate === null) return Infinity;
   const firstDay = firstDayLeft(reminder, clock);
-  const laterDays = calendarDay(endDate).diff(calendarDay(firstDay), 'days').days;
+  const laterDays = dayNumberOf(endDate) - dayNumberOf(firstDay);
   return laterDays < 0 ? 0 : dosesOn(firstDay, times, clock).length + laterDays * times.length;
 }
 

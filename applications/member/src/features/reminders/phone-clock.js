@@ -1,4 +1,10 @@
+import { zoneClock } from '@pharmacy-club/shared/hours/zone-clock';
 import { getCalendars } from 'expo-localization';
 
 /** The zone is asked of the system each time, since the member may have travelled meanwhile. */
-export const readClock = () => ({ now: Date.now(), timeZone: getCalendars()[0].timeZone });
+export function readClock() {
+  const now = Date.now();
+  const { timeZone } = getCalendars()[0];
+  // Android can name a bare offset, which Intl refuses. Without a name, Intl uses the phone's zone.
+  return { now, timeZone: zoneClock(timeZone, now) ? timeZone : undefined };
+}

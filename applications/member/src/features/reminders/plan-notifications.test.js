@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { DateTime } from 'luxon';
 
 import { addDays, nextDoses, todayOn } from './doses';
 import { planNotifications, RENEWAL_REQUEST } from './plan-notifications';
@@ -60,5 +61,18 @@ test('a plan fits the limit, and every dose is either scheduled or accounted for
       });
     }),
     { seed: 7, numRuns: 150 },
+  );
+});
+
+test("a dose's instant reads as its date and time on the zone's wall clock", () => {
+  fc.assert(
+    fc.property(clocks, (clock) => {
+      const reminder = { times: ['08:00', '23:59'], startDate: '2027-01-01', endDate: null };
+      for (const { date, time, at } of nextDoses(reminder, clock, 8)) {
+        const wall = DateTime.fromMillis(at, { zone: clock.timeZone }).toISO();
+        expect(wall.slice(0, 16)).toBe(`${date}T${time}`);
+      }
+    }),
+    { seed: 7, numRuns: 300 },
   );
 });

@@ -35,13 +35,13 @@ export function describeGap(reminder, coverage, permission) {
       unscheduledTimes.length < reminder.times.length ? listTimes(unscheduledTimes) : 'this';
     return {
       ...notScheduled,
-      text: `Your phone has no room for ${which}. Pause or delete another reminder.`,
+      text: `Your phone did not take ${which}. To make room, pause or delete another reminder.`,
     };
   }
   if (renewBy) {
-    return {
-      text: `Open the app on ${formatCalendarDate(renewBy)} or in the days before, to keep this going.`,
-    };
+    const [from, to] = [reminder.startDate, renewBy].map(formatCalendarDate);
+    const when = from === to ? `on ${to}` : `once between ${from} and ${to}`;
+    return { text: `Open the app ${when} to keep this going.` };
   }
   if (outlastsCourse)
     return { text: 'Open the app near the last day, so that this stops on time.' };

@@ -1,12 +1,12 @@
 import { IconButton, Screen } from '@shared/components';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { FilterChips } from './FilterChips';
 import { SearchResults } from './SearchResults';
 import { SearchStart } from './SearchStart';
-import { useFieldFocus } from './useFieldFocus';
 import { useRecentSearches } from './useRecentSearches';
+import { useSearchLink } from './useSearchLink';
 import { useSettled } from './useSettled';
 
 const NO_FILTERS = { category: undefined, inStock: false };
@@ -17,7 +17,11 @@ const TYPING_PAUSE_MS = 80;
 export function SearchScreen() {
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const field = useFieldFocus();
+  const startSearch = useCallback((linked) => {
+    setTyped(linked.slice(0, LONGEST_QUERY));
+    setFilters(NO_FILTERS);
+  }, []);
+  const field = useSearchLink(startSearch);
   const recent = useRecentSearches();
   const text = useSettled(typed.trim(), TYPING_PAUSE_MS);
   const filtered = Boolean(filters.category) || filters.inStock;

@@ -17,7 +17,7 @@ export function StockAge({ stock, brief = false }) {
     <View className="max-w-full flex-row items-center gap-1">
       {stale && <Icon name="clock-alert-outline" size={16} tone={tone} />}
       <Text variant={brief ? 'caption' : 'small'} tone={tone} className="shrink">
-        {brief ? `As of ${age}` : `Updated ${age}${stale ? ', may have changed' : ''}`}
+        {stale ? `As of ${age}${brief ? '' : ', may have changed'}` : `Updated ${age}`}
       </Text>
     </View>
   );

@@ -1,6 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { club, fillIn, goOffline, goOnline, leaveApp, openApp, returnToApp } from '@testing/app';
 
+jest.mock('expo-location', () => require('@features/units/testing/fake-location'));
+
 let home, product;
 
 const setStock = (unit, level) =>

@@ -1,11 +1,13 @@
-import { Card, Section, Text } from '@shared/components';
+import { Button, Card, Section, Text } from '@shared/components';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { readable } from '../product-name';
 
 export function ProductFacts({ product: { description, activeIngredient, barcode, sku } }) {
+  const ingredient = readable(activeIngredient ?? '');
   const facts = [
-    ['Active ingredient', readable(activeIngredient ?? '')],
+    ['Active ingredient', ingredient],
     ['Description', description],
     barcode ? ['Barcode', barcode] : ['Product code', sku],
   ].filter(([, value]) => value);
@@ -21,6 +23,16 @@ export function ProductFacts({ product: { description, activeIngredient, barcode
             <Text selectable>{value}</Text>
           </View>
         ))}
+        {ingredient ? (
+          <Button
+            label="Search by this ingredient"
+            icon="magnify"
+            variant="outlined"
+            compact
+            className="self-start"
+            onPress={() => router.dismissTo({ pathname: '/search', params: { q: ingredient } })}
+          />
+        ) : null}
       </Card>
     </Section>
   );
