@@ -35,19 +35,23 @@ export const findNumbersBySkus = selectWhereIn('sku', (from) => from.select(['sk
 
 export const findProduct = async (session, id) => (await findProductsByIds(session, [id])).get(id);
 
-const changedAfter = statement((db, { revision, number, limit }) =>
-  db
-    .selectFrom('products')
-    .selectAll()
-    .where(sql`(revision, number)`, '>', sql`(${revision}, ${number})`)
-    .orderBy('revision')
-    .orderBy('number')
-    .limit(limit),
+const inOrderOfChange = (db, limit) =>
+  db.selectFrom('products').selectAll().orderBy('revision').orderBy('number').limit(limit);
+
+// Two queries, because SQLite answers `(revision, number) > (...)` by scanning the whole revision.
+const restOfRevision = statement((db, { revision, number, limit }) =>
+  inOrderOfChange(db, limit).where('revision', '=', revision).where('number', '>', number),
+);
+const laterRevisions = statement((db, { revision, limit }) =>
+  inOrderOfChange(db, limit).where('revision', '>', revision),
 );
 
 /** Products in the order in which they last changed, from just after `position`. */
-export const listChangedProducts = (session, position, limit) =>
-  changedAfter.all(session, { ...position, limit });
+export async function listChangedProducts(session, position, limit) {
+  const rest = await restOfRevision.all(session, { ...position, limit });
+  const later = await laterRevisions.all(session, { ...position, limit: limit - rest.length });
+  return [...rest, ...later];
+}
 
 /** Every write starts here: writers then take turns, and every server learns of the change. */
 export const startCatalogueChange = (tx) => raiseRevision(tx, CATALOGUE_REVISION);

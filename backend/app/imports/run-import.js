@@ -59,7 +59,8 @@ async function stageRows({ batches, readRow, session, maxRows, onProgress }) {
  * `begin(context, {columns, dryRun})` gives a session:
  * - `add(rows)` stages a batch of `{line, values}`, and may return problems for rows that it refuses.
  *   In `values`, an empty cell is null and an absent column has no key.
- * - `finish({apply})` gives `{added, changed, unchanged, warnings?}`, and writes only if `apply`.
+ * - `finish({apply, onProgress})` gives `{added, changed, unchanged, warnings?}`, and writes only if
+ *   `apply`. If that takes long, it reports `{verb, rows, fraction}` on the way.
  * - `close()`, if present, runs last whatever happened.
  */
 export async function runImport(
@@ -88,7 +89,7 @@ export async function runImport(
     });
     if (tally.rows === 0) throw new ImportFileError('The file has a header but no rows.');
     const applied = !dryRun && (tally.invalid === 0 || skipInvalid);
-    const outcome = await session.finish({ apply: applied });
+    const outcome = await session.finish({ apply: applied, onProgress });
     return {
       kind: importer.kind,
       applied,

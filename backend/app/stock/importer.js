@@ -73,6 +73,7 @@ export const stockImporter = {
     const unitIds = new Map((await listUnits(db.read)).map(({ code, id }) => [code, id]));
     const numbers = new Map();
     const reportsByUnit = new Map();
+    let rowCount = 0;
     let writer;
 
     async function learnSkus(rows) {
@@ -99,11 +100,12 @@ export const stockImporter = {
           if (!reportsByUnit.has(unitId)) reportsByUnit.set(unitId, []);
           const packed = pack({ level: levelOf(values, settings), updatedAt });
           reportsByUnit.get(unitId).push(product, packed);
+          rowCount += 1;
         }
         return problems;
       },
 
-      async finish({ apply }) {
+      async finish({ apply, onProgress }) {
         if (apply) writer = await openBatchWriter(club);
         const counts = { added: 0, changed: 0, unchanged: 0 };
         let older = 0;
@@ -115,6 +117,8 @@ export const stockImporter = {
           older += found.older;
           const replacesRows = records.length > found.added;
           if (records.length > 0) await writer?.write(unitId, records, { replacesRows });
+          const rows = counts.added + counts.changed + counts.unchanged;
+          onProgress?.({ verb: apply ? 'Staged' : 'Compared', rows, fraction: rows / rowCount });
           await nextTurn();
         }
         await writer?.publish();

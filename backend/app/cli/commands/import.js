@@ -9,10 +9,10 @@ const PROGRESS_EVERY_MS = 2000;
 
 function progressPrinter() {
   let printedAt = performance.now();
-  return ({ rows, fraction }) => {
+  return ({ verb = 'Read', rows, fraction }) => {
     if (performance.now() - printedAt < PROGRESS_EVERY_MS) return;
     printedAt = performance.now();
-    console.error(`Read ${rows.toLocaleString('en')} rows (${Math.floor(fraction * 100)}%)`);
+    console.error(`${verb} ${rows.toLocaleString('en')} rows (${Math.floor(fraction * 100)}%)`);
   };
 }
 
