@@ -60,6 +60,11 @@ test('a unit gets hours and a special date, and is closed and reopened', async (
   await office.confirm('Reopen unit');
   await office.announced('Active again');
   expect(await stored()).toEqual(saved);
+
+  await office.goTo('Changes');
+  await office.row('Bath').getByText('4 details').click();
+  await expect(office.row('Bath')).toContainText('Opening hours: Monday 08:30–13:00, 19:00–02:00;');
+  await screenshot(page, 'office-changes');
 });
 
 test('a list searches, filters and pages, and is found again as it was left', async ({
@@ -189,6 +194,32 @@ test('a campaign says how many will get its message, and sends it once', async (
   expect((await member.get('/me/messages')).items).toMatchObject([{ campaignId: id }]);
 });
 
+test('a date without its time is refused, and never saved as none', async ({
+  club,
+  office,
+  openOffice,
+  page,
+}) => {
+  await openOffice('/campaigns/new');
+  await office.fill({
+    Title: 'Sun',
+    Description: 'Care',
+    Starts: '2031-05-01T09:00',
+    Ends: '2031-05-09T09:00',
+  });
+  const earlyAccess = office.field('Members first until');
+  await earlyAccess.pressSequentially('05032031');
+  await office.press('Save');
+  await expect(earlyAccess).toHaveAccessibleDescription(/Enter both the date and the time/);
+
+  await page.keyboard.type('050320310900A');
+  await office.press('Save');
+  await office.announced('Saved');
+  expect((await club.admin.get('/admin/campaigns')).items).toMatchObject([
+    { earlyAccessUntil: '2031-05-03T09:00:00.000Z' },
+  ]);
+});
+
 test('a till key is shown once, works, and stops when it is revoked', async ({
   club,
   member,
@@ -208,6 +239,11 @@ test('a till key is shown once, works, and stops when it is revoked', async ({
   const basket = { member: { taxId: member.taxId }, items: [{ sku: 'A', qty: 1, unitPrice: 1 }] };
   const quote = async () => (await club.as(key).call('POST', '/till/quotes', basket)).status;
   expect(await quote()).toBe(200);
+  await club.addTill(await club.addUnit({ name: 'Hill' }));
+  await office.pick('Show the keys of', 'Hill');
+  await expect(office.row(/Harbour|Hill/)).toHaveText([/Hill/]);
+  await office.pick('Show the keys of', 'Harbour');
+  await expect(office.row('Hill')).toHaveCount(0);
   await office.confirm('Revoke');
   await expect(office.row('Harbour')).toContainText('Revoked');
   expect(await quote()).toBe(401);

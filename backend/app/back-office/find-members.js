@@ -3,6 +3,7 @@ import { toPage } from '#backend/http/paging';
 import { compactCode } from '#shared/text';
 import { wordsOfName } from './member-names.js';
 import {
+  countNameWords,
   listMembersByEmail,
   listMembersByName,
   listMembersWithCode,
@@ -10,6 +11,7 @@ import {
 } from './member-repository.js';
 
 const MOST_WORDS = 6;
+const COMMON_WORD = 10_000;
 
 const present = ({ id, memberNumber, name, email, createdAt }) => ({
   id,
@@ -19,12 +21,17 @@ const present = ({ id, memberNumber, name, email, createdAt }) => ({
   createdAt: toInstant(createdAt),
 });
 
-function listFor(session, q, page) {
+async function rarestFirst(session, words) {
+  const counts = new Map();
+  for (const word of words) counts.set(word, await countNameWords(session, word, COMMON_WORD));
+  return words.toSorted((a, b) => counts.get(a) - counts.get(b) || b.length - a.length);
+}
+
+async function listFor(session, q, page) {
   if (q === '') return listNewestMembers(session, page);
   if (q.includes('@')) return listMembersByEmail(session, q.toLowerCase(), page);
-  // The longest word is likely to be the rarest, which makes it the quickest to read along.
-  const words = wordsOfName(q).sort((a, b) => b.length - a.length);
-  return words.length > 0 ? listMembersByName(session, words.slice(0, MOST_WORDS), page) : [];
+  const words = await rarestFirst(session, wordsOfName(q).slice(0, MOST_WORDS));
+  return words.length > 0 ? listMembersByName(session, words, page) : [];
 }
 
 /** Every way of finding a member reads an index, never the table. A whole number or tax ID leads. */

@@ -13,6 +13,18 @@ export async function countMembers(session) {
   return (await counted.executeTakeFirst()).n;
 }
 
+/** Counts only as far as `limit`, which keeps it quick for a prefix such as "a". */
+export async function countNameWords(session, prefix, limit) {
+  const words = session
+    .selectFrom('memberNameWords')
+    .select('word')
+    .where(startsWith('word', prefix));
+  const counted = session
+    .selectFrom(words.limit(limit).as('words'))
+    .select((eb) => eb.fn.countAll().as('n'));
+  return (await counted.executeTakeFirst()).n;
+}
+
 // The three lists give each row the `sortKey` that, with its id, places it in that list.
 
 export const listNewestMembers = (session, { cursor, limit }) =>

@@ -1,4 +1,5 @@
 import { filterRecords } from '#backend/back-office/record-filter';
+import { jsonList } from '#backend/db/json-rows';
 import { locked } from '#backend/db/statement';
 import { fold } from '#shared/text';
 
@@ -68,7 +69,8 @@ export const updateCampaign = (tx, { id, ...campaign }) =>
 /** In the order of `ids`, without those that are unknown. */
 async function findLinked(session, table, columns, ids) {
   if (ids.length === 0) return [];
-  const rows = await session.selectFrom(table).select(columns).where('id', 'in', ids).execute();
+  const wanted = jsonList(session, JSON.stringify(ids), 'text');
+  const rows = await session.selectFrom(table).select(columns).where('id', 'in', wanted).execute();
   const byId = new Map(rows.map((row) => [row.id, row]));
   return ids.flatMap((id) => byId.get(id) ?? []);
 }

@@ -12,9 +12,12 @@ const PROBLEM_FIELDS = [
   { name: 'message', label: 'Problem' },
 ];
 
-function NextStep({ report: { applied, added, changed, invalid }, onApply }) {
+function NextStep({ report: { applied, rows, invalid }, onApply }) {
   if (applied) return <Notice tone="green">The file has been imported.</Notice>;
-  if (added + changed === 0) return <Notice tone="blue">This file would change nothing.</Notice>;
+  if (invalid === rows)
+    return (
+      <Notice tone="red">No row can be imported. Correct the file and choose it again.</Notice>
+    );
   return (
     <div className="d-flex align-items-center mb-4 flex-wrap gap-3">
       <Button onClick={() => onApply({ skipInvalid: invalid > 0 })}>

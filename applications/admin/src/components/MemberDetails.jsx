@@ -1,8 +1,8 @@
-import { Fragment } from 'react';
 import { useChange } from '../hooks/useChange.js';
 import { useClub } from '../hooks/useClub.js';
 import { call } from '../services/api.js';
 import { formatCalendarDate, formatInstant } from '../services/formats.js';
+import { Facts } from './Facts.jsx';
 import { Panel } from './Page.jsx';
 import { AskingButton } from './Question.jsx';
 import { ShownOnce } from './ShownOnce.jsx';
@@ -44,14 +44,7 @@ export function MemberDetails({ member, path }) {
   };
   return (
     <Panel title="Details" className="h-100">
-      <dl className="row">
-        {Object.entries(details).map(([label, value]) => (
-          <Fragment key={label}>
-            <dt className="col-5 fw-normal text-body-secondary">{label}</dt>
-            <dd className="col-7 text-break mb-1">{value}</dd>
-          </Fragment>
-        ))}
-      </dl>
+      <Facts facts={details} />
       <div className="d-flex flex-wrap gap-2">
         <ResetCode path={path} />
         {member.taxId && (

@@ -7,6 +7,8 @@ const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 const toText = (spans) => describeSpans(spans).join(', ');
 
+const dayText = (hours, day) => toText(hours.filter((span) => span.day === day));
+
 function toSpans(typed, dayName) {
   const spans = parseDayText(typed);
   if (!spans) throw new Unreadable(`The hours for ${dayName} cannot be read.`);
@@ -42,10 +44,10 @@ function WeekInput({ id, value: days, onChange, ref }) {
 export const weekHours = {
   grouped: true,
   Input: WeekInput,
+  show: (hours) => FROM_MONDAY.map((day) => `${DAY_NAMES[day]} ${dayText(hours, day)}`).join('; '),
   hint: () =>
     `${DAY_TEXT_HINT} An empty day is closed. With all seven empty, the hours are unknown.`,
-  toForm: (hours) =>
-    DAY_NAMES.map((_, day) => (hours ? toText(hours.filter((span) => span.day === day)) : '')),
+  toForm: (hours) => DAY_NAMES.map((_, day) => (hours ? dayText(hours, day) : '')),
   toWire(days) {
     if (days.every((typed) => typed.trim() === '')) return null;
     return days.flatMap((typed, day) =>
@@ -100,6 +102,7 @@ function SpecialDatesInput({ value: dates, onChange, ref }) {
 export const specialDates = {
   grouped: true,
   Input: SpecialDatesInput,
+  show: (dates) => dates.map(({ date, spans }) => `${date} ${toText(spans)}`).join('; '),
   hint: () => "On a holiday or another special date, these hours replace the week's.",
   toForm: (dates = []) =>
     dates.map(({ date, spans, note }) => ({ date, hours: toText(spans), note })),

@@ -49,21 +49,36 @@ export const money = {
   numeric: true,
   show: formatMoney,
   toWire(typed) {
-    const cents = typedToCents(typed.trim() || '0');
+    const cents = typedToCents(typed || '0');
     if (cents === null) throw new Unreadable('Enter an amount with at most two decimal places.');
     return toDecimal(cents);
   },
 };
 
+const HALF_TYPED = 'half typed';
+const DateTimeControl = control({ type: 'datetime-local', max: '9999-12-31T23:59' });
+
+/** A browser reports a date without its time as empty, which must not be saved as "none". */
+function InstantInput({ value, onChange, ...input }) {
+  const report = ({ target }) =>
+    onChange(target.value || (target.validity.badInput ? HALF_TYPED : ''));
+  const shown = value === HALF_TYPED ? '' : value;
+  return (
+    <DateTimeControl {...input} value={shown} onChange={report} onKeyUp={report} onBlur={report} />
+  );
+}
+
 export const instant = {
-  Input: control({ type: 'datetime-local', max: '9999-12-31T23:59' }),
+  Input: InstantInput,
   hint: ({ timeZone }) => `Club time: ${timeZone}`,
   show: (value, club) => <span className="text-nowrap">{formatInstant(value, club)}</span>,
   toForm: (value, { timeZone }) =>
     value ? DateTime.fromISO(value, { zone: timeZone }).toFormat("yyyy-MM-dd'T'HH:mm") : '',
-  toWire: unlessEmpty((typed, { timeZone }) =>
-    DateTime.fromISO(typed, { zone: timeZone }).toUTC().toISO(),
-  ),
+  toWire: unlessEmpty((typed, { timeZone }) => {
+    const time = DateTime.fromISO(typed, { zone: timeZone });
+    if (!time.isValid) throw new Unreadable('Enter both the date and the time.');
+    return time.toUTC().toISO();
+  }),
 };
 
 export const yesNo = {
@@ -85,7 +100,6 @@ export const Options = ({ labels }) =>
 export const choice = (labels) => ({
   show: (value) => labels[value],
   toForm: (value) => value ?? Object.keys(labels)[0],
-  toWire: (value) => value || null,
   Input: ({ field, ...input }) => (
     <Form.Select {...field.attributes} {...input}>
       <Options labels={labels} />

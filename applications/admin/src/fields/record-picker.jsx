@@ -74,5 +74,6 @@ export const oneOf = (source) => ({
 
 export const severalOf = (source) => ({
   Input: (input) => <RecordPicker source={source} isMulti {...input} />,
+  show: (ids) => `${ids.length} chosen`,
   toWire: (records) => records.map(({ id }) => id),
 });

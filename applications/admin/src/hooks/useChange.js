@@ -7,6 +7,8 @@ export function useChange(change, done) {
   return useMutation({
     mutationFn: (input) => change(input),
     gcTime: 0,
+    // A call whose answer was lost may have gone through, which the page should then show.
+    onError: () => void queryClient.invalidateQueries(),
     async onSuccess() {
       await queryClient.invalidateQueries();
       if (done) announce(done);

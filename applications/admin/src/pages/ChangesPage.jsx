@@ -23,8 +23,8 @@ function recordOf({ resource, recordId, label }) {
 function inWords(value, field, club) {
   if (value == null || value.length === 0) return 'none';
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  if (field?.type === instant) return instant.show(value, club);
-  return typeof value === 'object' ? JSON.stringify(value) : value;
+  // A field that shows itself does so from the whole record, of which only a part was kept.
+  return (!field?.show && field?.type.show?.(value, club)) || [value].flat().join(', ');
 }
 
 function detailsOf({ resource, details, confirmed }, club) {

@@ -86,7 +86,12 @@ function ClubFigures({ figures }) {
 }
 
 export function OverviewPage() {
-  const query = useQuery({ queryKey: ['figures'], queryFn: readFigures });
+  // The sums read every member, so they are not repeated on each return to the window.
+  const query = useQuery({
+    queryKey: ['figures'],
+    queryFn: readFigures,
+    refetchOnWindowFocus: false,
+  });
   return (
     <Page title="Overview" about="The club as it stands now.">
       <FirstSteps />

@@ -70,8 +70,8 @@ export function EditRecordPage({ resource }) {
               <ActiveSwitch key={record.active} resource={resource} record={record} path={path} />
             }
           >
-            <ResourceForm resource={resource} record={record} onSubmit={save} />
             {resource.Extra && <resource.Extra record={record} />}
+            <ResourceForm resource={resource} record={record} onSubmit={save} />
           </Page>
         )}
       </Loaded>

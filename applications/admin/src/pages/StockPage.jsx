@@ -1,9 +1,8 @@
-import { useId } from 'react';
 import { Form } from 'react-bootstrap';
 import { Page } from '../components/Page.jsx';
 import { RecordList } from '../components/RecordList.jsx';
+import { UnitFilter } from '../components/UnitFilter.jsx';
 import { instant, Options } from '../fields/plain-types.jsx';
-import { RecordPicker, UNITS } from '../fields/record-picker.jsx';
 import { useChange } from '../hooks/useChange.js';
 import { useListState } from '../hooks/useListState.js';
 import { call } from '../services/api.js';
@@ -49,23 +48,14 @@ const FIELDS = [
 ];
 
 export function StockPage() {
-  const id = useId();
-  const [{ unit = null }, changeList] = useListState();
+  const [{ unit }] = useListState();
   return (
     <Page
       title="Stock"
       about="Tills and files report stock. A level that you choose here is saved at once."
       actions={<ImportLink kind="stock" />}
     >
-      <div className="mb-3">
-        <Form.Label htmlFor={id}>Unit</Form.Label>
-        <RecordPicker
-          id={id}
-          source={UNITS}
-          value={unit}
-          onChange={(chosen) => changeList({ unit: chosen })}
-        />
-      </div>
+      <UnitFilter label="Unit" />
       {unit ? (
         <RecordList
           key={unit.id}

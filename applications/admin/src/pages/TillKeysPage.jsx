@@ -4,9 +4,11 @@ import { Pill } from '../components/Pill.jsx';
 import { AskingButton } from '../components/Question.jsx';
 import { RecordList } from '../components/RecordList.jsx';
 import { ShownOnce } from '../components/ShownOnce.jsx';
+import { UnitFilter } from '../components/UnitFilter.jsx';
 import { instant, text } from '../fields/plain-types.jsx';
 import { oneOf, UNITS } from '../fields/record-picker.jsx';
 import { useChange } from '../hooks/useChange.js';
+import { useListState } from '../hooks/useListState.js';
 import { call } from '../services/api.js';
 
 const NEW_KEY_FIELDS = [
@@ -35,6 +37,7 @@ const KEY_FIELDS = [
 ];
 
 export function TillKeysPage() {
+  const [{ unit }] = useListState();
   const create = useChange((values) => call('POST', '/admin/till-keys', values));
   async function save(values) {
     await create.mutateAsync(values);
@@ -44,7 +47,7 @@ export function TillKeysPage() {
       title="Till keys"
       about="A till needs a key to record sales. The key decides which unit they belong to."
     >
-      <Panel>
+      <Panel title="New key">
         <FieldForm fields={NEW_KEY_FIELDS} action="Create key" onSubmit={save} />
       </Panel>
       {create.data && (
@@ -56,7 +59,9 @@ export function TillKeysPage() {
           Put it into the till now. It is shown only this once.
         </ShownOnce>
       )}
+      <UnitFilter label="Show the keys of" placeholder="Every unit" isClearable />
       <RecordList
+        params={{ unitId: unit?.id }}
         label="Till keys"
         path="/admin/till-keys"
         fields={KEY_FIELDS}

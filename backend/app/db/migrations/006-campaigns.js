@@ -35,12 +35,13 @@ export async function up(db) {
   });
   await createIndex(db, 'campaigns', ['endsAt']);
   // Keyed by campaign first, so that sending only appends. A member is looked up per campaign.
+  // No foreign keys: neither row is ever deleted, and checking them took most of a sending's time.
   await createTable(
     db,
     'inbox',
     {
-      campaignId: 'text not null references campaigns (id)',
-      memberId: 'text not null references members (id)',
+      campaignId: 'text not null',
+      memberId: 'text not null',
     },
     { key: ['campaignId', 'memberId'] },
   );

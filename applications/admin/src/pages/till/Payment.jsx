@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { Button, Form } from 'react-bootstrap';
+import { Facts } from '../../components/Facts.jsx';
 import { Failure } from '../../components/Notice.jsx';
 import { Panel } from '../../components/Page.jsx';
 import { useClub } from '../../hooks/useClub.js';
@@ -46,16 +47,7 @@ function Quote({ quote }) {
     'To pay': <strong>{amount(quote.total)}</strong>,
     [`${quote.firstName} earns`]: `${countOf(quote.pointsEarned, 'point')}, ${amount(quote.cashbackEarned)}`,
   };
-  return (
-    <dl className="row">
-      {Object.entries(lines).map(([label, value]) => (
-        <Fragment key={label}>
-          <dt className="col-6 fw-normal">{label}</dt>
-          <dd className="col-6 mb-1 text-end">{value}</dd>
-        </Fragment>
-      ))}
-    </dl>
-  );
+  return <Facts facts={lines} />;
 }
 
 export function Payment({ till, items, onPaid }) {

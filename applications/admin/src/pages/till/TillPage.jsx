@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Button } from 'react-bootstrap';
 import { FieldForm } from '../../components/FieldForm.jsx';
 import { Page, Panel } from '../../components/Page.jsx';
 import { oneOf, UNITS } from '../../fields/record-picker.jsx';
@@ -56,9 +57,9 @@ export function TillPage() {
       }
       actions={
         till && (
-          <button className="btn btn-outline-primary" onClick={() => openTill.set(null)}>
+          <Button variant="outline-primary" onClick={() => openTill.set(null)}>
             Change unit
-          </button>
+          </Button>
         )
       }
     >
