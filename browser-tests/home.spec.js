@@ -13,6 +13,15 @@ import {
 const SALE_OF_120 = { cashback: '$3.60', points: '120' };
 const NOTHING = { cashback: '$0.00', points: '0' };
 
+/** Lets the server answer the next wallet request, and keeps that answer from the app. */
+async function holdNextWallet(page) {
+  let take;
+  const held = new Promise((resolve) => (take = resolve));
+  const hold = async (route) => take({ route, response: await route.fetch() });
+  await page.route('**/me/wallet', hold, { times: 1 });
+  return { held };
+}
+
 for (const network of NETWORKS) {
   test.describe(`with ${network.name}`, () => {
     test('acceptance 2: a sale of 120.00 shows on Home by itself, and in History', async ({
@@ -120,10 +129,7 @@ test('a figure that never loaded is never shown as 0.00', async ({
 test('a slow, older answer never replaces a newer one', async ({ page, member, till, openApp }) => {
   await openApp('/', { member });
   await expect(shown(page, 'Up to date')).toBeVisible();
-  const held = new Promise((resolve) => {
-    const hold = async (route) => resolve({ route, response: await route.fetch() });
-    page.route('**/me/wallet', hold, { times: 1 });
-  });
+  const { held } = await holdNextWallet(page);
   await till.sell(member, '120.00');
   const { route, response } = await held;
   expect((await response.json()).cashbackBalance).toBe('3.60');
@@ -136,6 +142,22 @@ test('a slow, older answer never replaces a newer one', async ({ page, member, t
   await expect(shown(page, 'Remaining')).toBeVisible();
   await button(page, 'Back').click();
   await expectOnHome(page, { cashback: '$6.60', points: '220' });
+});
+
+test('a sale made while the very first answer is on its way is not missed', async ({
+  page,
+  member,
+  till,
+  openApp,
+}) => {
+  const { held } = await holdNextWallet(page);
+  await openApp('/', { member });
+  const { route, response } = await held;
+
+  await till.sell(member, '120.00');
+  await route.fulfill({ response });
+
+  await expectOnHome(page, SALE_OF_120);
 });
 
 test('a cold start shows the last figures before the server answers', async ({

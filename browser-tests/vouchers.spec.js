@@ -167,6 +167,27 @@ test('a lost reply never costs twice, after a restart too', async ({
   expect((await member.get('/me')).cashbackBalance).toBe('7.00');
 });
 
+test('a request that times out offers a retry, which makes one voucher', async ({
+  page,
+  club,
+  member,
+  till,
+  openApp,
+}) => {
+  await till.sell(member, '120.00');
+  await openApp('/use-cashback', { member });
+  await club.setFaults({ method: 'POST', path: '/me/vouchers', timeout: true, times: 1 });
+  await askForCashback(page, '2');
+
+  await button(page, 'Use $2.00').click();
+
+  await expect(button(page, 'Use $2.00')).toHaveAttribute('aria-busy', 'true');
+  await expect(page.getByRole('dialog')).toContainText('took too long', { timeout: 60_000 });
+  await button(page, 'Try again').click();
+  await expect(shown(page, CODE)).toBeVisible();
+  expect(await vouchersOf(member)).toHaveLength(1);
+});
+
 test('a 409 refreshes the balance and says what changed', async ({
   page,
   member,
@@ -206,9 +227,10 @@ test('my vouchers are grouped, and every group is there offline', async ({
   await member.post(`/me/vouchers/${(await cashback('3.00')).id}/cancel`, {});
   await cashback('4.00');
   await club.moveClock({ advanceMs: 25 * 3_600_000 });
+  const groups = [/status=used/, /status=expired/].map((url) => page.waitForResponse(url));
   await openApp('/vouchers', { member });
   await expect(button(page, /\$4\.00.* left/)).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await Promise.all(groups);
   await expectAccessible(page);
 
   await context.setOffline(true);

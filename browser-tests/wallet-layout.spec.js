@@ -17,6 +17,13 @@ const PHONES = [
 
 const MONTH_MS = 30 * 86_400_000;
 
+const amountsCutShort = (page) =>
+  shown(page, /^\W{1,2}[\d,]+\.\d\d$/).evaluateAll((amounts) =>
+    amounts
+      .filter((amount) => amount.scrollWidth > amount.clientWidth + 1)
+      .map((amount) => amount.textContent),
+  );
+
 /** A member with long names and large sums, who has shopped for most of a year. */
 async function aRegular(club) {
   const unit = await club.addUnit({ name: 'Northern Quarter Health Centre Pharmacy' });
@@ -30,7 +37,7 @@ async function aRegular(club) {
     minPurchase: '100.00',
     unitId: unit.id,
   });
-  await club.moveClock({ now: Date.now() - 9 * MONTH_MS });
+
   const member = await club.addMember({ unit, name: 'Testmember-Longname de la Example' });
   const name = 'Hydrocortisone 1% soothing cream, 30 g tube';
   let purchase;
@@ -71,6 +78,7 @@ for (const { name, largeText, ...viewport } of PHONES) {
       await openApp(route);
       await expect(ready).toBeVisible();
       await expectNoSidewaysScroll(page);
+      expect(await amountsCutShort(page)).toEqual([]);
       if (barcode) expect(await scanScreen(page)).toBe(barcode);
       await screenshot(page, `wallet-${name}-${screen}`);
     }

@@ -33,7 +33,7 @@ function LatestEarning({ earning }) {
   const money = useMoney();
   const now = useNow();
   return (
-    <View className="flex-row items-center gap-1.5 self-start rounded-2xl bg-sky-ink/40 px-3 py-1">
+    <View className="flex-row items-center gap-1.5">
       <Icon name={earning ? 'trending-up' : 'barcode-scan'} size={16} tone="white" />
       <Text variant="small" weight="medium" tone="white" className="shrink">
         {earning ? describeEarning(earning, money, now) : 'Show your card to start earning'}
@@ -103,7 +103,7 @@ function MissingFigures({ query }) {
       </Text>
       <View className="opacity-40">
         <Skeleton className="my-2 h-10 w-40 rounded-xl" />
-        <Skeleton className="h-7 w-56 rounded-2xl" />
+        <Skeleton className="h-5 w-56 rounded-lg" />
         <Skeleton className="mb-1 mt-7 h-12 rounded-xl" />
       </View>
     </View>

@@ -57,7 +57,7 @@ export function HomeScreen() {
       <Shortcuts />
       {wallet && <HeldInVouchers wallet={wallet} />}
       <NextExpiry expiry={wallet?.nextExpiry} />
-      <Section title="Your pharmacy">
+      <Section title="Your pharmacy" className="mt-2">
         <HomeUnitCard unit={homeUnit} />
       </Section>
       <HomeCampaigns />

@@ -17,7 +17,7 @@ export function HeldInVouchers({ wallet: { activeVouchers, cashbackHeld, pointsH
     pointsHeld > 0 && formatPoints(pointsHeld),
   ].filter(Boolean);
   return (
-    <Section title="Ready to use">
+    <Section title="Ready to use" className="mt-2">
       <Text variant="small" tone="muted" className="-mt-2">
         Your active vouchers hold {held.join(' and ')}.
       </Text>

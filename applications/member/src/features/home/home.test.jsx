@@ -38,7 +38,7 @@ test('acceptance 2: a sale shows by itself, is announced, and is listed in Histo
     expect(announced()).toEqual(['Earned at Harbour You now have $3.60 cashback and 120 points.']),
   );
   await tap('History');
-  await tap(/Harbour.*\$120\.00/);
+  await tap('$120.00');
   expect(await screen.findByText('Shop goods')).toBeOnTheScreen();
 });
 

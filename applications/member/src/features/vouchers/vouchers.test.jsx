@@ -70,7 +70,7 @@ test('acceptance 6: cancelling a points voucher restores the points', async () =
   await openApp('/vouchers', { member });
   await expectFigure('points-to-spend', '200');
 
-  await tap(/10% off.* left/);
+  await tap(/ left$/);
   await tap('Cancel voucher');
   await tap('Yes, cancel it');
 

@@ -71,7 +71,7 @@ export function MonthChart({ months }) {
   });
   return (
     <Card>
-      <View className="-mx-2 flex-row items-center">
+      <View className="-mx-2 mb-2 flex-row items-center">
         <IconButton icon="chevron-left" label="Earlier month" {...stepTo(chosen - 1)} />
         <View accessible aria-live="polite" className="flex-1 items-center">
           <Text variant="title" role="none">
