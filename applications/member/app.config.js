@@ -20,8 +20,13 @@ module.exports = {
     allowBackup: false,
     // Without it, Android may deliver a reminder up to an hour late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    // expo-brightness asks for it, but brightening the app's own window does not need it.
-    blockedPermissions: ['android.permission.WRITE_SETTINGS'],
+    // Expo's template and expo-brightness ask for these, and nothing here uses them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: palette.skyDeep },
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: palette.sky, lang: 'en' },

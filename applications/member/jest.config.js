@@ -11,7 +11,7 @@ function projectFor(platform) {
   return {
     ...preset,
     displayName: platform,
-    roots: ['<rootDir>/app', '<rootDir>/src'],
+    roots: ['<rootDir>/app', '<rootDir>/bundling', '<rootDir>/src'],
     testEnvironment: '<rootDir>/src/testing/environment.mjs',
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
     moduleNameMapper: {

@@ -1,6 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 const app = require('./app.config');
+const { checkReleaseAddress } = require('./bundling/release-address');
 
 const config = getDefaultConfig(__dirname);
 
@@ -10,9 +11,7 @@ config.cacheVersion = JSON.stringify(app);
 // Only here is it known that the bundle being made is a release for a phone.
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = (entries, options, ...rest) => {
-  if (!options.dev && options.platform !== 'web' && !app.extra.apiUrl?.startsWith('https://')) {
-    throw new Error('A release build needs EXPO_PUBLIC_API_URL set to an https:// address.');
-  }
+  checkReleaseAddress(options, app.extra.apiUrl);
   return getTransformOptions(entries, options, ...rest);
 };
 

@@ -3,7 +3,7 @@ import { phone as notifications } from '@features/reminders/testing/fake-phone';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { tokenVault } from '@shared/session/token-vault';
 import { useSession } from '@shared/session/store';
-import { hideToast } from '@shared/utils/toast';
+import { clearToasts } from '@shared/utils/toast';
 import {
   act,
   cleanupAsync,
@@ -28,7 +28,7 @@ const routes = getMockContext(path.join(__dirname, '../../app'));
 /** Ends the app as the system would. What is on disk stays. */
 export async function closeApp() {
   await cleanupAsync();
-  hideToast();
+  clearToasts();
   useSession.getState().closeCache?.();
 }
 

@@ -1,14 +1,6 @@
-import {
-  EmptyState,
-  Picture,
-  QueryView,
-  Row,
-  RowGroup,
-  Screen,
-  Section,
-  Text,
-} from '@shared/components';
-import { useMoney } from '@shared/hooks/useMoney';
+import { ProductGrid } from '@features/search/ProductGrid';
+import { EmptyState, Picture, QueryView, Screen, Text } from '@shared/components';
+import { usePullToRefresh } from '@shared/hooks/usePullToRefresh';
 import { formatDate } from '@shared/utils/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
@@ -16,28 +8,11 @@ import { MembersFirstBadge } from './MembersFirstBadge';
 import { ParticipatingUnits } from './ParticipatingUnits';
 import { useCampaign } from './queries';
 
-function Products({ products = [] }) {
-  const money = useMoney();
-  if (products.length === 0) return null;
-  return (
-    <Section title="Products">
-      <RowGroup>
-        {products.map(({ id, name, price }) => (
-          <Row
-            key={id}
-            title={name}
-            value={money(price)}
-            onPress={() => router.push(`/product/${id}`)}
-          />
-        ))}
-      </RowGroup>
-    </Section>
-  );
-}
+const NO_PRODUCTS = [];
 
-function Details({ campaign }) {
+function Summary({ campaign }) {
   return (
-    <>
+    <View className="gap-4 px-1 pt-1">
       <Picture
         url={campaign.imageUrl}
         icon="bullhorn-outline"
@@ -53,15 +28,16 @@ function Details({ campaign }) {
       </View>
       <Text>{campaign.body}</Text>
       <ParticipatingUnits campaign={campaign} />
-      <Products products={campaign.products} />
-    </>
+      {campaign.products?.length > 0 && <Text variant="heading">Products</Text>}
+    </View>
   );
 }
 
 export function CampaignScreen() {
   const { query, ended } = useCampaign(useLocalSearchParams().id);
+  const pull = usePullToRefresh(query.refetch);
   return (
-    <Screen title="Campaign" onRefresh={query.refetch}>
+    <Screen title="Campaign" scroll={ended}>
       {ended ? (
         <EmptyState
           icon="calendar-remove-outline"
@@ -69,7 +45,15 @@ export function CampaignScreen() {
           action={{ label: 'See current campaigns', onPress: () => router.dismissTo('/campaigns') }}
         />
       ) : (
-        <QueryView query={query}>{(campaign) => <Details campaign={campaign} />}</QueryView>
+        <QueryView query={query} inset>
+          {(campaign) => (
+            <ProductGrid
+              products={campaign.products ?? NO_PRODUCTS}
+              header={<Summary campaign={campaign} />}
+              {...pull}
+            />
+          )}
+        </QueryView>
       )}
     </Screen>
   );

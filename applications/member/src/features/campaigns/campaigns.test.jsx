@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { arriveAt, club, goOffline, openApp, tap } from '@testing/app';
 import { addCampaign, daysFromNow } from './testing/campaigns';
 
@@ -66,6 +66,6 @@ test('the detail shows early access, units and products, and the products open',
   expect(await screen.findByText('$4.20')).toBeOnTheScreen();
   expect(screen.getByText('Members first')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Harbour/ })).toHaveTextContent(/Yours/);
-  await tap(/Hand cream/);
+  fireEvent.press(screen.getByText('$4.20'));
   await arriveAt(`/product/${product.id}`);
 });

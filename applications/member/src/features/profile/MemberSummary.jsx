@@ -12,9 +12,9 @@ export function MemberSummary({ member }) {
     <Card className="items-center gap-1">
       <View
         aria-hidden
-        className="mb-1 min-h-20 min-w-20 items-center justify-center rounded-full bg-sky-light p-3"
+        className="mb-1 h-[5rem] w-[5rem] items-center justify-center rounded-full bg-sky-light"
       >
-        <Text variant="title" weight="bold" role="none">
+        <Text variant="title" weight="bold" role="none" allowFontScaling={false}>
           {initialsOf(member.name)}
         </Text>
       </View>

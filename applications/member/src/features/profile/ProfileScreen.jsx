@@ -34,7 +34,7 @@ export function ProfileScreen() {
           <LinkRow
             to="/choose-unit"
             icon="storefront-outline"
-            title="Home pharmacy"
+            title="Home unit"
             subtitle={member.homeUnit?.active ? member.homeUnit.name : 'Not chosen'}
           />
           <LinkRow to="/profile/details" icon="account-edit-outline" title="Personal details" />

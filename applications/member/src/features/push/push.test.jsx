@@ -1,4 +1,5 @@
 import { addCampaign } from '@features/campaigns/testing/campaigns';
+import { showToast } from '@shared/utils/toast';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { arriveAt, club, leaveApp, openApp, returnToApp, tap } from '@testing/app';
 import { inboxPush } from './inbox-push';
@@ -61,12 +62,16 @@ test('messages show one after another, and once each, even if an acknowledgement
   await waitFor(async () => expect(await inbox()).toEqual([]));
 });
 
-test('an injected message is shown', async () => {
+test('an injected message is shown, and comes back after another toast', async () => {
   await optIn();
   await openApp('/partners', { member });
   await screen.findByText('No partners yet');
   await act(async () => {
     inboxPush.inject({ id: 'm1', campaignId: 'c1', title: 'Flu jabs', body: 'Book now.' });
   });
+  expect(await screen.findByText('Flu jabs')).toBeOnTheScreen();
+
+  await act(async () => showToast('Saved.'));
+  expect(screen.queryByText('Flu jabs')).toBeNull();
   expect(await screen.findByText('Flu jabs')).toBeOnTheScreen();
 });

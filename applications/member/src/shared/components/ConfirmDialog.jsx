@@ -33,9 +33,12 @@ export function ConfirmDialog({
       aria-label={title}
       onRequestClose={dismiss}
     >
-      <Dialog visible onDismiss={dismiss} style={FRAME} theme={THEME}>
+      <Dialog visible dismissable={false} style={FRAME} theme={THEME}>
         <ScrollView style={{ marginTop: 0 }} contentContainerClassName="gap-3 p-6">
-          <Text variant="heading">{title}</Text>
+          {/* Takes a browser's first focus, which would otherwise land on the confirming button. */}
+          <Text variant="heading" tabIndex={-1} className="web:outline-none">
+            {title}
+          </Text>
           {typeof children === 'string' ? <Text>{children}</Text> : children}
           {error ? (
             <Notice tone="red">{typeof error === 'string' ? error : errorMessage(error)}</Notice>

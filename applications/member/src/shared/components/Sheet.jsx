@@ -15,7 +15,12 @@ export function Sheet({ visible, title, onClose, children }) {
       onRequestClose={onClose}
     >
       <View className="flex-1 justify-end bg-sky-ink/60">
-        <Pressable aria-hidden tabIndex={-1} className="min-h-24 flex-1" onPress={onClose} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          className="min-h-24 flex-1 web:outline-none"
+          onPress={onClose}
+        />
         <View className="shrink rounded-t-3xl bg-white" style={{ paddingBottom: bottom }}>
           <View className="flex-row items-center py-3 pl-5 pr-3">
             <Text variant="heading" className="flex-1">

@@ -1,12 +1,26 @@
 import { create } from 'zustand';
+import { onSessionEnd } from '../session/store';
 
-export const useToast = create(() => ({ toast: null }));
+const NONE = { toast: null, interrupted: null };
 
-/** Shows a short message at the top of the screen, in place of any that is there. */
+export const useToast = create(() => NONE);
+
+/**
+ * Shows a short message at the top of the screen, in place of any that is there. One that waits
+ * for a tap is only interrupted, and comes back afterwards.
+ */
 export const showToast = (message, { tone = 'green', title, onPress } = {}) =>
-  useToast.setState({ toast: { message, tone, title, onPress } });
+  useToast.setState(({ toast, interrupted }) => ({
+    toast: { message, tone, title, onPress },
+    interrupted: toast?.onPress ? toast : interrupted,
+  }));
 
-export const hideToast = () => useToast.setState({ toast: null });
+export const hideToast = () =>
+  useToast.setState(({ interrupted }) => ({ toast: interrupted, interrupted: null }));
+
+export const clearToasts = () => useToast.setState(NONE);
+
+onSessionEnd(clearToasts);
 
 /** Settles once the toast that is showing has gone, and no other has taken its place. */
 export const toastsCleared = () =>

@@ -6,9 +6,9 @@ import { Field } from './Field';
 import { Input } from './Input';
 
 const PARTS = [
-  { part: 'day', label: 'Day', length: 2, grow: 'flex-[2]' },
-  { part: 'month', label: 'Month', length: 2, grow: 'flex-[2]' },
-  { part: 'year', label: 'Year', length: 4, grow: 'flex-[3]' },
+  { part: 'day', label: 'Day', length: 2, grow: 'flex-[3]' },
+  { part: 'month', label: 'Month', length: 2, grow: 'flex-[4]' },
+  { part: 'year', label: 'Year', length: 4, grow: 'flex-[5]' },
 ];
 
 function split(date) {
