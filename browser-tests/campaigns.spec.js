@@ -1,4 +1,4 @@
-import { button, expect, inspectScreen, test } from './support/fixtures.js';
+import { button, expect, inspectScreen, screenshot, test } from './support/fixtures.js';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -43,6 +43,7 @@ test('a member who opts in gets a message, which opens its campaign', async ({
   await page.reload();
   const message = page.getByRole('status').getByRole('button', { name: /Winter care/ });
   await expect(message).toBeVisible();
+  await screenshot(page, 'campaign-message');
   await message.click();
   await inspectScreen(page, 'campaign-plain', page.getByText('At all our pharmacies'));
   await expect(page).toHaveURL(`/campaigns/${id}`);

@@ -18,6 +18,8 @@ module.exports = {
     colors: {
       transparent: 'transparent',
       black: '#000000',
+      // Tailwind's reset gives this colour to every placeholder in a browser.
+      gray: { 400: palette.muted },
       ...mapEntries(palette, ([name, colour]) => [kebabCase(name), colour]),
     },
     // Only text is sized in rem: as on a phone, larger text leaves the spacing alone.

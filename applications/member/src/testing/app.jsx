@@ -24,6 +24,8 @@ export { notifications, phone };
 export const club = global.standIn;
 
 const routes = getMockContext(path.join(__dirname, '../../app'));
+// Compiling the screens takes a minute on a cold cache, which must not count against a test.
+routes.keys().forEach(routes);
 
 /** Ends the app as the system would. What is on disk stays. */
 export async function closeApp() {
