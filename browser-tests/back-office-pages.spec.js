@@ -55,3 +55,12 @@ for (const [screen, viewport] of Object.entries({
     expect(violations).toEqual([]);
   });
 }
+
+test('on a narrow screen the menu opens from the top bar', async ({ office, openOffice, page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openOffice('/');
+  await office.press('Menu');
+  await expectAccessible(page);
+  await office.goTo('Partners');
+  await expect(page.getByRole('navigation', { name: 'Back-office' })).toBeHidden();
+});

@@ -99,7 +99,7 @@ test('an empty club is set up through the pages alone, and a member sees it all 
   await expect(seen('Quay <b>x</b>')).toBeVisible();
   await seen('Summer <b>x</b>').click();
   await expect(seen('Stay safe in the sun.')).toBeVisible();
-  await expect(seen(/Sunscreen <b>x<\/b>/i)).toBeVisible();
+  await expect(seen('Sunscreen <b>x</b>')).toBeVisible();
   await expect(seen('$12.50')).toBeVisible();
   await expect(seen('In stock')).toBeVisible();
   await expect(page.locator(`img[src$="${campaign.imageUrl}"]`).last()).toHaveJSProperty(

@@ -17,6 +17,8 @@ function Sending({ campaign, audience: { recipients, sentAt } }) {
   if (!['running', 'scheduled'].includes(campaign.stage)) {
     return 'Not sent. Only a campaign that is running, or is still to come, can be sent.';
   }
+  // A campaign has one sending, which must not be spent on nobody.
+  if (recipients === 0) return 'No member has opted in to campaign messages yet.';
   return (
     <>
       <p>

@@ -46,6 +46,7 @@ export function OfficeFrame() {
         <div className="side-rail">
           <Offcanvas
             responsive="lg"
+            aria-label="Menu"
             show={menuOpen}
             onHide={closeMenu}
             className="side-menu overflow-auto"

@@ -65,7 +65,7 @@ export function TillKeysPage() {
         label="Till keys"
         path="/admin/till-keys"
         fields={KEY_FIELDS}
-        empty="No till has a key yet."
+        empty="There is no key yet. Create one above."
       />
     </Page>
   );
