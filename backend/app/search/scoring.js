@@ -89,7 +89,7 @@ export class Scorer {
 
   /** `required` has a bit for each term that the product must match. */
   score(slot, required) {
-    const { entries, starts, titleLengths, isCombination } = this.index;
+    const { entries, starts, titleLengths, drugCounts } = this.index;
     let matched = 0;
     let titleWords = 0;
     for (let at = starts[slot], end = starts[slot + 1]; at < end; at += 1) {
@@ -113,11 +113,12 @@ export class Scorer {
       }
     }
     if ((matched & required) !== required) return NO_MATCH;
-    if (isCombination[slot]) matched &= ~this.#amountsOfOtherDrugs(matched);
+    const drugCount = drugCounts[slot];
+    if (drugCount > 1) matched &= ~this.#amountsOfOtherDrugs(matched, drugCount);
     if ((matched & required) !== required) return NO_MATCH;
     this.matched = matched;
 
-    let score = isCombination[slot] ? 0 : SINGLE_DRUG_BONUS;
+    let score = drugCount > 1 ? 0 : SINGLE_DRUG_BONUS;
     if (titleWords === titleLengths[slot]) score += WHOLE_TITLE_BONUS;
     let previous = Infinity;
     for (let left = matched; left !== 0; left &= left - 1) {
@@ -129,12 +130,14 @@ export class Scorer {
   }
 
   /** In a combination, the amounts that are not known to belong to a drug that was asked for. */
-  #amountsOfOtherDrugs(matched) {
+  #amountsOfOtherDrugs(matched, drugCount) {
+    const everyDrug = ((1 << drugCount) - 1) << 1;
     let foreign = 0;
     for (let left = matched & this.amounts; left !== 0; left &= left - 1) {
       const term = lowestBit(left);
       const asked = ingredientsNamedBy(this.wordsBeside[term]) || ingredientsNamedBy(this.words);
-      if (asked !== 0 && (owners[term] & (asked | WHOLE_PRODUCT_BIT)) === 0) foreign |= 1 << term;
+      if (asked === 0 || asked === everyDrug) continue;
+      if ((owners[term] & (asked | WHOLE_PRODUCT_BIT)) === 0) foreign |= 1 << term;
     }
     return foreign;
   }

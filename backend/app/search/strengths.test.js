@@ -114,6 +114,7 @@ test.each([
   ['Exforge 5 mg/80 mg', 'Valsartan; Amlodipine', 'valsartan 5 mg', 'other_strength'],
   ['Exforge 5 mg/80 mg', 'Valsartan; Amlodipine', 'valsartan 80 mg', 'other_strength'],
   ['Exforge 5 mg/80 mg', 'Valsartan; Amlodipine', 'exforge 80 mg', 'exact'],
+  ['Exforge 5 mg/80 mg', 'Valsartan; Amlodipine', 'amlodipine valsartan 80 mg', 'exact'],
   ['Calmex with codeine 300 mg', 'Paracetamol; Codeine', 'codeine 300 mg', 'other_strength'],
   ['Paracetamol and codeine 500 mg', 'Paracetamol; Codeine', 'codeine 500 mg', 'other_strength'],
   ['Paracetamol 500 mg with caffeine', 'Paracetamol; Caffeine', 'paracetamol 500 mg', 'exact'],
@@ -129,6 +130,7 @@ test.each([
   ['Zelvorin/Tolmarin 5 mg/80 mg', '', 'tolmarin 5 mg', 'other_strength'],
   ['Zelvorin 5 mg/Tolmarin 80 mg', '', 'tolmarin 5 mg', 'other_strength'],
   ['Zelvorin 5 mg/Tolmarin Sodium 80 mg', '', 'zelvorin 80 mg', 'other_strength'],
+  ['Janumet 50MG/500MG;50MG/1000MG', 'Metformin; Sitagliptin', 'metformin 50 mg', 'other_strength'],
   ['Premarin 0.3 mg', 'Estrogens, conjugated', 'estrogens 0.3 mg', 'exact'],
 ])('in "%s" of "%s", %s is %s', (name, activeIngredient, query, match) => {
   expect(matchOf({ name, activeIngredient }, query)).toBe(match);

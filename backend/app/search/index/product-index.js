@@ -31,7 +31,7 @@ export class ProductIndex {
   products = [];
   numbers = [];
   titleLengths = [];
-  isCombination = [];
+  drugCounts = [];
   isOnSale = [];
   categoryIds = [];
   /** Each slot's place by name, and the slots in that order. */
@@ -104,7 +104,7 @@ export class ProductIndex {
 
   #add(row) {
     const slot = this.products.length;
-    const { keys, isCombination, titleLength, strength } = describeProduct(row);
+    const { keys, drugCount, titleLength, strength } = describeProduct(row);
     for (const { key, owner, field } of keys) {
       const id = this.vocabulary.idOf(key);
       const postings = this.vocabulary.postings[id];
@@ -115,7 +115,7 @@ export class ProductIndex {
     this.starts.push(this.entries.length);
     this.numbers.push(row.number);
     this.titleLengths.push(titleLength);
-    this.isCombination.push(isCombination);
+    this.drugCounts.push(drugCount);
     this.isOnSale.push(false);
     this.categoryIds.push(category.id);
     this.#sortKeys.push(toSortKey(row.foldedName));

@@ -53,7 +53,7 @@ export function describeProduct(product) {
   const name = tokenize(product.name);
   const ingredient = tokenize(product.activeIngredient);
   const description = tokenize(product.description);
-  const isCombination = assignOwners({ name, ingredient, description });
+  const drugCount = assignOwners({ name, ingredient, description });
 
   const firstWord = name.findIndex(({ word }) => word);
   const firstAmount = name.findIndex(({ word }, at) => !word && at > firstWord);
@@ -74,7 +74,7 @@ export function describeProduct(product) {
   addKeys(keys, details, () => FIELD.description);
   return {
     keys,
-    isCombination,
+    drugCount,
     titleLength: titleEnd - firstWord,
     strength: strengthLabel(name),
   };

@@ -49,7 +49,9 @@ function ownSemicolonList(name, doses, ingredients) {
   do start -= 1;
   while (start > 0 && (name[start].word || continuesStrengths(name[start])));
   const groups = splitBefore(name.slice(start), ({ gap }) => gap.includes(';'));
-  if (groups.length !== ingredients.length) return false;
+  // "50MG/500MG;50MG/1000MG" lists two products' strengths, not two drugs'.
+  const holdsPairs = doses.some(({ gap }) => gap.trim() === '/');
+  if (groups.length !== ingredients.length || holdsPairs) return false;
   groups.forEach((group, at) => {
     for (const token of group) if (doses.includes(token)) token.owner = ingredients[at][0].owner;
   });
@@ -82,12 +84,12 @@ function markUnknown(tokens, ingredients) {
 }
 
 /**
- * Tells whether a product combines several drugs and, if so, sets `owner` on its tokens. A dose
+ * Gives how many drugs a product combines and, if several, sets `owner` on its tokens. A dose
  * that cannot be tied to one drug for certain gets `UNKNOWN_OWNER`.
  */
 export function assignOwners({ name, ingredient, description }) {
   const ingredients = listIngredients(name, ingredient).filter((part) => part.length > 0);
-  if (ingredients.length < 2) return false;
+  if (ingredients.length < 2) return 1;
   ingredients.forEach((part, at) => {
     for (const token of part) token.owner = Math.min(at + 1, UNKNOWN_OWNER);
   });
@@ -95,5 +97,5 @@ export function assignOwners({ name, ingredient, description }) {
   const doses = markUnknown(name, ingredients);
   if (doses.length > 1 && !ownSemicolonList(name, doses, ingredients))
     ownSlashList(name, doses, ingredients);
-  return true;
+  return Math.min(ingredients.length, UNKNOWN_OWNER);
 }
