@@ -19,7 +19,11 @@ export function liveRoutes(api, club) {
     await channel.beat();
     heartbeat.refresh();
   }, HEARTBEAT_MS).unref();
-  api.addHook('preClose', async () => clearTimeout(heartbeat));
+  api.addHook('preClose', async () => {
+    clearTimeout(heartbeat);
+    // A phone that has lost its signal would never answer a polite close, and would hold up stopping.
+    for (const socket of api.websocketServer.clients) socket.terminate();
+  });
 
   // Open to anyone, because the token comes in the first message: an address ends up in logs.
   api.get('/live', forAnyone({}, { websocket: true }), (socket) => {

@@ -1,5 +1,5 @@
 import { isMemberNumber } from '#backend/accounts/member-number';
-import { findProductsBySkus } from '#backend/catalogue/repository';
+import { findSaleFactsBySkus } from '#backend/catalogue/repository';
 import { conflict, notFound, Refusal } from '#backend/http/refusal';
 import { sum } from '#backend/ledger/arithmetic';
 import { findVouchersByCodes } from '#backend/vouchers/repository';
@@ -38,7 +38,7 @@ export function checkSaleSize({ maxSaleCents }, items) {
 
 async function toLines(session, items) {
   const skus = items.map(({ sku }) => sku);
-  const products = await findProductsBySkus(session, skus);
+  const products = await findSaleFactsBySkus(session, skus);
   return items.map(({ sku, name, qty, unitPrice, requiresPrescription }) => {
     const product = products.get(sku);
     return {

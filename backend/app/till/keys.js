@@ -1,14 +1,19 @@
 import { randomBytes } from 'node:crypto';
 import { newId } from '#backend/db/ids';
+import { keptUntilRaised } from '#backend/db/kept-rows';
+import { raiseRevision } from '#backend/db/revisions';
 import { notFound } from '#backend/http/refusal';
 import { findUnit } from '#backend/units/repository';
 import { digestOf } from './digest.js';
 import { findKey, findLiveKey, insertKey, saveRevocation } from './repository.js';
 
 const PREFIX = 'till_';
+const REVOCATIONS = 'till key revocations';
 
-/** Read on every call and never cached, so that revoking works at once, from any process. */
-export const findTillByKey = (club, key) => findLiveKey(club.db.read, { keyHash: digestOf(key) });
+/** `findTillByKey(club, key)`. Revoking works at once, from any process. */
+export const findTillByKey = keptUntilRaised(REVOCATIONS, (club, key) =>
+  findLiveKey(club.db.read, { keyHash: digestOf(key) }),
+);
 
 /** Answers the record together with the key itself, which is not stored. */
 export function addTillKey(club, unitId, label = '') {
@@ -37,5 +42,6 @@ export const revokeTillKey = (club, idOrKey) =>
       : await findKey(tx, idOrKey);
     if (!record) throw notFound('There is no such till key.');
     await saveRevocation(tx, record.id, club.clock.now());
+    await raiseRevision(tx, REVOCATIONS);
     return findKey(tx, record.id);
   });
