@@ -203,3 +203,17 @@ test("Home's search field leads here with the cursor ready", async ({ page }) =>
   await page.getByRole('button', { name: /^Search/ }).click();
   await expect(searchBox(page)).toBeFocused();
 });
+
+test('the results never blank while a word is typed letter by letter', async ({ page }) => {
+  await searchBox(page).fill('amo');
+  await expectCards(page, [/500 mg/, /250 mg/]);
+  await page.evaluate(() => {
+    window.blanked = false;
+    new MutationObserver(() => {
+      window.blanked ||= !document.querySelector('[data-testid=product-card]');
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await searchBox(page).pressSequentially('xicillin 250', { delay: 120 });
+  await expectCards(page, [/250 mg/]);
+  expect(await page.evaluate(() => window.blanked)).toBe(false);
+});

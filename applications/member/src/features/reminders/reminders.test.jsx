@@ -21,6 +21,7 @@ import { firingsUntil, reminderForm, setUpPhone } from './testing/phone-scenario
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openSettings: jest.fn(),
+  sendIntent: jest.fn(),
 }));
 
 beforeEach(() => setUpPhone({ at: '2027-01-06 07:00' }));
@@ -135,3 +136,15 @@ test('an unreadable list is erased only after a confirmation', async () => {
   await tap('Erase');
   expect(await screen.findByText('No reminders yet')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('Android 14 is shown the way to its setting for exact alarms', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+    await addReminder(reminderForm());
+    await openApp('/reminders');
+    await tap('Check the setting');
+    expect(Linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+    );
+  });
+}
