@@ -1,4 +1,5 @@
 import { PasswordField } from '@features/auth/AccountFields';
+import { walletDetailKey } from '@features/wallet/wallet-query';
 import { accountDeletion } from '@pharmacy-club/shared/schemas/account';
 import { api } from '@shared/api/client';
 import {
@@ -70,7 +71,7 @@ function Confirmation() {
 export function DeleteAccountScreen() {
   // Never from the cache: the member agrees to lose what they have now.
   const wallet = useQuery({
-    queryKey: ['account-losses'],
+    queryKey: walletDetailKey('losses'),
     queryFn: ({ signal }) => api.get('/me/wallet', { signal }),
     gcTime: 0,
   });
