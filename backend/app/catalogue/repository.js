@@ -31,6 +31,9 @@ function selectWhereIn(column, selection) {
 // Each gives a map by what was asked for. Deactivated products are included.
 export const findProductsByIds = selectWhereIn('id', (from) => from.selectAll());
 export const findProductsBySkus = selectWhereIn('sku', (from) => from.selectAll());
+export const findSaleFactsBySkus = selectWhereIn('sku', (from) =>
+  from.select(['id', 'sku', 'name', 'requiresPrescription']),
+);
 export const findNumbersBySkus = selectWhereIn('sku', (from) => from.select(['sku', 'number']));
 
 export const findProduct = async (session, id) => (await findProductsByIds(session, [id])).get(id);

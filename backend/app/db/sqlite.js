@@ -8,6 +8,7 @@ export const IN_MEMORY = ':memory:';
 
 const BUSY_TIMEOUT_MS = 5000;
 const WRITE_LOCK_PATIENCE_MS = 30_000;
+const FULL_GROUP = 64;
 
 const engine = {
   name: 'sqlite',
@@ -18,10 +19,36 @@ const engine = {
   },
 };
 
+/** Rows are fetched as arrays and named here, which is quicker than the driver's own objects. */
+function prepare(handle, sql) {
+  const statement = handle.prepare(sql);
+  if (!statement.reader) {
+    return (parameters) => ({ rows: [], changes: statement.run(parameters).changes });
+  }
+  statement.raw();
+  let names = [];
+  let blank;
+  function toRow(values) {
+    // A migration can add to what `select *` gives.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    return row;
+  }
+  return (parameters) => ({ rows: statement.all(parameters).map(toRow), changes: 0 });
+}
+
 function connect(file) {
   const handle = new Database(file, { timeout: BUSY_TIMEOUT_MS });
+  // A sale changes a few bytes on each of several pages, and each is logged whole: small pages and
+  // rare checkpoints (every 32 MB) halve what goes to disk.
   handle.exec(`
+    pragma page_size = 2048;
     pragma journal_mode = wal;
+    pragma wal_autocheckpoint = 16000;
     pragma synchronous = full;
     pragma foreign_keys = on;
     pragma secure_delete = fast;
@@ -29,14 +56,9 @@ function connect(file) {
     pragma cache_size = -65536;
     pragma journal_size_limit = 67108864;
   `);
-  const prepared = new LRUCache({ max: 500, memoMethod: (sql) => handle.prepare(sql) });
+  const prepared = new LRUCache({ max: 500, memoMethod: (sql) => prepare(handle, sql) });
 
-  function query(sql, parameters = []) {
-    const statement = prepared.get(sql) ?? prepared.memo(sql);
-    return statement.reader
-      ? { rows: statement.all(parameters), changes: 0 }
-      : { rows: [], changes: statement.run(parameters).changes };
-  }
+  const query = (sql, parameters = []) => (prepared.get(sql) ?? prepared.memo(sql))(parameters);
   return { handle, query };
 }
 
@@ -56,7 +78,7 @@ async function beginWriting({ handle }) {
 }
 
 /**
- * Group commit: every write that arrived in one turn of the event loop runs in its own savepoint,
+ * Group commit: every write that arrived at about the same time runs in its own savepoint,
  * they share one sync to disk, and none is answered before it.
  */
 function createWriter(connection) {
@@ -94,9 +116,19 @@ function createWriter(connection) {
     }
   }
 
+  /** Lets the group grow for as long as each turn of the event loop brings it more. */
+  async function gather() {
+    let size;
+    await setImmediate();
+    do {
+      size = waiting.length;
+      await setImmediate();
+    } while (waiting.length > size && waiting.length < FULL_GROUP);
+  }
+
   async function drain() {
     while (waiting.length > 0) {
-      await setImmediate();
+      await gather();
       await commitGroup();
     }
     draining = null;

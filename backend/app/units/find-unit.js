@@ -1,8 +1,10 @@
+import { keptUntilRaised } from '#backend/db/kept-rows';
 import { presentUnit } from './present.js';
 import { findUnit as findStoredUnit } from './repository.js';
+import { UNITS_REVISION } from './save-units.js';
 
-/** A unit as the API shows it, open or closed, or null. One read by key: no dearer than asking whether a copy is stale. */
-export async function findUnit(club, id) {
+/** `findUnit(club, id)`: a unit as the API shows it, open or closed, or null. */
+export const findUnit = keptUntilRaised(UNITS_REVISION, async (club, id) => {
   const unit = await findStoredUnit(club.db.read, id);
   return unit ? presentUnit(unit, club.settings) : null;
-}
+});
