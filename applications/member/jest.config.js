@@ -1,4 +1,3 @@
-const path = require('node:path');
 const { compilerOptions } = require('./jsconfig.json');
 
 const aliases = Object.entries(compilerOptions.paths).map(([alias, [folder]]) => [
@@ -20,10 +19,6 @@ function projectFor(platform) {
       '\\.css$': '<rootDir>/src/testing/no-styles.js',
       // The phone's build of axios needs a native XMLHttpRequest.
       '^axios$': require.resolve('axios'),
-      '^@tanstack/(query-core|react-query)$': path.join(
-        path.dirname(require.resolve('@tanstack/react-query/package.json')),
-        '../$1/build/modern/index.cjs',
-      ),
     },
   };
 }
