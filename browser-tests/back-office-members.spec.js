@@ -22,6 +22,10 @@ test('a member is found, adjusted, given a reset code and has their tax ID relea
   await expect(office.field('Amount')).toHaveAttribute('aria-invalid', 'true');
   await office.field('Balance').selectOption('Cashback');
   await office.fill({ Amount: '-1,10', Reason: 'Scanned twice' });
+  await club.setFaults({ path: '/adjustments', dropReply: true });
+  await office.press('Adjust');
+  await expect(page.getByText('The server did not answer')).toBeVisible();
+  await club.setFaults();
   await office.press('Adjust');
   await expect(office.figure('Cashback')).toHaveText('$2.50');
   await expect(office.row('Scanned twice')).toContainText('-$1.10');

@@ -86,6 +86,19 @@ describeOnEachDatabase('the ledger', (standIn) => {
     ]);
   });
 
+  it('makes an adjustment once, however often its key is sent', async () => {
+    const send = (amount) =>
+      standIn.admin.call(
+        'POST',
+        `/admin/members/${shop.member.id}/adjustments`,
+        { wallet: 'points', amount, reason: 'Goodwill' },
+        { 'idempotency-key': 'one' },
+      );
+    expect((await Promise.all([send(50), send(50)])).map(outcome)).toEqual(['201', '201']);
+    expect(outcome(await send(60))).toBe('409 idempotency_key_reused');
+    expect((await shop.balances())[0]).toBe(50);
+  });
+
   it('is brought to zero by deleting the account, and keeps nothing personal', async () => {
     await shop.sell([item('500.00')], [], { member: { taxId: shop.member.taxId } });
     await adjust({ wallet: 'points', amount: 5, reason: 'Test Member rang' });

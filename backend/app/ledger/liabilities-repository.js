@@ -1,7 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { newId } from '#backend/db/ids';
+import { statement } from '#backend/db/statement';
 import { isActive } from '#backend/vouchers/repository';
 import { newestFirst, totalOf, totalOfColumn } from './sql.js';
+
+const MEMBERS_AT_A_TIME = 10_000;
 
 export async function recordWriteOff(tx, writeOff) {
   if (writeOff.points === 0 && writeOff.cashback === 0) return;
@@ -19,16 +23,41 @@ const credit = (column) =>
 const debt = (column) =>
   totalOf(sql`case when ${sql.ref(column)} < 0 then -${sql.ref(column)} end`);
 
-export async function totalLiabilities(session) {
-  const balances = await session
-    .selectFrom('members')
-    .select([
+const totalSomeBalances = statement((db, { after }) =>
+  db
+    .selectFrom(
+      db
+        .selectFrom('members')
+        .select(['id', 'pointsBalance', 'cashbackBalance'])
+        .where('id', '>', after)
+        .orderBy('id')
+        .limit(MEMBERS_AT_A_TIME)
+        .as('some'),
+    )
+    .select((eb) => [
+      eb.fn.max('id').as('last'),
       credit('pointsBalance').as('points'),
       credit('cashbackBalance').as('cashback'),
       debt('pointsBalance').as('pointsDebt'),
       debt('cashbackBalance').as('cashbackDebt'),
-    ])
-    .executeTakeFirst();
+    ]),
+).first;
+
+/** In steps, because SQLite holds up every other request for as long as a query runs. */
+async function totalBalances(session) {
+  const totals = {};
+  for (let after = ''; after !== null; await setImmediate()) {
+    const { last, ...figures } = await totalSomeBalances(session, { after });
+    for (const [name, figure] of Object.entries(figures))
+      totals[name] = (totals[name] ?? 0) + figure;
+    after = last;
+  }
+  return totals;
+}
+
+/** `session` must be a snapshot. */
+export async function totalLiabilities(session) {
+  const balances = await totalBalances(session);
   const held = await session
     .selectFrom('vouchers')
     .select([

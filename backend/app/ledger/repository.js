@@ -63,7 +63,16 @@ export const insertEntry = insertInto('ledgerEntries', [
   'purchaseId',
   'voucherId',
   'note',
+  'idempotencyKey',
 ]).run;
+
+export const findEntryByKey = (session, memberId, idempotencyKey) =>
+  session
+    .selectFrom('ledgerEntries')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
 
 export const listEntries = (session, memberId, { wallet, ...page }) =>
   newestFirst(

@@ -1,5 +1,6 @@
 import { forAdmin, forMember } from '#backend/http/access';
 import { idParams, pageAnswer, toPage } from '#backend/http/paging';
+import { retryHeaders } from '#backend/vouchers/schemas';
 import { adjustBalance, requireLiving } from './adjust-balance.js';
 import { monthPeriod } from './calendar.js';
 import { expireAllDue, settleDueExpiry } from './expiry.js';
@@ -8,7 +9,6 @@ import { readCashbackSummary, readOverview } from './overview.js';
 import * as present from './present.js';
 import { findHolder, listEntries } from './repository.js';
 import * as schemas from './schemas.js';
-import { readTogether } from './sql.js';
 
 export function ledgerRoutes(api, club) {
   const { db, settings } = club;
@@ -61,11 +61,12 @@ export function ledgerRoutes(api, club) {
     forAdmin({
       summary: "Add to a member's points or cashback, or take from them, with a reason",
       params: idParams,
+      headers: retryHeaders,
       body: schemas.adjustment,
       response: { 201: schemas.balancesAnswer },
     }),
-    async ({ params, body }, reply) => {
-      const holder = await adjustBalance(club, params.id, body);
+    async ({ params, body, headers }, reply) => {
+      const holder = await adjustBalance(club, params.id, body, headers['idempotency-key']);
       reply.code(201);
       return present.presentBalances(holder);
     },
@@ -79,7 +80,7 @@ export function ledgerRoutes(api, club) {
     }),
     async () => {
       await expireAllDue(club);
-      return present.presentLiabilities(await readTogether(db, totalLiabilities));
+      return present.presentLiabilities(await db.snapshot(totalLiabilities));
     },
   );
 

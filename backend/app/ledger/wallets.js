@@ -12,7 +12,8 @@ export const WALLETS_CHANGED = 'wallets-changed';
  * A member's points and cashback during one transaction, and the only code that writes entries,
  * lots or balances. Get one from `withWallets`, with the member's row locked.
  *
- * A `cause` is `{ reason, purchaseId?, voucherId?, note?, at? }`. `at` defaults to now.
+ * A `cause` is `{ reason, purchaseId?, voucherId?, note?, idempotencyKey?, at? }`.
+ * `at` defaults to now.
  */
 export class Wallets {
   #club;
@@ -116,7 +117,11 @@ export class Wallets {
     return this.#enter('points', amount, cause);
   }
 
-  async #enter(wallet, amount, { reason, purchaseId, voucherId, note, at = this.now }) {
+  async #enter(
+    wallet,
+    amount,
+    { reason, purchaseId, voucherId, note, idempotencyKey, at = this.now },
+  ) {
     if (wholeCents(amount) === 0) return;
     this.holder.revision += 1;
     await insertEntry(this.tx, {
@@ -129,6 +134,7 @@ export class Wallets {
       purchaseId,
       voucherId,
       note,
+      idempotencyKey,
     });
   }
 }

@@ -5,7 +5,7 @@ import { cancelOwnVoucher, requireOwnVoucher } from './cancel-own-voucher.js';
 import { createVoucher } from './create-voucher.js';
 import { presentVoucher } from './present.js';
 import { listVouchers } from './repository.js';
-import { voucherAnswer, voucherRequest, voucherRequestHeaders, vouchersQuery } from './schemas.js';
+import { voucherAnswer, voucherRequest, retryHeaders, vouchersQuery } from './schemas.js';
 import { voucherTypeRoutes } from './type-routes.js';
 
 export function voucherRoutes(api, club) {
@@ -39,7 +39,7 @@ export function voucherRoutes(api, club) {
     '/me/vouchers',
     forMember({
       summary: 'Turn points or cashback into a voucher. A retry with the same key costs nothing.',
-      headers: voucherRequestHeaders,
+      headers: retryHeaders,
       body: voucherRequest,
       response: { 201: voucherAnswer },
     }),

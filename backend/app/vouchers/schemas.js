@@ -21,7 +21,7 @@ export const voucherRequest = z
     'Give either typeId or cashbackAmount.',
   );
 
-export const voucherRequestHeaders = z.looseObject({
+export const retryHeaders = z.looseObject({
   'idempotency-key': text(255, 'The Idempotency-Key is empty.').optional(),
 });
 

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { Col, Row } from 'react-bootstrap';
 import { useParams } from 'react-router';
 import { FieldForm } from '../components/FieldForm.jsx';
@@ -55,10 +56,20 @@ const LEDGER_FIELDS = [
 ];
 
 function Adjustment({ path }) {
-  const adjust = useChange(
-    (values) => call('POST', `${path}/adjustments`, values),
-    'Balance adjusted',
-  );
+  // Kept until the server has answered, so that trying again after a lost reply adjusts once.
+  const retryKey = useRef(null);
+  async function send(values) {
+    retryKey.current ??= crypto.getRandomValues(new Uint32Array(4)).join('-');
+    const headers = { 'idempotency-key': retryKey.current };
+    try {
+      await call('POST', `${path}/adjustments`, values, { headers });
+      retryKey.current = null;
+    } catch (error) {
+      if (error.code === 'idempotency_key_reused') retryKey.current = null;
+      throw error;
+    }
+  }
+  const adjust = useChange(send, 'Balance adjusted');
   async function save(values) {
     await adjust.mutateAsync(values);
   }

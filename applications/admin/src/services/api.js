@@ -11,8 +11,8 @@ const NO_ANSWER = 'The server did not answer. Check the connection and try again
 /** Answers the body. Throws an error with a `message` fit to show, and perhaps `fields`. */
 export async function call(method, url, data, { token = session.get().token, ...options } = {}) {
   try {
-    const headers = { authorization: token && `Bearer ${token}` };
-    return (await http.request({ method, url, data, headers, ...options })).data;
+    const headers = { authorization: token && `Bearer ${token}`, ...options.headers };
+    return (await http.request({ method, url, data, ...options, headers })).data;
   } catch (cause) {
     const { message = NO_ANSWER, code, fields } = cause.response?.data?.error ?? {};
     if (['unauthenticated', 'wrong_role'].includes(code)) lapseSession(token);

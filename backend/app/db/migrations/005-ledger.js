@@ -23,6 +23,7 @@ async function createLedger(db) {
       purchaseId: 'text',
       voucherId: 'text',
       note: 'text',
+      idempotencyKey: 'text',
     },
     { key: ['memberId', 'createdAt', 'number'] },
   );
