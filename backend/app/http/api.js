@@ -1,6 +1,5 @@
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
-import websocket from '@fastify/websocket';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { adminAccountRoutes } from '#backend/accounts/admin-routes';
@@ -61,6 +60,10 @@ const openapi = {
   },
 };
 
+function refuseUnknownCall() {
+  throw notFound('There is no such call.');
+}
+
 export async function serveApi(api, { club }) {
   // Callers prove who they are with a header, never a cookie, so any origin may ask.
   await api.register(cors, {
@@ -69,18 +72,17 @@ export async function serveApi(api, { club }) {
     maxAge: 86_400,
   });
   await api.register(swagger, { openapi, stripBasePath: false, transform: jsonSchemaTransform });
-  await api.register(websocket, { options: { maxPayload: 4096 } });
   api.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     done();
   });
-  api.setNotFoundHandler(() => {
-    throw notFound('There is no such call.');
-  });
+  api.setNotFoundHandler(refuseUnknownCall);
 
   guardRoutes(api, club);
   for (const addRoutes of DOMAINS) await addRoutes(api, club);
   api.get('/openapi.json', forAnyone({ hide: true, response: { 200: z.looseObject({}) } }), () =>
     api.swagger(),
   );
+  // Or the member app, which has a page for any address, would answer a mistyped call with 200.
+  api.get('/*', forAnyone({ hide: true }), refuseUnknownCall);
 }

@@ -1,26 +1,6 @@
 import { isDatabaseAway, isDiskFull } from '#backend/db/database';
 import { invalid, Refusal, tooLarge } from './refusal.js';
 
-const MOST_FIELDS_NAMED = 20;
-
-function refusalOf({ issues }) {
-  const fields = Object.create(null);
-  for (const { path, message } of issues.slice(0, MOST_FIELDS_NAMED)) {
-    if (path.length > 0) fields[path.join('.')] ??= message;
-  }
-  const [{ path, message }] = issues;
-  // Our own messages are sentences. The library's need the field's name to make sense.
-  const named = message.endsWith('.') ? message : `${path.join('.') || 'body'}: ${message}.`;
-  return invalid(named, Object.keys(fields).length > 0 ? fields : undefined);
-}
-
-export const validateWithZod =
-  ({ schema }) =>
-  (input) => {
-    const { data, error } = schema.safeParse(input);
-    return error ? { error: refusalOf(error) } : { value: data };
-  };
-
 function explain(error, request) {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) {

@@ -1,8 +1,10 @@
 import Fastify, { LogController } from 'fastify';
 import { readRevision } from '#backend/db/revisions';
+import { UpgradeOnlyToLive } from '#backend/live/upgrade';
 import { serveMetrics } from '#backend/operations/metrics';
 import { API_PREFIX, serveApi } from './api.js';
-import { answerError, validateWithZod } from './errors.js';
+import { answerError } from './errors.js';
+import { readBodiesAsJson, validateWithZod } from './read-request.js';
 import { serveWebBuilds, WEB_BUILDS } from './web-builds.js';
 
 const BODY_LIMIT_BYTES = 1024 * 1024;
@@ -11,6 +13,7 @@ const REQUEST_TIMEOUT_MS = 10 * 60_000;
 /** Builds the server without listening. `prepare` lets the stand-in add its hooks before any route. */
 export async function buildServer(club, { webBuilds = WEB_BUILDS, prepare } = {}) {
   const server = Fastify({
+    http: { IncomingMessage: UpgradeOnlyToLive },
     loggerInstance: club.log,
     // An address can hold what a member searched for, so requests are not logged.
     logController: new LogController({ disableRequestLogging: true }),
@@ -24,12 +27,7 @@ export async function buildServer(club, { webBuilds = WEB_BUILDS, prepare } = {}
   server.setValidatorCompiler(validateWithZod);
   server.setSerializerCompiler(() => JSON.stringify);
   server.setErrorHandler(answerError);
-
-  // Many clients name JSON as the type of a call that has no body, such as cancelling a voucher.
-  const parseJson = server.getDefaultJsonParser('error', 'error');
-  server.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
+  readBodiesAsJson(server);
 
   await prepare?.(server);
   serveMetrics(server, club);

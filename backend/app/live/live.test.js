@@ -50,6 +50,14 @@ describeOnEachDatabase('the live channel', (standIn) => {
     }
   });
 
+  it('does not keep a till that offers HTTP/2 from selling', async () => {
+    const offer = { connection: 'Upgrade, HTTP2-Settings', upgrade: 'h2c', 'http2-settings': '' };
+    for (let sale = 0; sale < 2; sale += 1) {
+      await shop.till.post('/till/purchases', shop.basket([item('5.00')]), offer);
+    }
+    expect((await shop.balances())[0]).toBe(10);
+  });
+
   it('ends with the sign-in', async () => {
     const app = await openApp();
     await changePassword();

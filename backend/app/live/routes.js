@@ -1,7 +1,9 @@
+import websocket from '@fastify/websocket';
 import { forAnyone } from '#backend/http/access';
 import { CLOSE, LiveChannel } from './channel.js';
 
 const TOKEN_PATIENCE_MS = 10_000;
+const LONGEST_MESSAGE_BYTES = 4096;
 const HEARTBEAT_MS = 25_000;
 
 function tokenIn(message) {
@@ -12,7 +14,8 @@ function tokenIn(message) {
   }
 }
 
-export function liveRoutes(api, club) {
+async function serveLiveChannel(api, { club }) {
+  await api.register(websocket, { options: { maxPayload: LONGEST_MESSAGE_BYTES } });
   const channel = new LiveChannel(club);
   // The next beat is timed from the end of this one, so that beats never overlap.
   const heartbeat = setTimeout(async () => {
@@ -35,3 +38,6 @@ export function liveRoutes(api, club) {
     });
   });
 }
+
+/** In a scope of its own, which keeps the WebSocket plugin's hooks off every other call. */
+export const liveRoutes = (api, club) => api.register(serveLiveChannel, { club });

@@ -24,9 +24,19 @@ export const money = z
   .transform(toCents)
   .pipe(z.int(NOT_MONEY).min(0, 'The amount cannot be negative.'));
 
+const NOT_AN_INSTANT = 'Give a date and time such as 2027-01-31T09:30:00Z.';
+
+// ISO 8601 has shorter forms: Java leaves out zero seconds, and strftime writes an offset as -0300.
+const spellOut = (written) =>
+  written
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)?$/, (_, hours, minutes = '00') => `${hours}:${minutes}`);
+
 /** Takes ISO 8601 with a zone, and gives milliseconds since 1970. */
-export const instant = z.iso
-  .datetime({ offset: true, error: 'Give a date and time such as 2027-01-31T09:30:00Z.' })
+export const instant = z
+  .string(NOT_AN_INSTANT)
+  .overwrite(spellOut)
+  .check(z.iso.datetime({ offset: true, error: NOT_AN_INSTANT }))
   .regex(/^(19[7-9]|2\d\d)\d-/, 'Give a year from 1970 to 2999.')
   .transform(Date.parse);
 
