@@ -23,6 +23,7 @@ export class Wallets {
     this.#club = club;
     this.#storedExpiryAt = holder.nextExpiryAt;
     this.tx = tx;
+    this.settings = club.settings;
     this.now = club.clock.now();
     this.holder = { ...holder };
   }
@@ -44,7 +45,7 @@ export class Wallets {
 
   /** Credits new points, which last twelve months from `earnedAt`. */
   addPoints(points, cause, earnedAt = this.now) {
-    const expiresAt = lotExpiry(earnedAt, this.#club.settings.timeZone);
+    const expiresAt = lotExpiry(earnedAt, this.settings.timeZone);
     const number = this.holder.revision + 1;
     return this.refillLots([{ number, purchaseId: cause.purchaseId, expiresAt, points }], cause);
   }

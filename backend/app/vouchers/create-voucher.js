@@ -2,8 +2,8 @@ import { lockSignedIn } from '#backend/accounts/sign-in';
 import { newId } from '#backend/db/ids';
 import { conflict } from '#backend/http/refusal';
 import { DAY_MS } from '#backend/ledger/calendar';
+import { withCurrency } from '#backend/ledger/money-words';
 import { withWallets } from '#backend/ledger/with-wallets';
-import { toDecimal } from '#shared/money';
 import { newVoucherCode } from './code.js';
 import { findVoucher, findVoucherByKey, insertVoucher, listActiveVouchers } from './repository.js';
 import { lockUnitOfType } from './type-repository.js';
@@ -66,7 +66,7 @@ async function pay(wallets, { source, pointsCost, value }, voucherId) {
     throw conflict('insufficient_points', message);
   }
   if (balance < value) {
-    const message = `That is more than your cashback balance of ${toDecimal(balance)}.`;
+    const message = `That is more than your cashback balance of ${withCurrency(balance, wallets.settings)}.`;
     throw conflict('insufficient_cashback', message);
   }
   await wallets.moveCashback(-value, cause);
