@@ -23,7 +23,7 @@ export const NO_MATCH = 0;
 const WHOLE_PRODUCT_BIT = 1 << WHOLE_PRODUCT;
 const lowestBit = (bits) => 31 - Math.clz32(bits & -bits);
 const bitsWhere = (terms, test) =>
-  terms.reduce((bits, term, at) => (test(term) ? bits | (1 << at) : bits), 0);
+  terms.reduce((bits, term, at) => (test(term, at) ? bits | (1 << at) : bits), 0);
 
 // Reused by every search, which runs from start to end without waiting.
 let termsOfKey = new Int32Array(0);
@@ -67,6 +67,11 @@ export class Scorer {
     this.terms = terms;
     this.amounts = bitsWhere(terms, (term) => term.isAmount);
     this.words = bitsWhere(terms, (term) => !term.isAmount);
+    // In "hydrocodone 5/325" only the 5 is said of hydrocodone.
+    this.ownedAmounts = bitsWhere(
+      terms,
+      ({ isAmount, token }, at) => isAmount && !(terms[at - 1]?.isAmount && /[/;]/.test(token.gap)),
+    );
     this.wordsBeside = wordsBesideAmounts(terms, this.amounts);
     // "Can be taken with ibuprofen" must not make paracetamol an exact "ibuprofen 500 mg".
     this.notInDescription = this.amounts ? bitsWhere(terms, (term) => term.namesDrug) : 0;
@@ -133,7 +138,7 @@ export class Scorer {
   #amountsOfOtherDrugs(matched, drugCount) {
     const everyDrug = ((1 << drugCount) - 1) << 1;
     let foreign = 0;
-    for (let left = matched & this.amounts; left !== 0; left &= left - 1) {
+    for (let left = matched & this.ownedAmounts; left !== 0; left &= left - 1) {
       const term = lowestBit(left);
       const asked = ingredientsNamedBy(this.wordsBeside[term]) || ingredientsNamedBy(this.words);
       if (asked === 0 || asked === everyDrug) continue;

@@ -115,6 +115,8 @@ test.each([
   ['Exforge 5 mg/80 mg', 'Valsartan; Amlodipine', 'valsartan 80 mg', 'other_strength'],
   ['Exforge 5 mg/80 mg', 'Valsartan; Amlodipine', 'exforge 80 mg', 'exact'],
   ['Exforge 5 mg/80 mg', 'Valsartan; Amlodipine', 'amlodipine valsartan 80 mg', 'exact'],
+  ['NORCO 325MG;5MG', 'ACETAMINOPHEN; HYDROCODONE', 'hydrocodone 5/325', 'exact'],
+  ['NORCO 325MG;5MG', 'ACETAMINOPHEN; HYDROCODONE', 'hydrocodone 325/5', 'other_strength'],
   ['Calmex with codeine 300 mg', 'Paracetamol; Codeine', 'codeine 300 mg', 'other_strength'],
   ['Paracetamol and codeine 500 mg', 'Paracetamol; Codeine', 'codeine 500 mg', 'other_strength'],
   ['Paracetamol 500 mg with caffeine', 'Paracetamol; Caffeine', 'paracetamol 500 mg', 'exact'],

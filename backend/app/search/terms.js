@@ -6,6 +6,9 @@ import { concentrationKey, numberKey, strengthKey, tokenize } from './text/token
 /** Scoring keeps one bit for each term. */
 export const MAX_TERMS = 30;
 
+// People ask for "tablets" where a register writes "tablet". No other word is treated so.
+const PLURAL_FORM = /^(tablet|caplet|capsule|lozenge|sachet|comprime|gelule|ampoule|vial)s$/;
+
 function keyOf(token) {
   if (token.word) return token.word;
   if (token.per) return concentrationKey(token);
@@ -32,7 +35,8 @@ function lookUp(vocabulary, keys, { asPrefix }) {
 function toTerm(token, vocabulary, isLast) {
   const key = keyOf(token);
   const isPlainWord = Boolean(token.word) && !token.digits;
-  let found = lookUp(vocabulary, [key], { asPrefix: isPlainWord });
+  const singular = PLURAL_FORM.exec(key)?.[1];
+  let found = lookUp(vocabulary, singular ? [key, singular] : [key], { asPrefix: isPlainWord });
   let corrections = null;
   if (found.size === 0 && isPlainWord) {
     corrections = correct(key, vocabulary, { isLast });

@@ -47,6 +47,18 @@ describe('matching', () => {
     }
   });
 
+  test('a number with leading zeros is a code, never a strength', () => {
+    expect(namesFor([{ name: 'Soap', sku: '001' }, 'Paracetamol 1 g'], '001')).toEqual(['Soap']);
+  });
+
+  test('a plural dose form finds the singular', () => {
+    const products = ['Ibuprofen tablet', 'Aspirin tablets'];
+    expect(search(indexOf(products), 'ibuprofen tablets')).toEqual({
+      names: ['Ibuprofen tablet'],
+      match: 'exact',
+    });
+  });
+
   test('an SKU is never corrected into a word', () => {
     const products = [{ name: 'Comb', sku: 'SOAK' }, 'Soap'];
     expect(search(indexOf(products), 'soak')).toEqual({ names: ['Comb'], match: 'exact' });

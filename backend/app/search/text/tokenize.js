@@ -60,7 +60,8 @@ function readAmount(text, written, start) {
   const per = unit ? perAt(text, unit.end) : null;
   return {
     word: null,
-    value: toNumber(written),
+    // 001 is a code, and keeps its zeros.
+    value: !unit && /^0\d+$/.test(written) ? written : toNumber(written),
     scale: unit?.scale,
     spelling: unit?.spelling,
     per,
