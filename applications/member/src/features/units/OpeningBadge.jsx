@@ -1,12 +1,13 @@
+import { memo } from 'react';
 import { openingState } from '@pharmacy-club/shared/hours/opening-state';
 import { Badge } from '@shared/components';
 import { useMinute } from './useMinute';
 
 const LOOKS = {
-  open: { tone: 'green', icon: 'clock-check-outline' },
+  open: { tone: 'green', icon: 'clock-outline' },
   closing: { tone: 'amber', icon: 'clock-alert-outline' },
   closed: { tone: 'red', icon: 'clock-remove-outline' },
-  unknown: { tone: 'grey', icon: 'clock-outline' },
+  unknown: { tone: 'grey', icon: 'help-circle-outline' },
 };
 
 /** `{status, label, tone, icon}` for a unit, kept current. */
@@ -15,7 +16,9 @@ export function useOpeningState(unit) {
   return { ...state, ...LOOKS[state.status] };
 }
 
-export function OpeningBadge({ unit }) {
+const SteadyBadge = memo(Badge);
+
+export function OpeningBadge({ unit, className }) {
   const { label, tone, icon } = useOpeningState(unit);
-  return <Badge label={label} tone={tone} icon={icon} />;
+  return <SteadyBadge large label={label} tone={tone} icon={icon} className={className} />;
 }

@@ -35,9 +35,9 @@ function UnitDetails({ unit, isHome }) {
         />
         <View className="flex-row flex-wrap gap-2">
           <OpeningBadge unit={unit} />
-          {isHome && <Badge tone="blue" label="Your unit" />}
+          {isHome && <Badge large tone="blue" label="Your unit" />}
         </View>
-        {unit.phone !== '' && <Text selectable>{`Phone ${unit.phone}`}</Text>}
+        {unit.phone !== '' && <Text selectable>{unit.phone}</Text>}
         <UnitActions unit={unit} />
       </Card>
       <WeekHours unit={unit} />

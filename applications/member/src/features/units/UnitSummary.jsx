@@ -1,24 +1,30 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { fullAddress } from './unit-text';
 
+// A list hands each card one unit after another, so the parts that stay the same are memoised.
+const Emblem = memo(function UnitEmblem({ isHome }) {
+  if (useLargeText()) return null;
+  return (
+    <View
+      className={`h-10 w-10 items-center justify-center rounded-full ${isHome ? 'bg-sky-deep' : 'bg-sky-tint'}`}
+    >
+      <Icon
+        name={isHome ? 'home' : 'storefront-outline'}
+        size={22}
+        tone={isHome ? 'white' : 'blue'}
+      />
+    </View>
+  );
+});
+
 /** A unit's name and address, with the distance if it is known. */
 export function UnitSummary({ unit, distance, isHome, variant = 'body', className = '' }) {
-  const largeText = useLargeText();
   return (
     <View className={`flex-row gap-3 ${className}`}>
-      {!largeText && (
-        <View
-          className={`h-10 w-10 items-center justify-center rounded-full ${isHome ? 'bg-sky-deep' : 'bg-sky-tint'}`}
-        >
-          <Icon
-            name={isHome ? 'home-heart' : 'storefront-outline'}
-            size={22}
-            tone={isHome ? 'white' : 'blue'}
-          />
-        </View>
-      )}
+      <Emblem isHome={isHome} />
       <View className="flex-1 gap-0.5">
         <Text variant={variant} weight="semibold" tone="ink">
           {unit.name}

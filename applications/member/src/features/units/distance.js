@@ -1,4 +1,5 @@
 const EARTH_RADIUS_METRES = 6_371_000;
+const FARTHER_THAN_ANY = 4 * EARTH_RADIUS_METRES;
 const RADIANS = Math.PI / 180;
 
 export const hasPosition = (place) => place?.lat != null && place.lng != null;
@@ -16,8 +17,13 @@ export function metresBetween(from, to) {
 /** Gives `[{unit, metres}]`. Units without a position come last, and ties keep their order. */
 export function nearestFirst(units, origin) {
   const rows = units.map((unit) => ({ unit, metres: metresBetween(origin, unit) }));
-  return [
-    ...rows.filter(({ metres }) => metres !== null).sort((a, b) => a.metres - b.metres),
-    ...rows.filter(({ metres }) => metres === null),
-  ];
+  if (!hasPosition(origin)) return rows;
+  // Distance and place in one number, which sorts natively: several times quicker than a comparison function.
+  const keys = new Float64Array(rows.length);
+  rows.forEach(
+    ({ metres }, place) =>
+      (keys[place] = Math.round(metres ?? FARTHER_THAN_ANY) * rows.length + place),
+  );
+  keys.sort();
+  return rows.map((_, rank) => rows[keys[rank] % rows.length]);
 }

@@ -14,6 +14,7 @@ const partKey = (index) => `${PREFIX}part:${index}`;
 export async function loadList() {
   try {
     const { etag, checkedAt, partCount } = JSON.parse(await AsyncStorage.getItem(INDEX_KEY));
+    if (!etag) return null;
     const keys = Array.from({ length: partCount }, (_, index) => partKey(index));
     const parts = (await AsyncStorage.multiGet(keys)).map(([, text]) => text);
     return { units: unpackList(parts, etag), etag, checkedAt };

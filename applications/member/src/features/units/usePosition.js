@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { onSessionEnd } from '@shared/session/store';
 import { metresBetween } from './distance';
 import { deviceLocation } from './location/device-location';
 
@@ -12,6 +13,12 @@ const MOVED_METRES = 100;
 // Held in memory alone: the position is never stored, and never sent anywhere.
 const useLocation = create(() => ({ status: 'checking', position: null }));
 let latestAttempt = null;
+
+export function forgetPosition() {
+  latestAttempt = null;
+  useLocation.setState(useLocation.getInitialState());
+}
+onSessionEnd(forgetPosition);
 
 function settled({ latitude: lat, longitude: lng, accuracy }) {
   const { position } = useLocation.getState();

@@ -10,7 +10,7 @@ import { UnitSummary } from '../UnitSummary';
 export const BrowseCard = memo(function Browse({ unit, distance, homeUnitId, savingId, choose }) {
   const isHome = unit.id === homeUnitId;
   return (
-    <Card padded={false}>
+    <Card padded={false} className="mb-3">
       <Pressable
         role="button"
         testID="unit-card"
@@ -20,7 +20,7 @@ export const BrowseCard = memo(function Browse({ unit, distance, homeUnitId, sav
         <UnitSummary unit={unit} distance={distance} isHome={isHome} />
         <View className="flex-row flex-wrap gap-2">
           <OpeningBadge unit={unit} />
-          {isHome && <Badge tone="blue" label="Your unit" />}
+          {isHome && <Badge large tone="blue" label="Your unit" />}
         </View>
       </Pressable>
       <View className="flex-row flex-wrap justify-between border-t border-line px-2 py-1">

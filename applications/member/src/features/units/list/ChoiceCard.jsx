@@ -1,14 +1,22 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import { Card, IconButton, Text } from '@shared/components';
+import { Card, Icon, Text } from '@shared/components';
 import { OpeningBadge } from '../OpeningBadge';
 import { UnitSummary } from '../UnitSummary';
 
-function pillLabel(isHome, isSaving) {
-  if (isSaving) return 'Saving…';
-  return isHome ? 'Your unit' : 'Select';
-}
+const DETAILS_ICON = <Icon name="information-outline" />;
+
+const Pill = memo(function SelectPill({ isHome, isSaving }) {
+  const label = isHome ? 'Your unit' : 'Select';
+  return (
+    <View className={`rounded-full px-3.5 py-1.5 ${isHome ? 'bg-sky-tint' : 'bg-sky-deep'}`}>
+      <Text variant="small" weight="semibold" tone={isHome ? 'blue' : 'white'}>
+        {isSaving ? 'Saving…' : label}
+      </Text>
+    </View>
+  );
+});
 
 /** The whole card chooses its unit. The button in its corner opens the unit's page instead. */
 export const ChoiceCard = memo(function Choice({ unit, distance, homeUnitId, savingId, choose }) {
@@ -16,7 +24,7 @@ export const ChoiceCard = memo(function Choice({ unit, distance, homeUnitId, sav
   const isSaving = unit.id === savingId;
   const waiting = savingId !== null && !isSaving;
   return (
-    <Card padded={false}>
+    <Card padded={false} className="mb-3">
       <Pressable
         role="button"
         testID="unit-card"
@@ -26,24 +34,18 @@ export const ChoiceCard = memo(function Choice({ unit, distance, homeUnitId, sav
       >
         <UnitSummary unit={unit} distance={distance} isHome={isHome} className="pr-7" />
         <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <View className="max-w-full">
-            <OpeningBadge unit={unit} />
-          </View>
-          <View className={`rounded-full px-4 py-1.5 ${isHome ? 'bg-sky-tint' : 'bg-sky-deep'}`}>
-            <Text variant="small" weight="semibold" tone={isHome ? 'blue' : 'white'}>
-              {pillLabel(isHome, isSaving)}
-            </Text>
-          </View>
+          <OpeningBadge unit={unit} className="my-auto" />
+          <Pill isHome={isHome} isSaving={isSaving} />
         </View>
       </Pressable>
-      <View className="absolute right-1 top-1">
-        <IconButton
-          icon="information-outline"
-          tone="blue"
-          label={`Hours and details of ${unit.name}`}
-          onPress={() => router.push(`/units/${unit.id}`)}
-        />
-      </View>
+      <Pressable
+        role="button"
+        aria-label={`Hours and details of ${unit.name}`}
+        onPress={() => router.push(`/units/${unit.id}`)}
+        className="absolute right-1 top-1 h-11 w-11 items-center justify-center rounded-full active:bg-sky-ink/10"
+      >
+        {DETAILS_ICON}
+      </Pressable>
     </Card>
   );
 });

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import {
   Button,
@@ -18,19 +18,21 @@ const CONTENT = { paddingHorizontal: 16, paddingTop: 16, paddingBottom: 12 };
 // A new order starts from the top. FlashList would otherwise follow the first card to its new place.
 const NO_ANCHORING = { disabled: true };
 const keyOf = ({ unit }) => unit.id;
+const SteadyChip = memo(Chip);
 
 function Filters({ finder }) {
+  const count = finder.rows.length;
   const order = finder.location.position ? 'nearest first' : 'A to Z';
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-      <Chip
+      <SteadyChip
         label="Open now"
         icon="clock-outline"
         selected={finder.onlyOpen}
         onPress={finder.toggleOnlyOpen}
       />
       <Text variant="small" tone="muted" aria-live="polite">
-        {`${countUnits(finder.rows.length)}, ${order}`}
+        {count > 1 ? `${countUnits(count)}, ${order}` : countUnits(count)}
       </Text>
     </View>
   );
@@ -73,13 +75,11 @@ export function UnitList({ finder, intro, Card, cardProps }) {
   const approximate = location.position?.approximate;
   const renderItem = useCallback(
     ({ item: { unit, metres } }) => (
-      <View className="pb-3">
-        <Card
-          unit={unit}
-          distance={metres === null ? null : formatDistance(metres, { approximate })}
-          {...cardProps}
-        />
-      </View>
+      <Card
+        unit={unit}
+        distance={metres === null ? null : formatDistance(metres, { approximate })}
+        {...cardProps}
+      />
     ),
     [approximate, cardProps],
   );
@@ -94,6 +94,8 @@ export function UnitList({ finder, intro, Card, cardProps }) {
         data={rows}
         keyExtractor={keyOf}
         renderItem={renderItem}
+        // At the top, where each keystroke redraws the list, only the cards in sight are drawn.
+        drawDistance={activity.scrolledDown ? 250 : 0}
         contentContainerStyle={CONTENT}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"

@@ -24,10 +24,22 @@ export function prepareSearch(units) {
   return () => clearTimeout(timer);
 }
 
-export function matching(rows, query) {
-  if (!query.trim()) return rows;
-  const matches = matcherFor(query);
-  return rows.filter(({ unit }) => matches(searchTextOf(unit)));
+/**
+ * Gives a search over `allRows`. Another letter can only narrow the results, so each is looked for
+ * among those of the letters before it, and deleting a letter costs nothing.
+ */
+export function createSearch(allRows) {
+  const trail = [{ query: '', rows: allRows }];
+  return (query) => {
+    while (!query.startsWith(trail[trail.length - 1].query)) trail.pop();
+    const last = trail[trail.length - 1];
+    if (query === last.query) return last.rows;
+    const matches = matcherFor(query);
+    const found = last.rows.filter(({ unit }) => matches(searchTextOf(unit)));
+    const rows = found.length === last.rows.length ? last.rows : found;
+    trail.push({ query, rows });
+    return rows;
+  };
 }
 
 export const openAt = (rows, now) => rows.filter(({ unit }) => isOpen(unit, now));

@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useLargeText } from '@shared/hooks/useLargeText';
 import { nearestFirst } from '../distance';
 import { useMinute } from '../useMinute';
 import { usePosition } from '../usePosition';
 import { useUnits } from '../useUnits';
-import { matching, openAt, prepareSearch } from './find-units';
+import { createSearch, openAt, prepareSearch } from './find-units';
 import { useHeld, useListActivity } from './list-activity';
 
 const NO_UNITS = [];
@@ -17,8 +18,10 @@ export function useUnitFinder() {
   const query = useUnits();
   const liveLocation = usePosition();
   const activity = useListActivity();
+  const placeholder = useLargeText() ? 'Name or place' : 'Name, city or address';
   const [text, setText] = useState('');
   const [onlyOpen, setOnlyOpen] = useState(false);
+  const toggleOnlyOpen = useCallback(() => setOnlyOpen((was) => !was), []);
 
   const units = useHeld(query.data ?? NO_UNITS, activity.busy);
   const location = useHeld(liveLocation, activity.busy || activity.scrolledDown);
@@ -32,7 +35,8 @@ export function useUnitFinder() {
     () => (openFilter ? openAt(ordered, openFilter) : ordered),
     [ordered, openFilter],
   );
-  const rows = useMemo(() => matching(open, text), [open, text]);
+  const search = useMemo(() => createSearch(open), [open]);
+  const rows = search(text);
 
   return {
     query,
@@ -42,7 +46,7 @@ export function useUnitFinder() {
     newOrderWaits: activity.scrolledDown && !position && liveLocation.position !== null,
     text,
     onlyOpen,
-    toggleOnlyOpen: () => setOnlyOpen(!onlyOpen),
+    toggleOnlyOpen,
     clearFilters() {
       setText('');
       setOnlyOpen(false);
@@ -50,7 +54,7 @@ export function useUnitFinder() {
     search: {
       value: text,
       onChangeText: setText,
-      placeholder: 'Name, city or address',
+      placeholder,
       label: 'Search units',
     },
   };

@@ -5,6 +5,16 @@ import { regionAround } from './region';
 import { UnitsMap } from './UnitsMap';
 
 const UNITS_FRAMED = 6;
+const NEIGHBOURHOOD_METRES = 30_000;
+
+/** The nearest few, without a far one that would shrink the rest to a dot. */
+function neighbours(rows) {
+  const reach = Math.max(NEIGHBOURHOOD_METRES, 2 * rows[0]?.metres);
+  return rows
+    .slice(0, UNITS_FRAMED)
+    .filter(({ metres }) => metres <= reach)
+    .map(({ unit }) => unit);
+}
 
 /**
  * Frames the units nearest to the member, else to the home unit, else all of them.
@@ -23,8 +33,11 @@ export function MapPanel({
     const listed = rows.map(({ unit }) => unit);
     const centre = searching ? null : (position ?? homeUnit);
     if (!hasPosition(centre)) return { units: listed, region: regionAround(listed) };
-    const near = position ? listed : nearestFirst(listed, centre).map(({ unit }) => unit);
-    return { units: near, region: regionAround([centre, ...near.slice(0, UNITS_FRAMED)]) };
+    const near = position ? rows : nearestFirst(listed, centre);
+    return {
+      units: near.map(({ unit }) => unit),
+      region: regionAround([centre, ...neighbours(near)]),
+    };
   }, [rows, position, homeUnit, searching]);
 
   if (!region || units.length === 0) return null;

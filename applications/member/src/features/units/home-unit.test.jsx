@@ -1,0 +1,149 @@
+import {
+  arriveAt,
+  club,
+  fillIn,
+  goOffline,
+  leaveApp,
+  openApp,
+  returnToApp,
+  tap,
+} from '@testing/app';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { http } from '@shared/api/client';
+import { refreshMember } from '@shared/session/member';
+import { addChain, ALPHABETICAL, expectListed } from './testing/chain';
+
+jest.mock('expo-location', () => require('./testing/fake-location'));
+jest.mock('@shared/hooks/useFontScale', () => ({ useFontScale: () => 1 }));
+
+let units;
+beforeEach(async () => {
+  units = await addChain();
+});
+
+const homePill = (name) => screen.findByText(new RegExp(`^${name} · `));
+
+async function openChooserFromHome() {
+  const member = await club.addMember({ unit: units.abbey });
+  await openApp('/', { member });
+  await tap('Change unit');
+  await expectListed(ALPHABETICAL);
+  return member;
+}
+
+test('someone who quit before choosing comes back to it, and one tap leads to Home', async () => {
+  const member = await club.addMember();
+  await openApp('/', { member });
+  await arriveAt('/choose-unit');
+  await openApp('/');
+  await fillIn('Search units', 'BRÍSTOL');
+  await expectListed(['Wharf']);
+  await tap('Wharf');
+  await arriveAt('/');
+  expect((await member.get('/me')).homeUnitId).toBe(units.wharf.id);
+});
+
+test('a first choice that fails says so, and can be made again', async () => {
+  await openApp('/choose-unit', { member: await club.addMember() });
+  await club.setFaults({ method: 'PUT', status: 500 });
+  await tap('Wharf');
+  await screen.findByText('Your choice was not saved');
+  await club.setFaults();
+  await tap('Wharf');
+  await homePill('Wharf');
+});
+
+test('a change shows before the server has it, even over an answer that still names the old unit', async () => {
+  const member = await openChooserFromHome();
+  await club.setFaults({ method: 'PUT', timeout: true });
+  await tap('Wharf');
+  await homePill('Wharf');
+  await act(refreshMember);
+  expect(screen.queryByText('Abbey')).toBeNull();
+  expect((await member.get('/me')).homeUnitId).toBe(units.abbey.id);
+});
+
+test('a failure puts the old unit back and says so', async () => {
+  await openChooserFromHome();
+  await club.admin.patch(`/admin/units/${units.wharf.id}`, { active: false });
+  await tap('Wharf');
+  await screen.findByText('Your home unit is still Abbey');
+  expect(screen.getByText('Wharf has closed. Choose another unit.')).toBeOnTheScreen();
+  await homePill('Abbey');
+});
+
+test('a dropped reply is not taken for a failure', async () => {
+  await openChooserFromHome();
+  await club.setFaults({ method: 'PUT', dropReply: true, times: 1 });
+  await tap('Wharf');
+  await screen.findByText('Wharf is now your home unit.');
+  await homePill('Wharf');
+});
+
+test('a home unit that closes prompts a new choice', async () => {
+  await openApp('/', { member: await club.addMember({ unit: units.abbey }) });
+  await homePill('Abbey');
+  await leaveApp();
+  await club.admin.patch(`/admin/units/${units.abbey.id}`, { active: false });
+  await returnToApp();
+  await arriveAt('/choose-unit');
+  await screen.findByText('Abbey has closed');
+  await expectListed(['Barrow', 'Wharf']);
+});
+
+describe('after a restart', () => {
+  beforeEach(async () => {
+    await openChooserFromHome();
+    await waitFor(async () => expect(await AsyncStorage.getItem('units:v1:index')).not.toBeNull());
+  });
+
+  test('the list and the home unit work offline', async () => {
+    await goOffline();
+    await openApp('/');
+    await homePill('Abbey');
+    await tap('Change unit');
+    await expectListed(ALPHABETICAL);
+    await screen.findByText(/Offline · Updated at/);
+    await tap('Wharf');
+    await screen.findByText('Your home unit is still Abbey');
+  });
+
+  test('an unchanged list is not sent again', async () => {
+    const get = jest.spyOn(http, 'get');
+    await openApp('/units');
+    await expectListed(ALPHABETICAL);
+    const call = get.mock.calls.findIndex(([path]) => path === '/units');
+    expect((await get.mock.results[call].value).status).toBe(304);
+    get.mockRestore();
+  });
+});
+
+test('iOS shows a map, and Android without a key shows the plot', async () => {
+  await openApp('/units', { member: await club.addMember({ unit: units.abbey }) });
+  await expectListed(ALPHABETICAL);
+  const pins = screen.UNSAFE_queryAllByType('Marker').map((pin) => pin.props.title);
+  const plots = screen.queryAllByLabelText(/A plot of where/).length;
+  expect({ pins, plots }).toEqual(
+    Platform.OS === 'ios' ? { pins: ['Abbey', 'Wharf'], plots: 0 } : { pins: [], plots: 1 },
+  );
+});
+
+test("a unit's page has the week, a call, the maps app, and sets it as home", async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const member = await club.addMember({ unit: units.abbey });
+  await openApp(`/units/${units.wharf.id}`, { member });
+  expect(await screen.findAllByText('08:00–21:00')).toHaveLength(7);
+
+  await tap('Call Wharf');
+  expect(openURL).toHaveBeenLastCalledWith('tel:01174960000');
+  openURL.mockRejectedValue(new Error('No app'));
+  await tap('Open in maps: Wharf');
+  expect(openURL).toHaveBeenLastCalledWith(expect.stringContaining('51.4485,-2.5985'));
+  await screen.findByText('No maps app opened. The address is 1 Quay Street, Bristol.');
+
+  await tap('Set as home unit');
+  await screen.findByText('Wharf is now your home unit.');
+  expect((await member.get('/me')).homeUnitId).toBe(units.wharf.id);
+});
