@@ -1,0 +1,43 @@
+import { readdirSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { audit } from '#backend/ledger/audit';
+import { ENGINES } from '#testing/databases';
+import { runCommand } from '#testing/processes';
+import { placeForTest } from '#testing/scoped';
+import { startStandIn } from '#testing/stand-in';
+
+// Each folder is a club as one release saved it, with what that release answered. None is ever
+// edited or removed. `node backend/testing/save-release-fixture.js` adds the current version's.
+const RELEASES = path.join(import.meta.dirname, 'releases');
+
+describe.each(readdirSync(RELEASES))('a club saved by version %s', (version) => {
+  test.each(ENGINES)('opens whole on %s', async (engine) => {
+    const read = (name) => readFile(path.join(RELEASES, version, name));
+    const saved = JSON.parse(await read('answers.json'));
+    const place = await placeForTest(engine);
+    await writeFile(path.join(place.folder, 'backup'), gunzipSync(await read('club.backup.gz')));
+    expect(await runCommand(place, ['restore', 'backup'])).toMatchObject({ code: 0 });
+
+    const t = await startStandIn({ env: place.env });
+    onTestFinished(() => t.close());
+    t.clock.set(saved.savedAt);
+    const member = t.as(saved.token);
+    for (const [address, answer] of Object.entries(saved.answers)) {
+      expect(await member.get(address), address).toMatchObject(answer);
+    }
+    expect((await fetch(t.url + saved.pictureUrl)).status).toBe(200);
+    expect((await t.anyone.call('POST', '/auth/sign-in', saved.credentials)).status).toBe(200);
+
+    const till = t.as(saved.tillKey);
+    expect(await till.post('/till/purchases', saved.sale.request)).toMatchObject(saved.sale.answer);
+    expect((await member.get('/me')).pointsBalance).toBe(saved.answers['/me'].pointsBalance);
+    await till.post('/till/returns', {
+      returnId: 'LATER',
+      receiptId: saved.sale.request.receiptId,
+    });
+    expect((await audit(t.club)).differences).toEqual([]);
+  });
+});
