@@ -9,7 +9,8 @@ export const optionalText = (max, missing = 'Enter some text.') =>
   z
     .string(missing)
     .trim()
-    .max(max, `Use at most ${max} characters.`)
+    // No later check may see longer text: a pattern could take minutes over a megabyte of it.
+    .max(max, { error: `Use at most ${max} characters.`, abort: true })
     .refine(storable, 'Remove the unreadable characters.');
 
 export const text = (max, missing = 'Fill this in.') => optionalText(max, missing).min(1, missing);
