@@ -46,7 +46,7 @@ export const CHANGE_KINDS = {
   'POST /admin/imports/:kind': {
     action: 'Imported a file',
     keep: fromAnswer('kind', 'added', 'changed', 'invalid'),
-    madeChange: (answer) => answer.applied,
+    madeChange: ({ answer }) => answer.applied,
   },
   'POST /admin/campaigns/:id/send': {
     action: "Sent a campaign's message",
@@ -57,6 +57,8 @@ export const CHANGE_KINDS = {
   'POST /admin/till-keys/:id/revoke': { action: 'Revoked a till key', keep: tillKey },
   'POST /admin/members/:id/adjustments': {
     action: 'Adjusted a balance',
+    // A retry answers 200.
+    madeChange: ({ status }) => status === 201,
     keep: ({ body: { wallet, amount } }) => ({
       details: { wallet, amount: wallet === 'cashback' ? toDecimal(amount) : amount },
     }),

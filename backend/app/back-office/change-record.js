@@ -19,7 +19,7 @@ function hooksFor({ db, clock }, resource, { action, keep, madeChange = () => tr
   }
 
   function settle(tx, id, { body, params }, { status, answer }) {
-    if (status >= 400 || !madeChange(answer)) return deleteChange(tx, id);
+    if (status >= 400 || !madeChange({ status, answer })) return deleteChange(tx, id);
     const recordId = params.id ?? answer?.id;
     return completeChange(tx, id, { recordId, details: {}, ...keep?.({ body, answer }) });
   }

@@ -18,11 +18,11 @@ async function isRetry(tx, memberId, { wallet, amount, reason }, idempotencyKey)
   );
 }
 
-/** An administrator's correction. Only a return can put a member in debt. Answers the balances. */
+/** An administrator's correction. Only a return can put a member in debt. */
 export const adjustBalance = (club, memberId, request, idempotencyKey) =>
   club.db.write(async (tx) => {
     const holder = requireLiving(await lockHolder(tx, memberId));
-    if (await isRetry(tx, memberId, request, idempotencyKey)) return holder;
+    if (await isRetry(tx, memberId, request, idempotencyKey)) return { holder, wasRetry: true };
 
     const { wallet, amount, reason } = request;
     return withWallets(tx, club, holder, async (wallets) => {
@@ -32,6 +32,6 @@ export const adjustBalance = (club, memberId, request, idempotencyKey) =>
         throw conflict(`insufficient_${wallet}`, message, { amount: message });
       }
       await wallets.adjust(wallet, amount, { reason: 'manual', note: reason, idempotencyKey });
-      return wallets.holder;
+      return { holder: wallets.holder, wasRetry: false };
     });
   });

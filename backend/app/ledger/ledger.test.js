@@ -94,9 +94,11 @@ describeOnEachDatabase('the ledger', (standIn) => {
         { wallet: 'points', amount, reason: 'Goodwill' },
         { 'idempotency-key': 'one' },
       );
-    expect((await Promise.all([send(50), send(50)])).map(outcome)).toEqual(['201', '201']);
+    expect((await Promise.all([send(50), send(50)])).map(outcome).sort()).toEqual(['200', '201']);
     expect(outcome(await send(60))).toBe('409 idempotency_key_reused');
     expect((await shop.balances())[0]).toBe(50);
+    const { items } = await standIn.admin.get('/admin/changes');
+    expect(items.filter(({ recordId }) => recordId === shop.member.id)).toHaveLength(1);
   });
 
   it('is brought to zero by deleting the account, and keeps nothing personal', async () => {

@@ -63,11 +63,12 @@ export function ledgerRoutes(api, club) {
       params: idParams,
       headers: retryHeaders,
       body: schemas.adjustment,
-      response: { 201: schemas.balancesAnswer },
+      response: { 200: schemas.balancesAnswer, 201: schemas.balancesAnswer },
     }),
     async ({ params, body, headers }, reply) => {
-      const holder = await adjustBalance(club, params.id, body, headers['idempotency-key']);
-      reply.code(201);
+      const key = headers['idempotency-key'];
+      const { holder, wasRetry } = await adjustBalance(club, params.id, body, key);
+      reply.code(wasRetry ? 200 : 201);
       return present.presentBalances(holder);
     },
   );
