@@ -88,7 +88,7 @@ test('what is not a whole backup is refused, and leaves the folder empty', async
 });
 
 test.runIf(ENGINES.includes('postgres'))('a club moves to PostgreSQL whole', async () => {
-  const { place, till, member } = await runningClub('sqlite');
+  const { place, server: leftRunning, till, member } = await runningClub('sqlite');
   const target = await placeForTest('postgres');
   const before = await dumpOf(place);
   const moved = await runCommand(place, ['move-to-postgres', target.env.DATABASE_URL]);
@@ -96,6 +96,7 @@ test.runIf(ENGINES.includes('postgres'))('a club moves to PostgreSQL whole', asy
   expect(await dumpOf(target)).toEqual(before);
 
   await expect(till.sell(member, '10.00')).rejects.toThrow(/503/);
+  expect((await fetch(`${leftRunning.url}/health`)).status).toBe(503);
   expect((await runCommand(place, ['serve'])).stderr).toMatch(/moved to PostgreSQL/);
 
   const server = await serverForTest(target);

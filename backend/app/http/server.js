@@ -1,4 +1,5 @@
 import Fastify, { LogController } from 'fastify';
+import { CLUB_MOVED } from '#backend/db/database';
 import { readRevision } from '#backend/db/revisions';
 import { UpgradeOnlyToLive } from '#backend/live/upgrade';
 import { serveMetrics } from '#backend/operations/metrics';
@@ -32,7 +33,7 @@ export async function buildServer(club, { webBuilds = WEB_BUILDS, prepare } = {}
   await prepare?.(server);
   serveMetrics(server, club);
   server.get('/health', async () => {
-    await readRevision(club.db.read, 'health');
+    if (await readRevision(club.db.read, CLUB_MOVED)) throw new Error(CLUB_MOVED);
     return { status: 'ok' };
   });
   await server.register(serveApi, { prefix: API_PREFIX, club });

@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 import { saveValue } from '#backend/club/repository';
 import { CLUB_MOVED } from '#backend/db/database';
+import { raiseRevision } from '#backend/db/revisions';
 import { copyClub, listTables } from './copy-club.js';
 
 /** A server left running on the old file must refuse a sale, not keep it where nobody will look. */
 async function freeze(tx, now) {
   await saveValue(tx, 'movedAt', new Date(now).toISOString());
+  await raiseRevision(tx, CLUB_MOVED);
   for (const { name } of await listTables()) {
     for (const change of ['insert', 'update', 'delete']) {
       await sql`create trigger ${sql.id(`moved_${name}_${change}`)} before ${sql.raw(change)}
