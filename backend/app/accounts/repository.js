@@ -1,4 +1,6 @@
 import { indexMemberName } from '#backend/back-office/member-names';
+import { jsonList } from '#backend/db/json-rows';
+import { readByTurn } from '#backend/db/read-by-turn';
 import { locked, statement } from '#backend/db/statement';
 
 const living = (db) => db.selectFrom('members').selectAll().where('deletedAt', 'is', null);
@@ -7,6 +9,13 @@ const byId = statement((db, { id }) => living(db).where('id', '=', id));
 const lockedById = statement((db, { id }) => locked(db, living(db).where('id', '=', id)));
 
 export const findMember = (session, id) => byId.first(session, { id });
+
+const byIds = statement((db, { ids }) => living(db).where('id', 'in', jsonList(db, ids, 'text')));
+
+/** `findCaller(db, id)`. Every call by a member starts with this, so a busy server shares the query. */
+export const findCaller = readByTurn((session, ids) =>
+  byIds.all(session, { ids: JSON.stringify(ids) }),
+);
 
 export const lockMember = (tx, id) => lockedById.first(tx, { id });
 

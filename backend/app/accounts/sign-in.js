@@ -1,6 +1,6 @@
 import { Refusal } from '#backend/http/refusal';
 import { checkCredentials } from './passwords.js';
-import { deleteResetCodes, findMember, findMemberBy, lockMember } from './repository.js';
+import { deleteResetCodes, findCaller, findMemberBy, lockMember } from './repository.js';
 
 /** Published with `{ memberId }` when every token of that member has stopped working. */
 export const SIGN_INS_ENDED = 'sign-ins-ended';
@@ -13,7 +13,7 @@ export async function signIn(club, { email, password }, address) {
 
 export async function findMemberByToken(club, token) {
   const claims = club.tokens.read('member', token);
-  const member = claims && (await findMember(club.db.read, claims.sub));
+  const member = claims && (await findCaller(club.db, claims.sub));
   return member && member.tokenVersion === claims.version ? member : null;
 }
 
