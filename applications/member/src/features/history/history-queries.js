@@ -4,12 +4,13 @@ import { pagedQuery } from '@shared/api/lists';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
 /** `list` is `purchases` or `ledger`. Without a month it is the whole history. */
-export const useHistory = (list, month) =>
-  useInfiniteQuery({
-    queryKey: walletDetailKey(list, month),
-    ...pagedQuery(`/me/${list}`, { month }),
-    meta: { persist: true },
-  });
+export const historyQuery = (list, month = null) => ({
+  queryKey: walletDetailKey(list, month),
+  ...pagedQuery(`/me/${list}`, { month }),
+  meta: { persist: true },
+});
+
+export const useHistory = (list, month) => useInfiniteQuery(historyQuery(list, month));
 
 /** A copy from the list has no `vouchers` or `returns`. */
 export function usePurchase(id) {

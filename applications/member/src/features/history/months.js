@@ -2,14 +2,17 @@ import { dateOf } from '@pharmacy-club/shared/hours/calendar';
 import { zoneClock } from '@pharmacy-club/shared/hours/zone-clock';
 import dayjs from 'dayjs';
 
+// A till may send a sale this late, so a member's first can be older than their account.
+const BACKDATED_MS = 30 * 24 * 60 * 60_000;
+
 function monthIn(timeZone, instant) {
   const clock = zoneClock(timeZone, instant) ?? zoneClock('UTC', instant);
   return dayjs(dateOf(clock.today)).startOf('month');
 }
 
-/** Every month since joining, newest first, by the club's calendar and not the phone's. */
+/** Every month that can hold a sale, newest first, by the club's calendar and not the phone's. */
 export function monthsOfMembership(joinedAt, now, timeZone) {
-  const first = monthIn(timeZone, Date.parse(joinedAt));
+  const first = monthIn(timeZone, Date.parse(joinedAt) - BACKDATED_MS);
   const count = Math.max(monthIn(timeZone, now).diff(first, 'month'), 0) + 1;
   return Array.from({ length: count }, (_, index) =>
     first.add(count - 1 - index, 'month').format('YYYY-MM'),

@@ -1,7 +1,8 @@
 import { itemsOf } from '@shared/api/lists';
 import { Button, Card, ErrorState, Section, Segments, Spinner, Text } from '@shared/components';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { usePastVouchers } from './voucher-queries';
+import { endedVouchersQuery, usedVouchersQuery } from './voucher-queries';
 import { VoucherTicket } from './VoucherTicket';
 
 const GROUPS = [
@@ -23,7 +24,8 @@ function Tickets({ vouchers, whenEmpty }) {
   );
 }
 
-function PastTickets({ query, whenEmpty }) {
+function PastTickets({ list, whenEmpty }) {
+  const query = useInfiniteQuery(list);
   if (!query.data) {
     return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Spinner />;
   }
@@ -44,18 +46,17 @@ function PastTickets({ query, whenEmpty }) {
 
 export function MyVouchers({ active }) {
   const [group, setGroup] = useState('active');
-  // Both are fetched before they are asked for, so that they are there offline.
-  const used = usePastVouchers('used');
-  const expired = usePastVouchers('expired,cancelled');
   return (
     <Section title="My vouchers">
       <Segments label="My vouchers" options={GROUPS} value={group} onChange={setGroup} />
       {group === 'active' && (
         <Tickets vouchers={active} whenEmpty="No active vouchers. Use cashback or spend points." />
       )}
-      {group === 'used' && <PastTickets query={used} whenEmpty="No used vouchers yet." />}
+      {group === 'used' && (
+        <PastTickets list={usedVouchersQuery} whenEmpty="No used vouchers yet." />
+      )}
       {group === 'expired' && (
-        <PastTickets query={expired} whenEmpty="No expired or cancelled vouchers." />
+        <PastTickets list={endedVouchersQuery} whenEmpty="No expired or cancelled vouchers." />
       )}
     </Section>
   );

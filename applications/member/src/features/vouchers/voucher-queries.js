@@ -1,7 +1,7 @@
 import { startingFromList, useWallet, walletDetailKey } from '@features/wallet/wallet-query';
 import { api } from '@shared/api/client';
 import { fetchAll, pagedQuery } from '@shared/api/lists';
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 const PAST_KEY = walletDetailKey('past-vouchers');
 const PAST_PAGE = 10;
@@ -20,12 +20,15 @@ export const useVoucherTypes = () =>
     meta: { persist: true },
   });
 
-export const usePastVouchers = (status) =>
-  useInfiniteQuery({
-    queryKey: [...PAST_KEY, status],
-    ...pagedQuery('/me/vouchers', { status, limit: PAST_PAGE }),
-    meta: { persist: true },
-  });
+const pastQuery = (status) => ({
+  queryKey: [...PAST_KEY, status],
+  ...pagedQuery('/me/vouchers', { status, limit: PAST_PAGE }),
+  meta: { persist: true },
+});
+
+export const usedVouchersQuery = pastQuery('used');
+
+export const endedVouchersQuery = pastQuery('expired,cancelled');
 
 /** One voucher. An active one opens from the saved wallet, even if it was never opened before. */
 export function useVoucher(id) {

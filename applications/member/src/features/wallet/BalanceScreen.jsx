@@ -1,4 +1,3 @@
-import { api } from '@shared/api/client';
 import { Button, Card, QueryView, Screen, Section, Text } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
 import { useMoney } from '@shared/hooks/useMoney';
@@ -8,7 +7,7 @@ import { router } from 'expo-router';
 import { BelowZeroNotice } from './BelowZeroNotice';
 import { MonthChart } from './MonthChart';
 import { SumLine } from './SumLine';
-import { refreshWalletAndDetails, useWallet, walletDetailKey } from './wallet-query';
+import { cashbackSummaryQuery, refreshWalletAndDetails, useWallet } from './wallet-query';
 import { asDeduction, describeExpiry, describeRates, isZero } from './wallet-words';
 
 function CashbackSum({ summary: { earned, adjusted, spent, held, balance } }) {
@@ -52,11 +51,7 @@ export function BalanceScreen() {
   const queryClient = useQueryClient();
   const { data: wallet } = useWallet();
   const rates = describeRates(useClub(), useMoney());
-  const query = useQuery({
-    queryKey: walletDetailKey('cashback-summary'),
-    queryFn: ({ signal }) => api.get('/me/cashback-summary', { signal }),
-    meta: { persist: true },
-  });
+  const query = useQuery(cashbackSummaryQuery);
   return (
     <Screen title="Your balance" onRefresh={() => refreshWalletAndDetails(queryClient)}>
       {wallet && <BelowZeroNotice wallet={wallet} />}

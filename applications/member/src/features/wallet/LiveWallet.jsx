@@ -6,6 +6,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useHeardRevision, useLiveChannel } from './useLiveChannel';
+import { useOfflineCopies } from './useOfflineCopies';
 import { refreshWalletDetails, useWallet } from './wallet-query';
 import { describeChange } from './wallet-words';
 
@@ -23,6 +24,7 @@ export function LiveWallet() {
   const { data: wallet } = useWallet({
     refetchInterval: connected ? false : POLL_EVERY_MS,
   });
+  useOfflineCopies({ enabled: Boolean(wallet) });
   const last = useRef(wallet);
 
   useEffect(() => {

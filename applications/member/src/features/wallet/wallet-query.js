@@ -17,6 +17,12 @@ export function useWallet(options) {
   });
 }
 
+export const cashbackSummaryQuery = {
+  queryKey: walletDetailKey('cashback-summary'),
+  queryFn: ({ signal }) => api.get('/me/cashback-summary', { signal }),
+  meta: { persist: true },
+};
+
 // A call on its way may predate the change. It is dropped, so it can never land after the new one.
 async function fetchAfresh(queryClient, queryKey) {
   await queryClient.cancelQueries({ queryKey });
