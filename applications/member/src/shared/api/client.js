@@ -19,6 +19,7 @@ const bearer = () => {
 http.interceptors.request.use(
   (request) => {
     if (!request.anonymous && bearer()) request.headers.Authorization = bearer();
+    request.sentAt = Date.now();
     return request;
   },
   null,

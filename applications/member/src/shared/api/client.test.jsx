@@ -1,5 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import { club, goOffline, goOnline, openApp, phone, tap } from '@testing/app';
+import { AxiosError } from 'axios';
 import { http } from './client';
 
 const { timeout: TIMEOUT_MS } = http.defaults;
@@ -27,6 +29,18 @@ test('a call that never answers shows loading, then after 15 s a retry that work
   await club.setFaults();
   await tap('Try again');
   expect(await screen.findByText('City Pool')).toBeOnTheScreen();
+});
+
+test('a timeout is not taken for being offline, though Android calls it a network error', async () => {
+  const asAndroid = (request) =>
+    new Promise((_, fail) => {
+      const error = new AxiosError('Network Error', 'ERR_NETWORK', request);
+      setTimeout(fail, 2 * request.timeout, error);
+    });
+  await expect(http.get('/club', { timeout: 20, adapter: asAndroid })).rejects.toMatchObject({
+    kind: 'timeout',
+  });
+  expect(onlineManager.isOnline()).toBe(true);
 });
 
 test.each([

@@ -5,15 +5,20 @@ const WORDS = {
 };
 
 /** A failed call. `kind` is offline, timeout, server or refused; `message` is fit to show. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(kind, { status, code, message = WORDS[kind], fields } = {}) {
     super(message);
     Object.assign(this, { name: 'ApiError', kind, status, code, fields });
   }
 }
 
-export function toApiError({ response, code }) {
-  if (!response?.status) return new ApiError(code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+// Android reports a call that ran out of time as a network error, so the clock tells them apart.
+const timedOut = ({ code, config }) =>
+  code === 'ETIMEDOUT' || Date.now() - config?.sentAt >= config?.timeout;
+
+export function toApiError(failure) {
+  const { response } = failure;
+  if (!response?.status) return new ApiError(timedOut(failure) ? 'timeout' : 'offline');
   const { status, data } = response;
   // A proxy's own error page has no message of ours.
   if (status >= 500 || !data?.error?.message) return new ApiError('server', { status });
