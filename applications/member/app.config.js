@@ -32,6 +32,8 @@ module.exports = {
   web: { output: 'single', favicon: './assets/icon.png', themeColor: palette.sky, lang: 'en' },
   plugins: [
     'expo-router',
+    // The words are English, so a phone set to Arabic or Hebrew must not mirror them.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/mark.png', color: palette.skyDeep }],
     [
