@@ -50,7 +50,11 @@ jest.mock('expo-font', () => ({
 }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-notifications', () => require('@features/reminders/testing/fake-notifications'));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('react-native-gifted-charts', () => ({ BarChart: 'BarChart' }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));

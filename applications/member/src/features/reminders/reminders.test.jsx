@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
@@ -29,8 +30,13 @@ beforeEach(() => setUpPhone({ at: '2027-01-06 07:00' }));
 /** The system's picker answers with an instant in the phone's zone. */
 async function pick(label, localTime) {
   await tap(label);
-  fireEvent(screen.getByTestId('picker'), 'valueChange', {}, new Date(localTime));
-  if (Platform.OS === 'ios') await tap('Done');
+  if (Platform.OS === 'ios') {
+    fireEvent(screen.getByTestId('picker'), 'valueChange', {}, new Date(localTime));
+    await tap('Done');
+  } else {
+    const [dialog] = DateTimePickerAndroid.open.mock.lastCall;
+    await act(async () => dialog.onValueChange({}, new Date(localTime)));
+  }
 }
 
 async function addThroughForm() {

@@ -1,12 +1,12 @@
-import { Modal, ScrollView, View } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { errorMessage } from '../api/errors';
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-const FRAME = { maxHeight: '92%', marginHorizontal: 20, borderRadius: 24 };
-const THEME = { animation: { scale: 0 }, colors: { elevation: { level3: 'white' } } };
+const MARGIN = 20;
 
 /** `children` is a sentence or any content. `error` is a failure, or words for one. */
 export function ConfirmDialog({
@@ -22,19 +22,18 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }) {
+  const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
   const dismiss = () => busy || onCancel();
   return (
-    // The system's modal holds the focus and covers the tab bar; Paper's alone does neither.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismiss}
+    <Overlay
+      title={title}
+      onClose={dismiss}
+      className="items-center justify-center"
+      style={{ padding: MARGIN, paddingTop: top + MARGIN, paddingBottom: bottom + MARGIN }}
     >
-      <Dialog visible dismissable={false} style={FRAME} theme={THEME}>
-        <ScrollView style={{ marginTop: 0 }} contentContainerClassName="gap-3 p-6">
+      <View className="w-full max-w-[480px] shrink overflow-hidden rounded-3xl bg-white">
+        <ScrollView contentContainerClassName="gap-3 p-6">
           {/* Takes a browser's first focus, which would otherwise land on the confirming button. */}
           <Text variant="heading" tabIndex={-1} className="web:outline-none">
             {title}
@@ -54,7 +53,7 @@ export function ConfirmDialog({
             <Button label={cancelLabel} variant="text" onPress={dismiss} />
           </View>
         </ScrollView>
-      </Dialog>
-    </Modal>
+      </View>
+    </Overlay>
   );
 }

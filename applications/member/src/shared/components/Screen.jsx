@@ -25,20 +25,25 @@ function ScrollingBody({ onRefresh, children }) {
 }
 
 /** The frame of every screen. What it does not name itself goes to the top bar. */
-export function Screen({ scroll = true, onRefresh, footer, overlay, children, ...bar }) {
+export function Screen({ scroll = true, onRefresh, footer, children, ...bar }) {
   const insets = useSafeAreaInsets();
+  const homeBar = bar.tab ? 0 : insets.bottom;
   return (
     // Android draws edge to edge, so it needs the same padding for the keyboard as iOS.
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.page }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, whose room would otherwise stay empty above it.
+      keyboardVerticalOffset={-homeBar}
+      style={{ flex: 1, backgroundColor: palette.page }}
+    >
       <TopBar {...bar} />
       <View
         role="main"
         className={`flex-1 ${footer ? 'bg-white' : ''}`}
-        style={{ paddingBottom: bar.tab ? 0 : insets.bottom }}
+        style={{ paddingBottom: homeBar }}
       >
         <View className="flex-1 bg-page">
           {scroll ? <ScrollingBody onRefresh={onRefresh}>{children}</ScrollingBody> : children}
-          {overlay}
         </View>
         {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
       </View>

@@ -16,6 +16,5 @@ export const paperTheme = {
     onSurfaceVariant: palette.muted,
     outline: palette.outline,
     error: palette.redDeep,
-    backdrop: `${palette.skyInk}99`,
   },
 };

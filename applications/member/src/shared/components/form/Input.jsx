@@ -16,6 +16,8 @@ export function Input({ label, invalid = false, secret = false, multiline, ...pr
         aria-invalid={invalid}
         error={invalid}
         multiline={multiline}
+        // On iOS, a box that scrolls by itself is left behind the keyboard. This one grows instead.
+        scrollEnabled={multiline ? false : undefined}
         // Scaled here, so that the box grows with the text.
         allowFontScaling={false}
         style={{ fontSize: 16 * scale, [multiline ? 'minHeight' : 'height']: 28 + 24 * scale }}

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { Keyboard, Platform, Pressable } from 'react-native';
@@ -33,14 +33,21 @@ export function PickerInput({ mode, label, placeholder = 'Not set', invalid, val
   const shown = value ? show(value) : placeholder;
   const close = () => setDraft(null);
 
-  function open() {
-    Keyboard.dismiss();
-    setDraft(toInstant(value || dayjs().format(pattern)).toDate());
-  }
-
   function choose(instant) {
     close();
     onChange(dayjs(instant).format(pattern));
+  }
+
+  function open() {
+    Keyboard.dismiss();
+    const start = toInstant(value || dayjs().format(pattern)).toDate();
+    if (Platform.OS === 'ios') return setDraft(start);
+    // As a component, Android's dialog would go back to `start` whenever the form is redrawn.
+    return DateTimePickerAndroid.open({
+      mode,
+      value: start,
+      onValueChange: (_, instant) => choose(instant),
+    });
   }
 
   return (
@@ -57,17 +64,8 @@ export function PickerInput({ mode, label, placeholder = 'Not set', invalid, val
         </Text>
         <Icon name={icon} />
       </Pressable>
-      {draft && Platform.OS === 'android' && (
-        <DateTimePicker
-          testID="picker"
-          mode={mode}
-          value={draft}
-          onValueChange={(_, instant) => choose(instant)}
-          onDismiss={close}
-        />
-      )}
-      {draft && Platform.OS === 'ios' && (
-        <Sheet visible title={label} onClose={close}>
+      {draft && (
+        <Sheet title={label} onClose={close}>
           <DateTimePicker
             testID="picker"
             mode={mode}
