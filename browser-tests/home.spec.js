@@ -265,3 +265,25 @@ test('a balance below zero is explained, and cannot be spent', async ({
   await expect(shown(page, 'Why your cashback is below zero')).toBeVisible();
   await expect(button(page, 'Continue')).toHaveCount(0);
 });
+
+test('the news of a sale covers neither the search bar nor the balance', async ({
+  page,
+  member,
+  till,
+  openApp,
+}) => {
+  await openApp('/', { member });
+  await expectOnHome(page, NOTHING);
+
+  await till.sell(member, '120.00');
+
+  const toast = await page
+    .getByRole('status')
+    .filter({ hasText: 'Earned at Harbour' })
+    .boundingBox();
+  await screenshot(page, 'home-toast');
+  const search = await button(page, 'Search medicines and products').boundingBox();
+  const balance = await page.getByTestId('cashback-balance').boundingBox();
+  expect(toast.y).toBeGreaterThanOrEqual(search.y + search.height);
+  expect(toast.y + toast.height).toBeLessThanOrEqual(balance.y);
+});

@@ -13,8 +13,11 @@ const guardTab = ({ route, children }) =>
   route.name === 'reminders' ? children : <MembersOnly>{children}</MembersOnly>;
 
 export function TabsLayout() {
+  const homeIsClosed = Boolean(useEntrance());
   return (
     <Tabs
+      // Android's back button leads to Home, unless that would only bounce to the entrance.
+      backBehavior={homeIsClosed ? 'none' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
       screenLayout={guardTab}
       tabBar={(props) => <BottomBar {...props} />}

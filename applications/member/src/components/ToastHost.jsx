@@ -1,22 +1,22 @@
 import { IconButton, IconDisc, Text } from '@shared/components';
-import { hideToast, useToast } from '@shared/utils/toast';
+import { announce } from '@shared/utils/announce';
+import { hideToast, useBarHeight, useToast } from '@shared/utils/toast';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const ICONS = { green: 'check', red: 'alert-circle-outline', blue: 'bell-outline' };
 const TO_READ_MS = 5000;
 const TO_ACT_MS = 12_000;
-// Below the top bar, so that the back arrow stays within reach.
-const BELOW_BAR = 60;
+const GAP = 4;
 
 export function ToastHost() {
   const toast = useToast((state) => state.toast);
-  const { top } = useSafeAreaInsets();
+  const top = Math.max(useBarHeight(), useSafeAreaInsets().top) + GAP;
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility([toast.title, toast.message].join(' '));
+    announce([toast.title, toast.message].join(' '));
     const timer = setTimeout(hideToast, toast.onPress ? TO_ACT_MS : TO_READ_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -26,7 +26,7 @@ export function ToastHost() {
     <View
       role="status"
       className="absolute inset-x-4 flex-row items-center rounded-2xl bg-sky-ink pr-1"
-      style={{ top: top + BELOW_BAR, pointerEvents: toast.onPress ? 'auto' : 'none' }}
+      style={{ top, pointerEvents: toast.onPress ? 'auto' : 'none' }}
     >
       <Pressable
         role={toast.onPress && 'button'}

@@ -3,7 +3,9 @@ import { SearchField } from '@shared/components/SearchField';
 import { Text } from '@shared/components/Text';
 import { useSignedIn } from '@shared/session/store';
 import { goBack } from '@shared/utils/navigation';
-import { router } from 'expo-router';
+import { useBarHeight } from '@shared/utils/toast';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,11 +21,23 @@ function AccountButton() {
   );
 }
 
+/** Gives the bar's `onLayout`. Screens behind stay mounted, so only the one in front reports. */
+function useReportedHeight() {
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      if (height > 0) useBarHeight.setState(height, true);
+    }, [height]),
+  );
+  return ({ nativeEvent }) => setHeight(nativeEvent.layout.height);
+}
+
 /** `back` is false for no arrow, or the route to fall back on when there is nothing behind. */
 export function TopBar({ title, tab = false, back = !tab, actions, search }) {
   const { top } = useSafeAreaInsets();
+  const measure = useReportedHeight();
   return (
-    <View role="banner" className="bg-sky" style={{ paddingTop: top }}>
+    <View role="banner" className="bg-sky" style={{ paddingTop: top }} onLayout={measure}>
       <View className={`min-h-14 flex-row items-center gap-1 py-1 pr-2 ${back ? 'pl-1' : 'pl-4'}`}>
         {back && (
           <IconButton

@@ -15,7 +15,7 @@ import {
 import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { phone } from './phone';
 
 export { notifications, phone };
@@ -28,7 +28,7 @@ const routes = getMockContext(path.join(__dirname, '../../app'));
 routes.keys().forEach(routes);
 
 /** Ends the app as the system would. What is on disk stays. */
-export async function closeApp() {
+async function closeApp() {
   await cleanupAsync();
   clearToasts();
   useSession.getState().closeCache?.();
@@ -61,6 +61,12 @@ export const fillIn = async (label, text) =>
 
 export const pullToRefresh = () =>
   act(() => screen.getByTestId('screen-scroll').props.refreshControl.props.onRefresh());
+
+const speech = AccessibilityInfo.announceForAccessibilityWithOptions;
+beforeEach(() => speech.mockClear());
+
+/** What the screen reader has been told to say during this test. */
+export const announced = () => speech.mock.calls.map(([words]) => words);
 
 export const goOffline = () => act(async () => phone.setConnected(false));
 export const goOnline = () => act(async () => phone.setConnected(true));

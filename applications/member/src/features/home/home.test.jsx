@@ -1,5 +1,6 @@
 import { aShopper, expectFigure } from '@features/wallet/testing/shopper';
 import {
+  announced,
   arriveAt,
   club,
   goOffline,
@@ -12,17 +13,12 @@ import {
   tap,
 } from '@testing/app';
 import { screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
-
-const announced = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
 
 async function expectSaleOf120() {
   await expectFigure('cashback-balance', '$3.60');
   await expectFigure('cashback-earned', '$3.60');
   await expectFigure('points-balance', '120');
 }
-
-beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
 
 test('acceptance 2: a sale shows by itself, is announced, and is listed in History', async () => {
   const { member, till } = await aShopper();

@@ -6,13 +6,14 @@ import { refreshWalletAndDetails } from '@features/wallet/wallet-query';
 import { isZero } from '@features/wallet/wallet-words';
 import { palette } from '@pharmacy-club/shared/palette';
 import { Badge, Button, Card, IconDisc, QueryView, Screen, Text } from '@shared/components';
+import { useAnnouncement } from '@shared/hooks/useAnnouncement';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useNow } from '@shared/hooks/useNow';
 import { formatDateTime, formatPoints } from '@shared/utils/format';
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { CancelVoucher } from './CancelVoucher';
 import { useVoucher } from './voucher-queries';
 import { describeEnd, describeTimeLeft, describeValue, endsSoon } from './voucher-words';
@@ -79,12 +80,8 @@ function Voucher({ voucher }) {
   const value = describeValue(voucher, money);
   const active = voucher.status === 'active';
   const ending = active ? null : describeEnd(voucher, money).label;
-  const seenActive = useRef(active);
-  useEffect(() => {
-    if (seenActive.current && ending) {
-      AccessibilityInfo.announceForAccessibility(`Voucher ${ending.toLowerCase()}`);
-    }
-  }, [ending]);
+  const [seenActive] = useState(active);
+  useAnnouncement(seenActive && ending && `Voucher ${ending.toLowerCase()}`);
 
   return (
     <>

@@ -1,10 +1,10 @@
 import { useVoucherTypes } from '@features/vouchers/voucher-queries';
 import { useMoney } from '@shared/hooks/useMoney';
 import { refreshMember } from '@shared/session/member';
+import { announce } from '@shared/utils/announce';
 import { showToast } from '@shared/utils/toast';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useHeardRevision, useLiveChannel } from './useLiveChannel';
 import { useOfflineCopies } from './useOfflineCopies';
 import { refreshWalletDetails, useWallet } from './wallet-query';
@@ -36,7 +36,7 @@ export function LiveWallet() {
     const change = describeChange(before, wallet, money);
     // A toast is read out as well as shown.
     if (change?.title) showToast(change.message, { title: change.title });
-    else if (change) AccessibilityInfo.announceForAccessibility(change.message);
+    else if (change) announce(change.message);
   }, [wallet, queryClient, money]);
 
   return null;

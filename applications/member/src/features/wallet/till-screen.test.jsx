@@ -1,6 +1,6 @@
-import { leaveApp, openApp, returnToApp, tap } from '@testing/app';
+import { leaveApp, openApp, returnToApp, tap, announced } from '@testing/app';
 import { screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { aShopper } from './testing/shopper';
 
 const USUAL = 0.3;
@@ -64,7 +64,7 @@ test('a voucher keeps the screen awake until the till takes it, which is announc
 
   await screen.findByRole('heading', { name: 'Used' });
   await expectAsBefore();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Voucher used');
+  expect(announced()).toContain('Voucher used');
 });
 
 test('a phone that refuses to brighten still shows the card and stays awake', async () => {

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 import { errorMessage } from '../api/errors';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Button } from './Button';
 import { IconDisc } from './Icon';
 import { Text } from './Text';
 
 export function EmptyState({ icon, tone, title, message, action, ...props }) {
+  useAnnouncement(props.role && title);
   return (
     <View className="items-center gap-2 px-6 py-10" {...props}>
       <IconDisc name={icon} tone={tone} size={80} />

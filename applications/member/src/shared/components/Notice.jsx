@@ -1,4 +1,6 @@
+import { Children } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useOnline } from '../hooks/useOnline';
 import { toneTints } from '../theme/tones';
 import { Button } from './Button';
@@ -12,12 +14,11 @@ const ICONS = {
 };
 
 export function Notice({ tone = 'blue', icon, title, children, action, className = '', ...props }) {
+  const box = { role: tone === 'red' ? 'alert' : undefined, ...props };
+  const words = [title, Children.toArray(children).join('')].filter(Boolean).join('. ');
+  useAnnouncement(box.role === 'alert' && words);
   return (
-    <View
-      role={tone === 'red' ? 'alert' : undefined}
-      className={`flex-row gap-3 rounded-xl p-3 ${toneTints[tone]} ${className}`}
-      {...props}
-    >
+    <View className={`flex-row gap-3 rounded-xl p-3 ${toneTints[tone]} ${className}`} {...box}>
       <Icon name={icon ?? ICONS[tone] ?? 'information-outline'} size={22} tone={tone} />
       <View className="flex-1 gap-0.5">
         {title ? (

@@ -39,8 +39,8 @@ export function SkeletonList({ rows = 4, className = '' }) {
 
 export function Spinner({ className = 'p-6' }) {
   return (
-    <View className={className}>
-      <ActivityIndicator aria-label="Loading" size="large" color={palette.skyDeep} />
+    <View accessible role="progressbar" aria-label="Loading" className={className}>
+      <ActivityIndicator aria-hidden size="large" color={palette.skyDeep} />
     </View>
   );
 }

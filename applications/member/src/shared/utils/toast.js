@@ -5,6 +5,9 @@ const NONE = { toast: null, interrupted: null };
 
 export const useToast = create(() => NONE);
 
+/** The height of the top bar that is in front, so that a toast covers none of its controls. */
+export const useBarHeight = create(() => 0);
+
 /**
  * Shows a short message at the top of the screen, in place of any that is there. One that waits
  * for a tap is only interrupted, and comes back afterwards.

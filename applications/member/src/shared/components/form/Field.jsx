@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 import { useFormState } from 'react-hook-form';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 
-export function FieldError({ message }) {
+function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" className="flex-row gap-1.5">

@@ -11,6 +11,7 @@ export function TextField({ form, name, label, hint, next, last, className, ...i
         ref={field.ref}
         label={label}
         invalid={fieldState.invalid}
+        accessibilityHint={fieldState.error?.message ?? hint}
         value={field.value ?? ''}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
