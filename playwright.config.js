@@ -1,10 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-const onPath = ['chromium', 'chromium-browser', 'google-chrome']
-  .flatMap((name) => process.env.PATH.split(path.delimiter).map((dir) => path.join(dir, name)))
-  .find(existsSync);
+import { findChromium } from './scripts/programs.js';
 
 export default defineConfig({
   testDir: 'browser-tests',
@@ -15,7 +10,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH || onPath },
+    launchOptions: { executablePath: findChromium() },
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
     isMobile: true,

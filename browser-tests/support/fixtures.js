@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { startStandIn } from '#testing/stand-in';
+import { storeSession } from './addresses.js';
 
 export { expect };
 export * from './screens.js';
@@ -33,16 +34,7 @@ export const test = base.extend({
   /** `openApp('/search', { member })`. Without a member, the browser's session stays as it is. */
   openApp: ({ page }, provide) =>
     provide(async (route = '/', { member } = {}) => {
-      if (member) {
-        await page.goto('/health');
-        await page.evaluate(
-          ([token, id]) => {
-            localStorage.setItem('session-token', token);
-            localStorage.setItem('session:member-id', id);
-          },
-          [member.token, member.id],
-        );
-      }
+      if (member) await storeSession(page, member);
       await page.goto(route);
     }),
 });

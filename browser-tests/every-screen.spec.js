@@ -1,0 +1,27 @@
+import { seedDemo } from '#backend/demo/seed-demo';
+import { everyScreen, signInDemoMember } from './support/addresses.js';
+import { expect, inspectScreen, test } from './support/fixtures.js';
+
+test('every screen of the demo opens by its address, fits and is accessible', async ({
+  club,
+  page,
+  openApp,
+}) => {
+  test.setTimeout(600_000);
+  const member = await signInDemoMember(club, (await seedDemo(club.club)).member);
+  const screens = (await everyScreen(member)).sort((a, b) => a.signedIn - b.signedIn);
+  expect(screens.length).toBeGreaterThan(30);
+
+  for (const { route, address, signedIn } of screens) {
+    await test.step(route, async () => {
+      await openApp(address, signedIn ? { member } : {});
+      await page.waitForLoadState('networkidle');
+      await inspectScreen(
+        page,
+        `screen${route.replace(/\W+/g, '-')}`,
+        page.getByRole('heading').first(),
+      );
+      expect(new URL(page.url()).pathname).toBe(address);
+    });
+  }
+});

@@ -1,0 +1,47 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+const ROUTES = path.join(import.meta.dirname, '../../applications/member/app');
+const BEFORE_SIGN_IN = ['/welcome', '/register', '/sign-in', '/forgot-password'];
+
+const LIST_BEHIND = {
+  campaigns: '/campaigns',
+  partners: '/partners',
+  product: '/products',
+  purchase: '/me/purchases',
+  units: '/units',
+  voucher: '/me/vouchers',
+};
+
+async function addressOf(file, member) {
+  const route = `/${file.replaceAll(path.sep, '/').replace(/^\(tabs\)\/|\/?index\.jsx$|\.jsx$/g, '')}`;
+  const list = LIST_BEHIND[/(\w+)\/\[id]/.exec(route)?.[1]];
+  // Reminders live on the phone, and editing one is the same screen as adding one.
+  const id = list ? (await member.get(list)).items[0].id : 'new';
+  return { route, address: route.replace('[id]', id), signedIn: !BEFORE_SIGN_IN.includes(route) };
+}
+
+/** An address for each of the app's route files, so that a new screen is never left out. */
+export function everyScreen(member) {
+  const files = readdirSync(ROUTES, { recursive: true }).filter((file) =>
+    /(?<!_layout)\.jsx$/.test(file),
+  );
+  return Promise.all(files.map((file) => addressOf(file, member)));
+}
+
+/** Signs the browser in without the form. */
+export async function storeSession(page, member) {
+  await page.goto('/health');
+  await page.evaluate(
+    ([token, id]) => {
+      localStorage.setItem('session-token', token);
+      localStorage.setItem('session:member-id', id);
+    },
+    [member.token, member.id],
+  );
+}
+
+export async function signInDemoMember(client, { email, password }) {
+  const { token, member } = await client.anyone.post('/auth/sign-in', { email, password });
+  return { ...member, ...client.as(token), token };
+}
