@@ -21,11 +21,13 @@ export const code = text(64).refine(
   'A spreadsheet has shortened this code to a number. Format the column as text and enter it again.',
 );
 
+const MAX_NUMBER_LENGTH = 64;
 const UNGROUPED = /^([+-]?)(\d*)(?:[.,](\d+))?$/;
 const GROUPED = /^([+-]?)(\d{1,3}([.,\s'’])\d{3}(?:\3\d{3})*)(?:(?!\3)[.,](\d+))?$/;
 
 /** `1.234,50` gives `1234.50`. A lone point or comma is always the decimal mark. */
 function numberParts(cell) {
+  if (cell.length > MAX_NUMBER_LENGTH) return null;
   const written = cell.replace('−', '-');
   const plain = UNGROUPED.exec(written);
   if (plain) {
@@ -52,11 +54,11 @@ export const wholeNumber = readBy((cell) => {
   return Number(parts.sign + parts.whole);
 }, 'Write a whole number without separators, such as 1200.');
 
-const CURRENCY = /^(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3})\s*|\s*(?:\p{Sc}|[A-Z]{3})$/u;
+const CURRENCY = /^(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3})|(?:\p{Sc}|[A-Z]{3})$/u;
 
 /** Gives cents. */
 export const money = readBy((cell) => {
-  const parts = numberParts(cell.replace(CURRENCY, ''));
+  const parts = numberParts(cell.replace(CURRENCY, '').trim());
   if (!parts || parts.sign === '-') return null;
   return toCents(`${parts.whole}.${significant(parts.fraction) || '0'}`);
 }, 'Write an amount of 0 or more with at most two decimal places, such as 1234.50 or 1234,50.');

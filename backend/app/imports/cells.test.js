@@ -84,6 +84,12 @@ describe.each([
   });
 });
 
+test('a cell as long as a row may be is refused, not puzzled over', () => {
+  for (const filler of [' ', '0']) {
+    expect(cells.money.safeParse(`1.${filler.repeat(120_000)}1`).success).toBe(false);
+  }
+});
+
 test('an amount is the same whichever country wrote it', () => {
   const locale = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'pt-BR', 'de-CH');
   const property = fc.property(fc.integer({ min: 0, max: 1e10 }), locale, (cents, tag) => {

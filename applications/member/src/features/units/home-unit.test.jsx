@@ -11,7 +11,7 @@ import {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { http } from '@shared/api/client';
+import { api, http } from '@shared/api/client';
 import { refreshMember } from '@shared/session/member';
 import { addChain, ALPHABETICAL, expectListed } from './testing/chain';
 
@@ -57,12 +57,17 @@ test('a first choice that fails says so, and can be made again', async () => {
 
 test('a change shows before the server has it, even over an answer that still names the old unit', async () => {
   const member = await openChooserFromHome();
-  await club.setFaults({ method: 'PUT', timeout: true });
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+  const { put } = api;
+  jest.spyOn(api, 'put').mockImplementationOnce((...call) => held.then(() => put(...call)));
   await tap('Wharf');
   await homePill('Wharf');
   await act(refreshMember);
   expect(screen.queryByText('Abbey')).toBeNull();
   expect((await member.get('/me')).homeUnitId).toBe(units.abbey.id);
+  letThrough();
+  await screen.findByText('Wharf is now your home unit.');
 });
 
 test('a failure puts the old unit back and says so', async () => {

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { MS_PER_MINUTE } from '@pharmacy-club/shared/hours/calendar';
 
-const currentMinute = () => Date.now() - (Date.now() % MS_PER_MINUTE);
+const currentMinute = () => Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
 
 function subscribe(onTick) {
   let timer;

@@ -5,10 +5,14 @@ import { api } from '@shared/api/client';
 import { errorMessage } from '@shared/api/errors';
 import { useOnline } from '@shared/hooks/useOnline';
 import { memberKey, refreshMember, storeMember, useMember } from '@shared/session/member';
+import { useSession } from '@shared/session/store';
 import { showToast } from '@shared/utils/toast';
 import { unitsKey } from './useUnits';
 
 const mutationKey = ['home-unit'];
+
+/** Each sign-in has its own cache. A choice that outlives its member must not reach the next one. */
+const isCurrent = (queryClient) => useSession.getState().queryClient === queryClient;
 
 function showAsHome(queryClient, homeUnit) {
   const member = queryClient.getQueryData(memberKey);
@@ -25,18 +29,23 @@ function keepShowing(queryClient, unit) {
 
 const homeUnitMutation = (queryClient) => ({
   mutationKey,
-  mutationFn: ({ unit }) => api.put('/me/home-unit', { unitId: unit.id }),
+  mutationFn: ({ unit }) =>
+    isCurrent(queryClient)
+      ? api.put('/me/home-unit', { unitId: unit.id })
+      : Promise.reject(new Error('The member has signed out.')),
   // Only the reply may have been lost, and asking twice does no harm.
   retry: (failures, error) => failures < 1 && error.kind !== 'refused',
   retryDelay: 300,
   onMutate: ({ unit, atOnce }) => ({ stopShowing: atOnce ? keepShowing(queryClient, unit) : null }),
   onSuccess(member, { unit }, { stopShowing }) {
     stopShowing?.();
+    if (!isCurrent(queryClient)) return;
     storeMember(member);
     showToast(`${unit.name} is now your home unit.`);
   },
   onError(error, { previous }, { stopShowing }) {
     stopShowing?.();
+    if (!isCurrent(queryClient)) return;
     if (previous) showAsHome(queryClient, previous);
     const title = previous
       ? `Your home unit is still ${previous.name}`
