@@ -37,10 +37,12 @@ test('a member who opts in gets a message, which opens its campaign', async ({
   await openApp('/profile', { member });
   await page.getByRole('switch', { name: 'Campaign messages' }).click();
   await expect.poll(async () => (await member.get('/me')).campaignPushOptIn).toBe(true);
+  // The app is closed meanwhile, or it could collect the message before it is opened again.
+  await page.goto('/health');
   const { id } = await addCampaign(club, 'Winter care', [-1, 7]);
   await club.admin.post(`/admin/campaigns/${id}/send`);
 
-  await page.reload();
+  await openApp('/profile');
   const message = page.getByRole('status').getByRole('button', { name: /Winter care/ });
   await expect(message).toBeVisible();
   await screenshot(page, 'campaign-message');
