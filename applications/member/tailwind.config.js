@@ -33,7 +33,6 @@ module.exports = {
     },
     extend: {
       fontSize: {
-        display: ['2.5rem', '3.25rem'],
         title: ['1.5rem', '2rem'],
         heading: ['1.125rem', '1.625rem'],
         body: ['1rem', '1.5rem'],

@@ -1,9 +1,9 @@
 import { watchNetwork } from '@shared/api/network';
 import { refreshClub } from '@shared/hooks/useClub';
 import { useOnline } from '@shared/hooks/useOnline';
+import { watchAppState } from '@shared/utils/app-state';
 import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 const PROBE_EVERY_MS = 3000;
 
@@ -31,12 +31,7 @@ export function ConnectionWatcher() {
     [probe],
   );
 
-  useEffect(() => {
-    const watching = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state !== 'background'),
-    );
-    return () => watching.remove();
-  }, []);
+  useEffect(() => watchAppState((state) => focusManager.setFocused(state !== 'background')), []);
 
   return null;
 }

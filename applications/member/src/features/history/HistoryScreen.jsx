@@ -3,6 +3,7 @@ import {
   Chip,
   ChipRow,
   EmptyState,
+  List,
   QueryView,
   Screen,
   Segments,
@@ -12,7 +13,6 @@ import { useClub } from '@shared/hooks/useClub';
 import { usePullToRefresh } from '@shared/hooks/usePullToRefresh';
 import { useMember } from '@shared/session/member';
 import { formatMonth } from '@shared/utils/format';
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useHistory } from './history-queries';
@@ -71,14 +71,11 @@ function HistoryList({ list, month, onClearMonth }) {
   return (
     <QueryView query={query} inset>
       {(data) => (
-        <FlashList
+        <List
           {...pull}
           data={itemsOf(data)}
-          keyExtractor={({ id }) => id}
           renderItem={({ item }) => <Row item={item} />}
           contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 8 }}
-          // A new entry belongs in view at the top, not hidden above it.
-          maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={loadMore}
           ListEmptyComponent={empty}
           ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}

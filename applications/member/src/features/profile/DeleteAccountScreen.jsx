@@ -1,4 +1,5 @@
 import { PasswordField } from '@features/auth/AccountFields';
+import { describeValue } from '@features/vouchers/voucher-words';
 import { walletDetailKey } from '@features/wallet/wallet-query';
 import { accountDeletion } from '@pharmacy-club/shared/schemas/account';
 import { api } from '@shared/api/client';
@@ -28,13 +29,13 @@ function Losses({ wallet }) {
       <RowGroup>
         <Row icon="cash-refund" title="Cashback" value={money(wallet.cashbackBalance)} />
         <Row icon="star-outline" title="Points" value={formatNumber(wallet.pointsBalance)} />
-        {wallet.activeVouchers.map(({ id, title, kind, value }) => (
+        {wallet.activeVouchers.map((voucher) => (
           <Row
-            key={id}
+            key={voucher.id}
             icon="ticket-percent-outline"
-            title={title}
+            title={voucher.title}
             subtitle="Active voucher"
-            value={kind === 'percent' ? `${formatNumber(value)}%` : money(value)}
+            value={describeValue(voucher, money)}
           />
         ))}
       </RowGroup>

@@ -1,6 +1,6 @@
+import { onReturnToApp } from '@shared/utils/app-state';
 import { router, useRootNavigationState } from 'expo-router';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { refreshReminders } from './reminder-store';
 import { onReminderTapped, showInForeground } from './system-notifications';
@@ -12,10 +12,7 @@ export function ReminderKeeper() {
   useEffect(() => {
     showInForeground();
     refreshReminders();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') refreshReminders();
-    });
-    return () => subscription.remove();
+    return onReturnToApp(refreshReminders);
   }, []);
 
   useEffect(() => {

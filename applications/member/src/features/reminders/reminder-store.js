@@ -1,3 +1,4 @@
+import { takeTurns } from '@shared/utils/turns';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
@@ -19,14 +20,8 @@ export const useReminders = create(() => ({
   coverage: {},
 }));
 
-let lastTurn = Promise.resolve();
-
-/** One change at a time: a save and a return to the app must not interleave. */
-function inTurn(step) {
-  const turn = lastTurn.then(step);
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
+// One change at a time: a save and a return to the app must not interleave.
+const inTurn = takeTurns();
 
 /** Pauses courses that have ended, then makes the system match. Every change ends here. */
 async function schedule(stored) {

@@ -2,7 +2,7 @@ import { formatCalendarDate, formatTimeOfDay } from '@shared/utils/format';
 
 import { addDays, hasEnded, nextDoses, todayOn } from './doses';
 
-export const listTimes = (times) => times.map(formatTimeOfDay).join(', ');
+const listTimes = (times) => times.map(formatTimeOfDay).join(', ');
 
 function nameDay(date, clock) {
   const today = todayOn(clock);

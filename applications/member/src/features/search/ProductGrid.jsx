@@ -1,6 +1,5 @@
-import { Card, Skeleton } from '@shared/components';
+import { Card, List, Skeleton } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -8,20 +7,17 @@ import { tellNamesakesApart } from './product-name';
 import { ProductCard } from './ProductCard';
 
 const MARGINS = { padding: 8 };
-// FlashList would otherwise hold on to a card that stays, and push the new best match off the top.
-const KEEP_OFFSET = { disabled: true };
 
-/** Cards in two columns, or in one when the text is large. Other props go to FlashList. */
+/** Cards in two columns, or in one when the text is large. Other props go to the list. */
 export function ProductGrid({ products, header, footer, onOpen, ...list }) {
   const columns = useLargeText() ? 1 : 2;
   const differences = useMemo(() => tellNamesakesApart(products), [products]);
   return (
-    <FlashList
+    <List
       key={columns}
       testID="product-grid"
       data={products}
       numColumns={columns}
-      keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View className="grow p-1">
           <ProductCard product={item} difference={differences.get(item.id)} onOpen={onOpen} />
@@ -30,8 +26,6 @@ export function ProductGrid({ products, header, footer, onOpen, ...list }) {
       ListHeaderComponent={header ? <View className="gap-2 p-1 pb-2">{header}</View> : null}
       ListFooterComponent={footer}
       contentContainerStyle={MARGINS}
-      maintainVisibleContentPosition={KEEP_OFFSET}
-      keyboardShouldPersistTaps="handled"
       {...list}
     />
   );

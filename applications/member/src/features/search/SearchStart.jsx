@@ -9,7 +9,7 @@ import {
 } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { useRefetchOnFocus } from '@shared/hooks/useRefetchOnFocus';
-import { formatNumber } from '@shared/utils/format';
+import { counted } from '@shared/utils/format';
 import { ScrollView, View } from 'react-native';
 
 import { DrawnPack } from './pack/DrawnPack';
@@ -29,7 +29,7 @@ function CategoryTiles({ categories, onBrowse }) {
                 {name}
               </Text>
               <Text variant="small" tone="muted">
-                {formatNumber(productCount)} {productCount === 1 ? 'product' : 'products'}
+                {counted(productCount, 'product')}
               </Text>
             </View>
           </Card>

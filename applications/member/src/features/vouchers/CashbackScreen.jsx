@@ -18,13 +18,13 @@ import {
 import { useClub } from '@shared/hooks/useClub';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { counted } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { ConfirmVoucher } from './ConfirmVoucher';
 import { FullNotice } from './FullNotice';
 import { cashbackForm, hasCashbackToUse, isFull, LEAST_CASHBACK } from './voucher-rules';
-import { counted } from './voucher-words';
 
 const ROUND_AMOUNTS = ['5.00', '10.00', '20.00'];
 

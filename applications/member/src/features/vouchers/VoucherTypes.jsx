@@ -1,14 +1,14 @@
 import { SumLine } from '@features/wallet/SumLine';
 import { Button, ErrorState, Section, SkeletonList, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
-import { formatPoints } from '@shared/utils/format';
+import { counted, formatPoints } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ConfirmVoucher } from './ConfirmVoucher';
 import { Ticket, TicketNote } from './Ticket';
 import { describeShortfall, isFull } from './voucher-rules';
-import { counted, describeConditions } from './voucher-words';
+import { describeConditions } from './voucher-words';
 
 function TypeTicket({ type, wallet, onGenerate }) {
   const money = useMoney();

@@ -1,5 +1,5 @@
 import { toCents, toDecimal, typedToCents } from '@pharmacy-club/shared/money';
-import { formatNumber } from '@shared/utils/format';
+import { counted } from '@shared/utils/format';
 import { z } from 'zod';
 
 // The server decides. These only save the member a request that it would refuse.
@@ -15,7 +15,7 @@ export const hasCashbackToUse = (wallet) =>
 export function describeShortfall(type, wallet) {
   const short = type.pointsCost - wallet.pointsBalance;
   if (short <= 0) return null;
-  return `Need ${formatNumber(short)} more ${short === 1 ? 'point' : 'points'}`;
+  return `Need ${counted(short, 'more point')}`;
 }
 
 /** Takes `{amount}` as typed, and gives it as the server takes it. */

@@ -1,11 +1,15 @@
 import { isZero } from '@features/wallet/wallet-words';
-import { formatDate, formatDateTime, formatNumber, formatPoints } from '@shared/utils/format';
+import {
+  counted,
+  formatDate,
+  formatDateTime,
+  formatNumber,
+  formatPoints,
+} from '@shared/utils/format';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
-
-export const counted = (count, unit) => `${count} ${unit}${count === 1 ? '' : 's'}`;
 
 /** What a voucher or a type is worth: "10%" or "$5.00". */
 export const describeValue = ({ kind, value }, money) =>

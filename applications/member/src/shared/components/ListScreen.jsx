@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { List } from './List';
 import { QueryView } from './QueryView';
 import { Screen } from './Screen';
 
@@ -13,9 +13,8 @@ export function ListScreen({ query, renderItem, empty, ...screen }) {
     <Screen scroll={false} {...screen}>
       <QueryView query={query} inset>
         {(items) => (
-          <FlashList
+          <List
             data={items}
-            keyExtractor={(item) => item.id}
             renderItem={({ item }) => renderItem(item)}
             ItemSeparatorComponent={Gap}
             ListEmptyComponent={empty}

@@ -4,15 +4,15 @@ import { Freshness } from './Freshness';
 import { SkeletonList } from './Skeleton';
 
 /**
- * The one way to show a query: a skeleton, a failure with a retry, the empty state, or the data.
+ * The one way to show a query: a skeleton, a failure with a retry, or the data.
  * `inset` adds the margins that a screen without its own scrolling lacks.
  */
-export function QueryView({ query, skeleton, isEmpty, empty, inset = false, children }) {
+export function QueryView({ query, skeleton, inset = false, children }) {
   if (query.data !== undefined) {
     return (
       <>
         <Freshness query={query} className={inset ? 'mx-4 mt-4' : ''} />
-        {isEmpty?.(query.data) ? empty : children(query.data)}
+        {children(query.data)}
       </>
     );
   }

@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 const LAYOUT = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
 
-export function Row({ icon, left, title, subtitle, value, right, tone, onPress, ...props }) {
+export function Row({ icon, title, subtitle, value, right, tone, onPress, ...props }) {
   const stacked = useLargeText();
   const shownValue = value != null && (
     <Text weight="semibold" tone="ink" className={stacked ? '' : 'max-w-[55%] text-right'}>
@@ -16,7 +16,7 @@ export function Row({ icon, left, title, subtitle, value, right, tone, onPress, 
   );
   const content = (
     <>
-      {left ?? (icon && !stacked ? <IconDisc name={icon} tone={tone} /> : null)}
+      {icon && !stacked ? <IconDisc name={icon} tone={tone} /> : null}
       <View className="flex-1">
         <Text weight="medium" tone={tone}>
           {title}

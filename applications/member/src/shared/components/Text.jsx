@@ -2,7 +2,6 @@ import { Text as NativeText } from 'react-native';
 import { toneColours } from '../theme/tones';
 
 const VARIANTS = {
-  display: { size: 'text-display', weight: 'bold', tone: 'ink' },
   title: { size: 'text-title', weight: 'semibold', tone: 'ink', role: 'heading' },
   heading: { size: 'text-heading', weight: 'semibold', tone: 'ink', role: 'heading' },
   body: { size: 'text-body', weight: 'regular', tone: 'text' },

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { onReturnToApp } from '../utils/app-state';
 
 /** The time in milliseconds. It ticks, and catches up when the app returns to the front. */
 export function useNow(everyMs = 30_000) {
@@ -7,10 +7,10 @@ export function useNow(everyMs = 30_000) {
   useEffect(() => {
     const tick = () => setNow(Date.now());
     const timer = setInterval(tick, everyMs);
-    const returning = AppState.addEventListener('change', tick);
+    const stopWatching = onReturnToApp(tick);
     return () => {
       clearInterval(timer);
-      returning.remove();
+      stopWatching();
     };
   }, [everyMs]);
   return now;

@@ -13,8 +13,11 @@ function formatter(Kind, options) {
 
 export const formatNumber = (number) => formatter(Intl.NumberFormat, {}).format(number);
 
-export const formatPoints = (points) =>
-  `${formatNumber(points)} ${Math.abs(points) === 1 ? 'point' : 'points'}`;
+/** "1 day", "1,200 points". */
+export const counted = (count, noun) =>
+  `${formatNumber(count)} ${noun}${Math.abs(count) === 1 ? '' : 's'}`;
+
+export const formatPoints = (points) => counted(points, 'point');
 
 /** Takes a decimal string from the server. It is only shown, never calculated with. */
 export function formatMoney(amount, currency, { signed = false } = {}) {
@@ -38,7 +41,7 @@ const formatInstant = (instant, options) =>
   formatter(Intl.DateTimeFormat, options).format(new Date(instant));
 
 export const formatDate = (instant) => formatInstant(instant, DAY);
-export const formatTime = (instant) => formatInstant(instant, CLOCK);
+const formatTime = (instant) => formatInstant(instant, CLOCK);
 export const formatDateTime = (instant) => formatInstant(instant, { ...DAY, ...CLOCK });
 
 export const formatUpdatedAt = (instant) =>
@@ -55,7 +58,7 @@ export const formatMonth = (month) =>
 export function formatAgo(instant, now) {
   for (const unit of ['day', 'hour', 'minute']) {
     const count = dayjs(now).diff(instant, unit);
-    if (count >= 1) return `${count} ${unit}${count === 1 ? '' : 's'} ago`;
+    if (count >= 1) return `${counted(count, unit)} ago`;
   }
   return 'just now';
 }

@@ -4,24 +4,14 @@ import { IconButton } from '../Icon';
 import { Field } from './Field';
 import { PickerInput } from './PickerInput';
 
-/** The value is `YYYY-MM-DD`, or `HH:mm` with `mode="time"`. Cleared, it is null. */
-export function DateField({
-  form,
-  name,
-  label,
-  hint,
-  mode = 'date',
-  clearable = false,
-  placeholder,
-  right,
-  className,
-}) {
+/** The value is `YYYY-MM-DD`. Cleared, it is null. */
+export function DateField({ form, name, label, hint, clearable = false, placeholder }) {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} className={className}>
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
       <View className="flex-row items-center gap-1">
         <PickerInput
-          mode={mode}
+          mode="date"
           label={label}
           placeholder={placeholder}
           invalid={fieldState.invalid}
@@ -36,10 +26,7 @@ export function DateField({
             onPress={() => field.onChange(null)}
           />
         ) : null}
-        {right}
       </View>
     </Field>
   );
 }
-
-export const TimeField = (props) => <DateField mode="time" {...props} />;
