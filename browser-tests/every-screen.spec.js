@@ -1,11 +1,10 @@
 import { seedDemo } from '#backend/demo/seed-demo';
-import { everyScreen, signInDemoMember } from './support/addresses.js';
+import { everyScreen, openAndSettle, signInDemoMember, storeSession } from './support/addresses.js';
 import { expect, inspectScreen, test } from './support/fixtures.js';
 
 test('every screen of the demo opens by its address, fits and is accessible', async ({
   club,
   page,
-  openApp,
 }) => {
   test.setTimeout(600_000);
   const member = await signInDemoMember(club, (await seedDemo(club.club)).member);
@@ -14,8 +13,8 @@ test('every screen of the demo opens by its address, fits and is accessible', as
 
   for (const { route, address, signedIn } of screens) {
     await test.step(route, async () => {
-      await openApp(address, signedIn ? { member } : {});
-      await page.waitForLoadState('networkidle');
+      if (signedIn) await storeSession(page, member);
+      await openAndSettle(page, address);
       await inspectScreen(
         page,
         `screen${route.replace(/\W+/g, '-')}`,

@@ -45,3 +45,19 @@ export async function signInDemoMember(client, { email, password }) {
   const { token, member } = await client.anyone.post('/auth/sign-in', { email, password });
   return { ...member, ...client.as(token), token };
 }
+
+const QUIET_MS = 400;
+
+/** Opens an address, and waits until the screen is drawn and has stopped asking for more. */
+export async function openAndSettle(page, address) {
+  const open = new Set();
+  let lastChange;
+  const started = (request) => open.add(request);
+  const ended = (request) => open.delete(request) && (lastChange = Date.now());
+  page.on('request', started).on('requestfinished', ended).on('requestfailed', ended);
+  await page.goto(address);
+  await page.getByRole('heading').first().waitFor();
+  lastChange = Date.now();
+  while (open.size > 0 || Date.now() - lastChange < QUIET_MS) await page.waitForTimeout(50);
+  page.off('request', started).off('requestfinished', ended).off('requestfailed', ended);
+}
