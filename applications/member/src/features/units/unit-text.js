@@ -28,5 +28,3 @@ export function fullAddress({ address, city }) {
     .map((part) => part.trim());
   return parts.includes(city.toLowerCase()) ? address : `${address}, ${city}`;
 }
-
-export const countUnits = (count) => `${formatNumber(count)} ${count === 1 ? 'unit' : 'units'}`;

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { MS_PER_MINUTE } from '@pharmacy-club/shared/hours/calendar';
+import { onReturnToApp } from '@shared/utils/app-state';
 
 const currentMinute = () => Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
 
@@ -12,10 +12,10 @@ function subscribe(onTick) {
     onTick();
   };
   tickOnTheMinute();
-  const returning = AppState.addEventListener('change', tickOnTheMinute);
+  const stopWatching = onReturnToApp(tickOnTheMinute);
   return () => {
     clearTimeout(timer);
-    returning.remove();
+    stopWatching();
   };
 }
 

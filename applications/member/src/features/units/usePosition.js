@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { onSessionEnd } from '@shared/session/store';
+import { onReturnToApp } from '@shared/utils/app-state';
 import { metresBetween } from './distance';
 import { deviceLocation } from './location/device-location';
 
@@ -62,10 +62,7 @@ export const askForPosition = () => locate({ ask: true });
 export function usePosition() {
   useEffect(() => {
     locate({ ask: false });
-    const returning = AppState.addEventListener('change', (state) => {
-      if (state === 'active') locate({ ask: false });
-    });
-    return () => returning.remove();
+    return onReturnToApp(() => locate({ ask: false }));
   }, []);
   return useLocation();
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import {
@@ -7,16 +6,16 @@ import {
   EmptyState,
   ErrorState,
   Freshness,
+  List,
   SkeletonList,
   Text,
 } from '@shared/components';
 import { usePullToRefresh } from '@shared/hooks/usePullToRefresh';
+import { counted } from '@shared/utils/format';
 import { LocationNotice } from '../location/LocationNotice';
-import { countUnits, formatDistance } from '../unit-text';
+import { formatDistance } from '../unit-text';
 
 const CONTENT = { paddingHorizontal: 16, paddingTop: 16, paddingBottom: 12 };
-// A new order starts from the top. FlashList would otherwise follow the first card to its new place.
-const NO_ANCHORING = { disabled: true };
 const keyOf = ({ unit }) => unit.id;
 const SteadyChip = memo(Chip);
 
@@ -32,7 +31,7 @@ function Filters({ finder }) {
         onPress={finder.toggleOnlyOpen}
       />
       <Text variant="small" tone="muted" aria-live="polite">
-        {count > 1 ? `${countUnits(count)}, ${order}` : countUnits(count)}
+        {`${counted(count, 'unit')}${count > 1 ? `, ${order}` : ''}`}
       </Text>
     </View>
   );
@@ -89,7 +88,7 @@ export function UnitList({ finder, intro, Card, cardProps }) {
   const searching = text.trim() !== '';
   return (
     <View className="flex-1" {...activity.touchHandlers}>
-      <FlashList
+      <List
         ref={list}
         data={rows}
         keyExtractor={keyOf}
@@ -97,8 +96,6 @@ export function UnitList({ finder, intro, Card, cardProps }) {
         // At the top, where each keystroke redraws the list, only the cards in sight are drawn.
         drawDistance={activity.scrolledDown ? 250 : 0}
         contentContainerStyle={CONTENT}
-        maintainVisibleContentPosition={NO_ANCHORING}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
           <View className="gap-3 pb-3">

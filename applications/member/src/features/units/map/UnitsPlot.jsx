@@ -77,6 +77,7 @@ export function UnitsPlot(props) {
     setFrame({ width: layout.width, height: layout.height });
   return (
     <View
+      accessible
       role="img"
       aria-label="A plot of where the listed units lie"
       className="flex-1 bg-sky-tint"

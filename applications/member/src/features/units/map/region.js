@@ -4,7 +4,7 @@ const MIN_DEGREES = 0.01;
 const MARGIN = 1.35;
 
 /** Degrees east from one longitude to another, the short way round. */
-export const degreesEast = (from, to) => ((to - from + 540) % 360) - 180;
+const degreesEast = (from, to) => ((to - from + 540) % 360) - 180;
 
 /** The region, as react-native-maps takes it, that shows all the places. Null if none has a position. */
 export function regionAround(places) {
