@@ -1,7 +1,8 @@
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { open as openFile } from 'node:fs/promises';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { ENGINES } from '#testing/databases';
 import { placeForTest } from '#testing/scoped';
-import { openDatabase } from './database.js';
+import { isDiskFull, openDatabase } from './database.js';
 import { migrate } from './migrate.js';
 import { raiseRevision, readRevision } from './revisions.js';
 
@@ -50,5 +51,40 @@ describe.each(ENGINES)('writing (%s)', (engine) => {
       return [before, await readRevision(session, 'n')];
     });
     expect(seen).toEqual([0, 0]);
+  });
+});
+
+describe("SQLite's sync to disk", () => {
+  async function openWithSyncInHand() {
+    const db = open(await placeForTest());
+    await migrate(db);
+    const anyFile = await openFile(import.meta.filename);
+    await anyFile.close();
+    const sync = vi.spyOn(Object.getPrototypeOf(anyFile), 'datasync');
+    onTestFinished(() => sync.mockRestore());
+    return { db, sync, write: () => db.write((tx) => raiseRevision(tx, 'n')) };
+  }
+
+  test('holds back every answer until it is done, and holds back no read', async () => {
+    const { db, sync, write } = await openWithSyncInHand();
+    let finish;
+    sync.mockReturnValueOnce(new Promise((resolve) => (finish = resolve)));
+    const answers = [];
+    write().then((answer) => answers.push(answer));
+    await expect.poll(() => sync.mock.calls).toHaveLength(1);
+    write().then((answer) => answers.push(answer));
+    await expect.poll(() => sync.mock.settledResults[1]?.type).toBe('fulfilled');
+    expect(await readRevision(db.read, 'other')).toBe(0);
+    expect(answers).toEqual([]);
+
+    finish();
+    await expect.poll(() => answers).toEqual([1, 2]);
+  });
+
+  test('once failed, acknowledges nothing more', async () => {
+    const { sync, write } = await openWithSyncInHand();
+    sync.mockRejectedValueOnce(Object.assign(new Error('I/O error'), { code: 'EIO' }));
+    await expect(write()).rejects.toSatisfy(isDiskFull);
+    await expect(write()).rejects.toSatisfy(isDiskFull);
   });
 });

@@ -5,11 +5,11 @@ import { lockHolder } from '#backend/ledger/repository';
 import { withWallets } from '#backend/ledger/with-wallets';
 import { findReceipt, insertPurchase } from '#backend/purchases/repository';
 import { redeemVoucher } from '#backend/vouchers/end-voucher';
+import { MOST_DAYS_BACK } from '#shared/late-sales';
 import { assessBasket, checkSaleSize, findBuyer, refuseStranger } from './basket.js';
 import { digestOf } from './digest.js';
 import { unlessGuessing } from './find-vouchers.js';
 
-const MOST_DAYS_BACK = 30;
 const MOST_MINUTES_AHEAD = 5;
 
 // Made from the values as read, so that a retry may order its fields or write its numbers otherwise.
@@ -97,7 +97,9 @@ const record = (club, till, request) =>
 /** Records a sale once, however often it is sent. Answers the sale as stored. */
 export async function recordPurchase(club, till, request) {
   if (request.voucherCodes.length === 0) return record(club, till, request);
-  // Not even the limit on wrong codes comes before a replay.
+  // Not even the limit on wrong codes comes before a replay. It too is answered by a write, so that
+  // the first sale is on disk by then.
   const replayed = await findReplayed(club.db.read, till, request);
-  return replayed ?? unlessGuessing(club, till, () => record(club, till, request));
+  const work = () => record(club, till, request);
+  return replayed ? work() : unlessGuessing(club, till, work);
 }

@@ -1,9 +1,10 @@
+import { MOST_DAYS_BACK } from '@pharmacy-club/shared/late-sales';
 import { dateOf } from '@pharmacy-club/shared/hours/calendar';
 import { zoneClock } from '@pharmacy-club/shared/hours/zone-clock';
 import dayjs from 'dayjs';
 
 // A till may send a sale this late, so a member's first can be older than their account.
-const BACKDATED_MS = 30 * 24 * 60 * 60_000;
+const BACKDATED_MS = MOST_DAYS_BACK * 24 * 60 * 60_000;
 
 function monthIn(timeZone, instant) {
   const clock = zoneClock(timeZone, instant) ?? zoneClock('UTC', instant);
