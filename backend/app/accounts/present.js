@@ -1,6 +1,6 @@
 import { toInstant } from '#backend/http/answers';
 import { settleDueExpiry } from '#backend/ledger/expiry';
-import { findUnit } from '#backend/units/find-unit';
+import { showUnit } from '#backend/units/show-unit';
 import { toDecimal } from '#shared/money';
 
 export async function presentMember(club, row) {
@@ -14,7 +14,7 @@ export async function presentMember(club, row) {
     birthDate: member.birthDate,
     taxId: member.taxId,
     homeUnitId: member.homeUnitId,
-    homeUnit: member.homeUnitId && (await findUnit(club, member.homeUnitId)),
+    homeUnit: member.homeUnitId && (await showUnit(club, member.homeUnitId)),
     pointsBalance: member.pointsBalance,
     cashbackBalance: toDecimal(member.cashbackBalance),
     cashbackEarnedTotal: toDecimal(member.cashbackEarnedTotal),
