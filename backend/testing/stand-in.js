@@ -60,6 +60,8 @@ export async function startStandIn({ env, demo = false, logStream } = {}) {
     clock,
     server,
     async close() {
+      // Requests that are cut off here go on to fail, which is no news.
+      club.log.level = 'silent';
       const closed = server.close();
       for (const socket of sockets) socket.destroy();
       await closed;

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { jsonList } from '#backend/db/json-rows';
+import { cell, jsonRows } from '#backend/db/json-rows';
 import { raiseRevision } from '#backend/db/revisions';
 import { statement } from '#backend/db/statement';
 import { fold } from '#shared/text';
@@ -18,23 +18,37 @@ export function toColumns({ imageUrls, requiresPrescription, active, ...fields }
   };
 }
 
-function selectWhereIn(column, selection) {
+// A join, because for `in` SQLite builds a table first, which costs a sale more than its look-ups.
+function selectWhereIn(column, columns) {
   const query = statement((db, { values }) =>
-    selection(db.selectFrom('products')).where(column, 'in', jsonList(db, values, 'text')),
+    db
+      .selectFrom(jsonRows(db, values))
+      .crossJoin('products')
+      .where(`products.${column}`, '=', cell(0, 'text'))
+      .$call((from) =>
+        columns
+          ? from.select(columns.map((name) => `products.${name}`))
+          : from.selectAll('products'),
+      ),
   );
   return async (session, values) => {
-    const rows = await query.all(session, { values: JSON.stringify(values) });
+    const rows = await query.all(session, {
+      values: JSON.stringify(values.map((value) => [value])),
+    });
     return new Map(rows.map((row) => [row[column], row]));
   };
 }
 
 // Each gives a map by what was asked for. Deactivated products are included.
-export const findProductsByIds = selectWhereIn('id', (from) => from.selectAll());
-export const findProductsBySkus = selectWhereIn('sku', (from) => from.selectAll());
-export const findSaleFactsBySkus = selectWhereIn('sku', (from) =>
-  from.select(['id', 'sku', 'name', 'requiresPrescription']),
-);
-export const findNumbersBySkus = selectWhereIn('sku', (from) => from.select(['sku', 'number']));
+export const findProductsByIds = selectWhereIn('id');
+export const findProductsBySkus = selectWhereIn('sku');
+export const findSaleFactsBySkus = selectWhereIn('sku', [
+  'id',
+  'sku',
+  'name',
+  'requiresPrescription',
+]);
+export const findNumbersBySkus = selectWhereIn('sku', ['sku', 'number']);
 
 export const findProduct = async (session, id) => (await findProductsByIds(session, [id])).get(id);
 

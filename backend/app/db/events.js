@@ -79,14 +79,15 @@ function relayThroughPostgres({ db, databaseUrl, log }, emitter) {
 export function createEvents({ db, databaseUrl, log }) {
   const emitter = new EventEmitter();
   const relay = databaseUrl ? relayThroughPostgres({ db, databaseUrl, log }, emitter) : null;
+  function announce(topic, detail) {
+    emitter.emit(topic, detail);
+    relay?.send(topic, detail);
+  }
   return {
     on: (topic, listener) => emitter.on(topic, listener),
-    publish(tx, topic, detail) {
-      tx.afterCommit(() => {
-        emitter.emit(topic, detail);
-        relay?.send(topic, detail);
-      });
-    },
+    /** For a change that is already on disk. */
+    announce,
+    publish: (tx, topic, detail) => tx.afterCommit(() => announce(topic, detail)),
     listen: async () => relay?.listen(),
     close: async () => relay?.close(),
   };

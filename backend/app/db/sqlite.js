@@ -44,7 +44,8 @@ function connect(file) {
   const handle = new Database(file, { timeout: BUSY_TIMEOUT_MS });
   // A sale changes a few bytes on each of several pages, and each is logged whole: small pages and
   // rare checkpoints (every 32 MB) halve what goes to disk. `normal` leaves a commit's sync to
-  // `createLogSync`, which the writer waits for before it answers.
+  // `createLogSync`, which the writer waits for before it answers. The page cache is small because
+  // a large one makes commits slower, and the system caches the file anyway.
   handle.exec(`
     pragma page_size = 2048;
     pragma journal_mode = wal;
@@ -53,7 +54,7 @@ function connect(file) {
     pragma foreign_keys = on;
     pragma secure_delete = fast;
     pragma temp_store = memory;
-    pragma cache_size = -65536;
+    pragma cache_size = -4096;
     pragma journal_size_limit = 67108864;
   `);
   const prepared = new LRUCache({ max: 500, memoMethod: (sql) => prepare(handle, sql) });

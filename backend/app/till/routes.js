@@ -5,11 +5,13 @@ import { checkVoucher } from './check-voucher.js';
 import { tillKeyRoutes } from './key-routes.js';
 import { presentVoucherCheck } from './present.js';
 import { quote } from './quote.js';
-import { recordPurchase } from './record-purchase.js';
 import { recordReturn } from './record-return.js';
+import { openSales } from './sales-thread/open-sales.js';
 import * as schemas from './schemas.js';
 
-export function tillRoutes(api, club) {
+export async function tillRoutes(api, club) {
+  const sales = await openSales(club);
+  api.addHook('onClose', sales.close);
   tillKeyRoutes(api, club);
 
   api.post(
@@ -43,7 +45,7 @@ export function tillRoutes(api, club) {
       response: { 201: saleAnswer },
     }),
     async ({ till, body }, reply) => {
-      const sale = await recordPurchase(club, till, body);
+      const sale = await sales.record(till, body);
       reply.code(201);
       return presentSale(sale);
     },
