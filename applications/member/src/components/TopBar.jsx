@@ -1,5 +1,4 @@
 import { IconButton } from '@shared/components/Icon';
-import { SearchField } from '@shared/components/SearchField';
 import { Text } from '@shared/components/Text';
 import { useSignedIn } from '@shared/session/store';
 import { goBack } from '@shared/utils/navigation';
@@ -52,11 +51,7 @@ export function TopBar({ title, tab = false, back = !tab, actions, search }) {
         {actions}
         {tab && <AccountButton />}
       </View>
-      {search && (
-        <View className="px-4 pb-3">
-          <SearchField {...search} />
-        </View>
-      )}
+      {search && <View className="px-4 pb-3">{search}</View>}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { HomeUnitCard } from '@features/units/HomeUnitCard';
 import { HomeUnitPill } from '@features/units/HomeUnitPill';
 import { BelowZeroNotice } from '@features/wallet/BelowZeroNotice';
 import { useWallet } from '@features/wallet/wallet-query';
-import { Freshness, Screen, Section, Text } from '@shared/components';
+import { Freshness, Screen, SearchField, Section, Text } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { useNow } from '@shared/hooks/useNow';
@@ -41,10 +41,12 @@ export function HomeScreen() {
     <Screen
       tab
       title={clubName}
-      search={{
-        placeholder: 'Search medicines and products',
-        onPress: () => router.navigate('/search?focus=1'),
-      }}
+      search={
+        <SearchField
+          placeholder="Search medicines and products"
+          onPress={() => router.navigate('/search?focus=1')}
+        />
+      }
       onRefresh={() => queryClient.invalidateQueries()}
     >
       <View className="gap-2">

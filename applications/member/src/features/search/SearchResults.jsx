@@ -1,6 +1,7 @@
 import { palette } from '@pharmacy-club/shared/palette';
 import { itemsOf } from '@shared/api/lists';
 import { EmptyState, ErrorState, Freshness, QueryView, Spinner, Text } from '@shared/components';
+import { useSettled } from '@shared/hooks/useSettled';
 import { usePullToRefresh } from '@shared/hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '@shared/hooks/useRefetchOnFocus';
 import { useLayoutEffect, useMemo, useRef } from 'react';
@@ -10,7 +11,6 @@ import { GuessNotice } from './GuessNotice';
 import { HomeUnitLine } from './HomeUnitLine';
 import { ProductGrid, ProductGridSkeleton } from './ProductGrid';
 import { useProductSearch } from './queries';
-import { useSettled } from './useSettled';
 
 // An answer that comes sooner than this replaces the last one with no sign of waiting.
 const SLOW_AFTER_MS = 400;

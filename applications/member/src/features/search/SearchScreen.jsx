@@ -1,4 +1,5 @@
-import { IconButton, Screen } from '@shared/components';
+import { IconButton, Screen, SearchField } from '@shared/components';
+import { useSettled } from '@shared/hooks/useSettled';
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 
@@ -7,7 +8,6 @@ import { SearchResults } from './SearchResults';
 import { SearchStart } from './SearchStart';
 import { useRecentSearches } from './useRecentSearches';
 import { useSearchLink } from './useSearchLink';
-import { useSettled } from './useSettled';
 
 const NO_FILTERS = { category: undefined, inStock: false };
 const LONGEST_QUERY = 200;
@@ -39,15 +39,17 @@ export function SearchScreen() {
           onPress={() => router.push('/favourites')}
         />
       }
-      search={{
-        ref: field,
-        value: typed,
-        onChangeText: setTyped,
-        onSubmit: remember,
-        label: 'Search products',
-        placeholder: 'Medicine, brand or ingredient',
-        maxLength: LONGEST_QUERY,
-      }}
+      search={
+        <SearchField
+          ref={field}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmit={remember}
+          label="Search products"
+          placeholder="Medicine, brand or ingredient"
+          maxLength={LONGEST_QUERY}
+        />
+      }
     >
       <FilterChips filters={filters} onChange={setFilters} />
       {text || filtered ? (

@@ -1,24 +1,38 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
-import { IconButton, Screen, Text } from '@shared/components';
+import { IconButton, Notice, Screen, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { useMember } from '@shared/session/member';
-import { ClosedUnitNotice } from './ClosedUnitNotice';
 import { ChoiceCard } from './list/ChoiceCard';
+import { UnitFinder } from './list/UnitFinder';
 import { UnitList } from './list/UnitList';
-import { useUnitFinder } from './list/useUnitFinder';
+import { UnitSearchField } from './list/UnitSearchField';
 import { useSetHomeUnit } from './useSetHomeUnit';
 
-function Intro({ homeUnit }) {
+function Intro() {
+  const homeUnit = useMember()?.homeUnit;
   const largeText = useLargeText();
   if (homeUnit?.active) return null;
-  if (homeUnit) return <ClosedUnitNotice unit={homeUnit} />;
+  if (homeUnit) {
+    return (
+      <Notice
+        tone="amber"
+        icon="store-off-outline"
+        title={`${homeUnit.name} has closed`}
+        className="mb-3"
+      >
+        Choose a new home unit. Your points and cashback are safe, and any voucher for that unit
+        alone was refunded.
+      </Notice>
+    );
+  }
   // In large text, this would push the first unit off the screen.
   if (largeText) return null;
-  return <Text>Pick the pharmacy you use most. You can change it at any time.</Text>;
+  return (
+    <Text className="mb-3">Pick the pharmacy you use most. You can change it at any time.</Text>
+  );
 }
 
-const Actions = memo(function BarActions({ hasHome }) {
+function Actions({ hasHome }) {
   return (
     <>
       <IconButton
@@ -33,27 +47,22 @@ const Actions = memo(function BarActions({ hasHome }) {
       )}
     </>
   );
-});
+}
 
 export function ChooseUnitScreen() {
-  const finder = useUnitFinder();
-  const homeUnit = useMember()?.homeUnit;
   const choice = useSetHomeUnit({ thenGoHome: true });
   const hasHome = choice.homeUnitId !== null;
   return (
-    <Screen
-      title="Choose unit"
-      back={hasHome}
-      scroll={false}
-      search={finder.search}
-      actions={<Actions hasHome={hasHome} />}
-    >
-      <UnitList
-        finder={finder}
-        intro={<Intro homeUnit={homeUnit} />}
-        Card={ChoiceCard}
-        cardProps={choice}
-      />
-    </Screen>
+    <UnitFinder>
+      <Screen
+        title="Choose unit"
+        back={hasHome}
+        scroll={false}
+        search={<UnitSearchField />}
+        actions={<Actions hasHome={hasHome} />}
+      >
+        <UnitList intro={<Intro />} Card={ChoiceCard} choice={choice} />
+      </Screen>
+    </UnitFinder>
   );
 }

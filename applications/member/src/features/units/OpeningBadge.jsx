@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { openingState } from '@pharmacy-club/shared/hours/opening-state';
 import { Badge } from '@shared/components';
+import { useShownUnit } from './ShownUnit';
 import { useMinute } from './useMinute';
 
 const LOOKS = {
@@ -18,7 +19,7 @@ export function useOpeningState(unit) {
 
 const SteadyBadge = memo(Badge);
 
-export function OpeningBadge({ unit, className }) {
-  const { label, tone, icon } = useOpeningState(unit);
+export function OpeningBadge({ className }) {
+  const { label, tone, icon } = useOpeningState(useShownUnit().unit);
   return <SteadyBadge large label={label} tone={tone} icon={icon} className={className} />;
 }

@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 import { Button } from '@shared/components';
+import { useShownUnit } from './ShownUnit';
 import { callUnit, openInMaps, phoneUrl } from './unit-links';
 
-/** Call, where the unit has a number, and open in the maps app. `children` are further buttons. */
-export function UnitActions({ unit, children }) {
+/** Call, where the shown unit has a number, and open in the maps app. */
+export function UnitActions() {
+  const { unit } = useShownUnit();
   return (
     <View className="flex-row flex-wrap gap-2">
       {phoneUrl(unit) && (
@@ -24,7 +26,6 @@ export function UnitActions({ unit, children }) {
         aria-label={`Open in maps: ${unit.name}`}
         onPress={() => openInMaps(unit)}
       />
-      {children}
     </View>
   );
 }

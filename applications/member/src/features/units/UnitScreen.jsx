@@ -13,6 +13,7 @@ import {
 import { useMember } from '@shared/session/member';
 import { metresBetween } from './distance';
 import { OpeningBadge } from './OpeningBadge';
+import { ShownUnit } from './ShownUnit';
 import { formatDistance } from './unit-text';
 import { UnitActions } from './UnitActions';
 import { UnitSummary } from './UnitSummary';
@@ -23,25 +24,20 @@ import { WeekHours } from './WeekHours';
 
 function UnitDetails({ unit, isHome }) {
   const { position } = usePosition();
-  const metres = metresBetween(position, unit);
+  const distance = formatDistance(metresBetween(position, unit), position);
   return (
-    <>
+    <ShownUnit unit={unit} distance={distance}>
       <Card className="gap-3">
-        <UnitSummary
-          unit={unit}
-          variant="heading"
-          isHome={isHome}
-          distance={metres === null ? null : formatDistance(metres, position)}
-        />
+        <UnitSummary variant="heading" isHome={isHome} />
         <View className="flex-row flex-wrap gap-2">
-          <OpeningBadge unit={unit} />
+          <OpeningBadge />
           {isHome && <Badge large tone="blue" label="Your unit" />}
         </View>
         {unit.phone !== '' && <Text selectable>{unit.phone}</Text>}
-        <UnitActions unit={unit} />
+        <UnitActions />
       </Card>
       <WeekHours unit={unit} />
-    </>
+    </ShownUnit>
   );
 }
 

@@ -1,11 +1,10 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
+import { useShownUnit } from './ShownUnit';
 import { fullAddress } from './unit-text';
 
-// A list hands each card one unit after another, so the parts that stay the same are memoised.
-const Emblem = memo(function UnitEmblem({ isHome }) {
+function Emblem({ isHome }) {
   if (useLargeText()) return null;
   return (
     <View
@@ -18,25 +17,37 @@ const Emblem = memo(function UnitEmblem({ isHome }) {
       />
     </View>
   );
-});
+}
 
-/** A unit's name and address, with the distance if it is known. */
-export function UnitSummary({ unit, distance, isHome, variant = 'body', className = '' }) {
+function NameAndAddress({ variant }) {
+  const { unit, distance } = useShownUnit();
+  const address = fullAddress(unit);
+  return (
+    <>
+      <Text variant={variant} weight="semibold" tone="ink">
+        {unit.name}
+      </Text>
+      <Text variant="small" tone="muted">
+        {distance ? (
+          <>
+            <Text variant="small" weight="semibold" tone="blue">{`${distance} · `}</Text>
+            {address}
+          </>
+        ) : (
+          address
+        )}
+      </Text>
+    </>
+  );
+}
+
+/** The shown unit's name and address, with the distance if it is known. */
+export function UnitSummary({ isHome, variant = 'body', className = '' }) {
   return (
     <View className={`flex-row gap-3 ${className}`}>
       <Emblem isHome={isHome} />
       <View className="flex-1 gap-0.5">
-        <Text variant={variant} weight="semibold" tone="ink">
-          {unit.name}
-        </Text>
-        <Text variant="small" tone="muted">
-          {distance && (
-            <Text variant="small" weight="semibold" tone="blue">
-              {`${distance} · `}
-            </Text>
-          )}
-          {fullAddress(unit)}
-        </Text>
+        <NameAndAddress variant={variant} />
       </View>
     </View>
   );

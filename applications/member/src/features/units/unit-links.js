@@ -1,4 +1,5 @@
 import * as Linking from 'expo-linking';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { showToast } from '@shared/utils/toast';
 import { hasPosition } from './distance';
@@ -29,6 +30,8 @@ export function phoneUrl({ phone }) {
   const [number] = phone?.replace(/^(\+\d+)\s*\(0\)/, '$1').match(/\+?\(?\d[\d\s().-]+/) ?? [];
   return number ? `tel:${number.replace(/[^\d+]/g, '')}` : null;
 }
+
+export const openUnitPage = (unit) => router.push(`/units/${unit.id}`);
 
 const open = (url, failure) =>
   Linking.openURL(url).catch(() => showToast(failure, { tone: 'red' }));

@@ -11,8 +11,10 @@ function usesMiles() {
 
 const milesByDefault = usesMiles();
 
-/** In miles or kilometres, by the phone's locale, and no finer than the position is known. */
-export function formatDistance(metres, { approximate = false, miles = milesByDefault } = {}) {
+/** In the locale's miles or kilometres, no finer than the position is known. Null if unknown. */
+export function formatDistance(metres, options) {
+  if (metres === null) return null;
+  const { approximate = false, miles = milesByDefault } = options ?? {};
   const [amount, symbol] = miles ? [metres / METRES_PER_MILE, 'mi'] : [metres / 1000, 'km'];
   const written = (number) => `${formatNumber(number)}\u00a0${symbol}`;
   if (approximate) return `About ${written(Math.max(1, Math.round(amount)))}`;

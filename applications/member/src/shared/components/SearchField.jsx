@@ -1,9 +1,24 @@
 import { palette } from '@pharmacy-club/shared/palette';
+import { memo } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
+import { Hideable } from './Hideable';
 import { Icon, IconButton } from './Icon';
 import { Text } from './Text';
 
 const BOX = 'min-h-12 flex-row items-center gap-2 rounded-xl bg-white pl-3';
+const LENS = <Icon name="magnify" />;
+
+const ClearButton = memo(function Clear({ onChangeText }) {
+  return (
+    <IconButton
+      icon="close-circle"
+      label="Clear search"
+      tone="muted"
+      size={20}
+      onPress={() => onChangeText('')}
+    />
+  );
+});
 
 /** With `onPress` it is a button that looks like the field, and leads to the real one. */
 export function SearchField({
@@ -23,7 +38,7 @@ export function SearchField({
         onPress={onPress}
         className={`${BOX} active:opacity-80`}
       >
-        <Icon name="magnify" />
+        {LENS}
         <Text tone="muted" numberOfLines={1} className="flex-1 pr-3">
           {placeholder}
         </Text>
@@ -32,7 +47,7 @@ export function SearchField({
   }
   return (
     <View className={BOX}>
-      <Icon name="magnify" />
+      {LENS}
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -48,15 +63,9 @@ export function SearchField({
         className="min-h-12 min-w-0 flex-1 py-1 font-regular text-[1rem] text-text web:outline-none"
         {...input}
       />
-      {value ? (
-        <IconButton
-          icon="close-circle"
-          label="Clear search"
-          tone="muted"
-          size={20}
-          onPress={() => onChangeText('')}
-        />
-      ) : null}
+      <Hideable hidden={!value}>
+        <ClearButton onChangeText={onChangeText} />
+      </Hideable>
     </View>
   );
 }

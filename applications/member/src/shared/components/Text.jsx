@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { toneColours } from '../theme/tones';
 
 const VARIANTS = {
@@ -16,6 +16,10 @@ const WEIGHTS = {
   bold: 'font-bold',
 };
 
+const COLOURS = StyleSheet.create(
+  Object.fromEntries(Object.entries(toneColours).map(([tone, color]) => [tone, { color }])),
+);
+
 export function Text({ variant = 'body', weight, tone, role, className = '', style, ...props }) {
   const usual = VARIANTS[variant];
   const actualRole = role === 'none' ? undefined : (role ?? usual.role);
@@ -25,7 +29,7 @@ export function Text({ variant = 'body', weight, tone, role, className = '', sty
       aria-level={actualRole === 'heading' ? 2 : undefined}
       maxFontSizeMultiplier={2}
       className={`${usual.size} ${WEIGHTS[weight ?? usual.weight]} ${className}`}
-      style={[{ color: toneColours[tone ?? usual.tone] }, style]}
+      style={[COLOURS[tone ?? usual.tone], style]}
       {...props}
     />
   );

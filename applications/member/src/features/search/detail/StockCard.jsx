@@ -1,4 +1,5 @@
 import { OpeningBadge } from '@features/units/OpeningBadge';
+import { ShownUnit } from '@features/units/ShownUnit';
 import { formatDistance } from '@features/units/unit-text';
 import { UnitActions } from '@features/units/UnitActions';
 import { UnitSummary } from '@features/units/UnitSummary';
@@ -26,13 +27,11 @@ export function StockCard({ place: { unit, stock, metres }, position, isHome }) 
         <StockAge stock={stock} />
       </View>
       <View className="gap-3 px-4 pb-4 pt-3">
-        <UnitSummary
-          unit={unit}
-          isHome={isHome}
-          distance={metres === null ? null : formatDistance(metres, position)}
-        />
-        <OpeningBadge unit={unit} />
-        <UnitActions unit={unit} />
+        <ShownUnit unit={unit} distance={formatDistance(metres, position)}>
+          <UnitSummary isHome={isHome} />
+          <OpeningBadge />
+          <UnitActions />
+        </ShownUnit>
       </View>
     </Card>
   );

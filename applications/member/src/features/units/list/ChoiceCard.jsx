@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
-import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Card, Icon, Text } from '@shared/components';
 import { OpeningBadge } from '../OpeningBadge';
+import { openUnitPage } from '../unit-links';
+import { UnitButton } from '../UnitButton';
 import { UnitSummary } from '../UnitSummary';
 
-const DETAILS_ICON = <Icon name="information-outline" />;
-
-const Pill = memo(function SelectPill({ isHome, isSaving }) {
+function Pill({ isHome, isSaving }) {
   const label = isHome ? 'Your unit' : 'Select';
   return (
     <View className={`rounded-full px-3.5 py-1.5 ${isHome ? 'bg-sky-tint' : 'bg-sky-deep'}`}>
@@ -16,36 +14,32 @@ const Pill = memo(function SelectPill({ isHome, isSaving }) {
       </Text>
     </View>
   );
-});
+}
 
 /** The whole card chooses its unit. The button in its corner opens the unit's page instead. */
-export const ChoiceCard = memo(function Choice({ unit, distance, homeUnitId, savingId, choose }) {
-  const isHome = unit.id === homeUnitId;
-  const isSaving = unit.id === savingId;
-  const waiting = savingId !== null && !isSaving;
+export function ChoiceCard({ isHome, isSaving, disabled, choose }) {
+  const waiting = disabled && !isSaving;
   return (
     <Card padded={false} className="mb-3">
-      <Pressable
-        role="button"
+      <UnitButton
         testID="unit-card"
-        disabled={savingId !== null}
-        onPress={() => choose(unit)}
+        disabled={disabled}
+        onPress={choose}
         className={`gap-3 p-4 active:opacity-70 ${waiting ? 'opacity-50' : 'opacity-100'}`}
       >
-        <UnitSummary unit={unit} distance={distance} isHome={isHome} className="pr-7" />
+        <UnitSummary isHome={isHome} className="pr-7" />
         <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <OpeningBadge unit={unit} className="my-auto" />
+          <OpeningBadge className="my-auto" />
           <Pill isHome={isHome} isSaving={isSaving} />
         </View>
-      </Pressable>
-      <Pressable
-        role="button"
-        aria-label={`Hours and details of ${unit.name}`}
-        onPress={() => router.push(`/units/${unit.id}`)}
+      </UnitButton>
+      <UnitButton
+        purpose="Hours and details of"
+        onPress={openUnitPage}
         className="absolute right-1 top-1 h-11 w-11 items-center justify-center rounded-full active:bg-sky-ink/10"
       >
-        {DETAILS_ICON}
-      </Pressable>
+        <Icon name="information-outline" />
+      </UnitButton>
     </Card>
   );
-});
+}

@@ -1,119 +1,90 @@
-import { memo, useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
-import {
-  Button,
-  Chip,
-  EmptyState,
-  ErrorState,
-  Freshness,
-  List,
-  SkeletonList,
-  Text,
-} from '@shared/components';
+import { Button, Freshness, List } from '@shared/components';
 import { usePullToRefresh } from '@shared/hooks/usePullToRefresh';
-import { counted } from '@shared/utils/format';
-import { LocationNotice } from '../location/LocationNotice';
-import { formatDistance } from '../unit-text';
+import { ListHead } from './ListHead';
+import { useFinder } from './UnitFinder';
+import { UnitRow } from './UnitRow';
+import { useScreenful, useShortestCard } from './useScreenful';
 
 const CONTENT = { paddingHorizontal: 16, paddingTop: 16, paddingBottom: 12 };
+const NO_ROWS = [];
+const RUNWAY_ROWS = 50;
 const keyOf = ({ unit }) => unit.id;
-const SteadyChip = memo(Chip);
 
-function Filters({ finder }) {
-  const count = finder.rows.length;
-  const order = finder.location.position ? 'nearest first' : 'A to Z';
-  return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-      <SteadyChip
-        label="Open now"
-        icon="clock-outline"
-        selected={finder.onlyOpen}
-        onPress={finder.toggleOnlyOpen}
-      />
-      <Text variant="small" tone="muted" aria-live="polite">
-        {`${counted(count, 'unit')}${count > 1 ? `, ${order}` : ''}`}
-      </Text>
-    </View>
-  );
+/** Room for the rows that have yet to join, so that a first flick does not stop short. */
+function Runway({ screenful }) {
+  const { rows, activity } = useFinder();
+  const missing = activity.browsing ? 0 : Math.max(0, rows.length - screenful);
+  return <View style={{ height: Math.min(missing, RUNWAY_ROWS) * useShortestCard() }} />;
 }
 
-function NothingToList({ finder: { query, text, onlyOpen, clearFilters } }) {
-  if (query.isPending) return <SkeletonList />;
-  if (!query.data) return <ErrorState error={query.error} onRetry={query.refetch} />;
-  if (query.data.length === 0) {
-    return (
-      <EmptyState
-        icon="storefront-outline"
-        title="No units yet"
-        message="The club has not listed its pharmacies. Please try again later."
-        action={{ label: 'Try again', onPress: query.refetch }}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="store-search-outline"
-      title={onlyOpen && !text.trim() ? 'No unit is listed as open now' : 'No units found'}
-      message={
-        onlyOpen
-          ? 'Units that are closed, or list no hours, are left out.'
-          : 'Check the spelling, or try a city nearby.'
-      }
-      action={{ label: 'Show all units', onPress: clearFilters }}
-    />
-  );
-}
-
-/** A finder's units under `intro`. Each is drawn by `Card`, which also gets `cardProps`. */
-export function UnitList({ finder, intro, Card, cardProps }) {
-  const { query, rows, location, activity, text, onlyOpen } = finder;
+/**
+ * The finder's units under `intro`, each drawn by `Card`. The first screenful keeps its cards from
+ * key to key, and the rest join only once the member browses. A keystroke then changes a few lines
+ * of text, where a virtual list would lay out thousands of rows and make its cards anew.
+ */
+export function UnitList({ intro, Card, choice }) {
+  const { query, rows, location, activity, newOrderWaits } = useFinder();
   const list = useRef(null);
   const toTop = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
-  useEffect(() => void toTop(), [toTop, text, onlyOpen]);
+  useEffect(() => {
+    if (!activity.browsing) toTop();
+  }, [activity.browsing, toTop]);
 
-  const approximate = location.position?.approximate;
-  const renderItem = useCallback(
-    ({ item: { unit, metres } }) => (
-      <Card
-        unit={unit}
-        distance={metres === null ? null : formatDistance(metres, { approximate })}
-        {...cardProps}
-      />
-    ),
-    [approximate, cardProps],
+  const { screenful, measure } = useScreenful(activity.browsing);
+  const furtherRows = useMemo(
+    () => (activity.browsing ? rows.slice(screenful) : NO_ROWS),
+    [activity.browsing, rows, screenful],
   );
+  const approximate = location.position?.approximate;
+  const rowProps = useMemo(() => ({ approximate, Card, choice }), [approximate, Card, choice]);
+  const renderRow = useCallback(({ item }) => <UnitRow row={item} {...rowProps} />, [rowProps]);
+  const { refreshing, onRefresh } = usePullToRefresh(query.refetch);
 
-  const hasUnits = query.data?.length > 0;
-  // While typing, the keyboard leaves room for little but the results.
-  const searching = text.trim() !== '';
-  return (
-    <View className="flex-1" {...activity.touchHandlers}>
-      <List
-        ref={list}
-        data={rows}
-        keyExtractor={keyOf}
-        renderItem={renderItem}
-        // At the top, where each keystroke redraws the list, only the cards in sight are drawn.
-        drawDistance={activity.scrolledDown ? 250 : 0}
-        contentContainerStyle={CONTENT}
-        keyboardDismissMode="on-drag"
-        ListHeaderComponent={
-          <View className="gap-3 pb-3">
-            {!searching && intro}
-            {hasUnits && !searching && <LocationNotice location={location} />}
-            {hasUnits && <Freshness query={query} />}
-            {hasUnits && <Filters finder={finder} />}
+  const { touchHandlers, scrollHandlers } = activity;
+  const body = useMemo(
+    () => (
+      <View className="flex-1" onLayout={measure} {...touchHandlers}>
+        <List
+          ref={list}
+          data={furtherRows}
+          keyExtractor={keyOf}
+          renderItem={renderRow}
+          contentContainerStyle={CONTENT}
+          ListHeaderComponent={<ListHead intro={intro} screenful={screenful} rowProps={rowProps} />}
+          ListFooterComponent={<Runway screenful={screenful} />}
+          refreshing={refreshing}
+          onRefresh={onRefresh}
+          {...scrollHandlers}
+        />
+        {newOrderWaits && (
+          <View className="absolute bottom-6 self-center">
+            <Button icon="crosshairs-gps" label="Show nearest first" onPress={toTop} />
           </View>
-        }
-        ListEmptyComponent={<NothingToList finder={finder} />}
-        {...activity.scrollHandlers}
-        {...usePullToRefresh(query.refetch)}
-      />
-      {finder.newOrderWaits && (
-        <View className="absolute bottom-6 self-center">
-          <Button icon="crosshairs-gps" label="Show nearest first" onPress={toTop} />
-        </View>
-      )}
-    </View>
+        )}
+      </View>
+    ),
+    [
+      measure,
+      touchHandlers,
+      furtherRows,
+      renderRow,
+      intro,
+      screenful,
+      rowProps,
+      refreshing,
+      onRefresh,
+      scrollHandlers,
+      newOrderWaits,
+      toTop,
+    ],
+  );
+  return (
+    <>
+      {body}
+      {/* Below the list, where its coming and going moves no card under a finger. */}
+      <Freshness query={query} className="mx-4 my-2" />
+    </>
   );
 }

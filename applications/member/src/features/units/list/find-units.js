@@ -1,10 +1,12 @@
 import { isOpen } from '@pharmacy-club/shared/hours/opening-state';
+import { fold } from '@pharmacy-club/shared/text';
 import { matcherFor, searchableText } from '@pharmacy-club/shared/unit-search';
 
 const UNITS_PER_TURN = 300;
+const FIRST_KEYS = 'abcdefghijklmnopqrstuvwxyz';
 const searchTexts = new WeakMap();
 
-function searchTextOf(unit) {
+function searchTextOf({ unit }) {
   let text = searchTexts.get(unit);
   if (text === undefined) {
     text = searchableText(unit.name, unit.address, unit.city);
@@ -13,33 +15,41 @@ function searchTextOf(unit) {
   return text;
 }
 
-/** Folds a long list's text a little at a time, before the first keystroke. Gives a way to stop. */
-export function prepareSearch(units) {
-  let timer;
-  const prepareFrom = (start) => {
-    units.slice(start, start + UNITS_PER_TURN).forEach(searchTextOf);
-    if (start < units.length) timer = setTimeout(prepareFrom, 0, start + UNITS_PER_TURN);
-  };
-  timer = setTimeout(prepareFrom, 0, 0);
-  return () => clearTimeout(timer);
-}
-
 /**
  * Gives a search over `allRows`. Another letter can only narrow the results, so each is looked for
  * among those of the letters before it, and deleting a letter costs nothing.
  */
 export function createSearch(allRows) {
-  const trail = [{ query: '', rows: allRows }];
-  return (query) => {
-    while (!query.startsWith(trail[trail.length - 1].query)) trail.pop();
-    const last = trail[trail.length - 1];
-    if (query === last.query) return last.rows;
-    const matches = matcherFor(query);
-    const found = last.rows.filter(({ unit }) => matches(searchTextOf(unit)));
-    const rows = found.length === last.rows.length ? last.rows : found;
-    trail.push({ query, rows });
-    return rows;
-  };
+  const known = new Map([['', allRows]]);
+  function find(letters) {
+    if (!known.has(letters)) {
+      const wider = find(letters.slice(0, -1));
+      const matches = matcherFor(letters);
+      const found = wider.filter((row) => matches(searchTextOf(row)));
+      known.set(letters, found.length === wider.length ? wider : found);
+    }
+    return known.get(letters);
+  }
+  return (query) => find(fold(query));
+}
+
+/**
+ * Only a first key has the whole list to look through, so that is done beforehand, a little at a
+ * time. Gives a way to stop.
+ */
+export function prepareSearch(search) {
+  const rows = search('');
+  if (rows.length <= UNITS_PER_TURN) return undefined;
+  const steps = [];
+  for (let start = 0; start < rows.length; start += UNITS_PER_TURN) {
+    steps.push(() => rows.slice(start, start + UNITS_PER_TURN).forEach(searchTextOf));
+  }
+  for (const key of FIRST_KEYS) steps.push(() => search(key));
+  let timer = setTimeout(function takeStep() {
+    steps.shift()();
+    if (steps.length > 0) timer = setTimeout(takeStep);
+  });
+  return () => clearTimeout(timer);
 }
 
 export const openAt = (rows, now) => rows.filter(({ unit }) => isOpen(unit, now));

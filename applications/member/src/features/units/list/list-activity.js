@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 /** Long enough to cover the gap between a flick and the tap that follows it. */
 const SETTLE_MS = 500;
@@ -11,10 +12,14 @@ export function useHeld(value, held) {
   return held ? kept : value;
 }
 
-/** Tells when a list is in use, so that nothing moves under a finger, and when it has left its top. */
+/**
+ * A list is `busy` under a finger and just after, when nothing in it may move. It is `browsing` from
+ * the first touch or scroll until `stopBrowsing`, and `scrolledDown` once it has left its top.
+ */
 export function useListActivity() {
   const [busy, setBusy] = useState(false);
   const [scrolledDown, setScrolledDown] = useState(false);
+  const [browsing, setBrowsing] = useState(false);
   const timer = useRef();
   useEffect(() => () => clearTimeout(timer.current), []);
 
@@ -24,6 +29,7 @@ export function useListActivity() {
       fingerDown = down;
       clearTimeout(timer.current);
       setBusy(true);
+      setBrowsing(true);
       if (!down) timer.current = setTimeout(() => setBusy(false), SETTLE_MS);
     }
     const press = () => noteActivity(true);
@@ -40,12 +46,20 @@ export function useListActivity() {
       },
       scrollHandlers: {
         // Android cancels the touch once it becomes a drag.
-        onScrollBeginDrag: press,
+        onScrollBeginDrag() {
+          Keyboard.dismiss();
+          press();
+        },
         onScrollEndDrag: release,
-        onScroll: ({ nativeEvent }) => setScrolledDown(nativeEvent.contentOffset.y > NEAR_TOP),
+        onScroll({ nativeEvent: { contentOffset } }) {
+          setScrolledDown(contentOffset.y > NEAR_TOP);
+          // A screen reader or a wheel scrolls without a touch.
+          if (contentOffset.y > 0) setBrowsing(true);
+        },
       },
+      stopBrowsing: () => setBrowsing(false),
     };
   }, []);
 
-  return { busy, scrolledDown, ...handlers };
+  return { busy, scrolledDown, browsing, ...handlers };
 }

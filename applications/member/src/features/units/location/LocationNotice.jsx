@@ -46,12 +46,12 @@ const NOTICES = {
 };
 
 /** Says what the member's location does for the list, and the one thing to do about it. */
-export function LocationNotice({ location: { status, position } }) {
+export function LocationNotice({ location: { status, position }, className }) {
   const notice = NOTICES[position?.approximate ? 'approximate' : status];
   if (!notice) return null;
   const { tone = 'grey', icon = 'crosshairs-off', text, action } = notice;
   return (
-    <Notice tone={tone} icon={icon} action={action}>
+    <Notice tone={tone} icon={icon} action={action} className={className}>
       {text}
     </Notice>
   );

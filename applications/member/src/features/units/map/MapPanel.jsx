@@ -1,9 +1,13 @@
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
+import { useSettled } from '@shared/hooks/useSettled';
+import { useMember } from '@shared/session/member';
 import { hasPosition, nearestFirst } from '../distance';
+import { useFinder } from '../list/UnitFinder';
 import { regionAround } from './region';
 import { UnitsMap } from './UnitsMap';
 
+const TYPING_PAUSE_MS = 400;
 const UNITS_FRAMED = 6;
 const NEIGHBOURHOOD_METRES = 30_000;
 
@@ -20,15 +24,8 @@ function neighbours(rows) {
  * Frames the units nearest to the member, else to the home unit, else all of them.
  * A search is framed by its results alone, which may be far from both.
  */
-export function MapPanel({
-  finder: {
-    rows,
-    location: { position },
-    text,
-  },
-  homeUnit,
-}) {
-  const searching = text.trim() !== '';
+const FramedMap = memo(function Framed({ rows, position, searching }) {
+  const homeUnit = useMember()?.homeUnit;
   const { units, region } = useMemo(() => {
     const listed = rows.map(({ unit }) => unit);
     const centre = searching ? null : (position ?? homeUnit);
@@ -41,9 +38,23 @@ export function MapPanel({
   }, [rows, position, homeUnit, searching]);
 
   if (!region || units.length === 0) return null;
+  return <UnitsMap units={units} region={region} position={position} homeUnitId={homeUnit?.id} />;
+});
+
+/** The list is drawn first. The map follows, and waits for a pause in typing so as not to fly about. */
+export function MapPanel() {
+  const { search, location, text } = useFinder();
+  const { position } = location;
+  const settled = useSettled(text, TYPING_PAUSE_MS);
+  const rows = search(settled);
+  const searching = settled.trim() !== '';
+  const framed = useDeferredValue(
+    useMemo(() => ({ rows, position, searching }), [rows, position, searching]),
+  );
+  if (!rows.some(({ unit }) => hasPosition(unit))) return null;
   return (
     <View className="h-1/3 border-b border-line">
-      <UnitsMap units={units} region={region} position={position} homeUnitId={homeUnit?.id} />
+      <FramedMap {...framed} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
-import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { palette } from '@pharmacy-club/shared/palette';
+import { openUnitPage } from '../unit-links';
 import { fullAddress } from '../unit-text';
 import { unitsToDraw } from './region';
 import { UnitsPlot } from './UnitsPlot';
@@ -40,7 +40,7 @@ function StreetMap({ units, region, position, homeUnitId }) {
           title={unit.name}
           description={fullAddress(unit)}
           pinColor={unit.id === homeUnitId ? palette.red : palette.skyDeep}
-          onCalloutPress={() => router.push(`/units/${unit.id}`)}
+          onCalloutPress={() => openUnitPage(unit)}
         />
       ))}
     </MapView>

@@ -1,5 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useLargeText } from '@shared/hooks/useLargeText';
+import { createContext, use, useCallback, useEffect, useMemo, useState } from 'react';
 import { nearestFirst } from '../distance';
 import { useMinute } from '../useMinute';
 import { usePosition } from '../usePosition';
@@ -8,26 +7,41 @@ import { createSearch, openAt, prepareSearch } from './find-units';
 import { useHeld, useListActivity } from './list-activity';
 
 const NO_UNITS = [];
+const Finder = createContext(null);
+
+export const useFinder = () => use(Finder);
 
 /**
- * The units that a member is looking through, in order and filtered.
+ * Gives the parts inside it the units that a member is looking through, in order and filtered.
  * Whatever would move the list by itself (a position, a newer list, the clock) waits until it is not
  * being touched, and a new order waits until the member is back at the top.
  */
-export function useUnitFinder() {
+export function UnitFinder({ children }) {
   const query = useUnits();
   const liveLocation = usePosition();
   const activity = useListActivity();
-  const placeholder = useLargeText() ? 'Name or place' : 'Name, city or address';
   const [text, setText] = useState('');
+  const [typing, setTyping] = useState(false);
   const [onlyOpen, setOnlyOpen] = useState(false);
   const toggleOnlyOpen = useCallback(() => setOnlyOpen((was) => !was), []);
+  const clearFilters = useCallback(() => {
+    setText('');
+    setOnlyOpen(false);
+  }, []);
+  const { stopBrowsing } = activity;
+  const searchFor = useCallback(
+    (typed) => {
+      setText(typed);
+      stopBrowsing();
+    },
+    [stopBrowsing],
+  );
 
   const units = useHeld(query.data ?? NO_UNITS, activity.busy);
   const location = useHeld(liveLocation, activity.busy || activity.scrolledDown);
+  const heldTyping = useHeld(typing, activity.busy || activity.scrolledDown);
   const minute = useHeld(useMinute(), activity.busy);
   const openFilter = onlyOpen ? minute : null;
-  useEffect(() => prepareSearch(units), [units]);
 
   const { position } = location;
   const ordered = useMemo(() => nearestFirst(units, position), [units, position]);
@@ -36,26 +50,26 @@ export function useUnitFinder() {
     [ordered, openFilter],
   );
   const search = useMemo(() => createSearch(open), [open]);
-  const rows = search(text);
+  useEffect(() => prepareSearch(search), [search]);
 
-  return {
+  const finder = {
     query,
-    rows,
+    search,
+    rows: search(text),
     location,
     activity,
     newOrderWaits: activity.scrolledDown && !position && liveLocation.position !== null,
     text,
     onlyOpen,
     toggleOnlyOpen,
-    clearFilters() {
-      setText('');
-      setOnlyOpen(false);
+    clearFilters,
+    startTyping() {
+      setTyping(true);
+      stopBrowsing();
     },
-    search: {
-      value: text,
-      onChangeText: setText,
-      placeholder,
-      label: 'Search units',
-    },
+    stopTyping: () => setTyping(false),
+    searching: text.trim() !== '' || heldTyping,
+    searchFor,
   };
+  return <Finder value={finder}>{children}</Finder>;
 }
