@@ -91,15 +91,18 @@ test('neither going offline nor leaving the search box moves a card under a fing
   await expect(whyLocation).toBeVisible();
   await searchBox(page).focus();
   await expect(whyLocation).toBeHidden();
-  const before = await cards(page).first().boundingBox();
+  const firstCard = () => cards(page).first().boundingBox();
+  const whileTyping = await firstCard();
 
   await page.getByText('40 units').hover();
   await page.mouse.down();
   await expect(searchBox(page)).not.toBeFocused();
-  await context.setOffline(true);
-  await expect(page.getByText(/Offline · Updated at/)).toBeVisible();
-  expect(await cards(page).first().boundingBox()).toEqual(before);
-
+  expect(await firstCard()).toEqual(whileTyping);
   await page.mouse.up();
   await expect(whyLocation).toBeVisible();
+
+  const whileOnline = await firstCard();
+  await context.setOffline(true);
+  await expect(page.getByText(/Offline · Updated at/)).toBeVisible();
+  expect(await firstCard()).toEqual(whileOnline);
 });

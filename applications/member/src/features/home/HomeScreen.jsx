@@ -35,15 +35,15 @@ export function HomeScreen() {
   const { name, homeUnit } = useMember();
   const query = useWallet();
   const wallet = query.data;
-  // With large text the pill would push the balance out of sight. The card below says the same.
-  const roomForPill = !useLargeText();
+  const largeText = useLargeText();
   return (
     <Screen
       tab
       title={clubName}
       search={
         <SearchField
-          placeholder="Search medicines and products"
+          label="Search medicines and products"
+          placeholder={largeText ? 'Search' : 'Search medicines and products'}
           onPress={() => router.navigate('/search?focus=1')}
         />
       }
@@ -51,7 +51,8 @@ export function HomeScreen() {
     >
       <View className="gap-2">
         <Greeting name={name} />
-        {roomForPill && <HomeUnitPill unit={homeUnit} />}
+        {/* With large text it would push the balance out of sight. The card below says the same. */}
+        {!largeText && <HomeUnitPill unit={homeUnit} />}
       </View>
       <Freshness query={query} />
       <BalanceCard query={query} />

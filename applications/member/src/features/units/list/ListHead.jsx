@@ -10,12 +10,12 @@ const SteadyNotice = memo(LocationNotice);
 
 /** All that is in sight while a member types: the notices, the filter and `screenful` cards. */
 export function ListHead({ intro, screenful, rowProps }) {
-  const { query, rows, location, searching } = useFinder();
+  const { query, rows, location, text, typing } = useFinder();
   const hasUnits = query.data?.length > 0;
   return (
     <>
       {/* The keyboard leaves room for little but the results. */}
-      <Hideable hidden={searching}>
+      <Hideable hidden={typing || text.trim() !== ''}>
         {intro}
         {hasUnits && <SteadyNotice location={location} className="mb-3" />}
       </Hideable>

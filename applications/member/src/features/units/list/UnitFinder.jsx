@@ -68,7 +68,7 @@ export function UnitFinder({ children }) {
       stopBrowsing();
     },
     stopTyping: () => setTyping(false),
-    searching: text.trim() !== '' || heldTyping,
+    typing: heldTyping,
     searchFor,
   };
   return <Finder value={finder}>{children}</Finder>;

@@ -25,7 +25,7 @@ function Runway({ screenful }) {
  * of text, where a virtual list would lay out thousands of rows and make its cards anew.
  */
 export function UnitList({ intro, Card, choice }) {
-  const { query, rows, location, activity, newOrderWaits } = useFinder();
+  const { query, rows, location, activity, typing, newOrderWaits } = useFinder();
   const list = useRef(null);
   const toTop = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
   useEffect(() => {
@@ -43,6 +43,7 @@ export function UnitList({ intro, Card, choice }) {
   const { refreshing, onRefresh } = usePullToRefresh(query.refetch);
 
   const { touchHandlers, scrollHandlers } = activity;
+  // The same element from key to key, so that only the parts that use the finder are drawn again.
   const body = useMemo(
     () => (
       <View className="flex-1" onLayout={measure} {...touchHandlers}>
@@ -59,7 +60,7 @@ export function UnitList({ intro, Card, choice }) {
           {...scrollHandlers}
         />
         {newOrderWaits && (
-          <View className="absolute bottom-6 self-center">
+          <View className="absolute bottom-6 self-center px-4">
             <Button icon="crosshairs-gps" label="Show nearest first" onPress={toTop} />
           </View>
         )}
@@ -83,8 +84,8 @@ export function UnitList({ intro, Card, choice }) {
   return (
     <>
       {body}
-      {/* Below the list, where its coming and going moves no card under a finger. */}
-      <Freshness query={query} className="mx-4 my-2" />
+      {/* Below the list, where it moves no card under a finger, and gives way to the keyboard. */}
+      {!typing && <Freshness query={query} className="mx-4 my-2" />}
     </>
   );
 }
