@@ -4,6 +4,7 @@ import readExcelFile from 'read-excel-file/node';
 import { withBestHeader } from './header.js';
 import { ImportFileError, tooLarge } from './import-file-error.js';
 import { BATCH_ROWS, MAX_UNPACKED_WORKBOOK_BYTES, MEGABYTE } from './limits.js';
+import { withCellsAsShown } from './shown-cells.js';
 
 /** A spreadsheet keeps 15 significant digits: anything beyond them is noise, or already lost. */
 const DIGITS_KEPT = 15;
@@ -34,18 +35,10 @@ function unpack(bytes) {
   return unzipSync(bytes, { filter });
 }
 
-/** The library reads a cell that shows #N/A as empty, which would clear a field. Retyped, it is text. */
-function withErrorsAsText(parts) {
-  for (const name of Object.keys(parts).filter((each) => each.includes('worksheets/'))) {
-    const xml = Buffer.from(parts[name]).toString();
-    parts[name] = Buffer.from(xml.replace(/(<[\w:]*c\s[^<>]*\bt=)"e"/g, '$1"str"'));
-  }
-  return Buffer.from(zipSync(parts, { level: 0 }));
-}
-
 async function readSheets(bytes) {
   try {
-    return await readExcelFile(withErrorsAsText(unpack(bytes)));
+    const parts = withCellsAsShown(unpack(bytes));
+    return await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
   } catch (error) {
     if (error instanceof ImportFileError) throw error;
     throw new ImportFileError(

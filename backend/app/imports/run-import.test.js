@@ -142,6 +142,24 @@ test("a workbook's numbers and dates are read as shown, with a warning about cod
   expect(problems).toMatchObject([{ line: 3, column: 'sku' }]);
 });
 
+test('a number keeps the leading zeros that its format shows', async () => {
+  const shown = (value, format) => ({ value, type: Number, format });
+  const { values, warnings } = await read(
+    await workbook([
+      ['sku', 'fullName', 'price'],
+      [shown(7, '000'), { value: 'Text', format: '@' }, shown(3, '00')],
+      [shown(12345678905, '0000000000000'), 'Barcode', shown(2.5, '000')],
+      [shown(1234, '000'), 'Longer', shown(4, '0.00')],
+    ]),
+  );
+  expect(values).toEqual([
+    { sku: '007', fullName: 'Text', price: 300 },
+    { sku: '0012345678905', fullName: 'Barcode', price: 250 },
+    { sku: '1234', fullName: 'Longer', price: 400 },
+  ]);
+  expect(warnings).toEqual([]);
+});
+
 test("a formula's error is a bad row, never an empty cell", async () => {
   const parts = unzipSync(
     await workbook([
