@@ -1,11 +1,17 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { toneColours, toneTints } from '../theme/tones';
 
 /** Decoration only: the text or the button beside it carries the meaning. */
-export function Icon({ name, size = 24, tone = 'blue', color = toneColours[tone] }) {
+export const Icon = memo(function Glyph({
+  name,
+  size = 24,
+  tone = 'blue',
+  color = toneColours[tone],
+}) {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />;
-}
+});
 
 export function IconDisc({ name, size = 40, tone = 'blue' }) {
   return (

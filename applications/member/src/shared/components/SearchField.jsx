@@ -6,7 +6,6 @@ import { Icon, IconButton } from './Icon';
 import { Text } from './Text';
 
 const BOX = 'min-h-12 flex-row items-center gap-2 rounded-xl bg-white pl-3';
-const LENS = <Icon name="magnify" />;
 
 const ClearButton = memo(function Clear({ onChangeText }) {
   return (
@@ -38,7 +37,7 @@ export function SearchField({
         onPress={onPress}
         className={`${BOX} active:opacity-80`}
       >
-        {LENS}
+        <Icon name="magnify" />
         <Text tone="muted" numberOfLines={1} className="flex-1 pr-3">
           {placeholder}
         </Text>
@@ -47,7 +46,7 @@ export function SearchField({
   }
   return (
     <View className={BOX}>
-      {LENS}
+      <Icon name="magnify" />
       <TextInput
         role="searchbox"
         aria-label={label}

@@ -50,7 +50,8 @@ export function UnitFinder({ children }) {
     [ordered, openFilter],
   );
   const search = useMemo(() => createSearch(open), [open]);
-  useEffect(() => prepareSearch(search), [search]);
+  const awaitsFirstKey = text === '';
+  useEffect(() => (awaitsFirstKey ? prepareSearch(search) : undefined), [awaitsFirstKey, search]);
 
   const finder = {
     query,

@@ -3,10 +3,13 @@ import { useWindowDimensions } from 'react-native';
 import { useFontScale } from '@shared/hooks/useFontScale';
 import { useHeld } from './list-activity';
 
-// Less than they ever take: a card's padding, its three lines of text, and the filter above it.
-const [CARD_PADDING, CARD_TEXT, FILTER] = [64, 64, 56];
+// The least that they take: a card's padding, its three lines of text, and the filter above it.
+const [CARD_PADDING, CARD_TEXT, FILTER] = [72, 64, 72];
+/** Beyond this, phones enlarge text by less than their font scale says. */
+const SURE_FONT_SCALE = 1.5;
 
-export const useShortestCard = () => CARD_PADDING + CARD_TEXT * useFontScale();
+export const useShortestCard = () =>
+  CARD_PADDING + CARD_TEXT * Math.min(useFontScale(), SURE_FONT_SCALE);
 
 /**
  * How many cards fill a list. `measure` is the list's `onLayout`.
