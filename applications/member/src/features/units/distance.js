@@ -14,14 +14,17 @@ export function metresBetween(from, to) {
   return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-/** Gives `[{unit, metres}]`. Units without a position come last, and ties keep their order. */
+/**
+ * Gives `[{unit, place, metres}]`, where `place` is the unit's index in `units`.
+ * Units without a position come last, and ties keep their order.
+ */
 export function nearestFirst(units, origin) {
-  const rows = units.map((unit) => ({ unit, metres: metresBetween(origin, unit) }));
+  const rows = units.map((unit, place) => ({ unit, place, metres: metresBetween(origin, unit) }));
   if (!hasPosition(origin)) return rows;
   // Distance and place in one number, which sorts natively: several times quicker than a comparison function.
   const keys = new Float64Array(rows.length);
   rows.forEach(
-    ({ metres }, place) =>
+    ({ metres, place }) =>
       (keys[place] = Math.round(metres ?? FARTHER_THAN_ANY) * rows.length + place),
   );
   keys.sort();

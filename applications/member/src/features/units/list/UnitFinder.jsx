@@ -3,13 +3,19 @@ import { nearestFirst } from '../distance';
 import { useMinute } from '../useMinute';
 import { usePosition } from '../usePosition';
 import { useUnits } from '../useUnits';
-import { createSearch, openAt, prepareSearch } from './find-units';
+import { createSearch, openAt, rowsAt } from './find-units';
 import { useHeld, useListActivity } from './list-activity';
 
 const NO_UNITS = [];
 const Finder = createContext(null);
 
 export const useFinder = () => use(Finder);
+
+/** Those of a finder's units that match `text`. The same array, until the matches change. */
+export function useMatchingRows({ candidates, search }, text) {
+  const places = text === '' ? null : search.find(text);
+  return useMemo(() => (places ? rowsAt(candidates, places) : candidates), [candidates, places]);
+}
 
 /**
  * Gives the parts inside it the units that a member is looking through, in order and filtered.
@@ -45,18 +51,19 @@ export function UnitFinder({ children }) {
 
   const { position } = location;
   const ordered = useMemo(() => nearestFirst(units, position), [units, position]);
-  const open = useMemo(
+  const candidates = useMemo(
     () => (openFilter ? openAt(ordered, openFilter) : ordered),
     [ordered, openFilter],
   );
-  const search = useMemo(() => createSearch(open), [open]);
-  const awaitsFirstKey = text === '';
-  useEffect(() => (awaitsFirstKey ? prepareSearch(search) : undefined), [awaitsFirstKey, search]);
+  const search = useMemo(() => createSearch(units), [units]);
+  useEffect(() => search.prepare(), [search]);
+  const rows = useMatchingRows({ candidates, search }, text);
 
   const finder = {
     query,
+    candidates,
     search,
-    rows: search(text),
+    rows,
     location,
     activity,
     newOrderWaits: activity.scrolledDown && !position && liveLocation.position !== null,

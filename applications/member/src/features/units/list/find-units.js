@@ -4,52 +4,54 @@ import { matcherFor, searchableText } from '@pharmacy-club/shared/unit-search';
 
 const UNITS_PER_TURN = 300;
 const FIRST_KEYS = 'abcdefghijklmnopqrstuvwxyz';
-const searchTexts = new WeakMap();
-
-function searchTextOf({ unit }) {
-  let text = searchTexts.get(unit);
-  if (text === undefined) {
-    text = searchableText(unit.name, unit.address, unit.city);
-    searchTexts.set(unit, text);
-  }
-  return text;
-}
 
 /**
- * Gives a search over `allRows`. Another letter can only narrow the results, so each is looked for
- * among those of the letters before it, and deleting a letter costs nothing.
+ * `find(query)` gives the places in `units` of those that match, so it holds for any order of them.
+ * Another letter can only narrow the results: each is looked for among those of the letters before
+ * it, and deleting a letter costs nothing.
  */
-export function createSearch(allRows) {
-  const known = new Map([['', allRows]]);
-  function find(letters) {
+export function createSearch(units) {
+  const everyPlace = units.map((_, place) => place);
+  const known = new Map([['', everyPlace]]);
+  const texts = Array(units.length);
+  const textAt = (place) =>
+    (texts[place] ??= searchableText(units[place].name, units[place].address, units[place].city));
+
+  function narrow(letters) {
     if (!known.has(letters)) {
-      const wider = find(letters.slice(0, -1));
+      const wider = narrow(letters.slice(0, -1));
       const matches = matcherFor(letters);
-      const found = wider.filter((row) => matches(searchTextOf(row)));
+      const found = wider.filter((place) => matches(textAt(place)));
       known.set(letters, found.length === wider.length ? wider : found);
     }
     return known.get(letters);
   }
-  return (query) => find(fold(query));
+
+  /**
+   * Only a first key has the whole list to look through, so that is done beforehand, a little at a
+   * time. Gives a way to stop.
+   */
+  function prepare() {
+    const steps = [];
+    for (let start = 0; start < units.length; start += UNITS_PER_TURN) {
+      steps.push(() => everyPlace.slice(start, start + UNITS_PER_TURN).forEach(textAt));
+    }
+    if (steps.length > 1) for (const key of FIRST_KEYS) steps.push(() => narrow(key));
+    let timer = setTimeout(function takeStep() {
+      steps.shift()?.();
+      if (steps.length > 0) timer = setTimeout(takeStep);
+    });
+    return () => clearTimeout(timer);
+  }
+
+  return { find: (query) => narrow(fold(query)), prepare };
 }
 
-/**
- * Only a first key has the whole list to look through, so that is done beforehand, a little at a
- * time. Gives a way to stop.
- */
-export function prepareSearch(search) {
-  const rows = search('');
-  if (rows.length <= UNITS_PER_TURN) return undefined;
-  const steps = [];
-  for (let start = 0; start < rows.length; start += UNITS_PER_TURN) {
-    steps.push(() => rows.slice(start, start + UNITS_PER_TURN).forEach(searchTextOf));
-  }
-  for (const key of FIRST_KEYS) steps.push(() => search(key));
-  let timer = setTimeout(function takeStep() {
-    steps.shift()();
-    if (steps.length > 0) timer = setTimeout(takeStep);
-  });
-  return () => clearTimeout(timer);
+/** Those of `rows` whose unit is at one of `places`, which ascend. The rows keep their order. */
+export function rowsAt(rows, places) {
+  const wanted = new Uint8Array(places.length > 0 ? places[places.length - 1] + 1 : 0);
+  for (let at = 0; at < places.length; at += 1) wanted[places[at]] = 1;
+  return rows.filter(({ place }) => place < wanted.length && wanted[place] === 1);
 }
 
 export const openAt = (rows, now) => rows.filter(({ unit }) => isOpen(unit, now));

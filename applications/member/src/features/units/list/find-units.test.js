@@ -1,42 +1,43 @@
-import { createSearch, prepareSearch } from './find-units';
+import { nearestFirst } from '../distance';
+import { createSearch, rowsAt } from './find-units';
 
-const rowsNamed = (names) => names.map((name) => ({ unit: { name, address: '', city: '' } }));
-const names = (rows) => rows.map(({ unit }) => unit.name);
+const UNITS = ['Mill Lane', 'Old Mill', 'Κοσμάς', '東京駅前'].map((name, lat) => ({
+  name,
+  address: '',
+  city: '',
+  lat,
+  lng: 0,
+}));
+const FROM_THE_NORTH = nearestFirst(UNITS, { lat: 50, lng: 0 });
+const names = (places) => rowsAt(FROM_THE_NORTH, places).map(({ unit }) => unit.name);
 
 test.each([
-  ['MIL', ['Mill Lane', 'Old Mill']],
+  ['MIL', ['Old Mill', 'Mill Lane']],
   ['mill o', ['Old Mill']],
   ['ill', []],
-  ['𝐌𝐢𝐥', ['Mill Lane', 'Old Mill']],
+  ['𝐌𝐢𝐥', ['Old Mill', 'Mill Lane']],
   ['ΚΟΣΜ', ['Κοσμάς']],
   ['駅前', ['東京駅前']],
-])('%j finds the same whether pasted or typed', (query, expected) => {
-  const rows = rowsNamed(['Mill Lane', 'Old Mill', 'Κοσμάς', '東京駅前']);
-  expect(names(createSearch(rows)(query))).toEqual(expected);
+])('%j finds the same, nearest first, whether pasted or typed', (query, expected) => {
+  expect(names(createSearch(UNITS).find(query))).toEqual(expected);
 
-  const search = createSearch(rows);
-  [...query].forEach((_, count, keys) => search(keys.slice(0, count).join('')));
-  expect(names(search(query))).toEqual(expected);
+  const { find } = createSearch(UNITS);
+  [...query].forEach((_, count, keys) => find(keys.slice(0, count).join('')));
+  expect(names(find(query))).toEqual(expected);
 });
 
-test('once a long list is prepared, a first key reads none of it', () => {
+test('once a long list is prepared, a key reads no unit', () => {
+  const readName = jest.fn((number) => (number % 2 ? 'Mill' : 'Quay'));
+  const units = Array.from({ length: 1000 }, (_, number) =>
+    Object.defineProperty({ address: '', city: '' }, 'name', { get: () => readName(number) }),
+  );
+  const { find, prepare } = createSearch(units);
   jest.useFakeTimers();
-  let reads = 0;
-  const rows = Array.from({ length: 1000 }, (_, number) => {
-    const unit = { name: number % 2 ? 'Mill' : 'Quay', address: '', city: '' };
-    return {
-      get unit() {
-        reads += 1;
-        return unit;
-      },
-    };
-  });
-  const search = createSearch(rows);
-  prepareSearch(search);
+  prepare();
   jest.runAllTimers();
   jest.useRealTimers();
 
-  reads = 0;
-  expect(search('Q')).toHaveLength(500);
-  expect(reads).toBe(0);
+  readName.mockClear();
+  expect(find('Qu')).toHaveLength(500);
+  expect(readName).not.toHaveBeenCalled();
 });

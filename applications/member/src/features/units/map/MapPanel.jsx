@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSettled } from '@shared/hooks/useSettled';
 import { useMember } from '@shared/session/member';
 import { hasPosition, nearestFirst } from '../distance';
-import { useFinder } from '../list/UnitFinder';
+import { useFinder, useMatchingRows } from '../list/UnitFinder';
 import { regionAround } from './region';
 import { UnitsMap } from './UnitsMap';
 
@@ -43,10 +43,10 @@ const FramedMap = memo(function Framed({ rows, position, searching }) {
 
 /** The list is drawn first. The map follows, and waits for a pause in typing so as not to fly about. */
 export function MapPanel() {
-  const { search, location, text } = useFinder();
-  const { position } = location;
-  const settled = useSettled(text, TYPING_PAUSE_MS);
-  const rows = search(settled);
+  const finder = useFinder();
+  const { position } = finder.location;
+  const settled = useSettled(finder.text, TYPING_PAUSE_MS);
+  const rows = useMatchingRows(finder, settled);
   const searching = settled.trim() !== '';
   const framed = useDeferredValue(
     useMemo(() => ({ rows, position, searching }), [rows, position, searching]),
