@@ -26,6 +26,23 @@ test.each([
   expect(names(find(query))).toEqual(expected);
 });
 
+test('a search gives the same results however its text was reached', () => {
+  const all = ['São Paulo', 'Santos', 'Paulínia'];
+  const { find } = createSearch(all.map((city) => ({ name: 'Club', address: '1 Way', city })));
+  const cities = (query) =>
+    find(query)
+      .map((place) => all[place])
+      .join();
+  expect(['s', 'sao p', 'sa', 'san', 'paul', ''].map(cities)).toEqual([
+    'São Paulo,Santos',
+    'São Paulo',
+    'São Paulo,Santos',
+    'Santos',
+    'São Paulo,Paulínia',
+    'São Paulo,Santos,Paulínia',
+  ]);
+});
+
 test('once a long list is prepared, a key reads no unit', () => {
   const readName = jest.fn((number) => (number % 2 ? 'Mill' : 'Quay'));
   const units = Array.from({ length: 1000 }, (_, number) =>
