@@ -3,7 +3,7 @@ import { nearestFirst } from '../distance';
 import { useMinute } from '../useMinute';
 import { usePosition } from '../usePosition';
 import { useUnits } from '../useUnits';
-import { createSearch, openAt, rowsAt } from './find-units';
+import { openAt, rowsAt, searchOf } from './find-units';
 import { useHeld, useListActivity } from './list-activity';
 
 const NO_UNITS = [];
@@ -55,7 +55,7 @@ export function UnitFinder({ children }) {
     () => (openFilter ? openAt(ordered, openFilter) : ordered),
     [ordered, openFilter],
   );
-  const search = useMemo(() => createSearch(units), [units]);
+  const search = searchOf(units);
   useEffect(() => search.prepare(), [search]);
   const rows = useMatchingRows({ candidates, search }, text);
 

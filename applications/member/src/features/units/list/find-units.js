@@ -47,6 +47,14 @@ export function createSearch(units) {
   return { find: (query) => narrow(fold(query)), prepare };
 }
 
+const searches = new WeakMap();
+
+/** One search for each list, so that the next screen to show it finds it prepared. */
+export function searchOf(units) {
+  if (!searches.has(units)) searches.set(units, createSearch(units));
+  return searches.get(units);
+}
+
 /** Those of `rows` whose unit is at one of `places`, which ascend. The rows keep their order. */
 export function rowsAt(rows, places) {
   const wanted = new Uint8Array(places.length > 0 ? places[places.length - 1] + 1 : 0);

@@ -1,5 +1,5 @@
 import { nearestFirst } from '../distance';
-import { createSearch, rowsAt } from './find-units';
+import { createSearch, rowsAt, searchOf } from './find-units';
 
 const UNITS = ['Mill Lane', 'Old Mill', 'Κοσμάς', '東京駅前'].map((name, lat) => ({
   name,
@@ -43,18 +43,17 @@ test('a search gives the same results however its text was reached', () => {
   ]);
 });
 
-test('once a long list is prepared, a key reads no unit', () => {
+test('once a long list is prepared, a key on any screen reads no unit', () => {
   const readName = jest.fn((number) => (number % 2 ? 'Mill' : 'Quay'));
   const units = Array.from({ length: 1000 }, (_, number) =>
     Object.defineProperty({ address: '', city: '' }, 'name', { get: () => readName(number) }),
   );
-  const { find, prepare } = createSearch(units);
   jest.useFakeTimers();
-  prepare();
+  searchOf(units).prepare();
   jest.runAllTimers();
   jest.useRealTimers();
 
   readName.mockClear();
-  expect(find('Qu')).toHaveLength(500);
+  expect(searchOf(units).find('Qu')).toHaveLength(500);
   expect(readName).not.toHaveBeenCalled();
 });
