@@ -1,7 +1,7 @@
+import { openUnitPage } from '@features/units/unit-links';
 import { Badge, Button, Row, RowGroup, Section } from '@shared/components';
 import { useMember } from '@shared/session/member';
 import { formatNumber } from '@shared/utils/format';
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 const FIRST_SHOWN = 4;
@@ -32,7 +32,7 @@ export function ParticipatingUnits({ campaign: { unitIds, units } }) {
             title={unit.name}
             subtitle={`${unit.address}, ${unit.city}`}
             right={isHome(unit) && <Badge label="Yours" tone="green" className="self-center" />}
-            onPress={() => router.push(`/units/${unit.id}`)}
+            onPress={() => openUnitPage(unit)}
           />
         ))}
       </RowGroup>
