@@ -4,6 +4,18 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
+const NO_OWN_CLOCK = {
+  selector:
+    "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name=/^Date(Time)?$/][property.name='now']",
+  message: "Take the time from the club's clock, or as an argument.",
+};
+
+const NO_SQL = {
+  selector:
+    "CallExpression[callee.property.name=/^(selectFrom|insertInto|updateTable|deleteFrom)$/], ImportDeclaration[source.value='kysely']",
+  message: 'SQL belongs in a repository.',
+};
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'data/', 'test-results/'] },
   js.configs.recommended,
@@ -19,6 +31,16 @@ export default [
   {
     ignores: ['applications/*/{app,src}/**', 'packages/shared/src/**'],
     languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['backend/app/**', 'packages/shared/src/**'],
+    ignores: ['**/*.test.js', 'backend/app/platform/clock.js'],
+    rules: { 'no-restricted-syntax': ['error', NO_OWN_CLOCK, NO_SQL] },
+  },
+  {
+    files: ['backend/app/**/*repository.js', 'backend/app/platform/database/**'],
+    ignores: ['**/*.test.js'],
+    rules: { 'no-restricted-syntax': ['error', NO_OWN_CLOCK] },
   },
   {
     files: ['applications/**/*.{js,jsx}'],

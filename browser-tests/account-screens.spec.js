@@ -1,4 +1,4 @@
-import { seedDemo } from '#backend/demo/seed-demo';
+import { seedDemo } from '#backend/entry/demo/seed-demo';
 import { enlargeText, inspectScreen, test } from './support/fixtures.js';
 
 const SIGNED_OUT = [

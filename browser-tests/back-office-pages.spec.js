@@ -1,4 +1,4 @@
-import { seedDemo } from '#backend/demo/seed-demo';
+import { seedDemo } from '#backend/entry/demo/seed-demo';
 import { expect, expectAccessible, screenshot } from './support/fixtures.js';
 import { test } from './support/office.js';
 

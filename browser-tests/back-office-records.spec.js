@@ -1,4 +1,4 @@
-import { addAdmin, setAdminPassword } from '#backend/accounts/admins';
+import { addAdmin, setAdminPassword } from '#modules/admins';
 import { expect, expectAccessible, screenshot } from './support/fixtures.js';
 import { test } from './support/office.js';
 

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
-import { drawBanner } from '#backend/demo/campaign-art';
-import { createPlace } from '#testing/databases';
+import { drawBanner } from '#backend/entry/demo/campaign-art';
+import { createSandbox } from '#testing/databases';
 import { runCommand, startServer } from '#testing/processes';
 import { expect } from './support/fixtures.js';
 import { test as base } from './support/office.js';
@@ -11,13 +11,13 @@ const test = base.extend({
   /** A real, empty `serve`, with an administrator made on the command line. */
   // eslint-disable-next-line no-empty-pattern
   async club({}, provide) {
-    const place = await createPlace();
-    const server = await startServer(place, { env: { CLUB_TIME_ZONE: ZONE } });
+    const sandbox = await createSandbox();
+    const server = await startServer(sandbox, { env: { CLUB_TIME_ZONE: ZONE } });
     const email = 'owner@example.com';
-    const password = (await runCommand(place, ['admin', 'add', email])).stdout.trim();
+    const password = (await runCommand(sandbox, ['admin', 'add', email])).stdout.trim();
     await provide({ ...server, login: { email, password } });
     await server.stop();
-    await place.remove();
+    await sandbox.remove();
   },
 });
 

@@ -1,4 +1,4 @@
-import { seedDemo } from '#backend/demo/seed-demo';
+import { seedDemo } from '#backend/entry/demo/seed-demo';
 import { everyScreen, openAndSettle, signInDemoMember, storeSession } from './support/addresses.js';
 import { expect, inspectScreen, test } from './support/fixtures.js';
 

@@ -1,5 +1,5 @@
-import { runImport } from '#backend/imports/run-import';
-import { importers } from '#backend/imports/importers';
+import { importers } from '#backend/entry/importers';
+import { runImport } from '#platform/imports/run-import';
 import { button, expect, expectOnHome, test } from './support/wallet.js';
 
 const FILES = {

@@ -5,7 +5,7 @@ import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { runCommand } from '#testing/processes';
-import { placeForTest, serverForTest } from '#testing/scoped';
+import { sandboxForTest, serverForTest } from '#testing/scoped';
 import { ROOT } from '../scripts/programs.js';
 
 // Vitest's own settings must not steer the builds that npm runs.
@@ -39,14 +39,14 @@ async function statusesOfPage(url) {
 }
 
 test.each(Object.keys(SOURCES))('installed from %s, it runs the main job', async (source) => {
-  const place = await placeForTest();
-  await writeFile(path.join(place.folder, 'package.json'), '{}');
-  await npm(place.folder, 'install', await SOURCES[source](place.folder));
-  const bin = path.join(place.folder, 'node_modules/.bin/pharmacy-club');
-  const server = await serverForTest(place, { bin });
+  const sandbox = await sandboxForTest();
+  await writeFile(path.join(sandbox.folder, 'package.json'), '{}');
+  await npm(sandbox.folder, 'install', await SOURCES[source](sandbox.folder));
+  const bin = path.join(sandbox.folder, 'node_modules/.bin/pharmacy-club');
+  const server = await serverForTest(sandbox, { bin });
 
   async function command(...args) {
-    const { code, stdout, stderr } = await runCommand(place, args, { bin });
+    const { code, stdout, stderr } = await runCommand(sandbox, args, { bin });
     expect(code, stderr).toBe(0);
     return stdout.trim();
   }
@@ -56,7 +56,7 @@ test.each(Object.keys(SOURCES))('installed from %s, it runs the main job', async
     stock: 'unit,sku,quantity\nU1,007,20\n',
   };
   for (const [kind, content] of Object.entries(files)) {
-    await writeFile(path.join(place.folder, `${kind}.csv`), content);
+    await writeFile(path.join(sandbox.folder, `${kind}.csv`), content);
     await command('import', kind, `${kind}.csv`);
   }
 

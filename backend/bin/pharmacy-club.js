@@ -1,4 +1,4 @@
 #!/usr/bin/env node
-import { runProgram } from '#backend/cli/program';
+import { runProgram } from '#backend/entry/cli/program';
 
 await runProgram(process.argv);

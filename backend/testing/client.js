@@ -9,13 +9,13 @@ const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open: '08:00', clos
  * Calls a club over HTTP, as its users do. It imports nothing of the backend, so every test runner
  * can load it. A real server needs `adminToken`; the stand-in hands one out.
  */
-export function createClient(url, { adminToken, onAnswer } = {}) {
+export function createClient(url, { adminToken, onResponse } = {}) {
   const http = axios.create({ baseURL: url, validateStatus: null, proxy: false, adapter: 'http' });
 
-  /** Answers `{ status, body, headers }`, whatever the status. */
+  /** Returns `{ status, body, headers }`, whatever the status. */
   async function call(method, path, { token, body, headers } = {}) {
     const start = performance.now();
-    const answer = await http.request({
+    const response = await http.request({
       method,
       url: `/api/v1${path}`,
       data: body,
@@ -25,11 +25,11 @@ export function createClient(url, { adminToken, onAnswer } = {}) {
         ...headers,
       },
     });
-    onAnswer?.(`${method} ${path}`, performance.now() - start);
-    return { status: answer.status, body: answer.data, headers: answer.headers };
+    onResponse?.(`${method} ${path}`, performance.now() - start);
+    return { status: response.status, body: response.data, headers: response.headers };
   }
 
-  /** `get`, `post`... answer the body and throw on a refusal. `call` never throws. */
+  /** `get`, `post`... return the body and throw on an error. `call` never throws. */
   function as(token) {
     const callAs = async (method, path, body, headers) =>
       call(method, path, {
@@ -38,9 +38,11 @@ export function createClient(url, { adminToken, onAnswer } = {}) {
         headers,
       });
     const succeeding = (method) => async (path, body, headers) => {
-      const answer = await callAs(method, path, body, headers);
-      if (answer.status < 300) return answer.body;
-      throw new Error(`${method} ${path} answered ${answer.status} ${JSON.stringify(answer.body)}`);
+      const response = await callAs(method, path, body, headers);
+      if (response.status < 300) return response.body;
+      throw new Error(
+        `${method} ${path} answered ${response.status} ${JSON.stringify(response.body)}`,
+      );
     };
     return {
       call: callAs,

@@ -57,7 +57,7 @@ export class MemberModel {
     this.moveTo(this.now);
   }
 
-  /** `terms` has a `cost` in points, or else is cashback. Answers nothing when refused. */
+  /** `terms` has a `cost` in points, or else is cashback. Returns nothing when refused. */
   createVoucher(terms) {
     const affordable = terms.cost ? this.pointsBalance >= terms.cost : this.cashback >= terms.value;
     if (!affordable || this.active.length === 5) return null;

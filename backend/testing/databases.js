@@ -16,7 +16,7 @@ async function onServer(sql) {
 }
 
 /** An empty place on disk for a club. `env` holds the settings that point at it. */
-export async function createPlace(engine = 'sqlite') {
+export async function createSandbox(engine = 'sqlite') {
   const folder = await mkdtemp(path.join(tmpdir(), 'pharmacy-club-'));
   const env = { DATA_DIR: path.join(folder, 'data'), DATABASE_URL: '' };
   const name = `club_${randomUUID().replaceAll('-', '')}`;

@@ -1,4 +1,4 @@
-import { listTables } from '#backend/operations/copy-club';
+import { listTables } from '#platform/database/copy-club';
 
 let tables;
 

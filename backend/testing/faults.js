@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { Refusal } from '#backend/http/refusal';
+import { ApiError } from '#platform/errors';
 
 const STATUS_WORDS = {
   401: ['unauthenticated', 'Please sign in again.'],
@@ -30,11 +30,11 @@ export function addFaultSwitch(server, clock) {
         'server_error',
         'Something went wrong.',
       ];
-      throw new Refusal(fault.status, fault.code ?? code, fault.message ?? message);
+      throw new ApiError(fault.status, fault.code ?? code, fault.message ?? message);
     }
   });
 
-  // The answer is held back after it was worked out, as a slow network would hold it.
+  // The response is held back after it was worked out, as a slow network would hold it.
   server.addHook('onSend', async ({ fault, raw }) => {
     if (fault?.delayMs) await setTimeout(fault.delayMs);
     if (fault?.dropReply) raw.socket.destroy();

@@ -1,7 +1,7 @@
 import { on, once } from 'node:events';
 import WebSocket from 'ws';
 
-/** Connects to the live channel as an app does. `next()` answers the next message but heartbeats. */
+/** Connects to the live channel as an app does. `next()` returns the next message but heartbeats. */
 export async function connectApp(url, token) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/api/v1/live`);
   const messages = on(socket, 'message');

@@ -6,19 +6,19 @@ import { createClient } from './client.js';
 
 export const BIN = path.join(import.meta.dirname, '../bin/pharmacy-club.js');
 
-const environmentOf = (place, env) => ({
+const environmentOf = (sandbox, env) => ({
   ...process.env,
   HOST: '127.0.0.1',
   PORT: '0',
   RATE_LIMITS: 'off',
   LOG_LEVEL: 'error',
-  ...place.env,
+  ...sandbox.env,
   ...env,
 });
 
-/** Runs `pharmacy-club` on the club in `place`. Answers `{ code, stdout, stderr }`. */
-export function runCommand(place, args, { env, bin = BIN } = {}) {
-  const options = { cwd: place.folder, env: environmentOf(place, env), maxBuffer: 2 ** 26 };
+/** Runs `pharmacy-club` on the club in `sandbox`. Returns `{ code, stdout, stderr }`. */
+export function runCommand(sandbox, args, { env, bin = BIN } = {}) {
+  const options = { cwd: sandbox.folder, env: environmentOf(sandbox, env), maxBuffer: 2 ** 26 };
   return new Promise((resolve) => {
     execFile(process.execPath, [bin, ...args], options, (error, stdout, stderr) =>
       resolve({ code: error ? (error.code ?? 1) : 0, stdout, stderr }),
@@ -26,18 +26,18 @@ export function runCommand(place, args, { env, bin = BIN } = {}) {
   });
 }
 
-/** Creates an administrator as an operator would, and answers their token. */
-export async function signInNewAdmin(place, url, options) {
+/** Creates an administrator as an operator would, and returns their token. */
+export async function signInNewAdmin(sandbox, url, options) {
   const email = `admin-${crypto.randomUUID()}@example.com`;
-  const password = (await runCommand(place, ['admin', 'add', email], options)).stdout.trim();
+  const password = (await runCommand(sandbox, ['admin', 'add', email], options)).stdout.trim();
   return (await createClient(url).anyone.post('/admin/sign-in', { email, password })).token;
 }
 
 /** Starts `pharmacy-club serve` as its own process, with a client that is signed in to manage it. */
-export async function startServer(place, { env, bin = BIN, command = [process.execPath] } = {}) {
+export async function startServer(sandbox, { env, bin = BIN, command = [process.execPath] } = {}) {
   const child = spawn(command[0], [...command.slice(1), bin, 'serve'], {
-    cwd: place.folder,
-    env: environmentOf(place, env),
+    cwd: sandbox.folder,
+    env: environmentOf(sandbox, env),
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   let log = '';
@@ -49,10 +49,10 @@ export async function startServer(place, { env, bin = BIN, command = [process.ex
   ]);
   if (!url) throw new Error(`The server did not start:\n${log}`);
   return {
-    ...createClient(url, { adminToken: await signInNewAdmin(place, url, { env, bin }) }),
+    ...createClient(url, { adminToken: await signInNewAdmin(sandbox, url, { env, bin }) }),
     pid: child.pid,
     log: () => log,
-    /** Answers the exit code. */
+    /** Returns the exit code. */
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       return (await exited)[0];

@@ -1,8 +1,8 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { backUp } from '#backend/operations/backup';
-import { createPlace } from './databases.js';
+import { backUp } from '#backend/entry/operations/backup';
+import { createSandbox } from './databases.js';
 import { fillSmallClub } from './small-club.js';
 import { startStandIn } from './stand-in.js';
 
@@ -25,8 +25,8 @@ const folder = path.join(import.meta.dirname, '../tests/releases', version);
 // Fails if that release has been saved already.
 await mkdir(folder);
 
-const place = await createPlace();
-const standIn = await startStandIn({ env: place.env });
+const sandbox = await createSandbox();
+const standIn = await startStandIn({ env: sandbox.env });
 const { member, till, picture } = await fillSmallClub(standIn);
 const request = {
   receiptId: 'REPLAYED',
@@ -44,9 +44,9 @@ const saved = {
 };
 for (const address of ADDRESSES) saved.answers[address] = await member.get(address);
 
-const backup = path.join(place.folder, 'backup');
+const backup = path.join(sandbox.folder, 'backup');
 await backUp(standIn.club, backup);
 await writeFile(path.join(folder, 'club.backup.gz'), gzipSync(await readFile(backup)));
 await writeFile(path.join(folder, 'answers.json'), JSON.stringify(saved, null, 2));
 await standIn.close();
-await place.remove();
+await sandbox.remove();

@@ -1,22 +1,22 @@
 import { onTestFinished } from 'vitest';
-import { createPlace } from './databases.js';
+import { createSandbox } from './databases.js';
 import { startServer } from './processes.js';
 
 // Places and servers that are cleared away when the test that made them ends.
 
-export async function placeForTest(engine) {
-  const place = await createPlace(engine);
-  onTestFinished(() => place.remove());
-  return place;
+export async function sandboxForTest(engine) {
+  const sandbox = await createSandbox(engine);
+  onTestFinished(() => sandbox.remove());
+  return sandbox;
 }
 
-export async function serverForTest(place, options) {
-  const server = await startServer(place, options);
+export async function serverForTest(sandbox, options) {
+  const server = await startServer(sandbox, options);
   onTestFinished(() => server.stop('SIGKILL'));
   return server;
 }
 
-/** Keeps eight tills selling 10.00 at a time. `stop()` answers the ids of the acknowledged sales. */
+/** Keeps eight tills selling 10.00 at a time. `stop()` returns the ids of the acknowledged sales. */
 export function keepSelling(till, member) {
   const acknowledged = [];
   let going = true;

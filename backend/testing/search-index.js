@@ -1,7 +1,7 @@
-import { toColumns } from '#backend/catalogue/repository';
-import { ProductIndex } from '#backend/search/index/product-index';
-import { matchProducts } from '#backend/search/match';
-import { selectPage } from '#backend/search/select-page';
+import { toColumns } from '#backend/modules/catalogue/repository';
+import { ProductIndex } from '#backend/modules/search/index/product-index';
+import { matchProducts } from '#backend/modules/search/match';
+import { selectPage } from '#backend/modules/search/select-page';
 
 /** A stored product from a name, or from some of its fields. */
 export const toRow = (product, number) =>

@@ -1,16 +1,16 @@
 import { afterEach, beforeEach, expect } from 'vitest';
-import { audit } from '#backend/ledger/audit';
+import { audit } from '#workflows/audit';
 
 export const item = (unitPrice, qty = 1, more = {}) => ({ sku: 'GOODS', qty, unitPrice, ...more });
 
 export const prescribed = (unitPrice, more) =>
   item(unitPrice, 1, { sku: 'MEDICINE', requiresPrescription: true, ...more });
 
-/** `"409 voucher_used"` for a refusal, and the status alone otherwise. */
+/** `"409 voucher_used"` for an error, and the status alone otherwise. */
 export const outcome = ({ status, body }) => [status, body.error?.code].filter(Boolean).join(' ');
 
 /**
- * Gives each test of a suite a unit, a till and a member, and a clock that stands still at
+ * Returns each test of a suite a unit, a till and a member, and a clock that stands still at
  * 10 January 2027 until `travelTo` moves it. Whatever the test does, the audit must pass after it.
  */
 export function useShop(standIn) {

@@ -1,44 +1,47 @@
-import { addAdmin, generatePassword } from '#backend/accounts/admins';
-import { findAdminBy } from '#backend/accounts/admin-repository';
-import { createMovableClock } from '#backend/club/movable-clock';
-import { openClub } from '#backend/club/open-club';
-import { readSettings } from '#backend/club/settings';
-import { IN_MEMORY } from '#backend/db/sqlite';
-import { buildServer } from '#backend/http/server';
-import { WEB_BUILDS } from '#backend/http/web-builds';
+import { openClub } from '#backend/entry/open-club';
+import { buildServer } from '#backend/entry/server/build-server';
+import { WEB_BUILDS } from '#backend/entry/server/web-builds';
+import { findAdminBy } from '#backend/modules/admins/repository';
+import { addAdmin, generatePassword } from '#modules/admins';
+import { createMovableClock } from '#platform/clock';
+import { readSettings } from '#platform/settings';
 import { createClient } from './client.js';
+import { createSandbox } from './databases.js';
 import { addFaultSwitch } from './faults.js';
 
 const ADMIN_EMAIL = 'admin@example.com';
 
-/** Fails any answer that is not what the OpenAPI document promises. */
+/** Fails any response that is not what the OpenAPI document promises. */
 const checkedSerializer =
   ({ schema }) =>
-  (answer) => {
-    const json = JSON.stringify(answer);
+  (response) => {
+    const json = JSON.stringify(response);
     schema.parse?.(JSON.parse(json));
     return json;
   };
 
 /**
- * The real backend on a loopback port, on an in-memory database unless `env` names another, with a
+ * The real backend on a loopback port, on a throw-away SQLite database unless `env` names another, with a
  * movable clock and the fault switch. `serve` has neither.
  */
 export async function startStandIn({ env, demo = false, logStream } = {}) {
   const clock = createMovableClock();
+  const sandbox = env?.DATA_DIR ? null : await createSandbox();
   const settings = readSettings({
     PORT: 0,
-    DATA_DIR: IN_MEMORY,
+    DATA_DIR: sandbox?.env.DATA_DIR,
     CLUB_TIME_ZONE: 'UTC',
     RATE_LIMITS: 'off',
     LOG_LEVEL: 'error',
     ...env,
   });
   const club = await openClub({ ...settings, demo }, { clock, logStream });
+  const routes = [];
   const server = await buildServer(club, {
     webBuilds: { ...WEB_BUILDS, member: process.env.MEMBER_WEB_DIR ?? WEB_BUILDS.member },
     prepare(root) {
       root.setSerializerCompiler(checkedSerializer);
+      root.addHook('onRoute', (route) => routes.push(route));
       addFaultSwitch(root, clock);
     },
   });
@@ -59,6 +62,7 @@ export async function startStandIn({ env, demo = false, logStream } = {}) {
     club,
     clock,
     server,
+    routes,
     async close() {
       // Requests that are cut off here go on to fail, which is no news.
       club.log.level = 'silent';
@@ -66,6 +70,7 @@ export async function startStandIn({ env, demo = false, logStream } = {}) {
       for (const socket of sockets) socket.destroy();
       await closed;
       await club.close();
+      await sandbox?.remove();
     },
   };
 }

@@ -2,7 +2,7 @@ import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { runCommand } from '#testing/processes';
-import { placeForTest, serverForTest } from '#testing/scoped';
+import { sandboxForTest, serverForTest } from '#testing/scoped';
 
 test.each([
   'serve',
@@ -15,16 +15,18 @@ test.each([
   'restore',
   'move-to-postgres',
 ])('%s has help, which touches nothing', async (command) => {
-  const place = await placeForTest();
-  const { code, stdout } = await runCommand(place, [command, '--help']);
+  const sandbox = await sandboxForTest();
+  const { code, stdout } = await runCommand(sandbox, [command, '--help']);
   expect([code, stdout]).toEqual([0, expect.stringContaining(`Usage: pharmacy-club ${command}`)]);
-  expect(await readdir(place.folder)).toEqual([]);
+  expect(await readdir(sandbox.folder)).toEqual([]);
 });
 
 test('every wrong setting is named at once, from the environment or from .env', async () => {
-  const place = await placeForTest();
-  await writeFile(path.join(place.folder, '.env'), 'CASHBACK_PERCENT=3%\r\nCURRENCY=dollars\r\n');
-  const { code, stderr } = await runCommand(place, ['serve'], { env: { CLUB_TIME_ZONE: 'Mars' } });
+  const sandbox = await sandboxForTest();
+  await writeFile(path.join(sandbox.folder, '.env'), 'CASHBACK_PERCENT=3%\r\nCURRENCY=dollars\r\n');
+  const { code, stderr } = await runCommand(sandbox, ['serve'], {
+    env: { CLUB_TIME_ZONE: 'Mars' },
+  });
   expect(code).toBe(1);
   expect(stderr.match(/(?<=The setting )\w+/g)).toEqual([
     'CLUB_TIME_ZONE',
@@ -34,17 +36,17 @@ test('every wrong setting is named at once, from the environment or from .env', 
 });
 
 test('a port that is in use is named', async () => {
-  const place = await placeForTest();
-  const PORT = new URL((await serverForTest(place)).url).port;
-  const { code, stderr } = await runCommand(place, ['serve'], { env: { PORT } });
+  const sandbox = await sandboxForTest();
+  const PORT = new URL((await serverForTest(sandbox)).url).port;
+  const { code, stderr } = await runCommand(sandbox, ['serve'], { env: { PORT } });
   expect([code, stderr]).toEqual([1, `Port ${PORT} is in use. Set PORT to another.\n`]);
 });
 
 test('an administrator is added, reset and removed while the server runs', async () => {
-  const place = await placeForTest();
-  const server = await serverForTest(place);
+  const sandbox = await sandboxForTest();
+  const server = await serverForTest(sandbox);
   const email = 'office@example.com';
-  const admin = async (action) => runCommand(place, ['admin', action, email]);
+  const admin = async (action) => runCommand(sandbox, ['admin', action, email]);
   const signIn = async ({ stdout }) => {
     const { token } = await server.anyone.post('/admin/sign-in', {
       email,

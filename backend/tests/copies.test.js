@@ -1,11 +1,11 @@
 import { readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { openDatabase } from '#backend/db/database';
+import { openDatabase } from '#platform/database/database';
 import { ENGINES } from '#testing/databases';
 import { dumpClub } from '#testing/dump';
 import { runCommand } from '#testing/processes';
-import { keepSelling, placeForTest, purchaseIdsOf, serverForTest } from '#testing/scoped';
+import { keepSelling, purchaseIdsOf, sandboxForTest, serverForTest } from '#testing/scoped';
 import { fillSmallClub } from '#testing/small-club';
 
 async function dumpOf({ env }) {
@@ -14,25 +14,25 @@ async function dumpOf({ env }) {
 }
 
 async function runningClub(engine) {
-  const place = await placeForTest(engine);
-  const server = await serverForTest(place);
-  const file = path.join(place.folder, 'club.backup');
-  return { place, server, file, ...(await fillSmallClub(server)) };
+  const sandbox = await sandboxForTest(engine);
+  const server = await serverForTest(sandbox);
+  const file = path.join(sandbox.folder, 'club.backup');
+  return { sandbox, server, file, ...(await fillSmallClub(server)) };
 }
 
 const succeeded = { code: 0 };
 
 describe.each(ENGINES)('backup and restore (%s)', (engine) => {
   test('a backup under load holds every sale that was acknowledged before it', async () => {
-    const { place, file, till, member } = await runningClub(engine);
+    const { sandbox, file, till, member } = await runningClub(engine);
     const selling = keepSelling(till, member);
     await expect.poll(() => selling.acknowledged.length, { timeout: 30_000 }).toBeGreaterThan(50);
     const before = [...selling.acknowledged];
-    expect(await runCommand(place, ['backup', file])).toMatchObject(succeeded);
+    expect(await runCommand(sandbox, ['backup', file])).toMatchObject(succeeded);
     expect((await selling.stop()).length).toBeGreaterThan(before.length);
     expect((await stat(file)).mode & 0o077).toBe(0);
 
-    const fresh = await placeForTest(engine);
+    const fresh = await sandboxForTest(engine);
     expect(await runCommand(fresh, ['restore', file])).toMatchObject(succeeded);
     expect(await runCommand(fresh, ['audit'])).toMatchObject(succeeded);
     const restored = await serverForTest(fresh);
@@ -40,19 +40,19 @@ describe.each(ENGINES)('backup and restore (%s)', (engine) => {
   });
 
   test('a restored club equals the original row for row, and is never restored over', async () => {
-    const { place, file } = await runningClub(engine);
-    await runCommand(place, ['backup', file]);
-    const fresh = await placeForTest(engine);
+    const { sandbox, file } = await runningClub(engine);
+    await runCommand(sandbox, ['backup', file]);
+    const fresh = await sandboxForTest(engine);
     await runCommand(fresh, ['restore', file]);
-    expect(await dumpOf(fresh)).toEqual(await dumpOf(place));
+    expect(await dumpOf(fresh)).toEqual(await dumpOf(sandbox));
 
     const again = await runCommand(fresh, ['restore', file]);
     expect(again).toMatchObject({ code: 1, stderr: expect.stringMatching(/already holds a club/) });
-    expect((await runCommand(place, ['backup', file])).stderr).toMatch(/already exists/);
+    expect((await runCommand(sandbox, ['backup', file])).stderr).toMatch(/already exists/);
   });
 
   test('a backup taken after an account is deleted holds nothing of the person', async () => {
-    const { place, server, file, unit, till } = await runningClub(engine);
+    const { sandbox, server, file, unit, till } = await runningClub(engine);
     const person = { name: 'Quillonberry Test', email: 'quillon@example.com', taxId: 'ZQ77001XK' };
     const member = await server.addMember({ unit, birthDate: '1931-07-23', ...person });
     await till.sell(member, '120.00');
@@ -65,7 +65,7 @@ describe.each(ENGINES)('backup and restore (%s)', (engine) => {
     });
     await member.delete('/me', { password: member.password });
 
-    await runCommand(place, ['backup', file]);
+    await runCommand(sandbox, ['backup', file]);
     const bytes = await readFile(file, 'latin1');
     expect(bytes).toContain('zoe@example.com');
     const traces = new RegExp(`quillon|ZQ77001XK|1931-07-23|${member.memberNumber}`, 'gi');
@@ -74,10 +74,10 @@ describe.each(ENGINES)('backup and restore (%s)', (engine) => {
 });
 
 test('what is not a whole backup is refused, and leaves the folder empty', async () => {
-  const { place, file } = await runningClub('sqlite');
-  await runCommand(place, ['backup', file]);
+  const { sandbox, file } = await runningClub('sqlite');
+  await runCommand(sandbox, ['backup', file]);
   const whole = await readFile(file);
-  const fresh = await placeForTest();
+  const fresh = await sandboxForTest();
   for (const content of ['', 'sku,name\n', whole.subarray(0, whole.length / 2)]) {
     await writeFile(`${file}.bad`, content);
     const { code, stderr } = await runCommand(fresh, ['restore', `${file}.bad`]);
@@ -88,16 +88,16 @@ test('what is not a whole backup is refused, and leaves the folder empty', async
 });
 
 test.runIf(ENGINES.includes('postgres'))('a club moves to PostgreSQL whole', async () => {
-  const { place, server: leftRunning, till, member } = await runningClub('sqlite');
-  const target = await placeForTest('postgres');
-  const before = await dumpOf(place);
-  const moved = await runCommand(place, ['move-to-postgres', target.env.DATABASE_URL]);
+  const { sandbox, server: leftRunning, till, member } = await runningClub('sqlite');
+  const target = await sandboxForTest('postgres');
+  const before = await dumpOf(sandbox);
+  const moved = await runCommand(sandbox, ['move-to-postgres', target.env.DATABASE_URL]);
   expect(moved).toMatchObject(succeeded);
   expect(await dumpOf(target)).toEqual(before);
 
   await expect(till.sell(member, '10.00')).rejects.toThrow(/503/);
   expect((await fetch(`${leftRunning.url}/health`)).status).toBe(503);
-  expect((await runCommand(place, ['serve'])).stderr).toMatch(/moved to PostgreSQL/);
+  expect((await runCommand(sandbox, ['serve'])).stderr).toMatch(/moved to PostgreSQL/);
 
   const server = await serverForTest(target);
   const { pointsBalance } = await server.as(member.token).get('/me');

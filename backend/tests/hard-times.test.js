@@ -1,14 +1,14 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { openDatabase } from '#backend/db/database';
+import { openDatabase } from '#platform/database/database';
 import { ENGINES } from '#testing/databases';
 import { runCommand } from '#testing/processes';
-import { keepSelling, placeForTest, purchaseIdsOf, serverForTest } from '#testing/scoped';
+import { keepSelling, purchaseIdsOf, sandboxForTest, serverForTest } from '#testing/scoped';
 import { startPostgres } from '../../scripts/postgres.js';
 
-async function shop(place, options) {
-  const server = await serverForTest(place, options);
+async function shop(sandbox, options) {
+  const server = await serverForTest(sandbox, options);
   const unit = await server.addUnit();
   return { server, till: await server.addTill(unit), member: await server.addMember({ unit }) };
 }
@@ -21,8 +21,8 @@ const saleOf = (member, receiptId) => ({
 
 describe.each(ENGINES)('on %s', (engine) => {
   test('shutting down finishes the sale that is under way', async () => {
-    const place = await placeForTest(engine);
-    const { server, till, member } = await shop(place);
+    const sandbox = await sandboxForTest(engine);
+    const { server, till, member } = await shop(sandbox);
     const sale = request(`${server.url}/api/v1/till/purchases`, {
       method: 'POST',
       headers: {
@@ -36,46 +36,49 @@ describe.each(ENGINES)('on %s', (engine) => {
     const isListening = () => fetch(`${server.url}/health`).then(Boolean, () => false);
     await expect.poll(isListening, { timeout: 20_000 }).toBe(false);
 
-    const [answer] = await once(sale.end(JSON.stringify(saleOf(member, 'LATE'))), 'response');
-    expect(answer.resume().statusCode).toBe(201);
+    const [response] = await once(sale.end(JSON.stringify(saleOf(member, 'LATE'))), 'response');
+    expect(response.resume().statusCode).toBe(201);
     expect(await exited).toBe(0);
-    const again = await serverForTest(place);
+    const again = await serverForTest(sandbox);
     expect((await again.as(member.token).get('/me')).pointsBalance).toBe(10);
   });
 
   test('a database from a newer version is refused', async () => {
-    const place = await placeForTest(engine);
-    await runCommand(place, ['admin', 'list']);
-    const db = openDatabase({ dataDir: place.env.DATA_DIR, databaseUrl: place.env.DATABASE_URL });
+    const sandbox = await sandboxForTest(engine);
+    await runCommand(sandbox, ['admin', 'list']);
+    const db = openDatabase({
+      dataDir: sandbox.env.DATA_DIR,
+      databaseUrl: sandbox.env.DATABASE_URL,
+    });
     const later = { name: '999-from-the-future', timestamp: '2999-01-01T00:00:00.000Z' };
     await db.write((tx) => tx.insertInto('kysely_migration').values(later).execute());
     await db.close();
-    const { code, stderr } = await runCommand(place, ['serve']);
+    const { code, stderr } = await runCommand(sandbox, ['serve']);
     expect([code, stderr]).toEqual([1, expect.stringMatching(/^This database .* newer version/)]);
   });
 });
 
 test('a full disk refuses the sale, and keeps every earlier one', async () => {
-  const place = await placeForTest();
+  const sandbox = await sandboxForTest();
   // A limit on file size fails a write as a full disk does, and needs no rights to set.
   const command = ['bash', '-c', 'ulimit -f 2500 && exec "$@"', 'bash', process.execPath];
-  const { server, till, member } = await shop(place, { command });
+  const { server, till, member } = await shop(sandbox, { command });
   const selling = keepSelling(till, member);
   await expect.poll(() => server.log(), { timeout: 60_000 }).toMatch(/SQLITE_(FULL|IOERR)/);
   const acknowledged = await selling.stop();
 
   let refused;
   for (let n = 0; !refused; n += 1) {
-    const answer = await till.call('POST', '/till/purchases', saleOf(member, `FULL-${n}`));
-    if (answer.status === 201) acknowledged.push(answer.body.id);
-    else refused = answer;
+    const response = await till.call('POST', '/till/purchases', saleOf(member, `FULL-${n}`));
+    if (response.status === 201) acknowledged.push(response.body.id);
+    else refused = response;
   }
   expect([refused.status, refused.body.error.code]).toEqual([503, 'storage_full']);
   expect((await member.get('/me')).pointsBalance).toBe(acknowledged.length * 10);
   await server.stop('SIGKILL');
 
-  expect((await runCommand(place, ['audit'])).code).toBe(0);
-  const again = await serverForTest(place);
+  expect((await runCommand(sandbox, ['audit'])).code).toBe(0);
+  const again = await serverForTest(sandbox);
   expect((await purchaseIdsOf(again.as(member.token))).sort()).toEqual(acknowledged.sort());
 });
 
@@ -83,9 +86,9 @@ test('losing PostgreSQL gives 503, and the server recovers by itself', async ({ 
   const postgres = await startPostgres();
   skip(!postgres, 'PostgreSQL is not installed');
   onTestFinished(() => postgres.remove());
-  const place = await placeForTest();
-  place.env.DATABASE_URL = postgres.url;
-  const { server, till, member } = await shop(place);
+  const sandbox = await sandboxForTest();
+  sandbox.env.DATABASE_URL = postgres.url;
+  const { server, till, member } = await shop(sandbox);
   const health = async () => (await fetch(`${server.url}/health`)).status;
 
   postgres.halt();
@@ -93,7 +96,7 @@ test('losing PostgreSQL gives 503, and the server recovers by itself', async ({ 
   const refused = await till.call('POST', '/till/purchases', saleOf(member, 'OUTAGE'));
   expect([refused.status, refused.body.error.code]).toEqual([503, 'unavailable']);
   expect((await member.call('GET', '/me')).status).toBe(503);
-  expect((await runCommand(place, ['audit'])).stderr).toMatch(/^Cannot reach the database/);
+  expect((await runCommand(sandbox, ['audit'])).stderr).toMatch(/^Cannot reach the database/);
 
   postgres.start();
   await expect.poll(health, { timeout: 20_000 }).toBe(200);

@@ -3,11 +3,11 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { audit } from '#backend/ledger/audit';
 import { ENGINES } from '#testing/databases';
 import { runCommand } from '#testing/processes';
-import { placeForTest } from '#testing/scoped';
+import { sandboxForTest } from '#testing/scoped';
 import { startStandIn } from '#testing/stand-in';
+import { audit } from '#workflows/audit';
 
 // Each folder is a club as one release saved it, with what that release answered. None is ever
 // edited or removed. `node backend/testing/save-release-fixture.js` adds the current version's.
@@ -17,16 +17,16 @@ describe.each(readdirSync(RELEASES))('a club saved by version %s', (version) => 
   test.each(ENGINES)('opens whole on %s', async (engine) => {
     const read = (name) => readFile(path.join(RELEASES, version, name));
     const saved = JSON.parse(await read('answers.json'));
-    const place = await placeForTest(engine);
-    await writeFile(path.join(place.folder, 'backup'), gunzipSync(await read('club.backup.gz')));
-    expect(await runCommand(place, ['restore', 'backup'])).toMatchObject({ code: 0 });
+    const sandbox = await sandboxForTest(engine);
+    await writeFile(path.join(sandbox.folder, 'backup'), gunzipSync(await read('club.backup.gz')));
+    expect(await runCommand(sandbox, ['restore', 'backup'])).toMatchObject({ code: 0 });
 
-    const t = await startStandIn({ env: place.env });
+    const t = await startStandIn({ env: sandbox.env });
     onTestFinished(() => t.close());
     t.clock.set(saved.savedAt);
     const member = t.as(saved.token);
-    for (const [address, answer] of Object.entries(saved.answers)) {
-      expect(await member.get(address), address).toMatchObject(answer);
+    for (const [address, response] of Object.entries(saved.answers)) {
+      expect(await member.get(address), address).toMatchObject(response);
     }
     expect((await fetch(t.url + saved.pictureUrl)).status).toBe(200);
     expect((await t.anyone.call('POST', '/auth/sign-in', saved.credentials)).status).toBe(200);

@@ -1,10 +1,10 @@
 import Fastify from 'fastify';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { openClub } from '#backend/club/open-club';
-import { readSettings } from '#backend/club/settings';
-import { guardRoutes } from '#backend/http/guard';
+import { openClub } from '#backend/entry/open-club';
+import { guardRoutes } from '#backend/entry/server/authentication';
+import { readSettings } from '#platform/settings';
 import { describeOnEachDatabase } from '#testing/each-database';
-import { placeForTest, serverForTest } from '#testing/scoped';
+import { sandboxForTest, serverForTest } from '#testing/scoped';
 import { fillSmallClub } from '#testing/small-club';
 import { startStandIn } from '#testing/stand-in';
 
@@ -71,7 +71,7 @@ describeOnEachDatabase(
 
 describe('serve', () => {
   test("starts empty, without the stand-in's switches or metrics", async () => {
-    const server = await serverForTest(await placeForTest());
+    const server = await serverForTest(await sandboxForTest());
     expect((await server.admin.get('/admin/units')).items).toEqual([]);
     expect((await server.anyone.get('/club')).demo).toBe(false);
     expect((await server.setFaults({ status: 409 })).status).toBe(404);
@@ -81,7 +81,7 @@ describe('serve', () => {
 
   test('shows metrics only to the holder of METRICS_TOKEN', async () => {
     const METRICS_TOKEN = 'a-long-enough-token';
-    const { url, anyone } = await serverForTest(await placeForTest(), { env: { METRICS_TOKEN } });
+    const { url, anyone } = await serverForTest(await sandboxForTest(), { env: { METRICS_TOKEN } });
     await anyone.get('/club');
     const scrape = (token) =>
       fetch(`${url}/metrics`, { headers: { authorization: `Bearer ${token}` } });
@@ -92,7 +92,7 @@ describe('serve', () => {
   });
 
   test('keeps its secret, time zone and currency from the first start', async () => {
-    const { env } = await placeForTest();
+    const { env } = await sandboxForTest();
     const first = await openClub(
       readSettings({ ...env, CLUB_TIME_ZONE: 'Pacific/Auckland', CURRENCY: 'nzd' }),
     );
@@ -120,18 +120,18 @@ test('answers carry security headers, and bad bodies get the one error shape', a
       headers: { 'content-type': type },
       body,
     });
-  const answers = [
+  const responses = [
     [await post('{"email":'), 400],
     [await post('<a/>', 'text/xml'), 400],
     [await post('{"__proto__":{"admin":true}}'), 400],
     [await post(JSON.stringify({ email: 'x'.repeat(1_100_000) })), 413],
     [await fetch(`${t.url}/api/v1/nothing`), 404],
   ];
-  for (const [answer, status] of answers) {
-    expect(answer.status).toBe(status);
-    expect(answer.headers.get('x-content-type-options')).toBe('nosniff');
-    expect(answer.headers.get('cache-control')).toBe('no-store');
-    expect((await answer.json()).error).toMatchObject({
+  for (const [response, status] of responses) {
+    expect(response.status).toBe(status);
+    expect(response.headers.get('x-content-type-options')).toBe('nosniff');
+    expect(response.headers.get('cache-control')).toBe('no-store');
+    expect((await response.json()).error).toMatchObject({
       code: expect.any(String),
       message: expect.any(String),
     });

@@ -2,20 +2,20 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import WebSocket from 'ws';
-import { createPlace, ENGINES } from '#testing/databases';
+import { createSandbox, ENGINES } from '#testing/databases';
 import { startServer } from '#testing/processes';
 import { uploadPicture } from '#testing/small-club';
 
 const soon = { timeout: 20_000 };
 
 describe.runIf(ENGINES.includes('postgres'))('two servers started together', () => {
-  let place, first, second, unit, till;
+  let sandbox, first, second, unit, till;
 
   beforeAll(async () => {
-    place = await createPlace('postgres');
+    sandbox = await createSandbox('postgres');
     const start = (name) =>
-      startServer(place, {
-        env: { DATA_DIR: path.join(place.folder, name), RATE_LIMITS: 'on', LOG_LEVEL: 'info' },
+      startServer(sandbox, {
+        env: { DATA_DIR: path.join(sandbox.folder, name), RATE_LIMITS: 'on', LOG_LEVEL: 'info' },
       });
     [first, second] = await Promise.all([start('first'), start('second')]);
     unit = await first.addUnit();
@@ -24,7 +24,7 @@ describe.runIf(ENGINES.includes('postgres'))('two servers started together', () 
 
   afterAll(async () => {
     await Promise.all([first?.stop(), second?.stop()]);
-    await place.remove();
+    await sandbox.remove();
   });
 
   const onBoth = (body) =>
@@ -85,8 +85,8 @@ describe.runIf(ENGINES.includes('postgres'))('two servers started together', () 
   });
 
   test('serve a picture that was uploaded to the other', async () => {
-    const answer = await fetch(second.url + (await uploadPicture(first)).url);
-    expect([answer.status, answer.headers.get('content-type')]).toEqual([200, 'image/webp']);
+    const response = await fetch(second.url + (await uploadPicture(first)).url);
+    expect([response.status, response.headers.get('content-type')]).toEqual([200, 'image/webp']);
   });
 
   test('count wrong passwords together', async () => {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isTimeZone } from '../time-zone.js';
 import { calendarDate, optionalText, text } from './fields.js';
 
 export const MAX_SPANS_A_DAY = 6;
@@ -30,21 +31,6 @@ const specialHours = z
     'Give each date once.',
   )
   .overwrite((dates) => [...dates].sort((a, b) => a.date.localeCompare(b.date)));
-
-// Asking Intl is slow, and a file names the same zone on every row.
-const knownZones = new Set();
-
-function isTimeZone(timeZone) {
-  // Intl would take an abbreviation, and read BST as Bangladesh.
-  if (!/^([A-Z]\w+\/|UTC$)/.test(timeZone)) return false;
-  try {
-    if (!knownZones.has(timeZone)) new Intl.DateTimeFormat('en-US', { timeZone });
-    knownZones.add(timeZone);
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 const degrees = (name, limit) => {
   const message = `A ${name} is a number from -${limit} to ${limit}.`;

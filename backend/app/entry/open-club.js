@@ -1,0 +1,66 @@
+import { randomBytes } from 'node:crypto';
+import pino from 'pino';
+import { ensureTerms } from '#modules/terms';
+import { systemClock } from '#platform/clock';
+import { readValues, saveValue } from '#platform/club-values-repository';
+import { openDatabase } from '#platform/database/database';
+import { createEvents } from '#platform/database/events';
+import { migrate } from '#platform/database/migrate';
+import { advisoryLock } from '#platform/database/statement';
+import { CommandError } from '#platform/errors';
+import { createTokens } from '#platform/tokens';
+
+// A database error carries the row that caused it, so only its kind and place are logged.
+const logSerializers = { err: ({ name, code, stack }) => ({ name, code, stack }) };
+
+/** What every server of a club must agree on is stored. A setting replaces the stored value. */
+async function syncStoredSettings(tx, settings) {
+  const stored = await readValues(tx);
+  if (stored.movedAt) {
+    throw new CommandError(`This club moved to PostgreSQL on ${stored.movedAt}. Set DATABASE_URL.`);
+  }
+  const values = {
+    secret: stored.secret ?? randomBytes(32).toString('base64url'),
+    name: settings.name ?? stored.name ?? 'Pharmacy Club',
+    currency: settings.currency ?? stored.currency ?? 'USD',
+    timeZone:
+      settings.timeZone ?? stored.timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  };
+  for (const [name, value] of Object.entries(values)) {
+    if (value !== stored[name]) await saveValue(tx, name, value);
+  }
+  return values;
+}
+
+/** Opens and migrates the database. The result, a "club", is what every service is handed. */
+export async function openClub(settings, { clock = systemClock, logStream } = {}) {
+  const log = pino(
+    { level: settings.logLevel, serializers: logSerializers },
+    logStream ?? process.stderr,
+  );
+  const db = openDatabase(settings);
+  try {
+    await migrate(db);
+    const { secret, ...agreed } = await db.write(async (tx) => {
+      await advisoryLock(tx, 'club values');
+      await ensureTerms(tx, clock.now());
+      return syncStoredSettings(tx, settings);
+    });
+    const events = createEvents({ db, databaseUrl: settings.databaseUrl, log });
+    return {
+      settings: { ...settings, ...agreed },
+      tokens: createTokens(secret, clock),
+      clock,
+      db,
+      events,
+      log,
+      async close() {
+        await events.close();
+        await db.close();
+      },
+    };
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+}

@@ -1,0 +1,20 @@
+import { saveValue } from '#platform/club-values-repository';
+import { copyClub, listTables } from '#platform/database/copy-club';
+import { CLUB_MOVED } from '#platform/database/database';
+import { incrementRevision } from '#platform/database/revisions';
+import { forbidWrites } from '#platform/database/sqlite-maintenance';
+
+/** A server left running on the old file must refuse a sale, not keep it where nobody will look. */
+async function freeze(tx, now) {
+  await saveValue(tx, 'movedAt', new Date(now).toISOString());
+  await incrementRevision(tx, CLUB_MOVED);
+  await forbidWrites(tx, await listTables(), CLUB_MOVED);
+}
+
+/** Holds SQLite's write lock throughout, so that no change can fall between the two databases. */
+export async function moveToPostgres({ db, clock }, databaseUrl) {
+  await db.write(async (tx) => {
+    await copyClub(tx, { databaseUrl });
+    await freeze(tx, clock.now());
+  });
+}

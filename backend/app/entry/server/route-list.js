@@ -1,0 +1,49 @@
+import { adminAccountRoutes } from '#modules/admins';
+import { campaignRoutes } from '#modules/campaigns';
+import { catalogueRoutes } from '#modules/catalogue';
+import { changeLogRoutes } from '#modules/change-log';
+import { favouriteRoutes } from '#modules/favourites';
+import { imageRoutes } from '#modules/images';
+import { ledgerRoutes, voucherRoutes } from '#modules/loyalty';
+import { partnerRoutes } from '#modules/partners';
+import { purchaseRoutes, tillRoutes } from '#modules/sales';
+import { searchRoutes } from '#modules/search';
+import { stockRoutes } from '#modules/stock';
+import { termsRoutes } from '#modules/terms';
+import { tillKeyRoutes } from '#modules/till-keys';
+import { unitRoutes } from '#modules/units';
+import { accountRoutes, adminMemberRoutes } from '#workflows/account';
+import { adminOverviewRoutes } from '#workflows/admin-overview';
+import { unitChangeRoutes } from '#workflows/close-unit';
+import { clubRoutes } from '#workflows/club-details';
+import { liveRoutes } from '#workflows/live-updates';
+import { walletOverviewRoutes } from '#workflows/wallet-overview';
+import { importRoutes } from './import-routes.js';
+
+/** Each is `addRoutes(api, club)`. */
+export const ROUTE_GROUPS = [
+  accountRoutes,
+  adminAccountRoutes,
+  adminMemberRoutes,
+  adminOverviewRoutes,
+  campaignRoutes,
+  catalogueRoutes,
+  changeLogRoutes,
+  clubRoutes,
+  favouriteRoutes,
+  imageRoutes,
+  importRoutes,
+  ledgerRoutes,
+  liveRoutes,
+  partnerRoutes,
+  purchaseRoutes,
+  searchRoutes,
+  stockRoutes,
+  termsRoutes,
+  tillKeyRoutes,
+  tillRoutes,
+  unitChangeRoutes,
+  unitRoutes,
+  voucherRoutes,
+  walletOverviewRoutes,
+];

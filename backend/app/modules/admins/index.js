@@ -1,0 +1,20 @@
+export {
+  /** `(club, email, password)` → the administrator's row, or throws 409. */
+  addAdmin,
+  /** `(club, token)` → the administrator's row, or null. */
+  findAdminByToken,
+  /** `()` → a random password. */
+  generatePassword,
+  /** `(club, email)` → the row of the administrator, whose access has ended. */
+  removeAdmin,
+  /** `(club, email, password)` → the administrator's row. Ends their sign-ins. */
+  setAdminPassword,
+} from './admins.js';
+export {
+  /** `(connection)` → the rows of current administrators. */
+  listAdmins,
+} from './repository.js';
+export {
+  /** `(api, club)`: adds the admin account routes. */
+  adminAccountRoutes,
+} from './routes.js';

@@ -1,0 +1,31 @@
+const activeAdmins = (connection) =>
+  connection.selectFrom('admins').selectAll().where('removedAt', 'is', null);
+
+export const findAdminBy = (connection, column, value) =>
+  activeAdmins(connection).where(column, '=', value).executeTakeFirst();
+
+export const listAdmins = (connection) => activeAdmins(connection).orderBy('email').execute();
+
+/** Returns nothing when that address is already an administrator. A removed one is taken back. */
+export const insertAdmin = (tx, admin) =>
+  tx
+    .insertInto('admins')
+    .values(admin)
+    .onConflict((conflict) =>
+      conflict
+        .column('email')
+        .doUpdateSet({ passwordHash: admin.passwordHash, removedAt: null })
+        .where('admins.removedAt', 'is not', null),
+    )
+    .returningAll()
+    .executeTakeFirst();
+
+/** Every change to an administrator ends their sign-ins. */
+export const updateAdmin = (tx, email, changes) =>
+  tx
+    .updateTable('admins')
+    .set((eb) => ({ ...changes, tokenVersion: eb('tokenVersion', '+', 1) }))
+    .where('email', '=', email)
+    .where('removedAt', 'is', null)
+    .returningAll()
+    .executeTakeFirst();

@@ -1,0 +1,86 @@
+import { keepFields, recordAdded, recordChanged } from '#modules/change-log';
+import { forAdmin } from '#platform/http/access';
+import { idParams, pageResponse } from '#platform/http/paging';
+import { campaignChanges, newCampaign } from '#shared/schemas/campaign';
+import { getCampaignForAdmin, getCampaignsForAdmin, withLinkedRecords } from './get-campaigns.js';
+import { createCampaign, editCampaign } from './save-campaign.js';
+import {
+  adminCampaignDetailResponse,
+  adminCampaignResponse,
+  campaignSearch,
+  sendingResponse,
+} from './schemas.js';
+import { previewSending, sendCampaign } from './send-campaign.js';
+
+export function adminCampaignRoutes(api, club) {
+  api.get(
+    '/admin/campaigns',
+    forAdmin({
+      summary: 'Search every campaign by title',
+      querystring: campaignSearch,
+      response: { 200: pageResponse(adminCampaignResponse) },
+    }),
+    ({ query }) => getCampaignsForAdmin(club, query),
+  );
+
+  api.get(
+    '/admin/campaigns/:id',
+    forAdmin({
+      summary: 'One campaign',
+      params: idParams,
+      response: { 200: adminCampaignDetailResponse },
+    }),
+    ({ params }) => getCampaignForAdmin(club, params.id),
+  );
+
+  api.post(
+    '/admin/campaigns',
+    forAdmin({
+      summary: 'Add a campaign',
+      change: recordAdded('campaigns', 'campaign'),
+      body: newCampaign,
+      response: { 201: adminCampaignDetailResponse },
+    }),
+    async ({ body }, reply) => {
+      const campaign = await withLinkedRecords(club, await createCampaign(club, body));
+      return reply.code(201).send(campaign);
+    },
+  );
+
+  api.patch(
+    '/admin/campaigns/:id',
+    forAdmin({
+      summary: 'Change a campaign',
+      change: recordChanged('campaigns', 'campaign'),
+      params: idParams,
+      body: campaignChanges,
+      response: { 200: adminCampaignDetailResponse },
+    }),
+    async ({ params, body }) => withLinkedRecords(club, await editCampaign(club, params.id, body)),
+  );
+
+  api.get(
+    '/admin/campaigns/:id/audience',
+    forAdmin({
+      summary: "How many members will get a campaign's message, or got it",
+      params: idParams,
+      response: { 200: sendingResponse },
+    }),
+    ({ params }) => previewSending(club, params.id),
+  );
+
+  api.post(
+    '/admin/campaigns/:id/send',
+    forAdmin({
+      summary: "Send a campaign's message to opted-in members. Sending twice sends once.",
+      change: {
+        resource: 'campaigns',
+        action: "Sent a campaign's message",
+        describe: keepFields('recipients'),
+      },
+      params: idParams,
+      response: { 200: sendingResponse },
+    }),
+    ({ params }) => sendCampaign(club, params.id),
+  );
+}

@@ -1,0 +1,76 @@
+import { getProducts } from '#modules/stock';
+import { notFound } from '#platform/errors';
+import { toPage } from '#platform/http/paging';
+import { searchRecords } from '#platform/record-search';
+import { presentCampaign, presentCampaignToAdmin } from './present.js';
+import {
+  findCampaign,
+  findLinkedProducts,
+  findLinkedUnits,
+  findRunningCampaign,
+  listCampaigns,
+  listPublicCampaigns,
+  listRunningCampaigns,
+} from './repository.js';
+import { mayBePromoted } from './rules.js';
+import { requireCampaign } from './save-campaign.js';
+
+const positionOf = ({ startsAt, id }) => [startsAt, id];
+
+async function withPromotableProducts(connection, campaigns) {
+  const linkedIds = [...new Set(campaigns.flatMap(({ productIds }) => productIds))];
+  const linked = await findLinkedProducts(connection, linkedIds);
+  const promotable = new Set(linked.filter(mayBePromoted).map(({ id }) => id));
+  return campaigns.map((campaign) => ({
+    ...campaign,
+    productIds: campaign.productIds.filter((id) => promotable.has(id)),
+  }));
+}
+
+/** `list` is the repository's list for the audience: members, or anyone. */
+async function getCampaigns({ db, clock }, list, page) {
+  const now = clock.now();
+  const campaigns = await withPromotableProducts(db.read, await list(db.read, now, page));
+  return toPage(campaigns, page.limit, positionOf, (campaign) => presentCampaign(campaign, now));
+}
+
+export const getRunningCampaigns = (club, page) => getCampaigns(club, listRunningCampaigns, page);
+
+export const getPublicCampaigns = (club, page) => getCampaigns(club, listPublicCampaigns, page);
+
+export async function getCampaign(club, id, homeUnitId) {
+  const { db, clock } = club;
+  const now = clock.now();
+  const found = await findRunningCampaign(db.read, id, now);
+  if (!found) throw notFound('This campaign is not running.', 'campaign_not_found');
+  const [campaign] = await withPromotableProducts(db.read, [found]);
+  const units = await findLinkedUnits(db.read, campaign.unitIds);
+  return {
+    ...presentCampaign(campaign, now),
+    units: units.flatMap(({ active, ...unit }) => (active ? unit : [])),
+    products: await getProducts(club, campaign.productIds, homeUnitId),
+  };
+}
+
+export async function getCampaignsForAdmin({ db, clock }, query) {
+  const campaigns = searchRecords(await listCampaigns(db.read, query.cursor), 'title', query);
+  const present = (campaign) => presentCampaignToAdmin(campaign, clock.now());
+  return toPage(campaigns, query.limit, positionOf, present);
+}
+
+export async function withLinkedRecords({ db, clock }, campaign) {
+  const units = await findLinkedUnits(db.read, campaign.unitIds);
+  const products = await findLinkedProducts(db.read, campaign.productIds);
+  return {
+    ...presentCampaignToAdmin(campaign, clock.now()),
+    units: units.map((unit) => ({ ...unit, active: Boolean(unit.active) })),
+    products: products.map((product) => ({
+      ...product,
+      requiresPrescription: Boolean(product.requiresPrescription),
+      active: Boolean(product.active),
+    })),
+  };
+}
+
+export const getCampaignForAdmin = async (club, id) =>
+  withLinkedRecords(club, requireCampaign(await findCampaign(club.db.read, id)));

@@ -1,0 +1,23 @@
+import { toInstant } from '#platform/http/responses';
+import { isMembersFirst, stageOf } from './rules.js';
+
+export const presentCampaign = (campaign, now) => ({
+  id: campaign.id,
+  title: campaign.title,
+  body: campaign.body,
+  imageUrl: campaign.imageUrl,
+  startsAt: toInstant(campaign.startsAt),
+  endsAt: toInstant(campaign.endsAt),
+  earlyAccessUntil: toInstant(campaign.earlyAccessUntil),
+  membersFirst: isMembersFirst(campaign, now),
+  unitIds: campaign.unitIds,
+  productIds: campaign.productIds,
+});
+
+export const presentCampaignToAdmin = (campaign, now) => ({
+  ...presentCampaign(campaign, now),
+  active: campaign.active,
+  stage: stageOf(campaign, now),
+  sentAt: toInstant(campaign.sentAt),
+  sentCount: campaign.sentCount,
+});

@@ -1,0 +1,50 @@
+import { newId } from '#platform/database/ids';
+import { invalidField, notFound } from '#platform/errors';
+import {
+  findLinkedProducts,
+  findLinkedUnits,
+  insertCampaign,
+  lockCampaign,
+  updateCampaign,
+} from './repository.js';
+
+const BLANK = {
+  imageUrl: null,
+  earlyAccessUntil: null,
+  unitIds: [],
+  productIds: [],
+  active: true,
+  sentAt: null,
+  sentCount: 0,
+};
+
+export function requireCampaign(campaign) {
+  if (!campaign) throw notFound('There is no such campaign.', 'campaign_not_found');
+  return campaign;
+}
+
+async function check(tx, { startsAt, endsAt, unitIds, productIds }) {
+  if (endsAt < startsAt) throw invalidField('endsAt', 'A campaign cannot end before it starts.');
+  if ((await findLinkedUnits(tx, unitIds)).length < unitIds.length) {
+    throw invalidField('unitIds', 'One of these units does not exist.');
+  }
+  if ((await findLinkedProducts(tx, productIds)).length < productIds.length) {
+    throw invalidField('productIds', 'One of these products does not exist.');
+  }
+}
+
+export const createCampaign = (club, fields) =>
+  club.db.write(async (tx) => {
+    const campaign = { id: newId(), ...BLANK, ...fields };
+    await check(tx, campaign);
+    await insertCampaign(tx, campaign);
+    return campaign;
+  });
+
+export const editCampaign = (club, id, changes) =>
+  club.db.write(async (tx) => {
+    const campaign = { ...requireCampaign(await lockCampaign(tx, id)), ...changes };
+    await check(tx, campaign);
+    await updateCampaign(tx, campaign);
+    return campaign;
+  });

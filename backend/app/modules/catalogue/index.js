@@ -1,0 +1,64 @@
+export {
+  /** The importer of product files, for `runImport`. */
+  productsImporter,
+} from './importer.js';
+export {
+  /** `(club, {q, category?, active?, cursor?, limit})` → up to `limit + 1` rows, by name. */
+  listProducts,
+} from './list-products.js';
+export {
+  /** `(row, strength)` → the fields by which a product is found. */
+  presentIdentity,
+  /** `(row)` → the price, the pictures and whether a prescription is needed. */
+  presentOffer,
+  /** `(row)` → the product, as `productResponse`. */
+  presentProduct,
+} from './present.js';
+export {
+  /** The name of the revision that every change to a product increments. */
+  CATALOGUE_REVISION,
+  /** `(connection, skus)` → a map from SKU to `{sku, number}`. */
+  findNumbersBySkus,
+  /** `(connection, ids)` → a map from id to row. */
+  findProductsByIds,
+  /** `(connection, skus)` → a map from SKU to what a sale needs to know of the product. */
+  findSaleFactsBySkus,
+  /** `(connection, {revision, number}, limit)` → the rows changed after that position. */
+  listChangedProducts,
+} from './repository.js';
+export {
+  /** `(api, club)`: adds the catalogue routes. */
+  catalogueRoutes,
+} from './routes.js';
+export {
+  /** `(club, fields)` → the new row. */
+  createProduct,
+  /** `(connection, id, {onSale}?)` → the row, or throws 404. */
+  requireProduct,
+} from './save-product.js';
+export {
+  /** The request schema of a new product. */
+  newProduct,
+  /** The response schema of a product. */
+  productResponse,
+} from './schemas.js';
+export {
+  /** `(token)` → whether it carries on the list of strengths before it. */
+  continuesStrengths,
+  /** `(tokens)` → the strengths as the name writes them, or null. */
+  strengthLabel,
+} from './text/strength-label.js';
+export {
+  /** The most letters that join the digits after them in one word, as in B12. */
+  MAX_CODE_LETTERS,
+  /** `(amount)` → its index key as a concentration. */
+  concentrationKey,
+  /** `(token)` → whether it is an amount of a drug, not a volume or a count. */
+  isDose,
+  /** `(value)` → the index key of a bare number. */
+  numberKey,
+  /** `(amount)` → its index key as a strength. */
+  strengthKey,
+  /** `(text)` → its words and amounts. */
+  tokenize,
+} from './text/tokenize.js';

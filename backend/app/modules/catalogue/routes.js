@@ -1,0 +1,54 @@
+import { recordAdded, recordChanged } from '#modules/change-log';
+import { forAdmin } from '#platform/http/access';
+import { idParams, pageResponse, toPage } from '#platform/http/paging';
+import { listProducts } from './list-products.js';
+import { presentForAdmin } from './present.js';
+import { createProduct, getProduct, updateProduct } from './save-product.js';
+import { adminProductResponse, newProduct, productChanges, productListQuery } from './schemas.js';
+
+export function catalogueRoutes(api, club) {
+  api.get(
+    '/admin/products',
+    forAdmin({
+      summary: 'Search the products, deactivated ones too, by name, ingredient, SKU or barcode',
+      querystring: productListQuery,
+      response: { 200: pageResponse(adminProductResponse) },
+    }),
+    async ({ query }) => {
+      const rows = await listProducts(club, query);
+      return toPage(rows, query.limit, ({ number }) => number, presentForAdmin);
+    },
+  );
+
+  api.get(
+    '/admin/products/:id',
+    forAdmin({ summary: 'One product', params: idParams, response: { 200: adminProductResponse } }),
+    async ({ params }) => presentForAdmin(await getProduct(club, params.id)),
+  );
+
+  api.post(
+    '/admin/products',
+    forAdmin({
+      summary: 'Add a product',
+      change: recordAdded('products', 'product'),
+      body: newProduct,
+      response: { 201: adminProductResponse },
+    }),
+    async ({ body }, reply) => {
+      const product = await createProduct(club, body);
+      return reply.code(201).send(presentForAdmin(product));
+    },
+  );
+
+  api.patch(
+    '/admin/products/:id',
+    forAdmin({
+      summary: 'Change a product. `active: false` takes it out of search.',
+      change: recordChanged('products', 'product'),
+      params: idParams,
+      body: productChanges,
+      response: { 200: adminProductResponse },
+    }),
+    async ({ params, body }) => presentForAdmin(await updateProduct(club, params.id, body)),
+  );
+}

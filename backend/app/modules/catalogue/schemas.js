@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { pageQuery } from '#platform/http/paging';
+import { decimalResponse } from '#platform/http/responses';
+import { optionalText } from '#shared/schemas/fields';
+import { MAX_SEARCH_LENGTH, productFields } from '#shared/schemas/product';
+
+export const productChanges = z.object(productFields).partial();
+
+export const newProduct = productChanges.extend({
+  sku: productFields.sku,
+  name: productFields.name,
+  price: productFields.price,
+});
+
+export const productListQuery = pageQuery(z.int()).extend({
+  q: optionalText(MAX_SEARCH_LENGTH).default(''),
+  category: optionalText(200).optional(),
+  active: z.stringbool().optional(),
+});
+
+export const productResponse = z.object({
+  id: z.string(),
+  sku: z.string(),
+  barcode: z.string().nullable(),
+  name: z.string(),
+  strength: z.string().nullable().describe('The strength as it stands in the name'),
+  category: z.string(),
+  description: z.string(),
+  activeIngredient: z.string(),
+  price: decimalResponse,
+  imageUrls: z.array(z.string()),
+  requiresPrescription: z.boolean(),
+});
+
+export const adminProductResponse = productResponse.extend({ active: z.boolean() });

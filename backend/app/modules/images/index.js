@@ -1,0 +1,8 @@
+export {
+  /** `(api, club)`: adds the image routes. */
+  imageRoutes,
+} from './routes.js';
+export {
+  /** `(club, buffer)` → `{id, url, width, height}`. */
+  storeImage,
+} from './store-image.js';

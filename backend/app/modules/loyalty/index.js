@@ -1,0 +1,93 @@
+export {
+  /** `(tx, club, member)`: cancels a locked member's vouchers and brings both balances to zero. */
+  closeWallet,
+} from './ledger/close-wallet.js';
+export {
+  /** `(club, member)` → the member, once points and vouchers that are due have expired. */
+  applyDueExpiry,
+  /** `(club)`: applies expiry that is due for every member. */
+  expireAllDue,
+  /** `(connection, memberId, zone)` → `{points, expiresAt}`, or null. */
+  findNextExpiry,
+} from './ledger/expiry.js';
+export {
+  /** `(tx, {cause, points, cashback, receiptId?, createdAt})`: stores a debt that is lost. */
+  recordWriteOff,
+} from './ledger/liabilities-repository.js';
+export {
+  /** `(account)` → its balances, as `balancesResponse`. */
+  presentBalances,
+} from './ledger/present.js';
+export {
+  /** The ledger reasons that move the total of cashback earned. */
+  EARNING_REASONS,
+} from './ledger/reasons.js';
+export {
+  /** `(connection, sale)` → the number of points that have expired from the sale's lot. */
+  countExpiredPoints,
+  /** `(connection, {memberId})` → `[{reason, amount}]`, in cents. */
+  totalCashbackByReason,
+} from './ledger/repository.js';
+export {
+  /** `(api, club)`: adds the ledger routes. */
+  ledgerRoutes,
+} from './ledger/routes.js';
+export {
+  /** The response schema of a member's balances. */
+  balancesResponse,
+} from './ledger/schemas.js';
+export {
+  /** The event, with `{memberId, revision}`, of a change to balances or vouchers. */
+  WALLETS_CHANGED,
+} from './ledger/wallets.js';
+export {
+  /**
+   * `(tx, club, lockedAccount, work)` → the result of `work(wallets)`. The only way to move a
+   * balance.
+   */
+  withWallets,
+} from './ledger/with-wallets.js';
+export {
+  /** `(club, member, id)` → the cancelled voucher. */
+  cancelOwnVoucher,
+} from './vouchers/cancel-own-voucher.js';
+export {
+  /** `(club, tx, unitIds)`: cancels and refunds the vouchers tied to those units. */
+  cancelVouchersOfUnits,
+} from './vouchers/cancel-unit-vouchers.js';
+export {
+  /** `(club, member, {typeId} | {cashbackAmount}, idempotencyKey?)` → the voucher. */
+  createVoucher,
+} from './vouchers/create-voucher.js';
+export {
+  /** `(wallets, voucher, cancelReason)` → the voucher, cancelled and refunded. */
+  cancelVoucher,
+  /** `(wallets, {voucher, amount}, purchaseId)`: marks it used, and credits any change. */
+  redeemVoucher,
+  /** `(wallets, voucher, cause)`: credits what the voucher cost. */
+  refundVoucher,
+} from './vouchers/end-voucher.js';
+export {
+  /** `(voucher)` → the voucher, as `voucherResponse`. */
+  presentVoucher,
+} from './vouchers/present.js';
+export {
+  /** `(connection, codes)` → the vouchers that exist, in any order. */
+  findVouchersByCodes,
+  /** `(connection, ids)` → the vouchers that exist, in any order. */
+  findVouchersByIds,
+  /** `(connection, memberId)` → active vouchers, newest first. */
+  listActiveVouchers,
+} from './vouchers/repository.js';
+export {
+  /** `(api, club)`: adds the voucher routes. */
+  voucherRoutes,
+} from './vouchers/routes.js';
+export {
+  /** The response schema of a voucher. */
+  voucherResponse,
+} from './vouchers/schemas.js';
+export {
+  /** `(club, fields)` → the stored voucher type. */
+  addVoucherType,
+} from './vouchers/voucher-types.js';

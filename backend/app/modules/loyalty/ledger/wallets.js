@@ -1,0 +1,142 @@
+import { saveBalances, saveNextExpiry } from '#modules/members';
+import { sum } from '#platform/arithmetic';
+import { wholeCents } from '#shared/money';
+import { addToLot, listDueLots, listLots, takeFromLot } from './lot-repository.js';
+import { afterDebt, lotExpiry, ownLotFirst, splitLots } from './lots.js';
+import { EARNING_REASONS } from './reasons.js';
+import { insertEntry } from './repository.js';
+
+/** Published with `{ memberId, revision }` when a member's balances or vouchers have changed. */
+export const WALLETS_CHANGED = 'wallets-changed';
+
+/**
+ * A member's points and cashback during one transaction, and the only code that writes entries,
+ * lots or balances. Get one from `withWallets`, with the member's row locked.
+ *
+ * A `cause` is `{ reason, purchaseId?, voucherId?, note?, idempotencyKey?, at? }`.
+ * `at` defaults to now.
+ */
+export class Wallets {
+  #club;
+  #storedExpiryAt;
+
+  constructor(tx, club, account) {
+    this.#club = club;
+    this.#storedExpiryAt = account.nextExpiryAt;
+    this.tx = tx;
+    this.settings = club.settings;
+    this.now = club.clock.now();
+    this.account = { ...account };
+  }
+
+  balanceOf(wallet) {
+    return wallet === 'points' ? this.account.pointsBalance : this.account.cashbackBalance;
+  }
+
+  /** Makes sure that expiry is looked at again no later than `instant`. */
+  watchExpiry(instant) {
+    this.account.nextExpiryAt = Math.min(this.account.nextExpiryAt ?? Infinity, instant);
+  }
+
+  async moveCashback(amount, cause) {
+    this.account.cashbackBalance += amount;
+    if (EARNING_REASONS.includes(cause.reason)) this.account.cashbackEarnedTotal += amount;
+    await this.#enter('cashback', amount, cause);
+  }
+
+  /** Credits new points, which last twelve months from `earnedAt`. */
+  addPoints(points, cause, earnedAt = this.now) {
+    const expiresAt = lotExpiry(earnedAt, this.settings.timeZone);
+    const number = this.account.revision + 1;
+    return this.refillLots([{ number, purchaseId: cause.purchaseId, expiresAt, points }], cause);
+  }
+
+  /** Credits points to the lots that `parts` name. Those of a lot that is past its date expire. */
+  async refillLots(parts, cause) {
+    const entering = afterDebt(parts, this.account.pointsBalance);
+    await this.#movePoints(
+      sum(parts, ({ points }) => points),
+      cause,
+    );
+    for (const part of entering) {
+      if (part.expiresAt <= this.now) {
+        await this.#lapse(part, this.now);
+      } else {
+        await addToLot(this.tx, { ...part, memberId: this.account.id });
+        this.watchExpiry(part.expiresAt);
+      }
+    }
+  }
+
+  /**
+   * Debits points, from the lot of the cause's purchase if it has one, then oldest first. What the
+   * lots lack becomes a debt. Returns the parts of lots that were taken.
+   */
+  async takePoints(points, cause) {
+    const memberId = this.account.id;
+    const lots = await listLots(this.tx, { memberId });
+    const { taken } = splitLots(
+      cause.purchaseId ? ownLotFirst(lots, cause.purchaseId) : lots,
+      points,
+    );
+    for (const part of taken) await takeFromLot(this.tx, { ...part, memberId });
+    await this.#movePoints(-points, cause);
+    return taken;
+  }
+
+  /** A change of either sign to either wallet, which belongs to no sale and no voucher. */
+  async adjust(wallet, amount, cause) {
+    if (wallet === 'cashback') await this.moveCashback(amount, cause);
+    else if (amount > 0) await this.addPoints(amount, cause);
+    else await this.takePoints(-amount, cause);
+  }
+
+  /** Each entry is dated when its lot ran out, however much later this runs. */
+  async expireLots() {
+    const memberId = this.account.id;
+    for (const lot of await listDueLots(this.tx, { memberId, now: this.now })) {
+      await takeFromLot(this.tx, { ...lot, memberId });
+      await this.#lapse(lot, lot.expiresAt);
+    }
+  }
+
+  async save() {
+    const { account, tx } = this;
+    // A voucher can change without an entry, and apps must see that as newer too.
+    account.revision += 1;
+    await saveBalances(tx, account);
+    if (account.nextExpiryAt !== this.#storedExpiryAt) await saveNextExpiry(tx, account);
+    const change = { memberId: account.id, revision: account.revision };
+    this.#club.events.publish(tx, WALLETS_CHANGED, change);
+  }
+
+  #lapse({ points, purchaseId }, at) {
+    return this.#movePoints(-points, { reason: 'points_expired', purchaseId, at });
+  }
+
+  #movePoints(amount, cause) {
+    this.account.pointsBalance += amount;
+    return this.#enter('points', amount, cause);
+  }
+
+  async #enter(
+    wallet,
+    amount,
+    { reason, purchaseId, voucherId, note, idempotencyKey, at = this.now },
+  ) {
+    if (wholeCents(amount) === 0) return;
+    this.account.revision += 1;
+    await insertEntry(this.tx, {
+      memberId: this.account.id,
+      createdAt: at,
+      number: this.account.revision,
+      wallet,
+      reason,
+      amount,
+      purchaseId,
+      voucherId,
+      note,
+      idempotencyKey,
+    });
+  }
+}

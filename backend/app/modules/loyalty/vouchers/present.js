@@ -1,0 +1,34 @@
+import { toInstant } from '#platform/http/responses';
+import { toDecimal } from '#shared/money';
+
+const presentTerms = (terms) => ({
+  id: terms.id,
+  title: terms.title,
+  kind: terms.kind,
+  value: toDecimal(terms.value),
+  pointsCost: terms.pointsCost,
+  minPurchase: toDecimal(terms.minPurchase),
+  unitId: terms.unitId,
+  unitName: terms.unitName,
+});
+
+export const presentVoucherType = (type) => ({
+  ...presentTerms(type),
+  validityDays: type.validityDays,
+  active: type.active === 1,
+});
+
+export const presentVoucher = (voucher) => ({
+  ...presentTerms(voucher),
+  memberId: voucher.memberId,
+  typeId: voucher.typeId,
+  source: voucher.source,
+  code: voucher.code,
+  status: voucher.status,
+  createdAt: toInstant(voucher.createdAt),
+  expiresAt: toInstant(voucher.expiresAt),
+  usedAt: toInstant(voucher.usedAt),
+  usedAtUnitName: voucher.usedAtUnitName,
+  purchaseId: voucher.purchaseId,
+  cancelReason: voucher.cancelReason,
+});

@@ -1,0 +1,94 @@
+export {
+  /** The response schema of a member in a list. */
+  foundMemberResponse,
+  /** The response schema of a reset code that staff issue. */
+  issuedCodeResponse,
+  /** The query schema of a search for members. */
+  memberSearch,
+} from './admin-schemas.js';
+export {
+  /** `(connection, value, column = 'id')` → a member's name and balances, or undefined. */
+  findLoyaltyAccount,
+  /** `(connection, {now, limit})` → `[{id}]`, longest overdue first. */
+  listMembersWithExpiryDue,
+  /** `(tx, value, column = 'id')` → a member's balances, locked until commit, or undefined. */
+  lockLoyaltyAccount,
+  /** `(tx, account)`: stores the balances. Only the loyalty module calls it. */
+  saveBalances,
+  /** `(tx, account)`: stores when expiry is next due. Only the loyalty module calls it. */
+  saveNextExpiry,
+} from './balance-repository.js';
+export {
+  /** `(club, member, {currentPassword, password}, address)` → the member's row. */
+  changePassword,
+} from './change-password.js';
+export {
+  /** `(club, member, unitId)` → the member's row. */
+  chooseHomeUnit,
+} from './choose-home-unit.js';
+export {
+  /** `(club, member, edits, address)` → the member's row. */
+  editProfile,
+} from './edit-profile.js';
+export {
+  /** `(tx, club, lockedMember)`: erases the personal data, and ends every sign-in. */
+  eraseMember,
+} from './erase-member.js';
+export {
+  /** `(club, id)` → the member's row, or throws 404. */
+  getMember,
+  /** `(club, id)` → `{code, expiresAt}`, with which the member resets their password. */
+  issueCodeToMember,
+  /** `(club, id)` → the member's row, without its tax ID. */
+  releaseTaxId,
+} from './help-member.js';
+export {
+  /** `(text)` → whether it is twelve digits with the right check digit. */
+  isMemberNumber,
+} from './member-number.js';
+export {
+  /** `(row, homeUnit)` → the member, as `memberResponse`. */
+  presentMember,
+} from './present.js';
+export {
+  /** `(club, details, address)` → the new member's row. */
+  register,
+} from './register.js';
+export {
+  /** `(tx, now)`: deletes the reset codes that have run out. */
+  deleteLapsedResetCodes,
+} from './repository.js';
+export {
+  /** `(club, email, address)` → `{delivery}`, and mails a code if the club sends mail. */
+  requestResetCode,
+  /** `(club, {email, code, password}, address)` → the member's row. */
+  resetPassword,
+} from './reset-password.js';
+export {
+  /** The response schema of a member. */
+  memberResponse,
+  /** The response schema of asking for a reset code. */
+  resetCodeResponse,
+  /** The response schema of a token with its member. */
+  signedInResponse,
+} from './schemas.js';
+export {
+  /** `(club, {q, cursor, limit})` → a page of `foundMemberResponse`. */
+  searchMembers,
+} from './search-members.js';
+export {
+  /** `(connection)` → the number of members who are not deleted. */
+  countMembers,
+} from './search-repository.js';
+export {
+  /** The event, with `{memberId}`, of a member's tokens ceasing to work. */
+  SIGN_INS_ENDED,
+  /** `(club, token)` → the member's row, or null. */
+  findMemberByToken,
+  /**
+   * `(tx, member)` → the member's row, locked until commit. Throws 401 if the sign-in has ended.
+   */
+  lockSignedIn,
+  /** `(club, {email, password}, address)` → the member's row, or throws 401. */
+  signIn,
+} from './sign-in.js';

@@ -1,0 +1,56 @@
+import { recordAdded, recordChanged } from '#modules/change-log';
+import { forAdmin, forMember } from '#platform/http/access';
+import { idParams, pageResponse } from '#platform/http/paging';
+import { newPartner, partnerChanges } from '#shared/schemas/partner';
+import { createPartner, editPartner, getPartner, getPartners } from './partners.js';
+import { partnerPage, partnerResponse, partnerSearch } from './schemas.js';
+
+const one = { params: idParams, response: { 200: partnerResponse } };
+const many = { response: { 200: pageResponse(partnerResponse) } };
+
+export function partnerRoutes(api, club) {
+  api.get(
+    '/partners',
+    forMember({ summary: 'Active partners, by name', querystring: partnerPage, ...many }),
+    ({ query }) => getPartners(club, { ...query, active: true }),
+  );
+
+  api.get('/partners/:id', forMember({ summary: 'An active partner', ...one }), ({ params }) =>
+    getPartner(club, params.id),
+  );
+
+  api.get(
+    '/admin/partners',
+    forAdmin({ summary: 'Search every partner by name', querystring: partnerSearch, ...many }),
+    ({ query }) => getPartners(club, query),
+  );
+
+  api.get('/admin/partners/:id', forAdmin({ summary: 'One partner', ...one }), ({ params }) =>
+    getPartner(club, params.id, { inactiveToo: true }),
+  );
+
+  api.post(
+    '/admin/partners',
+    forAdmin({
+      summary: 'Add a partner',
+      change: recordAdded('partners', 'partner'),
+      body: newPartner,
+      response: { 201: partnerResponse },
+    }),
+    async ({ body }, reply) => {
+      const partner = await createPartner(club, body);
+      return reply.code(201).send(partner);
+    },
+  );
+
+  api.patch(
+    '/admin/partners/:id',
+    forAdmin({
+      summary: 'Change a partner',
+      change: recordChanged('partners', 'partner'),
+      body: partnerChanges,
+      ...one,
+    }),
+    ({ params, body }) => editPartner(club, params.id, body),
+  );
+}

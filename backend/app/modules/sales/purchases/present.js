@@ -1,0 +1,77 @@
+import { toInstant } from '#platform/http/responses';
+import { toDecimal } from '#shared/money';
+
+const presentLine = (line) => ({
+  productId: line.productId,
+  sku: line.sku,
+  name: line.name,
+  qty: line.qty,
+  unitPrice: toDecimal(line.unitPrice),
+  requiresPrescription: line.requiresPrescription,
+});
+
+export const presentFigures = (sale) => ({
+  subtotal: toDecimal(sale.subtotal),
+  discount: toDecimal(sale.discount),
+  discountLost: toDecimal(sale.discountLost),
+  cashbackUsed: toDecimal(sale.cashbackUsed),
+  total: toDecimal(sale.total),
+  pointsEarned: sale.pointsEarned,
+  cashbackEarned: toDecimal(sale.cashbackEarned),
+});
+
+/** Only what never changes, so that a till's retry gets the first response. */
+export const presentSale = (sale) => ({
+  id: sale.id,
+  memberId: sale.memberId,
+  unitId: sale.unitId,
+  receiptId: sale.receiptId,
+  date: toInstant(sale.soldAt),
+  items: sale.lines.map(presentLine),
+  voucherIds: sale.voucherIds,
+  ...presentFigures(sale),
+});
+
+export const presentReturnFigures = (record) => ({
+  refund: toDecimal(record.refund),
+  pointsReversed: record.pointsReversed,
+  cashbackReversed: toDecimal(record.cashbackReversed),
+  cashbackRestored: toDecimal(record.cashbackRestored),
+});
+
+const UNNAMED = { productId: null, sku: null, name: 'Prescription item' };
+
+// Anyone can register with someone else's tax ID, and must not learn that person's medicines.
+const linesForMember = ({ lines, byTaxIdAlone }) =>
+  lines.map((line) => (byTaxIdAlone && line.requiresPrescription ? { ...line, ...UNNAMED } : line));
+
+export const presentPurchase = (sale) => ({
+  ...presentSale({ ...sale, lines: linesForMember(sale) }),
+  unitName: sale.unitName,
+  returned: ['part', 'whole'][sale.whole] ?? 'none',
+});
+
+export function presentPurchaseDetail({ sale, vouchers, returns }) {
+  const names = linesForMember(sale).map(({ name }) => name);
+  return {
+    ...presentPurchase(sale),
+    vouchers: sale.voucherIds.map((id) => {
+      const { title, source, kind, value, amountUsed } = vouchers.find((each) => each.id === id);
+      return {
+        id,
+        title,
+        source,
+        kind,
+        value: toDecimal(value),
+        amountUsed: toDecimal(amountUsed),
+      };
+    }),
+    returns: returns.map((record) => ({
+      id: record.id,
+      date: toInstant(record.createdAt),
+      unitName: record.unitName,
+      items: record.lines.map(({ line, qty }) => ({ name: names[line], qty })),
+      ...presentReturnFigures(record),
+    })),
+  };
+}

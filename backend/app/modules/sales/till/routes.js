@@ -1,0 +1,62 @@
+import { forTill } from '#platform/http/access';
+import { presentFigures, presentReturnFigures, presentSale } from '../purchases/present.js';
+import { returnResponse, saleResponse } from '../purchases/schemas.js';
+import { checkVoucher } from './check-voucher.js';
+import { presentVoucherCheck } from './present.js';
+import { quote } from './quote.js';
+import { recordPurchase } from './record-purchase.js';
+import { recordReturn } from './record-return.js';
+import * as schemas from './schemas.js';
+
+export function tillRoutes(api, club) {
+  api.post(
+    '/till/voucher-checks',
+    forTill({
+      summary: 'Look a voucher code up. Changes nothing.',
+      body: schemas.voucherCheck,
+      response: { 200: schemas.voucherCheckResponse },
+    }),
+    async ({ till, body }) => presentVoucherCheck(await checkVoucher(club, till, body.code)),
+  );
+
+  api.post(
+    '/till/quotes',
+    forTill({
+      summary: 'What a basket would cost and earn. Changes nothing.',
+      body: schemas.basket,
+      response: { 200: schemas.quoteResponse },
+    }),
+    async ({ till, body }) => {
+      const { figures, firstName } = await quote(club, till, body);
+      return { ...presentFigures(figures), firstName };
+    },
+  );
+
+  api.post(
+    '/till/purchases',
+    forTill({
+      summary: 'Record a sale and use its vouchers. Sending it again gives the same response.',
+      body: schemas.purchaseRequest,
+      response: { 201: saleResponse },
+    }),
+    async ({ till, body }, reply) => {
+      const sale = await recordPurchase(club, till, body);
+      reply.code(201);
+      return presentSale(sale);
+    },
+  );
+
+  api.post(
+    '/till/returns',
+    forTill({
+      summary: 'Take back some or all of a sale. Sending it again gives the same response.',
+      body: schemas.returnRequest,
+      response: { 201: returnResponse },
+    }),
+    async ({ till, body }, reply) => {
+      const record = await recordReturn(club, till, body);
+      reply.code(201);
+      return presentReturnFigures(record);
+    },
+  );
+}

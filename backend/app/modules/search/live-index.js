@@ -1,0 +1,70 @@
+import { setImmediate as yieldToEventLoop, setTimeout } from 'node:timers/promises';
+import { CATALOGUE_REVISION, listChangedProducts } from '#modules/catalogue';
+import { readRevision } from '#platform/database/revisions';
+import { perClub } from '#platform/per-club';
+import { ProductIndex } from './index/product-index.js';
+
+// About ten milliseconds of work, after which waiting requests are served.
+const ROWS_PER_BATCH = 500;
+// An edit is in by then, so its author sees it at once. An import is not waited for.
+const WAIT_FOR_CHANGE_MS = 100;
+
+const emptyIndex = () => ({ index: new ProductIndex(), position: { revision: -1, number: 0 } });
+
+/** Keeps a `ProductIndex` in step with the database, whichever process changed it. */
+function createLiveIndex({ db, log }) {
+  let current = emptyIndex();
+  let loadedRevision = -1;
+  let catchingUp = null;
+  let briefWait = null;
+
+  async function catchUp(revision) {
+    const next = current.index.isWasteful ? emptyIndex() : current;
+    for (;;) {
+      const rows = await listChangedProducts(db.read, next.position, ROWS_PER_BATCH);
+      if (rows.length > 0) {
+        next.index.stage(rows);
+        next.position = { revision: rows.at(-1).revision, number: rows.at(-1).number };
+      }
+      if (rows.length < ROWS_PER_BATCH) break;
+      await yieldToEventLoop();
+    }
+    next.index.publish();
+    current = next;
+    loadedRevision = revision;
+  }
+
+  function startCatchingUp(revision) {
+    if (catchingUp) return;
+    catchingUp = catchUp(revision).finally(() => (catchingUp = null));
+    briefWait = Promise.race([
+      catchingUp.then(
+        () => true,
+        (err) => log.warn({ err }, 'Could not update the search index'),
+      ),
+      setTimeout(WAIT_FOR_CHANGE_MS, false, { ref: false }),
+    ]);
+  }
+
+  const storedRevision = () => readRevision(db.read, CATALOGUE_REVISION);
+
+  return {
+    /** The index, with the latest edits unless they would keep the caller waiting. */
+    async get(knownRevision) {
+      const revision = knownRevision ?? (await storedRevision());
+      while (revision > loadedRevision) {
+        startCatchingUp(revision);
+        if (!(await briefWait)) break;
+      }
+      return current.index;
+    },
+
+    async refresh() {
+      const revision = await storedRevision();
+      if (revision > loadedRevision) startCatchingUp(revision);
+      await catchingUp;
+    },
+  };
+}
+
+export const searchIndexOf = perClub(createLiveIndex);

@@ -1,0 +1,50 @@
+import { atUnitQuery } from '#modules/stock';
+import { forMember } from '#platform/http/access';
+import { idParams } from '#platform/http/paging';
+import { getProductDetail } from './product-detail.js';
+import {
+  categoriesResponse,
+  productDetailResponse,
+  searchQuery,
+  searchResponse,
+} from './schemas.js';
+import { listCategories, searchProducts } from './search-products.js';
+
+export function searchRoutes(api, club) {
+  api.get(
+    '/products',
+    forMember({
+      summary: 'Search or browse the products on sale, best match first',
+      querystring: searchQuery,
+      response: { 200: searchResponse },
+    }),
+    async ({ query, member }, reply) => {
+      const json = await searchProducts(club, {
+        ...query,
+        unitId: query.unitId || member.homeUnitId,
+      });
+      return reply.type('application/json; charset=utf-8').send(json);
+    },
+  );
+
+  api.get(
+    '/categories',
+    forMember({
+      summary: 'Every category that has a product on sale, largest first',
+      response: { 200: categoriesResponse },
+    }),
+    () => listCategories(club),
+  );
+
+  api.get(
+    '/products/:id',
+    forMember({
+      summary: 'One product, with its stock at every active unit',
+      params: idParams,
+      querystring: atUnitQuery,
+      response: { 200: productDetailResponse },
+    }),
+    ({ params, query, member }) =>
+      getProductDetail(club, params.id, query.unitId || member.homeUnitId),
+  );
+}

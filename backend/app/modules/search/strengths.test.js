@@ -1,0 +1,149 @@
+import { describe, expect, test } from 'vitest';
+import { strengthLabel, tokenize } from '#modules/catalogue';
+import { indexOf, search } from '#testing/search-index';
+
+function matchOf(product, query) {
+  const { names, match } = search(indexOf([product]), query);
+  return names.length > 0 ? match : 'nothing';
+}
+
+test.each([
+  ['500mg', '500 mg'],
+  ['500 mg', '0.5 g'],
+  ['0.5GM', '500mg'],
+  ['500 mg', '.5 g'],
+  ['2,5 mg', '2.5mg'],
+  ['2.50 mg', '2,5mg'],
+  ['20,000 UNITS', '20000 iu'],
+  ['200 000 U.I.', '200,000 units'],
+  ['2 500 UI', '2500 iu'],
+  ['0,125 mg', '125 mcg'],
+  ['75 microgrammes', '75 µg'],
+  ['4.1 mcg', '0.0041 mg'],
+  ['1 POUR CENT', '1%'],
+  ['250 mg/5 ml', '250mg'],
+  ['EQ 250MG BASE/5ML', '250 mg / 5 ml'],
+  ['500 mg', '500'],
+  ['500 mg', '500 m'],
+])('%s is %s', (written, typed) => {
+  expect(matchOf(`Drug ${written}`, `drug ${typed}`)).toBe('exact');
+});
+
+test.each([
+  ['500 mg', '50 mg'],
+  ['500 mg', '50'],
+  ['50 mg', '500 mg'],
+  ['500 mg', '501 mg'],
+  ['500 mg', '500 mcg'],
+  ['2.5 mg', '5 mg'],
+  ['2,5 mg', '25 mg'],
+  ['.5 mg', '5 mg'],
+  ['20,000 UNITS', '20 units'],
+  ['0,125 mg', '125 mg'],
+  ['1 500 mg', '500 mg'],
+  ['250 mg/5 ml', '250 mg/ml'],
+  ['100MG/50ML (2MG/ML)', '100 mg/ml'],
+])('%s is not %s', (written, typed) => {
+  expect(matchOf(`Drug ${written}`, `drug ${typed}`)).toBe('other_strength');
+});
+
+test('two numbers side by side stay two', () => {
+  expect(matchOf('Omega 3 500 mg', 'omega 500 mg')).toBe('exact');
+  expect(matchOf('Mixtard 30 100 UI/ml', 'mixtard 100 iu')).toBe('exact');
+  expect(matchOf('Vitamin D3 400 IU', 'vitamin 400 iu')).toBe('exact');
+});
+
+describe('other strengths', () => {
+  const index = indexOf(['Amoxicillin 250 mg', 'Amoxicillin 500 mg', 'Sertraline 50 mg']);
+
+  test('are offered only when the strength is missing', () => {
+    expect(search(index, 'amoxicillin 500mg').names).toEqual(['Amoxicillin 500 mg']);
+    expect(search(index, 'amoxicillin 50 mg')).toEqual({
+      names: ['Amoxicillin 250 mg', 'Amoxicillin 500 mg'],
+      match: 'other_strength',
+      missingStrength: '50 mg',
+    });
+  });
+
+  test('win over a correction, which is still stated', () => {
+    expect(search(index, 'amoxicilin 50 mg')).toMatchObject({
+      match: 'other_strength',
+      searchedFor: 'amoxicillin 50 mg',
+    });
+  });
+
+  test('need a drug', () => expect(search(index, '75 mg').names).toEqual([]));
+});
+
+test('a description lends neither a strength nor a drug', () => {
+  const product = {
+    name: 'Paracetamol 500 mg',
+    description: 'At most 4000 mg a day. Can be taken with ibuprofen.',
+  };
+  expect(matchOf(product, 'paracetamol 4000 mg')).toBe('other_strength');
+  expect(matchOf(product, 'ibuprofen 500 mg')).toBe('nothing');
+  expect(matchOf({ name: 'Calmex', description: '25 mg tablets' }, 'calmex 25 mg')).toBe('exact');
+});
+
+describe.each([
+  ['Amlodipine/Valsartan 5 mg/80 mg', 'Valsartan; Amlodipine besylate'],
+  ['Amlodipine/Valsartan 5/80 mg', ''],
+  ['Amlodipine Valsartan Acme 5 mg/80 mg', ''],
+  ['Amlodipine and valsartan 5 mg / 80 mg', 'Amlodipine, valsartan'],
+  ['Amlodipine 5 mg + valsartan 80 mg', ''],
+  ['Amlodipine 5 mg with valsartan 80 mg', 'Amlodipine'],
+  ['Exforge (valsartan 80 mg, amlodipine 5 mg)', 'Amlodipine + Valsartan'],
+  ['Exforge tablets', 'Amlodipine 5 mg; Valsartan 80 mg'],
+  ['EXFORGE EQ 5MG BASE;80MG TABLET', 'AMLODIPINE BESYLATE; VALSARTAN'],
+  ['VALSARTAN AND AMLODIPINE 5MG;80MG TABLET', 'AMLODIPINE BESYLATE; VALSARTAN'],
+])('in "%s" of "%s"', (name, activeIngredient) => {
+  test.each([
+    ['valsartan 80 mg', 'exact'],
+    ['5 mg amlodipine', 'exact'],
+    ['amlodipine 5 mg valsartan 80 mg', 'exact'],
+    ['amlodipine/valsartan 5/80 mg', 'exact'],
+    ['valsartan 5 mg', 'other_strength'],
+    ['valsar 5', 'other_strength'],
+    ['amlodipin 80 mg', 'other_strength'],
+    ['amlodipine 80 mg valsartan 5 mg', 'other_strength'],
+  ])('%s is %s', (query, match) => expect(matchOf({ name, activeIngredient }, query)).toBe(match));
+});
+
+test.each([
+  ['Exforge 5 mg/80 mg', 'Valsartan; Amlodipine', 'valsartan 5 mg', 'other_strength'],
+  ['Exforge 5 mg/80 mg', 'Valsartan; Amlodipine', 'valsartan 80 mg', 'other_strength'],
+  ['Exforge 5 mg/80 mg', 'Valsartan; Amlodipine', 'exforge 80 mg', 'exact'],
+  ['Exforge 5 mg/80 mg', 'Valsartan; Amlodipine', 'amlodipine valsartan 80 mg', 'exact'],
+  ['NORCO 325MG;5MG', 'ACETAMINOPHEN; HYDROCODONE', 'hydrocodone 5/325', 'exact'],
+  ['NORCO 325MG;5MG', 'ACETAMINOPHEN; HYDROCODONE', 'hydrocodone 325/5', 'other_strength'],
+  ['Calmex with codeine 300 mg', 'Paracetamol; Codeine', 'codeine 300 mg', 'other_strength'],
+  ['Paracetamol and codeine 500 mg', 'Paracetamol; Codeine', 'codeine 500 mg', 'other_strength'],
+  ['Paracetamol 500 mg with caffeine', 'Paracetamol; Caffeine', 'paracetamol 500 mg', 'exact'],
+  ['Paracetamol 500 mg with caffeine', 'Paracetamol; Caffeine', 'caffeine 500mg', 'other_strength'],
+  ['Co-codamol 30/500', 'Codeine; Paracetamol', 'codeine 500', 'other_strength'],
+  ['Calcium and vitamin D3 500 mg/400 IU', 'Calcium; Colecalciferol', 'd3 400 iu', 'exact'],
+  [
+    'Calcium and vitamin D3 500 mg/400 IU',
+    'Calcium; Colecalciferol',
+    'd3 500 mg',
+    'other_strength',
+  ],
+  ['Zelvorin/Tolmarin 5 mg/80 mg', '', 'tolmarin 5 mg', 'other_strength'],
+  ['Zelvorin 5 mg/Tolmarin 80 mg', '', 'tolmarin 5 mg', 'other_strength'],
+  ['Zelvorin 5 mg/Tolmarin Sodium 80 mg', '', 'zelvorin 80 mg', 'other_strength'],
+  ['Janumet 50MG/500MG;50MG/1000MG', 'Metformin; Sitagliptin', 'metformin 50 mg', 'other_strength'],
+  ['Premarin 0.3 mg', 'Estrogens, conjugated', 'estrogens 0.3 mg', 'exact'],
+])('in "%s" of "%s", %s is %s', (name, activeIngredient, query, match) => {
+  expect(matchOf({ name, activeIngredient }, query)).toBe(match);
+});
+
+test.each([
+  ['AMOXICILLINE/ACIDE CLAVULANIQUE 500 mg/62,5 mg ADULTES (rapport : 8/1)', '500 mg/62,5 mg'],
+  ['CADUET EQ 10MG BASE;EQ 80MG BASE TABLET', '10MG BASE;EQ 80MG BASE'],
+  ['Ibuprofen 5% gel, 50 g', '5%'],
+  ['Paracetamol 120 mg/5 ml suspension, 100 ml', '120 mg/5 ml'],
+  ['Co-codamol 30/500 tablets', '30/500'],
+  ['Plasters, 40 pack', null],
+])('the strength of "%s" is %s', (name, label) => {
+  expect(strengthLabel(tokenize(name))).toBe(label);
+});

@@ -1,0 +1,48 @@
+export {
+  /** The importer of stock files, for `runImport`. */
+  stockImporter,
+} from './importer.js';
+export {
+  /** `(packed)` → the level of a packed stock record. */
+  levelIn,
+  /** `(packed)` → the instant of a packed stock record. */
+  momentIn,
+  /** `(record, since)` → its level, or `unknown` if it is older than `since`. */
+  shownLevel,
+  /** `(record, since)` → the record, as `availabilityResponse`. */
+  toAvailability,
+  /** `(now, settings)` → the instant before which a level reads as unknown. */
+  trustedSince,
+} from './levels.js';
+export {
+  /** `(club, ids, unitId)` → those on sale, in order, as `foundProductResponse`. */
+  getProducts,
+  /** `(club, rows, unitId)` → the products, as `foundProductResponse`. */
+  withAvailability,
+} from './product-availability.js';
+export {
+  /** `(connection, unitId)` → the number and revisions of the unit's stock, or throws 404. */
+  requireShelf,
+  /** `(club, product)` → `[{unitId, level, updatedAt}]` for every active unit. */
+  stockAtEveryUnit,
+} from './read-stock.js';
+export {
+  /** `(api, club)`: adds the stock routes. */
+  stockRoutes,
+} from './routes.js';
+export {
+  /** The query schema of an optional `unitId`. */
+  atUnitQuery,
+  /** The response schema of a stock level with its date. */
+  availabilityResponse,
+  /** The response schema of a product with its availability. */
+  foundProductResponse,
+} from './schemas.js';
+export {
+  /** `(club)` → its stock in memory: `asOf(shelf)` reads a unit's, and `warm()` loads them all. */
+  shelfCacheOf,
+} from './shelf-cache.js';
+export {
+  /** `(club, unitId, items)` → `{updated, unknownSkus}`. */
+  updateStock,
+} from './update-stock.js';

@@ -1,0 +1,65 @@
+import { forAdmin, forTill } from '#platform/http/access';
+import { pageResponse } from '#platform/http/paging';
+import { listStockOfUnit } from './read-stock.js';
+import {
+  adminStockUpdate,
+  MAX_STOCK_ITEMS,
+  stockLineResponse,
+  stockListQuery,
+  stockUpdate,
+  stockUpdateResponse,
+} from './schemas.js';
+import { updateStock } from './update-stock.js';
+
+const bodyLimit = MAX_STOCK_ITEMS * 256;
+
+const MAX_ITEMS_LOGGED = 20;
+
+const describeStockChange = ({ body, result }) => ({
+  recordId: body.unitId,
+  details: {
+    updated: result.updated,
+    items: body.items
+      .slice(0, MAX_ITEMS_LOGGED)
+      .map(({ sku, level, quantity }) => `${sku}: ${level ?? quantity}`),
+  },
+});
+
+export function stockRoutes(api, club) {
+  api.put(
+    '/till/stock',
+    forTill(
+      {
+        summary: "Report the unit's stock. An older update never overwrites a newer one.",
+        body: stockUpdate,
+        response: { 200: stockUpdateResponse },
+      },
+      { bodyLimit },
+    ),
+    ({ till, body }) => updateStock(club, till.unitId, body.items),
+  );
+
+  api.put(
+    '/admin/stock',
+    forAdmin(
+      {
+        summary: "Set a unit's stock, as its till would",
+        change: { resource: 'stock', action: 'Set stock', describe: describeStockChange },
+        body: adminStockUpdate,
+        response: { 200: stockUpdateResponse },
+      },
+      { bodyLimit },
+    ),
+    ({ body }) => updateStock(club, body.unitId, body.items),
+  );
+
+  api.get(
+    '/admin/stock',
+    forAdmin({
+      summary: "Search a unit's stock. Products that it never reported are listed as unknown.",
+      querystring: stockListQuery,
+      response: { 200: pageResponse(stockLineResponse) },
+    }),
+    ({ query }) => listStockOfUnit(club, query),
+  );
+}

@@ -1,0 +1,186 @@
+import { afterEach, expect, test } from 'vitest';
+import { runImport } from '#platform/imports/run-import';
+import { describeOnEachDatabase } from '#testing/each-database';
+import { openBatchWriter } from './batch-writer.js';
+import { stockImporter } from './importer.js';
+
+const HOUR_MS = 3_600_000;
+
+describeOnEachDatabase('stock', (club) => {
+  afterEach(() => club.clock.reset());
+  const hoursAgo = (hours) => new Date(club.clock.now() - hours * HOUR_MS).toISOString();
+  const importRows = (lines, options) =>
+    runImport(stockImporter, club.club, { file: Buffer.from(lines.join('\n')), ...options });
+
+  async function openShop() {
+    const [unit, product] = await Promise.all([club.addUnit(), club.addProduct()]);
+    const [member, till] = await Promise.all([club.addMember({ unit }), club.addTill(unit)]);
+    const { sku } = product;
+    const report = (...items) =>
+      till.put('/till/stock', { items: items.map((item) => ({ sku, ...item })) });
+
+    /** The product's availability, once search, its page and the back-office agree on it. */
+    async function shown() {
+      const [{ availability }] = (await member.get(`/products?q=${sku}`)).items;
+      const detail = await member.get(`/products/${product.id}`);
+      const { items } = await club.admin.get(`/admin/stock?unitId=${unit.id}&q=${sku}`);
+      expect(detail.availability).toEqual(availability);
+      expect(detail.stock.filter(({ unitId }) => unitId === unit.id)).toMatchObject([availability]);
+      expect(items).toMatchObject([availability]);
+      return availability;
+    }
+    const level = async () => (await shown()).level;
+    return { unit, product, sku, member, till, report, shown, level };
+  }
+
+  test('no record is unknown, and a quantity gives a level', async () => {
+    const { report, shown, level } = await openShop();
+    expect(await shown()).toEqual({ level: 'unknown', updatedAt: null });
+    for (const [quantity, expected] of [
+      [6, 'in_stock'],
+      [5, 'low'],
+      [0, 'out'],
+      [1, 'low'],
+      [-2, 'out'],
+    ]) {
+      await report({ quantity });
+      expect(await level()).toBe(expected);
+    }
+  });
+
+  test('an older update never overwrites a newer one, in one call or two', async () => {
+    const { report, shown } = await openShop();
+    const updatedAt = hoursAgo(1);
+    await report({ level: 'low', updatedAt }, { level: 'out', updatedAt: hoursAgo(2) });
+    expect(await report({ level: 'out', updatedAt: hoursAgo(3) })).toEqual({
+      updated: 0,
+      unknownSkus: [],
+    });
+    expect(await shown()).toEqual({ level: 'low', updatedAt });
+  });
+
+  test('a future date or a missing level refuses the whole call', async () => {
+    const { sku, till, level } = await openShop();
+    for (const bad of [{ level: 'out', updatedAt: hoursAgo(-1) }, {}, { level: 'unknown' }]) {
+      const items = [
+        { sku, quantity: 9 },
+        { sku, ...bad },
+      ];
+      const { status, body } = await till.call('PUT', '/till/stock', { items });
+      expect(status).toBe(400);
+      expect(Object.keys(body.error.fields)[0]).toMatch(/^items\.1/);
+    }
+    expect(await level()).toBe('unknown');
+  });
+
+  test('after seven days a level is unknown, and no longer counts as in stock', async () => {
+    const { sku, member, report, shown, level } = await openShop();
+    const updatedAt = hoursAgo(7 * 24 - 1);
+    await report({ quantity: 9, updatedAt });
+    expect(await level()).toBe('in_stock');
+    club.clock.advance(2 * HOUR_MS);
+    expect(await shown()).toEqual({ level: 'unknown', updatedAt });
+    expect((await member.get(`/products?q=${sku}&inStock=true`)).items).toEqual([]);
+  });
+
+  test('a till takes 10,000 items, names unknown SKUs, and touches only its own unit', async () => {
+    const [{ sku, till, product, member, unit }, other] = [await openShop(), await club.addUnit()];
+    const unknown = Array.from({ length: 9999 }, (_, at) => `none-${at}`);
+    const items = [sku, ...unknown].map((code) => ({
+      sku: code,
+      quantity: 9,
+      updatedAt: hoursAgo(1),
+    }));
+    expect(await till.put('/till/stock', { items })).toEqual({ updated: 1, unknownSkus: unknown });
+    const { stock } = await member.get(`/products/${product.id}`);
+    expect(stock.filter(({ level }) => level !== 'unknown')).toMatchObject([{ unitId: unit.id }]);
+    expect(stock).toContainEqual({ unitId: other.id, level: 'unknown', updatedAt: null });
+    const tooMany = await till.call('PUT', '/till/stock', { items: [...items, items[0]] });
+    expect(tooMany.status).toBe(400);
+  });
+
+  test('an administrator sets stock as a till would', async () => {
+    const { unit, sku, level } = await openShop();
+    const items = [{ sku, level: 'low' }];
+    await club.admin.put('/admin/stock', { unitId: unit.id, items });
+    expect(await level()).toBe('low');
+    expect((await club.admin.call('PUT', '/admin/stock', { unitId: 'x', items })).status).toBe(404);
+  });
+
+  test('an import with bad rows names them and changes nothing, unless told to skip', async () => {
+    const { unit, sku, level } = await openShop();
+    const lines = [
+      'Unit;SKU;Quantity;Level;Updated at',
+      `${unit.code};${sku};;In stock;`,
+      `NOWHERE;${sku};1;;`,
+      `${unit.code};none;1;;`,
+      `${unit.code};${sku};;;`,
+      `${unit.code};${sku};1;;${hoursAgo(-1)}`,
+    ];
+    const { applied, problems } = await importRows(lines);
+    expect(applied).toBe(false);
+    expect(problems.map(({ line, column }) => `${line} ${column}`)).toEqual([
+      '3 unit',
+      '4 sku',
+      '5 quantity',
+      '6 updatedAt',
+    ]);
+    expect(await importRows(lines.slice(0, 2), { dryRun: true })).toMatchObject({ added: 1 });
+    expect(await level()).toBe('unknown');
+    await importRows(lines, { skipInvalid: true });
+    expect(await level()).toBe('in_stock');
+  });
+
+  test('imports and tills take turns, the newest wins, and one row is kept', async () => {
+    const { unit, sku, report, level } = await openShop();
+    const importLevel = (value, updatedAt) =>
+      importRows(['unit,sku,level,updatedAt', `${unit.code},${sku},${value},${updatedAt}`]);
+    const moment = hoursAgo(2);
+    await report({ level: 'out', updatedAt: moment });
+    expect(await importLevel('low', hoursAgo(3))).toMatchObject({ unchanged: 1 });
+    expect(await level()).toBe('out');
+    expect(await importLevel('low', moment)).toMatchObject({ changed: 1 });
+    expect(await level()).toBe('low');
+    await report({ level: 'in_stock', updatedAt: moment });
+    expect(await level()).toBe('in_stock');
+    await importLevel('low', hoursAgo(1));
+    await importLevel('out', hoursAgo(0));
+    expect(await level()).toBe('out');
+    expect(await storedRows(unit)).toHaveLength(1);
+  });
+
+  const storedRows = (unit) =>
+    club.club.db.read
+      .selectFrom('stock')
+      .innerJoin('shelves', 'shelves.number', 'stock.shelf')
+      .selectAll('stock')
+      .where('unitId', '=', unit.id)
+      .execute();
+
+  async function startImport({ unit, report }, level) {
+    await report({ level: 'low', updatedAt: hoursAgo(2) });
+    const [{ product }] = await storedRows(unit);
+    const writer = await openBatchWriter(club.club);
+    const records = [{ product, level, updatedAt: club.clock.now() - HOUR_MS }];
+    await writer.write(unit.id, records, { replacesRows: true });
+    return writer;
+  }
+
+  test("an import is unseen until it is whole, and does not undo a till's newer word", async () => {
+    const shop = await openShop();
+    const writer = await startImport(shop, 'in_stock');
+    expect(await shop.level()).toBe('low');
+    await shop.report({ level: 'out' });
+    await writer.publish();
+    expect(await shop.level()).toBe('out');
+  });
+
+  test('what a crashed import left is cleared by a later one', async () => {
+    const shop = await openShop();
+    await startImport(shop, 'in_stock');
+    expect(await storedRows(shop.unit)).toHaveLength(2);
+    club.clock.advance(25 * HOUR_MS);
+    await (await openBatchWriter(club.club)).close();
+    expect(await storedRows(shop.unit)).toMatchObject([{ level: 'low' }]);
+  });
+});

@@ -1,0 +1,59 @@
+import { recordAdded } from '#modules/change-log';
+import { forAdmin, forMember } from '#platform/http/access';
+import { idParams, pageResponse } from '#platform/http/paging';
+import { noContent } from '#platform/http/responses';
+import { createUnit } from './create-unit.js';
+import { getUnitDirectory, searchUnits } from './directory.js';
+import { getUnitForAdmin } from './get-unit.js';
+import { presentUnitToAdmin } from './present.js';
+import { adminUnitResponse, newUnit, unitResponse, unitSearch } from './schemas.js';
+
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/;
+
+export function unitRoutes(api, club) {
+  api.get(
+    '/units',
+    forMember({
+      summary: 'Every active unit, alphabetically. Send the ETag as If-None-Match to get a 304.',
+      response: { 200: pageResponse(unitResponse), 304: noContent },
+    }),
+    async ({ headers }, reply) => {
+      const { json, gzipped, etag } = await getUnitDirectory(club);
+      reply.header('etag', etag).header('vary', 'accept-encoding');
+      if (headers['if-none-match']?.includes(etag.replace('W/', ''))) return reply.code(304).send();
+      reply.type('application/json; charset=utf-8');
+      if (!ACCEPTS_GZIP.test(headers['accept-encoding'])) return reply.send(json);
+      return reply.header('content-encoding', 'gzip').send(gzipped);
+    },
+  );
+
+  api.get(
+    '/admin/units',
+    forAdmin({
+      summary: 'Search the units, closed ones too, by name, address, city or code',
+      querystring: unitSearch,
+      response: { 200: pageResponse(adminUnitResponse) },
+    }),
+    ({ query }) => searchUnits(club, query),
+  );
+
+  api.get(
+    '/admin/units/:id',
+    forAdmin({ summary: 'One unit', params: idParams, response: { 200: adminUnitResponse } }),
+    ({ params }) => getUnitForAdmin(club, params.id),
+  );
+
+  api.post(
+    '/admin/units',
+    forAdmin({
+      summary: 'Add a unit',
+      change: recordAdded('units', 'unit'),
+      body: newUnit,
+      response: { 201: adminUnitResponse },
+    }),
+    async ({ body }, reply) => {
+      const unit = await createUnit(club, body);
+      return reply.code(201).send(presentUnitToAdmin(unit, club.settings));
+    },
+  );
+}

@@ -1,0 +1,42 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { openPostgres } from './postgres.js';
+import { openSqlite } from './sqlite.js';
+
+export const sqliteFileIn = (dataDir) => path.join(dataDir, 'club.sqlite');
+
+function openEngine({ databaseUrl, dataDir, sqliteFile }) {
+  if (databaseUrl) return openPostgres(databaseUrl);
+  if (sqliteFile) return openSqlite(sqliteFile);
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  return openSqlite(sqliteFileIn(dataDir));
+}
+
+/**
+ * One interface over SQLite and PostgreSQL:
+ * - `read` is a Kysely instance for single queries outside a transaction.
+ * - `write(work)` runs `work(tx)` in a transaction, and returns once it is on disk. `work` may wait
+ *   only on its own queries, and may be run again after a deadlock.
+ * - `snapshot(work)` is for reads that must all see one moment, and blocks no writer.
+ */
+export function openDatabase(location) {
+  const { read, snapshot, transact, close } = openEngine(location);
+  return {
+    engine: read.engine,
+    read,
+    snapshot,
+    close,
+    async write(work) {
+      const { result, listeners } = await transact(work);
+      for (const listener of listeners) listener();
+      return result;
+    },
+  };
+}
+
+export const isDiskFull = (error) => /^(SQLITE_FULL|SQLITE_IOERR|53100)/.test(error.code);
+
+export const CLUB_MOVED = 'this club has moved to PostgreSQL';
+
+export const isDatabaseAway = (error) =>
+  error.databaseLost || /^SQLITE_BUSY/.test(error.code) || error.message === CLUB_MOVED;

@@ -1,0 +1,90 @@
+import { open as openFile } from 'node:fs/promises';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { ENGINES } from '#testing/databases';
+import { sandboxForTest } from '#testing/scoped';
+import { isDiskFull, openDatabase } from './database.js';
+import { migrate } from './migrate.js';
+import { incrementRevision, readRevision } from './revisions.js';
+
+function open({ env }) {
+  const db = openDatabase({ dataDir: env.DATA_DIR, databaseUrl: env.DATABASE_URL });
+  onTestFinished(() => db.close());
+  return db;
+}
+
+describe.each(ENGINES)('writing (%s)', (engine) => {
+  test('a write that fails takes nothing from those that arrived with it', async () => {
+    const db = open(await sandboxForTest(engine));
+    await migrate(db);
+    const told = [];
+    const outcomes = await Promise.allSettled(
+      ['kept', 'undone', 'also kept'].map((name) =>
+        db.write(async (tx) => {
+          await incrementRevision(tx, name);
+          tx.afterCommit(() => told.push(name));
+          if (name === 'undone') throw new Error('no');
+        }),
+      ),
+    );
+    expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+    expect(told.sort()).toEqual(['also kept', 'kept']);
+    expect(await readRevision(db.read, 'undone')).toBe(0);
+    expect(await readRevision(db.read, 'also kept')).toBe(1);
+  });
+
+  test('two connections that write at once lose nothing', async () => {
+    const sandbox = await sandboxForTest(engine);
+    const both = [open(sandbox), open(sandbox)];
+    await Promise.all(both.map(migrate));
+    await Promise.all(
+      Array.from({ length: 200 }, (_, n) => both[n % 2].write((tx) => incrementRevision(tx, 'n'))),
+    );
+    expect(await readRevision(both[0].read, 'n')).toBe(200);
+  });
+
+  test('a snapshot sees one moment while writes go on', async () => {
+    const db = open(await sandboxForTest(engine));
+    await migrate(db);
+    const seen = await db.snapshot(async (connection) => {
+      const before = await readRevision(connection, 'n');
+      await db.write((tx) => incrementRevision(tx, 'n'));
+      return [before, await readRevision(connection, 'n')];
+    });
+    expect(seen).toEqual([0, 0]);
+  });
+});
+
+describe("SQLite's sync to disk", () => {
+  async function openWithSyncInHand() {
+    const db = open(await sandboxForTest());
+    await migrate(db);
+    const anyFile = await openFile(import.meta.filename);
+    await anyFile.close();
+    const sync = vi.spyOn(Object.getPrototypeOf(anyFile), 'datasync');
+    onTestFinished(() => sync.mockRestore());
+    return { db, sync, write: () => db.write((tx) => incrementRevision(tx, 'n')) };
+  }
+
+  test('holds back every answer until it is done, and holds back no read', async () => {
+    const { db, sync, write } = await openWithSyncInHand();
+    let finish;
+    sync.mockReturnValueOnce(new Promise((resolve) => (finish = resolve)));
+    const responses = [];
+    write().then((response) => responses.push(response));
+    await expect.poll(() => sync.mock.calls).toHaveLength(1);
+    write().then((response) => responses.push(response));
+    await expect.poll(() => sync.mock.settledResults[1]?.type).toBe('fulfilled');
+    expect(await readRevision(db.read, 'other')).toBe(0);
+    expect(responses).toEqual([]);
+
+    finish();
+    await expect.poll(() => responses).toEqual([1, 2]);
+  });
+
+  test('once failed, acknowledges nothing more', async () => {
+    const { sync, write } = await openWithSyncInHand();
+    sync.mockRejectedValueOnce(Object.assign(new Error('I/O error'), { code: 'EIO' }));
+    await expect(write()).rejects.toSatisfy(isDiskFull);
+    await expect(write()).rejects.toSatisfy(isDiskFull);
+  });
+});

@@ -1,0 +1,40 @@
+import { Migrator } from 'kysely';
+import { CommandError } from '#platform/errors';
+import * as club from './migrations/001-club.js';
+import * as units from './migrations/002-units.js';
+import * as accounts from './migrations/003-accounts.js';
+import * as catalogue from './migrations/004-catalogue.js';
+import * as ledger from './migrations/005-ledger.js';
+import * as campaigns from './migrations/006-campaigns.js';
+import * as backOffice from './migrations/007-back-office.js';
+import { advisoryLock } from './statement.js';
+
+const migrations = {
+  '001-club': club,
+  '002-units': units,
+  '003-accounts': accounts,
+  '004-catalogue': catalogue,
+  '005-ledger': ledger,
+  '006-campaigns': campaigns,
+  '007-back-office': backOffice,
+};
+
+/** One transaction under one lock: servers may start together, and a failure changes nothing. */
+export function migrate(db) {
+  return db.write(async (tx) => {
+    await advisoryLock(tx, 'migrations');
+    // The migrator would hand over a plain Kysely instance, which does not know its engine.
+    const bound = Object.entries(migrations).map(([name, { up }]) => [name, { up: () => up(tx) }]);
+    const { error } = await new Migrator({
+      db: tx,
+      disableTransactions: true,
+      provider: { getMigrations: async () => Object.fromEntries(bound) },
+    }).migrateToLatest();
+    if (/previously executed migration .* is missing/.test(error?.message)) {
+      throw new CommandError(
+        'This database was written by a newer version of pharmacy-club. Install that version or a later one. Nothing was changed.',
+      );
+    }
+    if (error) throw error;
+  });
+}

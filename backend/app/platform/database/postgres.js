@@ -1,0 +1,88 @@
+import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
+import pg from 'pg';
+import { Connection } from './connection.js';
+
+const POOL_SIZE = 16;
+const DEADLOCK = '40P01';
+const DEADLOCK_TRIES = 5;
+export const CONNECT_TIMEOUT_MS = 5000;
+
+const engine = {
+  name: 'postgres',
+  dialect: {
+    createAdapter: () => new PostgresAdapter(),
+    createIntrospector: (db) => new PostgresIntrospector(db),
+    createQueryCompiler: () => new PostgresQueryCompiler(),
+  },
+};
+
+// Cents, instants and their sums all fit a JavaScript number, as SQLite gives them.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** Tells a lost database from a refused query: only the second comes as PostgreSQL's own error. */
+function markIfLost(error) {
+  error.databaseLost = !(error instanceof pg.DatabaseError) || /^(08|53|57P|3D)/.test(error.code);
+  throw error;
+}
+
+const clientOver = (pgClient) => ({
+  query: (text, values, name) =>
+    pgClient
+      .query({ text, values, name })
+      .then(({ rows, rowCount }) => ({ rows, changes: rowCount ?? 0 }), markIfLost),
+});
+
+export function openPostgres(connectionString) {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: POOL_SIZE,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  // The query that was using a broken connection reports it, and the pool opens another.
+  pool.on('error', () => {});
+  const connections = new WeakMap();
+  pool.on('connect', (pgClient) => {
+    pgClient.on('error', () => {});
+    connections.set(pgClient, new Connection(engine, clientOver(pgClient)));
+  });
+
+  async function inTransaction(begin, work) {
+    const pgClient = await pool.connect().catch(markIfLost);
+    const tx = connections.get(pgClient);
+    let broken;
+    try {
+      await tx.client.query(begin);
+      const result = await work(tx);
+      const { command } = await pgClient.query('commit').catch(markIfLost);
+      if (command !== 'COMMIT') throw new Error('A transaction went on after a query had failed.');
+      return { result, listeners: tx.takeCommitListeners() };
+    } catch (error) {
+      tx.takeCommitListeners();
+      await pgClient.query('rollback').catch((cause) => (broken = cause));
+      throw error;
+    } finally {
+      pgClient.release(broken);
+    }
+  }
+
+  async function transact(work, triesLeft = DEADLOCK_TRIES) {
+    try {
+      return await inTransaction('begin', work);
+    } catch (error) {
+      if (error.code !== DEADLOCK || triesLeft === 1) throw error;
+      return transact(work, triesLeft - 1);
+    }
+  }
+
+  return {
+    read: new Connection(engine, clientOver(pool)),
+    snapshot: async (work) =>
+      (await inTransaction('begin isolation level repeatable read read only', work)).result,
+    transact,
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,96 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
+
+const WRITE_LOCK_TIMEOUT_MS = 30_000;
+const FULL_GROUP = 64;
+
+/** Waits for another process's write lock on timers, because SQLite's own wait stops Node whole. */
+async function beginWriting({ handle, busyTimeoutMs }) {
+  const giveUpAt = performance.now() + WRITE_LOCK_TIMEOUT_MS;
+  for (;;) {
+    try {
+      return handle.exec('pragma busy_timeout = 0; begin immediate');
+    } catch (error) {
+      if (!error.code?.startsWith('SQLITE_BUSY') || performance.now() > giveUpAt) throw error;
+    } finally {
+      handle.exec(`pragma busy_timeout = ${busyTimeoutMs}`);
+    }
+    await setTimeout(1);
+  }
+}
+
+/**
+ * Group commit: every write that arrived at about the same time runs in its own savepoint,
+ * they share one sync to disk, and none resolves before it.
+ */
+export function createWriter(client, tx, log) {
+  const waiting = [];
+  let draining = null;
+
+  async function runJob(job) {
+    client.query('savepoint job');
+    try {
+      const result = await job.work(tx);
+      const listeners = tx.takeCommitListeners();
+      job.settle = () => job.resolve({ result, listeners });
+    } catch (error) {
+      tx.takeCommitListeners();
+      // A full disk can roll back the whole group, and then everyone must hear of it.
+      if (!client.handle.inTransaction) throw error;
+      client.query('rollback to job');
+      job.settle = () => job.reject(error);
+    }
+    client.query('release job');
+  }
+
+  /** The next group is worked out while the disk takes this one. */
+  async function settleOnceOnDisk(jobs) {
+    try {
+      await log?.sync();
+      for (const job of jobs) job.settle();
+    } catch (error) {
+      for (const job of jobs) job.reject(error);
+    }
+  }
+
+  async function commitGroup() {
+    let jobs;
+    try {
+      log?.assertHealthy();
+      await beginWriting(client);
+      jobs = waiting.splice(0);
+      for (const job of jobs) await runJob(job);
+      client.query('commit');
+      settleOnceOnDisk(jobs);
+    } catch (error) {
+      if (client.handle.inTransaction) client.query('rollback');
+      for (const job of jobs ?? waiting.splice(0)) job.reject(error);
+    }
+  }
+
+  /** Lets the group grow for as long as each turn of the event loop brings it more. */
+  async function gather() {
+    let size;
+    await setImmediate();
+    do {
+      size = waiting.length;
+      await setImmediate();
+    } while (waiting.length > size && waiting.length < FULL_GROUP);
+  }
+
+  async function drain() {
+    while (waiting.length > 0) {
+      await gather();
+      await commitGroup();
+    }
+    draining = null;
+  }
+
+  return {
+    transact: (work) =>
+      new Promise((resolve, reject) => {
+        waiting.push({ work, resolve, reject });
+        draining ??= drain();
+      }),
+    idle: () => draining,
+  };
+}

@@ -1,0 +1,52 @@
+import { hash, verify } from '@node-rs/argon2';
+import { rateLimit } from '#platform/rate-limits/rate-limit';
+import { ApiError } from './errors.js';
+
+// Someone guessing from one address stops only themselves. Guesses from many addresses hold the
+// account's owner back too, so that limit is wider, and every one of them lifts within minutes.
+const guessesAtAccountFromAddress = rateLimit('account and address', { max: 10, minutes: 5 });
+const guessesAtAccount = rateLimit('account', { max: 50, minutes: 5 });
+const guessesFromAddress = rateLimit('address', { max: 200, minutes: 5 });
+
+// The library's defaults are Argon2id with 19 MiB and two passes. Keyboards differ in how they
+// compose an accented letter, hence the normalising.
+export const hashPassword = (password) => hash(password.normalize('NFKC'));
+
+let decoyHash;
+
+/** Takes as long for an account that does not exist, so that timing gives nothing away. */
+export async function passwordMatches(account, password) {
+  const stored = account?.passwordHash ?? (await (decoyHash ??= hashPassword('decoy')));
+  return (await verify(stored, password.normalize('NFKC'))) && Boolean(account);
+}
+
+/** Runs `guess` under the limits on guessing. A guess that returns something truthy is not counted. */
+export async function limitGuesses(club, { account, address }, guess) {
+  const limits = [
+    [guessesFromAddress, address],
+    [guessesAtAccountFromAddress, `${account}\n${address}`],
+    [guessesAtAccount, account],
+  ];
+  for (const [limit, subject] of limits) await limit.check(club, subject);
+  await Promise.all(limits.map(([limit, subject]) => limit.count(club, subject)));
+  const outcome = await guess();
+  if (outcome) await Promise.all(limits.map(([limit, subject]) => limit.refund(club, subject)));
+  return outcome;
+}
+
+/** The same error for an unknown address and a wrong password. */
+export async function checkCredentials(club, role, { account, email, password, address }) {
+  const guess = () => passwordMatches(account, password);
+  if (!(await limitGuesses(club, { account: `${role} ${email}`, address }, guess))) {
+    throw new ApiError(401, 'wrong_credentials', 'That e-mail address or password is not right.');
+  }
+}
+
+/** For a signed-in call that needs the password again. It is 403, since 401 ends the sign-in. */
+export async function confirmPassword(club, account, { password, address, field = 'password' }) {
+  const guess = () => passwordMatches(account, password);
+  if (!(await limitGuesses(club, { account: account.id, address }, guess))) {
+    const message = 'That password is not right.';
+    throw new ApiError(403, 'wrong_password', message, { [field]: message });
+  }
+}

@@ -1,0 +1,115 @@
+import { z } from 'zod';
+import {
+  changePassword,
+  chooseHomeUnit,
+  editProfile,
+  memberResponse,
+  register,
+  requestResetCode,
+  resetCodeResponse,
+  resetPassword,
+  signedInResponse,
+  signIn,
+} from '#modules/members';
+import { forAnyone, forMember } from '#platform/http/access';
+import { noContent, tokenResponse } from '#platform/http/responses';
+import * as input from '#shared/schemas/account';
+import { id } from '#shared/schemas/fields';
+import { deleteAccount } from './delete-account.js';
+import { loadProfile, startSession } from './profile.js';
+
+export function accountRoutes(api, club) {
+  api.post(
+    '/auth/register',
+    forAnyone({
+      summary: 'Join the club',
+      body: input.registration,
+      response: { 201: signedInResponse },
+    }),
+    async ({ body, ip }, reply) => {
+      const member = await register(club, body, ip);
+      reply.code(201);
+      return startSession(club, member);
+    },
+  );
+
+  api.post(
+    '/auth/sign-in',
+    forAnyone({ summary: 'Sign in', body: input.credentials, response: { 200: signedInResponse } }),
+    async ({ body, ip }) => startSession(club, await signIn(club, body, ip)),
+  );
+
+  api.post(
+    '/auth/password-reset-codes',
+    forAnyone({
+      summary: 'Ask for a code that resets a forgotten password',
+      body: input.resetCodeRequest,
+      response: { 202: resetCodeResponse },
+    }),
+    ({ body, ip }, reply) => {
+      reply.code(202);
+      return requestResetCode(club, body.email, ip);
+    },
+  );
+
+  api.post(
+    '/auth/password-resets',
+    forAnyone({
+      summary: 'Choose a new password with a code, and sign out every other device',
+      body: input.passwordReset,
+      response: { 200: signedInResponse },
+    }),
+    async ({ body, ip }) => startSession(club, await resetPassword(club, body, ip)),
+  );
+
+  api.get(
+    '/me',
+    forMember({ summary: 'The member, with balances', response: { 200: memberResponse } }),
+    ({ member }) => loadProfile(club, member),
+  );
+
+  api.patch(
+    '/me',
+    forMember({
+      summary: 'Change personal data. A new e-mail or tax ID needs the password.',
+      body: input.profileChanges,
+      response: { 200: memberResponse },
+    }),
+    async ({ member, body, ip }) => loadProfile(club, await editProfile(club, member, body, ip)),
+  );
+
+  api.delete(
+    '/me',
+    forMember({
+      summary: 'Delete the account, and forfeit its balances',
+      body: input.accountDeletion,
+      response: { 204: noContent },
+    }),
+    async ({ member, body, ip }, reply) => {
+      await deleteAccount(club, member, body.password, ip);
+      return reply.code(204).send();
+    },
+  );
+
+  api.put(
+    '/me/home-unit',
+    forMember({
+      summary: 'Choose the home unit',
+      body: z.object({ unitId: id }),
+      response: { 200: memberResponse },
+    }),
+    async ({ member, body }) => loadProfile(club, await chooseHomeUnit(club, member, body.unitId)),
+  );
+
+  api.put(
+    '/me/password',
+    forMember({
+      summary: 'Change the password, and sign out every other device',
+      body: input.passwordChange,
+      response: { 200: tokenResponse },
+    }),
+    async ({ member, body, ip }) => ({
+      token: club.tokens.issue('member', await changePassword(club, member, body, ip)),
+    }),
+  );
+}

@@ -1,0 +1,4 @@
+export {
+  /** `(api, club)`: adds the admin overview routes. */
+  adminOverviewRoutes,
+} from './routes.js';

@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+
+// Plain SQL that shares nothing with the code it checks. Each query gives the records that differ.
+
+const sumWhere = (condition) => sql.raw(`sum(case when ${condition} then amount else 0 end)`);
+
+export const MEMBER_FIGURES = sql`
+  select * from (
+    select members.id,
+      "pointsBalance", coalesce(entered.points, 0) as "pointsEntered",
+      "cashbackBalance", coalesce(entered.cashback, 0) as "cashbackEntered",
+      "cashbackEarnedTotal", coalesce(entered.earned, 0) as "earningsEntered",
+      case when "pointsBalance" > 0 then "pointsBalance" else 0 end as "pointsAboveZero",
+      coalesce(lots.points, 0) as "pointsInLots",
+      coalesce(sales.points, 0) as "pointsOnReceipts",
+      coalesce(entered."salePoints", 0) as "salePointsEntered",
+      coalesce(sales.cashback, 0) as "cashbackOnReceipts",
+      coalesce(entered."saleCashback", 0) as "saleCashbackEntered"
+    from members
+    left join (
+      select "memberId",
+        ${sumWhere("wallet = 'points'")} as points,
+        ${sumWhere("wallet = 'cashback'")} as cashback,
+        ${sumWhere("wallet = 'cashback' and reason in ('purchase', 'return')")} as earned,
+        ${sumWhere("wallet = 'points' and reason = 'purchase'")} as "salePoints",
+        ${sumWhere("wallet = 'cashback' and reason = 'purchase'")} as "saleCashback"
+      from "ledgerEntries" group by "memberId"
+    ) as entered on entered."memberId" = members.id
+    left join (
+      select "memberId", sum(points) as points from "pointLots" group by "memberId"
+    ) as lots on lots."memberId" = members.id
+    left join (
+      select "memberId", sum("pointsEarned") as points, sum("cashbackEarned") as cashback
+      from purchases group by "memberId"
+    ) as sales on sales."memberId" = members.id
+  ) as figures`;
+
+export const VOUCHER_FIGURES = sql`
+  select * from (
+    select id,
+      case when source = 'points' then "pointsCost" else value end as cost,
+      coalesce(entered.paid, 0) as paid,
+      case
+        when source = 'cashback' and status <> 'active' then value - coalesce("amountUsed", 0)
+        when source = 'points' and status = 'cancelled' then "pointsCost"
+        when source = 'points' and exists (
+          select 1 from returns where returns."purchaseId" = vouchers."purchaseId" and whole = 1
+        ) then "pointsCost"
+        else 0
+      end as "refundDue",
+      coalesce(entered.refunded, 0) as refunded
+    from vouchers
+    left join (
+      select "voucherId",
+        -${sumWhere("reason = 'voucher_created'")} as paid,
+        ${sumWhere("reason <> 'voucher_created'")} as refunded
+      from "ledgerEntries" where "voucherId" is not null group by "voucherId"
+    ) as entered on entered."voucherId" = vouchers.id
+  ) as figures`;
+
+const COUNTS = sql`
+  select (select count(*) from members) as members,
+    (select count(*) from "ledgerEntries") as entries,
+    (select count(*) from vouchers) as vouchers`;
+
+export const countRecords = async (connection) => (await COUNTS.execute(connection)).rows[0];
+
+/** The rows of `figures` in which any of the `pairs` of columns differ. */
+export async function listMismatches(connection, figures, pairs) {
+  const differs = pairs.map(([left, right]) => sql`${sql.ref(left)} <> ${sql.ref(right)}`);
+  return (await sql`${figures} where ${sql.join(differs, sql` or `)}`.execute(connection)).rows;
+}

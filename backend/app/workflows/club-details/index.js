@@ -1,0 +1,4 @@
+export {
+  /** `(api, club)`: adds the club routes. */
+  clubRoutes,
+} from './routes.js';

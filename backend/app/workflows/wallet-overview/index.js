@@ -1,0 +1,4 @@
+export {
+  /** `(api, club)`: adds the wallet overview routes. */
+  walletOverviewRoutes,
+} from './routes.js';
