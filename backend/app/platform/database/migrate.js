@@ -7,6 +7,14 @@ import * as catalogue from './migrations/004-catalogue.js';
 import * as ledger from './migrations/005-ledger.js';
 import * as campaigns from './migrations/006-campaigns.js';
 import * as backOffice from './migrations/007-back-office.js';
+import * as search from './migrations/008-search.js';
+import * as stockWatches from './migrations/009-stock-watches.js';
+import * as programme from './migrations/010-programme.js';
+import * as wallet from './migrations/011-wallet.js';
+import * as unitServices from './migrations/012-unit-services.js';
+import * as memberAccounts from './migrations/013-member-accounts.js';
+import * as staff from './migrations/014-staff.js';
+import * as privacy from './migrations/015-privacy.js';
 import { advisoryLock } from './statement.js';
 
 const migrations = {
@@ -17,6 +25,14 @@ const migrations = {
   '005-ledger': ledger,
   '006-campaigns': campaigns,
   '007-back-office': backOffice,
+  '008-search': search,
+  '009-stock-watches': stockWatches,
+  '010-programme': programme,
+  '011-wallet': wallet,
+  '012-unit-services': unitServices,
+  '013-member-accounts': memberAccounts,
+  '014-staff': staff,
+  '015-privacy': privacy,
 };
 
 /** One transaction under one lock: servers may start together, and a failure changes nothing. */
