@@ -1,11 +1,11 @@
 import { createBrowserRouter } from 'react-router';
-import { Entrance } from './layouts/Entrance.jsx';
+import { SignInGate } from './layouts/SignInGate.jsx';
 import { AccountPage } from './pages/AccountPage.jsx';
 import { ChangesPage } from './pages/ChangesPage.jsx';
 import { ImportPage } from './pages/ImportPage.jsx';
 import { MemberPage } from './pages/MemberPage.jsx';
 import { MembersPage } from './pages/MembersPage.jsx';
-import { CrashPage, MissingPage } from './pages/Mishaps.jsx';
+import { CrashPage, NoSuchPage } from './pages/ErrorPages.jsx';
 import { OverviewPage } from './pages/OverviewPage.jsx';
 import { EditRecordPage, NewRecordPage } from './pages/RecordPage.jsx';
 import { ResourcePage } from './pages/ResourcePage.jsx';
@@ -37,10 +37,10 @@ const pages = [
   { path: 'changes', Component: ChangesPage },
   { path: 'account', Component: AccountPage },
   { path: 'till', Component: TillPage },
-  { path: '*', Component: MissingPage },
+  { path: '*', Component: NoSuchPage },
 ];
 
 export const router = createBrowserRouter(
-  [{ Component: Entrance, ErrorBoundary: CrashPage, children: pages }],
+  [{ Component: SignInGate, ErrorBoundary: CrashPage, children: pages }],
   { basename: '/admin' },
 );

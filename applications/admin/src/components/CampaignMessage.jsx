@@ -1,19 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
-import { useChange } from '../hooks/useChange.js';
+import { useApiMutation } from '../hooks/useApiMutation.js';
 import { useClub } from '../hooks/useClub.js';
-import { call, PATIENT, reading } from '../services/api.js';
-import { countOf, formatInstant } from '../services/formats.js';
-import { Loaded } from './Loaded.jsx';
+import { callApi, LONG_TIMEOUT, getQueryOptions } from '../services/api.js';
+import { pluralize, formatInstant } from '../services/formats.js';
+import { QueryView } from './QueryView.jsx';
 import { Panel } from './Page.jsx';
-import { AskingButton } from './Question.jsx';
+import { ConfirmButton } from './Dialog.jsx';
 
 function Sending({ campaign, audience: { recipients, sentAt } }) {
   const club = useClub();
-  const send = useChange(
-    () => call('POST', `/admin/campaigns/${campaign.id}/send`, undefined, PATIENT),
+  const send = useApiMutation(
+    () => callApi('POST', `/admin/campaigns/${campaign.id}/send`, undefined, LONG_TIMEOUT),
     'Message sent',
   );
-  if (sentAt) return `Sent to ${countOf(recipients, 'member')} on ${formatInstant(sentAt, club)}.`;
+  if (sentAt)
+    return `Sent to ${pluralize(recipients, 'member')} on ${formatInstant(sentAt, club)}.`;
   if (!['running', 'scheduled'].includes(campaign.stage)) {
     return 'Not sent. Only a campaign that is running, or is still to come, can be sent.';
   }
@@ -22,29 +23,29 @@ function Sending({ campaign, audience: { recipients, sentAt } }) {
   return (
     <>
       <p>
-        <strong>{countOf(recipients, 'opted-in member')}</strong> will get it when they next open
+        <strong>{pluralize(recipients, 'opted-in member')}</strong> will get it when they next open
         the app{campaign.stage === 'scheduled' && ', once the campaign has started'}. It can be sent
         once.
       </p>
-      <AskingButton
+      <ConfirmButton
         label="Send message"
-        title={`Send to ${countOf(recipients, 'member')}?`}
-        change={send}
+        title={`Send to ${pluralize(recipients, 'member')}?`}
+        mutation={send}
       >
         <strong className="d-block">{campaign.title}</strong>
         {campaign.body}
-      </AskingButton>
+      </ConfirmButton>
     </>
   );
 }
 
 export function CampaignMessage({ record }) {
-  const query = useQuery(reading(`/admin/campaigns/${record.id}/audience`));
+  const query = useQuery(getQueryOptions(`/admin/campaigns/${record.id}/audience`));
   return (
     <Panel title="Message to members">
-      <Loaded query={query}>
+      <QueryView query={query}>
         {(audience) => <Sending campaign={record} audience={audience} />}
-      </Loaded>
+      </QueryView>
     </Panel>
   );
 }

@@ -4,13 +4,13 @@ import { useForm } from 'react-hook-form';
 import { changedFields, readForm, toFormValues } from '../fields/form-values.js';
 import { useClub } from '../hooks/useClub.js';
 import { FormField } from './FormField.jsx';
-import { LeaveGuard } from './LeaveGuard.jsx';
-import { Failure } from './Notice.jsx';
+import { DiscardGuard } from './DiscardGuard.jsx';
+import { ErrorNotice } from './Notice.jsx';
 
 /**
  * The one form: an input for each of `fields`, checked by the `schema` that the server uses too.
  * `onSubmit(values, changes)` gets them as the API takes them. The form then starts again from
- * the record that it answers. What it throws is shown, and what was typed stays.
+ * the record that it returns. What it throws is shown, and what was typed stays.
  */
 export function FieldForm({ fields, schema, record = {}, action = 'Save', guarded, onSubmit }) {
   const club = useClub();
@@ -21,7 +21,7 @@ export function FieldForm({ fields, schema, record = {}, action = 'Save', guarde
   });
   const { defaultValues, errors, isDirty, isSubmitting } = form.formState;
 
-  function showRefusal({ message, fields: problems = {} }) {
+  function showServerError({ message, fields: problems = {} }) {
     const named = Object.entries(problems)
       .map(([path, problem]) => [path.split('.')[0], problem])
       .filter(([name]) => name in defaultValues);
@@ -38,7 +38,7 @@ export function FieldForm({ fields, schema, record = {}, action = 'Save', guarde
       const changes = changedFields(fields, values, { typed: form.getValues(), defaultValues });
       form.reset(toFormValues(fields, (await onSubmit(values, changes)) ?? record, club));
     } catch (error) {
-      showRefusal(error);
+      showServerError(error);
     } finally {
       sending.current = false;
     }
@@ -51,11 +51,11 @@ export function FieldForm({ fields, schema, record = {}, action = 'Save', guarde
           <FormField key={field.name} field={field} control={form.control} />
         ))}
       </Row>
-      <Failure error={errors.root} />
+      <ErrorNotice error={errors.root} />
       <Button type="submit" disabled={isSubmitting}>
         {action}
       </Button>
-      {guarded && isDirty && <LeaveGuard unless={sending} />}
+      {guarded && isDirty && <DiscardGuard unless={sending} />}
     </Form>
   );
 }

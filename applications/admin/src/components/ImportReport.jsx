@@ -1,7 +1,7 @@
 import { Button } from 'react-bootstrap';
-import { countOf, formatCount } from '../services/formats.js';
+import { pluralize, formatCount } from '../services/formats.js';
 import { FieldTable } from './FieldTable.jsx';
-import { Figures } from './Figures.jsx';
+import { FigureCards } from './FigureCards.jsx';
 import { Notice } from './Notice.jsx';
 import { Heading } from './Page.jsx';
 
@@ -21,7 +21,7 @@ function NextStep({ report: { applied, rows, invalid }, onApply }) {
   return (
     <div className="d-flex align-items-center mb-4 flex-wrap gap-3">
       <Button onClick={() => onApply({ skipInvalid: invalid > 0 })}>
-        {invalid > 0 ? `Import, skipping ${countOf(invalid, 'bad row')}` : 'Import'}
+        {invalid > 0 ? `Import, skipping ${pluralize(invalid, 'bad row')}` : 'Import'}
       </Button>
       Nothing has changed yet.{invalid > 0 && ' You can also correct the file and choose it again.'}
     </div>
@@ -40,9 +40,9 @@ export function ImportReport({ fileName, report, onApply }) {
   return (
     <>
       <Heading>
-        {fileName}: {countOf(rows, 'row')}
+        {fileName}: {pluralize(rows, 'row')}
       </Heading>
-      <Figures
+      <FigureCards
         quiet
         figures={Object.entries(counts).map(([label, count]) => ({
           label,
@@ -61,7 +61,9 @@ export function ImportReport({ fileName, report, onApply }) {
       ))}
       <NextStep report={report} onApply={onApply} />
       {invalid > 0 && <FieldTable label="Bad rows" fields={PROBLEM_FIELDS} records={problems} />}
-      {listedLines < invalid && <p>Only the first {countOf(listedLines, 'bad row')} are listed.</p>}
+      {listedLines < invalid && (
+        <p>Only the first {pluralize(listedLines, 'bad row')} are listed.</p>
+      )}
     </>
   );
 }

@@ -1,38 +1,38 @@
-import { useChange } from '../hooks/useChange.js';
+import { useApiMutation } from '../hooks/useApiMutation.js';
 import { useClub } from '../hooks/useClub.js';
-import { call } from '../services/api.js';
+import { callApi } from '../services/api.js';
 import { formatCalendarDate, formatInstant } from '../services/formats.js';
-import { Facts } from './Facts.jsx';
+import { DescriptionList } from './DescriptionList.jsx';
 import { Panel } from './Page.jsx';
-import { AskingButton } from './Question.jsx';
-import { ShownOnce } from './ShownOnce.jsx';
+import { ConfirmButton } from './Dialog.jsx';
+import { SecretDialog } from './SecretDialog.jsx';
 
 function ResetCode({ path }) {
   const club = useClub();
-  const issue = useChange(() => call('POST', `${path}/reset-codes`));
+  const issue = useApiMutation(() => callApi('POST', `${path}/reset-codes`));
   if (issue.data) {
     return (
-      <ShownOnce title="Password reset code" secret={issue.data.code} onClose={issue.reset}>
+      <SecretDialog title="Password reset code" secret={issue.data.code} onClose={issue.reset}>
         The member enters it under “Forgot password” in the app. It works once, until{' '}
         {formatInstant(issue.data.expiresAt, club)}.
-      </ShownOnce>
+      </SecretDialog>
     );
   }
   return (
-    <AskingButton
+    <ConfirmButton
       label="Issue reset code"
       title="Issue a password reset code?"
       size="sm"
-      change={issue}
+      mutation={issue}
     >
       Whoever has the code can take over this account. Check the person's identity first.
-    </AskingButton>
+    </ConfirmButton>
   );
 }
 
 export function MemberDetails({ member, path }) {
   const club = useClub();
-  const release = useChange(() => call('DELETE', `${path}/tax-id`), 'Tax ID released');
+  const release = useApiMutation(() => callApi('DELETE', `${path}/tax-id`), 'Tax ID released');
   const details = {
     'Member number': member.memberNumber,
     'E-mail': member.email,
@@ -44,20 +44,20 @@ export function MemberDetails({ member, path }) {
   };
   return (
     <Panel title="Details" className="h-100">
-      <Facts facts={details} />
+      <DescriptionList entries={details} />
       <div className="d-flex flex-wrap gap-2">
         <ResetCode path={path} />
         {member.taxId && (
-          <AskingButton
+          <ConfirmButton
             label="Release tax ID"
             title="Release this tax ID?"
             size="sm"
             danger
-            change={release}
+            mutation={release}
           >
             Do this when {member.taxId} belongs to someone else, who can then register with it. This
             member keeps their card and balances.
-          </AskingButton>
+          </ConfirmButton>
         )}
       </div>
     </Panel>

@@ -9,4 +9,4 @@ export function Notice({ tone, children }) {
   );
 }
 
-export const Failure = ({ error }) => error && <Notice tone="red">{error.message}</Notice>;
+export const ErrorNotice = ({ error }) => error && <Notice tone="red">{error.message}</Notice>;

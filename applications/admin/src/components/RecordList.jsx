@@ -1,14 +1,14 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Button, Form } from 'react-bootstrap';
 import { useListState } from '../hooks/useListState.js';
-import { reading } from '../services/api.js';
+import { getQueryOptions } from '../services/api.js';
 import { FieldTable } from './FieldTable.jsx';
-import { Loaded } from './Loaded.jsx';
+import { QueryView } from './QueryView.jsx';
 import { SearchBox } from './SearchBox.jsx';
 
 const PAGE_SIZE = 25;
 
-function Pager({ cursors, nextCursor, busy, onTurn }) {
+function Pager({ cursors, nextCursor, busy, onPageChange }) {
   if (cursors.length === 0 && !nextCursor) return null;
   const button = { variant: 'outline-primary', size: 'sm' };
   return (
@@ -16,7 +16,7 @@ function Pager({ cursors, nextCursor, busy, onTurn }) {
       <Button
         {...button}
         disabled={cursors.length === 0}
-        onClick={() => onTurn(cursors.slice(0, -1))}
+        onClick={() => onPageChange(cursors.slice(0, -1))}
       >
         Previous
       </Button>
@@ -24,7 +24,7 @@ function Pager({ cursors, nextCursor, busy, onTurn }) {
       <Button
         {...button}
         disabled={!nextCursor}
-        onClick={() => busy || onTurn([...cursors, nextCursor])}
+        onClick={() => busy || onPageChange([...cursors, nextCursor])}
       >
         Next
       </Button>
@@ -41,7 +41,7 @@ export function RecordList({ path, params, searchBy, inactive, opens, empty, ...
   const { q, active, cursors } = list;
   const wanted = { q: q || undefined, active: active || undefined, cursor: cursors.at(-1) };
   const query = useQuery({
-    ...reading(path, { ...params, ...wanted, limit: PAGE_SIZE }),
+    ...getQueryOptions(path, { ...params, ...wanted, limit: PAGE_SIZE }),
     placeholderData: keepPreviousData,
   });
 
@@ -68,7 +68,7 @@ export function RecordList({ path, params, searchBy, inactive, opens, empty, ...
           )}
         </div>
       )}
-      <Loaded query={query}>
+      <QueryView query={query}>
         {({ items, nextCursor }) => (
           <div aria-busy={query.isPlaceholderData}>
             <FieldTable
@@ -81,11 +81,11 @@ export function RecordList({ path, params, searchBy, inactive, opens, empty, ...
               cursors={cursors}
               nextCursor={nextCursor}
               busy={query.isPlaceholderData}
-              onTurn={(turned) => changeList({ cursors: turned })}
+              onPageChange={(next) => changeList({ cursors: next })}
             />
           </div>
         )}
-      </Loaded>
+      </QueryView>
     </>
   );
 }

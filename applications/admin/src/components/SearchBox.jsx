@@ -1,18 +1,18 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Form } from 'react-bootstrap';
-import { useDebounced } from '../hooks/useDebounced.js';
+import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
 
 export function SearchBox({ label, value, onSearch }) {
   const [text, setText] = useState(value);
-  const settled = useDebounced(text);
-  const search = useEffectEvent((words) => words !== value && onSearch(words));
-  useEffect(() => void search(settled), [settled]);
+  const debounced = useDebouncedValue(text);
+  const search = useEffectEvent((query) => query !== value && onSearch(query));
+  useEffect(() => void search(debounced), [debounced]);
 
   // The search can also change from outside, as when the menu opens this list afresh.
   const [seen, setSeen] = useState(value);
   if (seen !== value) {
     setSeen(value);
-    if (value !== settled) setText(value);
+    if (value !== debounced) setText(value);
   }
 
   return (

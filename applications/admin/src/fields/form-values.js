@@ -1,11 +1,11 @@
 /*
  * A field is `{name, label, type, optional?, hint?, width?}`, and its type is
- * `{Input, toForm?(value, club), toWire?(typed, club), show?(value, club)}`.
+ * `{Input, toForm?(value, club), toApi?(typed, club), show?(value, club)}`.
  * A field's own `toForm(record)` or `show(record, club)` is for what needs more than its value.
  */
 
-/** What a type's `toWire` throws at something that it cannot read. */
-export class Unreadable extends Error {}
+/** What a type's `toApi` throws at something that it cannot read. */
+export class FieldParseError extends Error {}
 
 function toFormValue({ name, type, toForm }, record, club) {
   if (toForm) return toForm(record);
@@ -15,20 +15,20 @@ function toFormValue({ name, type, toForm }, record, club) {
 export const toFormValues = (fields, record, club) =>
   Object.fromEntries(fields.map((field) => [field.name, toFormValue(field, record, club)]));
 
-function toWireValue({ type, optional }, typed, club) {
-  if (!optional && (typed === '' || typed === null)) throw new Unreadable('Fill this in.');
-  return type.toWire ? type.toWire(typed, club) : typed;
+function toApiValue({ type, optional }, typed, club) {
+  if (!optional && (typed === '' || typed === null)) throw new FieldParseError('Fill this in.');
+  return type.toApi ? type.toApi(typed, club) : typed;
 }
 
-/** Answers as a resolver of react-hook-form does: the API's values, and an error for each bad field. */
+/** Returns what a react-hook-form resolver does: the API's values, and an error for each bad field. */
 export function readForm(fields, typed, { club, schema }) {
   const values = {};
   const errors = {};
   for (const field of fields) {
     try {
-      values[field.name] = toWireValue(field, typed[field.name], club);
+      values[field.name] = toApiValue(field, typed[field.name], club);
     } catch (error) {
-      if (!(error instanceof Unreadable)) throw error;
+      if (!(error instanceof FieldParseError)) throw error;
       errors[field.name] = { message: error.message };
     }
   }

@@ -1,7 +1,7 @@
 import { DAY_NAMES } from '@pharmacy-club/shared/hours/calendar';
 import { DAY_TEXT_HINT, describeSpans, parseDayText } from '@pharmacy-club/shared/hours/day-text';
 import { Button, Col, Form, Row } from 'react-bootstrap';
-import { Unreadable } from './form-values.js';
+import { FieldParseError } from './form-values.js';
 
 const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
@@ -11,7 +11,7 @@ const dayText = (hours, day) => toText(hours.filter((span) => span.day === day))
 
 function toSpans(typed, dayName) {
   const spans = parseDayText(typed);
-  if (!spans) throw new Unreadable(`The hours for ${dayName} cannot be read.`);
+  if (!spans) throw new FieldParseError(`The hours for ${dayName} cannot be read.`);
   return spans;
 }
 
@@ -48,7 +48,7 @@ export const weekHours = {
   hint: () =>
     `${DAY_TEXT_HINT} An empty day is closed. With all seven empty, the hours are unknown.`,
   toForm: (hours) => DAY_NAMES.map((_, day) => (hours ? dayText(hours, day) : '')),
-  toWire(days) {
+  toApi(days) {
     if (days.every((typed) => typed.trim() === '')) return null;
     return days.flatMap((typed, day) =>
       toSpans(typed.trim() || 'closed', DAY_NAMES[day]).map((span) => ({ day, ...span })),
@@ -106,7 +106,7 @@ export const specialDates = {
   hint: () => "On a holiday or another special date, these hours replace the week's.",
   toForm: (dates = []) =>
     dates.map(({ date, spans, note }) => ({ date, hours: toText(spans), note })),
-  toWire: (dates) =>
+  toApi: (dates) =>
     dates.map(({ date, hours, note }) => ({
       date,
       note,

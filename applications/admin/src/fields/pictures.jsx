@@ -1,9 +1,9 @@
 import { MAX_IMAGE_MEGABYTES } from '@pharmacy-club/shared/upload-limits';
 import { useMutation } from '@tanstack/react-query';
 import { Button, Form } from 'react-bootstrap';
-import { Failure } from '../components/Notice.jsx';
+import { ErrorNotice } from '../components/Notice.jsx';
 import { upload } from '../services/api.js';
-import { Unreadable } from './form-values.js';
+import { FieldParseError } from './form-values.js';
 
 /** Its value is `{urls, uploading}`, so that the form cannot be saved while a picture is on its way. */
 function PicturesInput({ several, field, value: { urls, uploading }, onChange, ...input }) {
@@ -40,7 +40,7 @@ function PicturesInput({ several, field, value: { urls, uploading }, onChange, .
           </div>
         ))}
       </div>
-      <Failure error={sending.error} />
+      <ErrorNotice error={sending.error} />
       <Form.Control
         {...input}
         type="file"
@@ -54,7 +54,7 @@ function PicturesInput({ several, field, value: { urls, uploading }, onChange, .
 }
 
 function uploaded({ urls, uploading }) {
-  if (uploading) throw new Unreadable('Wait for the picture to upload, then save again.');
+  if (uploading) throw new FieldParseError('Wait for the picture to upload, then save again.');
   return urls;
 }
 
@@ -64,12 +64,12 @@ export const picture = {
   hint,
   Input: PicturesInput,
   toForm: (url) => ({ urls: url ? [url] : [] }),
-  toWire: (value) => uploaded(value)[0] ?? null,
+  toApi: (value) => uploaded(value)[0] ?? null,
 };
 
 export const pictures = {
   hint,
   Input: (input) => <PicturesInput several {...input} />,
   toForm: (urls = []) => ({ urls }),
-  toWire: uploaded,
+  toApi: uploaded,
 };

@@ -2,7 +2,7 @@ import { toDecimal, typedToCents } from '@pharmacy-club/shared/money';
 import { DateTime } from 'luxon';
 import { Form } from 'react-bootstrap';
 import { formatCount, formatInstant, formatMoney } from '../services/formats.js';
-import { Unreadable } from './form-values.js';
+import { FieldParseError } from './form-values.js';
 
 const control = (attributes) =>
   function Input({ field, ...input }) {
@@ -22,7 +22,7 @@ const unlessEmpty = (read) => (typed, club) =>
 
 export const text = { Input: control() };
 
-export const textOrNull = { ...text, toWire: unlessEmpty(String) };
+export const textOrNull = { ...text, toApi: unlessEmpty(String) };
 
 export const longText = { Input: control({ as: 'textarea', rows: 4 }) };
 
@@ -34,8 +34,8 @@ const numberLike = (pattern, problem) => ({
   Input: control(),
   numeric: true,
   show: formatCount,
-  toWire: unlessEmpty((typed) => {
-    if (!pattern.test(typed)) throw new Unreadable(problem);
+  toApi: unlessEmpty((typed) => {
+    if (!pattern.test(typed)) throw new FieldParseError(problem);
     return Number(typed.replace(',', '.'));
   }),
 });
@@ -48,9 +48,10 @@ export const money = {
   Input: control({ inputMode: 'decimal' }),
   numeric: true,
   show: formatMoney,
-  toWire(typed) {
+  toApi(typed) {
     const cents = typedToCents(typed || '0');
-    if (cents === null) throw new Unreadable('Enter an amount with at most two decimal places.');
+    if (cents === null)
+      throw new FieldParseError('Enter an amount with at most two decimal places.');
     return toDecimal(cents);
   },
 };
@@ -74,9 +75,9 @@ export const instant = {
   show: (value, club) => <span className="text-nowrap">{formatInstant(value, club)}</span>,
   toForm: (value, { timeZone }) =>
     value ? DateTime.fromISO(value, { zone: timeZone }).toFormat("yyyy-MM-dd'T'HH:mm") : '',
-  toWire: unlessEmpty((typed, { timeZone }) => {
+  toApi: unlessEmpty((typed, { timeZone }) => {
     const time = DateTime.fromISO(typed, { zone: timeZone });
-    if (!time.isValid) throw new Unreadable('Enter both the date and the time.');
+    if (!time.isValid) throw new FieldParseError('Enter both the date and the time.');
     return time.toUTC().toISO();
   }),
 };
@@ -96,7 +97,7 @@ export const Options = ({ labels }) =>
     </option>
   ));
 
-/** `labels` maps each value to its words. The first is the default. */
+/** `labels` maps each value to its label. The first is the default. */
 export const choice = (labels) => ({
   show: (value) => labels[value],
   toForm: (value) => value ?? Object.keys(labels)[0],

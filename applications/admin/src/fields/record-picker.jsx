@@ -2,8 +2,8 @@ import { palette } from '@pharmacy-club/shared/palette';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import Select from 'react-select';
-import { useDebounced } from '../hooks/useDebounced.js';
-import { reading } from '../services/api.js';
+import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
+import { getQueryOptions } from '../services/api.js';
 
 const theme = (base) => ({
   ...base,
@@ -38,9 +38,9 @@ export const PRODUCTS = {
 export function RecordPicker({ source, id, field, ...select }) {
   const [text, setText] = useState('');
   const [open, setOpen] = useState(false);
-  const q = useDebounced(text);
+  const q = useDebouncedValue(text);
   const found = useQuery({
-    ...reading(source.path, { q, active: true }),
+    ...getQueryOptions(source.path, { q, active: true }),
     placeholderData: keepPreviousData,
     enabled: open,
   });
@@ -51,7 +51,7 @@ export function RecordPicker({ source, id, field, ...select }) {
       theme={theme}
       placeholder={source.placeholder}
       isClearable={field?.optional}
-      // Enter must never pick from the answer to an earlier search.
+      // Enter must never pick from the response to an earlier search.
       options={current ? found.data?.items : []}
       isLoading={open && !current}
       filterOption={null}
@@ -69,11 +69,11 @@ export function RecordPicker({ source, id, field, ...select }) {
 export const oneOf = (source) => ({
   Input: (input) => <RecordPicker source={source} {...input} />,
   toForm: () => null,
-  toWire: (record) => record?.id ?? null,
+  toApi: (record) => record?.id ?? null,
 });
 
 export const severalOf = (source) => ({
   Input: (input) => <RecordPicker source={source} isMulti {...input} />,
   show: (ids) => `${ids.length} chosen`,
-  toWire: (records) => records.map(({ id }) => id),
+  toApi: (records) => records.map(({ id }) => id),
 });

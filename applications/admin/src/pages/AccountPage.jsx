@@ -2,9 +2,9 @@ import { passwordChange } from '@pharmacy-club/shared/schemas/account';
 import { FieldForm } from '../components/FieldForm.jsx';
 import { Page, Panel } from '../components/Page.jsx';
 import { password } from '../fields/plain-types.jsx';
-import { call } from '../services/api.js';
+import { callApi } from '../services/api.js';
 import { startSession } from '../services/session.js';
-import { announce } from '../services/toast.js';
+import { displayToast } from '../services/toast.js';
 
 const FIELDS = [
   {
@@ -23,8 +23,8 @@ const FIELDS = [
 ];
 
 async function changePassword(values) {
-  startSession((await call('PUT', '/admin/password', values)).token);
-  announce('Password changed');
+  startSession((await callApi('PUT', '/admin/password', values)).token);
+  displayToast('Password changed');
 }
 
 export function AccountPage() {

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { Col, Form, Row, Spinner } from 'react-bootstrap';
 import { Link, useSearchParams } from 'react-router';
 import { ImportReport } from '../components/ImportReport.jsx';
-import { Failure } from '../components/Notice.jsx';
+import { ErrorNotice } from '../components/Notice.jsx';
 import { Page, Panel } from '../components/Page.jsx';
 import { Options } from '../fields/plain-types.jsx';
-import { useChange } from '../hooks/useChange.js';
+import { useApiMutation } from '../hooks/useApiMutation.js';
 import { upload } from '../services/api.js';
 
 const KINDS = { units: 'Units', products: 'Products', stock: 'Stock' };
@@ -32,7 +32,7 @@ export function ImportPage() {
   const [address, setAddress] = useSearchParams();
   const kind = Object.hasOwn(KINDS, address.get('kind')) ? address.get('kind') : 'units';
   const [file, setFile] = useState(null);
-  const run = useChange(({ from = file, ...params }) =>
+  const run = useApiMutation(({ from = file, ...params }) =>
     upload(`/admin/imports/${kind}`, from, { megabytes: MAX_IMPORT_MEGABYTES, params }),
   );
 
@@ -80,7 +80,7 @@ export function ImportPage() {
           {MAX_IMPORT_MEGABYTES} MB.
         </p>
       </Panel>
-      <Failure error={run.error} />
+      <ErrorNotice error={run.error} />
       <div aria-live="polite">
         {run.isPending && (
           <p>

@@ -3,15 +3,15 @@ import { useRef } from 'react';
 import { Col, Row } from 'react-bootstrap';
 import { useParams } from 'react-router';
 import { FieldForm } from '../components/FieldForm.jsx';
-import { Figures } from '../components/Figures.jsx';
-import { Loaded } from '../components/Loaded.jsx';
+import { FigureCards } from '../components/FigureCards.jsx';
+import { QueryView } from '../components/QueryView.jsx';
 import { MemberDetails } from '../components/MemberDetails.jsx';
 import { Heading, Page, Panel } from '../components/Page.jsx';
 import { RecordList } from '../components/RecordList.jsx';
 import { choice, instant, text } from '../fields/plain-types.jsx';
-import { useChange } from '../hooks/useChange.js';
+import { useApiMutation } from '../hooks/useApiMutation.js';
 import { useClub } from '../hooks/useClub.js';
-import { call, reading } from '../services/api.js';
+import { callApi, getQueryOptions } from '../services/api.js';
 import { formatCount, formatMoney } from '../services/formats.js';
 
 const SIGNED = { signDisplay: 'exceptZero' };
@@ -21,7 +21,7 @@ const wallet = choice({ points: 'Points', cashback: 'Cashback' });
 // A comma in "1,000" must not make it one point, so only cents may follow one.
 const signedAmount = {
   ...text,
-  toWire: (typed) =>
+  toApi: (typed) =>
     typed
       .trim()
       .replace(/^\+/, '')
@@ -56,20 +56,20 @@ const LEDGER_FIELDS = [
 ];
 
 function Adjustment({ path }) {
-  // Kept until the server has answered, so that trying again after a lost reply adjusts once.
+  // Kept until the server has responded, so that trying again after a lost reply adjusts once.
   const retryKey = useRef(null);
   async function send(values) {
     retryKey.current ??= crypto.getRandomValues(new Uint32Array(4)).join('-');
     const headers = { 'idempotency-key': retryKey.current };
     try {
-      await call('POST', `${path}/adjustments`, values, { headers });
+      await callApi('POST', `${path}/adjustments`, values, { headers });
       retryKey.current = null;
     } catch (error) {
       if (error.code === 'idempotency_key_reused') retryKey.current = null;
       throw error;
     }
   }
-  const adjust = useChange(send, 'Balance adjusted');
+  const adjust = useApiMutation(send, 'Balance adjusted');
   async function save(values) {
     await adjust.mutateAsync(values);
   }
@@ -83,12 +83,12 @@ function Adjustment({ path }) {
 export function MemberPage() {
   const club = useClub();
   const path = `/admin/members/${encodeURIComponent(useParams().id)}`;
-  const query = useQuery(reading(path));
+  const query = useQuery(getQueryOptions(path));
   return (
-    <Loaded key={path} query={query}>
+    <QueryView key={path} query={query}>
       {(member) => (
         <Page title={member.name} parent={{ path: 'members', title: 'Members' }}>
-          <Figures
+          <FigureCards
             figures={[
               { label: 'Points', value: formatCount(member.pointsBalance) },
               { label: 'Cashback', value: formatMoney(member.cashbackBalance, club) },
@@ -115,6 +115,6 @@ export function MemberPage() {
           />
         </Page>
       )}
-    </Loaded>
+    </QueryView>
   );
 }

@@ -1,14 +1,14 @@
 import { toCents, toDecimal } from '@pharmacy-club/shared/money';
 import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
-import { Figures } from '../components/Figures.jsx';
-import { Loaded } from '../components/Loaded.jsx';
+import { FigureCards } from '../components/FigureCards.jsx';
+import { QueryView } from '../components/QueryView.jsx';
 import { Notice } from '../components/Notice.jsx';
 import { Heading, Page } from '../components/Page.jsx';
 import { RecordList } from '../components/RecordList.jsx';
 import { choice, instant, money, wholeNumber } from '../fields/plain-types.jsx';
 import { useClub } from '../hooks/useClub.js';
-import { call, reading } from '../services/api.js';
+import { callApi, getQueryOptions } from '../services/api.js';
 import { formatCount, formatMoney } from '../services/formats.js';
 
 const WRITE_OFF_FIELDS = [
@@ -27,12 +27,12 @@ const WRITE_OFF_FIELDS = [
 ];
 
 async function readFigures() {
-  const parts = ['/admin/overview', '/admin/liabilities'].map((path) => call('GET', path));
+  const parts = ['/admin/overview', '/admin/liabilities'].map((path) => callApi('GET', path));
   return Object.assign({}, ...(await Promise.all(parts)));
 }
 
 function FirstSteps() {
-  const units = useQuery(reading('/admin/units', { limit: 1 })).data;
+  const units = useQuery(getQueryOptions('/admin/units', { limit: 1 })).data;
   return (
     units?.items.length === 0 && (
       <Notice tone="amber">
@@ -78,9 +78,9 @@ function ClubFigures({ figures }) {
   ];
   return (
     <>
-      <Figures figures={owed} />
+      <FigureCards figures={owed} />
       <Heading>Debts from returns</Heading>
-      <Figures figures={debts} quiet />
+      <FigureCards figures={debts} quiet />
     </>
   );
 }
@@ -95,7 +95,7 @@ export function OverviewPage() {
   return (
     <Page title="Overview" about="The club as it stands now.">
       <FirstSteps />
-      <Loaded query={query}>{(figures) => <ClubFigures figures={figures} />}</Loaded>
+      <QueryView query={query}>{(figures) => <ClubFigures figures={figures} />}</QueryView>
       <Heading>Debts written off</Heading>
       <RecordList
         label="Debts written off"

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useNavigate, useParams } from 'react-router';
 import { FieldForm } from '../components/FieldForm.jsx';
-import { Loaded } from '../components/Loaded.jsx';
+import { QueryView } from '../components/QueryView.jsx';
 import { Page, Panel } from '../components/Page.jsx';
-import { AskingButton } from '../components/Question.jsx';
-import { useChange } from '../hooks/useChange.js';
-import { statusOf, switchWords } from '../resources/status.jsx';
-import { call, reading } from '../services/api.js';
+import { ConfirmButton } from '../components/Dialog.jsx';
+import { useApiMutation } from '../hooks/useApiMutation.js';
+import { statusOf, activationLabels } from '../resources/status.jsx';
+import { callApi, getQueryOptions } from '../services/api.js';
 
 function ResourceForm({ resource: { fields, schema }, ...form }) {
   return (
@@ -18,7 +18,10 @@ function ResourceForm({ resource: { fields, schema }, ...form }) {
 
 export function NewRecordPage({ resource }) {
   const navigate = useNavigate();
-  const create = useChange((values) => call('POST', `/admin/${resource.path}`, values), 'Saved');
+  const create = useApiMutation(
+    (values) => callApi('POST', `/admin/${resource.path}`, values),
+    'Saved',
+  );
   async function save(values) {
     const { id } = await create.mutateAsync(values);
     await navigate(`../${id}`, { replace: true });
@@ -33,34 +36,34 @@ export function NewRecordPage({ resource }) {
 }
 
 function ActiveSwitch({ resource, record: { active }, path }) {
-  const { off, on, state, effect } = switchWords(resource);
-  const flip = useChange(
-    () => call('PATCH', path, { active: !active }),
+  const { off, on, state, effect } = activationLabels(resource);
+  const toggleActive = useApiMutation(
+    () => callApi('PATCH', path, { active: !active }),
     active ? state : 'Active again',
   );
   const verb = active ? off : on;
   return (
-    <AskingButton
+    <ConfirmButton
       label={`${verb} ${resource.noun}`}
       title={`${verb} this ${resource.noun}?`}
       danger={active}
-      change={flip}
+      mutation={toggleActive}
     >
       {active ? `${effect} Its record is kept.` : 'Members will see it again.'}
-    </AskingButton>
+    </ConfirmButton>
   );
 }
 
 export function EditRecordPage({ resource }) {
   const path = `/admin/${resource.path}/${encodeURIComponent(useParams().id)}`;
   // Never from the cache: a form starts from the first record that it is given.
-  const query = useQuery({ ...reading(path), gcTime: 0 });
-  const edit = useChange((changes) => call('PATCH', path, changes), 'Saved');
+  const query = useQuery({ ...getQueryOptions(path), gcTime: 0 });
+  const edit = useApiMutation((changes) => callApi('PATCH', path, changes), 'Saved');
   const save = (values, changes) => edit.mutateAsync(changes);
 
   return (
     <div className="form-width" key={path}>
-      <Loaded query={query}>
+      <QueryView query={query}>
         {(record) => (
           <Page
             title={record.name ?? record.title}
@@ -74,7 +77,7 @@ export function EditRecordPage({ resource }) {
             <ResourceForm resource={resource} record={record} onSubmit={save} />
           </Page>
         )}
-      </Loaded>
+      </QueryView>
     </div>
   );
 }

@@ -3,7 +3,7 @@ import { FontAwesomeIcon } from '@fortawesome/react-fontawesome';
 import { Link } from 'react-router';
 import { Page } from '../components/Page.jsx';
 import { RecordList } from '../components/RecordList.jsx';
-import { statusOf, switchWords } from '../resources/status.jsx';
+import { statusOf, activationLabels } from '../resources/status.jsx';
 import { ImportLink } from './ImportPage.jsx';
 
 export function ResourcePage({ resource }) {
@@ -28,7 +28,7 @@ export function ResourcePage({ resource }) {
         path={`/admin/${path}`}
         fields={columns}
         searchBy={searchBy}
-        inactive={switchWords(resource).state}
+        inactive={activationLabels(resource).state}
         empty={`There is no ${noun} yet. Add the first with “New ${noun}”.`}
         opens
       />

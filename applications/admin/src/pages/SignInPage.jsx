@@ -2,10 +2,10 @@ import { credentials } from '@pharmacy-club/shared/schemas/account';
 import { Button, Card } from 'react-bootstrap';
 import { ClubMark } from '../components/ClubMark.jsx';
 import { FieldForm } from '../components/FieldForm.jsx';
-import { Dialog } from '../components/Question.jsx';
+import { Dialog } from '../components/Dialog.jsx';
 import { email, password } from '../fields/plain-types.jsx';
 import { useClub } from '../hooks/useClub.js';
-import { call } from '../services/api.js';
+import { callApi } from '../services/api.js';
 import { queryClient } from '../services/query-client.js';
 import { endSession, startSession } from '../services/session.js';
 
@@ -15,7 +15,7 @@ const FIELDS = [
 ];
 
 async function signIn(values) {
-  startSession((await call('POST', '/admin/sign-in', values)).token);
+  startSession((await callApi('POST', '/admin/sign-in', values)).token);
   queryClient.invalidateQueries();
 }
 

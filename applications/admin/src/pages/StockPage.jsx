@@ -3,17 +3,17 @@ import { Page } from '../components/Page.jsx';
 import { RecordList } from '../components/RecordList.jsx';
 import { UnitFilter } from '../components/UnitFilter.jsx';
 import { instant, Options } from '../fields/plain-types.jsx';
-import { useChange } from '../hooks/useChange.js';
+import { useApiMutation } from '../hooks/useApiMutation.js';
 import { useListState } from '../hooks/useListState.js';
-import { call } from '../services/api.js';
+import { callApi } from '../services/api.js';
 import { ImportLink } from './ImportPage.jsx';
 
 const LEVELS = { in_stock: 'In stock', low: 'Low', out: 'Out' };
 const TONES = { in_stock: 'green', low: 'amber', out: 'red', unknown: 'grey' };
 
 function LevelSelect({ line: { unitId, sku, name, level } }) {
-  const set = useChange(
-    (chosen) => call('PUT', '/admin/stock', { unitId, items: [{ sku, level: chosen }] }),
+  const set = useApiMutation(
+    (chosen) => callApi('PUT', '/admin/stock', { unitId, items: [{ sku, level: chosen }] }),
     'Stock saved',
   );
   const shown = set.isPending ? set.variables : level;

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { FieldForm } from '../components/FieldForm.jsx';
-import { Loaded } from '../components/Loaded.jsx';
+import { QueryView } from '../components/QueryView.jsx';
 import { Page, Panel } from '../components/Page.jsx';
 import { longText } from '../fields/plain-types.jsx';
-import { useChange } from '../hooks/useChange.js';
-import { call, reading } from '../services/api.js';
+import { useApiMutation } from '../hooks/useApiMutation.js';
+import { callApi, getQueryOptions } from '../services/api.js';
 
 const FIELDS = [
   {
@@ -17,14 +17,17 @@ const FIELDS = [
 ];
 
 export function TermsPage() {
-  const query = useQuery({ ...reading('/club/terms'), gcTime: 0 });
-  const publish = useChange((values) => call('PUT', '/admin/terms', values), 'Terms published');
+  const query = useQuery({ ...getQueryOptions('/club/terms'), gcTime: 0 });
+  const publish = useApiMutation(
+    (values) => callApi('PUT', '/admin/terms', values),
+    'Terms published',
+  );
   return (
     <Page
       title="Terms"
       about="What people accept when they join. Each member's consent names the version that they saw."
     >
-      <Loaded query={query}>
+      <QueryView query={query}>
         {(terms) => (
           <Panel title={`Version ${terms.version}`} className="form-width">
             <FieldForm
@@ -36,7 +39,7 @@ export function TermsPage() {
             />
           </Panel>
         )}
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

@@ -1,15 +1,15 @@
 import { FieldForm } from '../components/FieldForm.jsx';
 import { Page, Panel } from '../components/Page.jsx';
 import { Pill } from '../components/Pill.jsx';
-import { AskingButton } from '../components/Question.jsx';
+import { ConfirmButton } from '../components/Dialog.jsx';
 import { RecordList } from '../components/RecordList.jsx';
-import { ShownOnce } from '../components/ShownOnce.jsx';
+import { SecretDialog } from '../components/SecretDialog.jsx';
 import { UnitFilter } from '../components/UnitFilter.jsx';
 import { instant, text } from '../fields/plain-types.jsx';
 import { oneOf, UNITS } from '../fields/record-picker.jsx';
-import { useChange } from '../hooks/useChange.js';
+import { useApiMutation } from '../hooks/useApiMutation.js';
 import { useListState } from '../hooks/useListState.js';
-import { call } from '../services/api.js';
+import { callApi } from '../services/api.js';
 
 const NEW_KEY_FIELDS = [
   { name: 'unitId', label: 'Unit', type: oneOf(UNITS), width: 8 },
@@ -17,11 +17,14 @@ const NEW_KEY_FIELDS = [
 ];
 
 function Revoke({ tillKey: { id, unitName } }) {
-  const revoke = useChange(() => call('POST', `/admin/till-keys/${id}/revoke`), 'Key revoked');
+  const revoke = useApiMutation(
+    () => callApi('POST', `/admin/till-keys/${id}/revoke`),
+    'Key revoked',
+  );
   return (
-    <AskingButton label="Revoke" title="Revoke this key?" size="sm" danger change={revoke}>
+    <ConfirmButton label="Revoke" title="Revoke this key?" size="sm" danger mutation={revoke}>
       The till at {unitName} that uses it is refused from now on. This cannot be undone.
-    </AskingButton>
+    </ConfirmButton>
   );
 }
 
@@ -38,7 +41,7 @@ const KEY_FIELDS = [
 
 export function TillKeysPage() {
   const [{ unit }] = useListState();
-  const create = useChange((values) => call('POST', '/admin/till-keys', values));
+  const create = useApiMutation((values) => callApi('POST', '/admin/till-keys', values));
   async function save(values) {
     await create.mutateAsync(values);
   }
@@ -51,13 +54,13 @@ export function TillKeysPage() {
         <FieldForm fields={NEW_KEY_FIELDS} action="Create key" onSubmit={save} />
       </Panel>
       {create.data && (
-        <ShownOnce
+        <SecretDialog
           title={`New key for ${create.data.unitName}`}
           secret={create.data.key}
           onClose={create.reset}
         >
           Put it into the till now. It is shown only this once.
-        </ShownOnce>
+        </SecretDialog>
       )}
       <UnitFilter label="Show the keys of" placeholder="Every unit" isClearable />
       <RecordList

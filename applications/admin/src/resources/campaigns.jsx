@@ -14,8 +14,8 @@ const STAGES = {
 };
 
 function stagePill({ stage, membersFirst }) {
-  const [tone, words] = STAGES[stage === 'running' && membersFirst ? 'membersFirst' : stage];
-  return <Pill tone={tone}>{words}</Pill>;
+  const [tone, label] = STAGES[stage === 'running' && membersFirst ? 'membersFirst' : stage];
+  return <Pill tone={tone}>{label}</Pill>;
 }
 
 export const campaigns = {
@@ -24,7 +24,7 @@ export const campaigns = {
   noun: 'campaign',
   about: 'Offers that members see between their start and their end.',
   searchBy: 'title',
-  switchOff: { effect: 'It leaves the app and the public feed, and its message is held back.' },
+  deactivation: { effect: 'It leaves the app and the public feed, and its message is held back.' },
   activeStatus: stagePill,
   Extra: CampaignMessage,
   schema: campaignChanges,

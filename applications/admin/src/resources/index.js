@@ -6,6 +6,6 @@ import { voucherTypes } from './voucher-types.js';
 
 /**
  * Each gets a list and a form from its `fields`. Those with a `column` number are in the table, in
- * that order, and those with a `type` are in the form. `switchOff` words the `active` flag.
+ * that order, and those with a `type` are in the form. `deactivation` labels the `active` flag.
  */
 export const RESOURCES = [units, products, campaigns, partners, voucherTypes];

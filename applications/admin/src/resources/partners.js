@@ -8,7 +8,7 @@ export const partners = {
   noun: 'partner',
   about: 'Other businesses that give members a benefit.',
   searchBy: 'name',
-  switchOff: { effect: 'Members no longer see it.' },
+  deactivation: { effect: 'Members no longer see it.' },
   schema: partnerChanges,
   fields: [
     { name: 'name', label: 'Name', type: text, width: 8, column: 1 },

@@ -11,7 +11,7 @@ export const products = {
   about: 'What members find when they search.',
   searchBy: 'name, ingredient, SKU or barcode',
   importable: true,
-  switchOff: {
+  deactivation: {
     effect: 'It leaves search, favourites and campaigns. Past purchases still show it.',
   },
   schema: z.object(productFields).partial(),

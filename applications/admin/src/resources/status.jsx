@@ -1,13 +1,13 @@
 import { Pill } from '../components/Pill.jsx';
 
-export const switchWords = (resource) => ({
+export const activationLabels = (resource) => ({
   off: 'Deactivate',
   on: 'Reactivate',
   state: 'Deactivated',
-  ...resource.switchOff,
+  ...resource.deactivation,
 });
 
 export function statusOf(resource, record) {
-  if (!record.active) return <Pill tone="grey">{switchWords(resource).state}</Pill>;
+  if (!record.active) return <Pill tone="grey">{activationLabels(resource).state}</Pill>;
   return resource.activeStatus?.(record) ?? <Pill tone="green">Active</Pill>;
 }

@@ -10,7 +10,7 @@ export const units = {
   about: 'The pharmacies of the chain.',
   searchBy: 'name, address, city or code',
   importable: true,
-  switchOff: {
+  deactivation: {
     off: 'Close',
     on: 'Reopen',
     state: 'Closed',

@@ -9,7 +9,9 @@ export const voucherTypes = {
   noun: 'voucher type',
   about: 'What members can get for their points. A change never touches vouchers that exist.',
   searchBy: 'title',
-  switchOff: { effect: 'Members can no longer generate it. Vouchers that they hold stay valid.' },
+  deactivation: {
+    effect: 'Members can no longer generate it. Vouchers that they hold stay valid.',
+  },
   schema: voucherTypeChanges,
   fields: [
     { name: 'title', label: 'Title', type: text, column: 1 },

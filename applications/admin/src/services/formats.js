@@ -2,9 +2,9 @@ import { DateTime } from 'luxon';
 
 export const formatCount = (count) => Number(count).toLocaleString();
 
-export const countOf = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+export const pluralize = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 
-/** Takes the wire's decimal string, which Intl formats without rounding it through a float. */
+/** Takes the API's decimal string, which Intl formats without rounding it through a float. */
 export const formatMoney = (amount, { currency }, options) =>
   new Intl.NumberFormat(undefined, {
     style: 'currency',

@@ -1,23 +1,26 @@
+import { create } from 'zustand';
 import { queryClient } from './query-client.js';
-import { createStore } from './store.js';
 
 // Kept for this tab only, so that closing it on a shared computer signs out.
 const TOKEN_KEY = 'admin-token';
 
-export const session = createStore({ token: sessionStorage.getItem(TOKEN_KEY), lapsed: false });
+export const useSession = create(() => ({
+  token: sessionStorage.getItem(TOKEN_KEY),
+  expired: false,
+}));
 
 export function startSession(token) {
   sessionStorage.setItem(TOKEN_KEY, token);
-  session.set({ token, lapsed: false });
+  useSession.setState({ token, expired: false });
 }
 
 /** The page stays under a new sign-in, so that a half-filled form is not lost. */
-export function lapseSession(token) {
-  if (token === session.get().token) session.set({ token, lapsed: true });
+export function expireSession(token) {
+  if (token === useSession.getState().token) useSession.setState({ token, expired: true });
 }
 
 export function endSession() {
   sessionStorage.clear();
-  session.set({ token: null, lapsed: false });
+  useSession.setState({ token: null, expired: false });
   queryClient.clear();
 }

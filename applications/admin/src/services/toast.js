@@ -1,5 +1,7 @@
-import { createStore } from './store.js';
+import { create } from 'zustand';
 
-export const toast = createStore(null);
+export const useToastStore = create(() => ({ toast: null }));
 
-export const announce = (message) => toast.set({ message });
+export const displayToast = (message) => useToastStore.setState({ toast: { message } });
+
+export const dismissToast = () => useToastStore.setState({ toast: null });

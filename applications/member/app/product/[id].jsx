@@ -1,1 +1,1 @@
-export { ProductScreen as default } from '@features/search/detail/ProductScreen';
+export { ProductScreen as default } from '@features/products/detail/ProductScreen';

@@ -1,7 +1,7 @@
-import { LapsePrompt } from '@features/auth/LapsePrompt';
+import { SessionExpiryPrompt } from '@features/auth/SessionExpiryPrompt';
 import { CampaignMessages } from '@features/push/CampaignMessages';
-import { ReminderKeeper } from '@features/reminders/ReminderKeeper';
-import { LiveWallet } from '@features/wallet/LiveWallet';
+import { ReminderSync } from '@features/reminders/ReminderSync';
+import { WalletSync } from '@features/sync/WalletSync';
 import { useSignedIn } from '@shared/session/store';
 import { ConnectionWatcher } from './ConnectionWatcher';
 
@@ -11,10 +11,10 @@ export function BackgroundWork() {
   return (
     <>
       <ConnectionWatcher />
-      <ReminderKeeper />
-      {signedIn && <LapsePrompt />}
+      <ReminderSync />
+      {signedIn && <SessionExpiryPrompt />}
       {signedIn && <CampaignMessages />}
-      {signedIn && <LiveWallet />}
+      {signedIn && <WalletSync />}
     </>
   );
 }

@@ -13,7 +13,7 @@ onlineManager.setEventListener(() => undefined);
 /** Keeps React Query told of the connection and of returns to the app, and the club's settings fresh. */
 export function ConnectionWatcher() {
   const online = useOnline();
-  // Any answer brings the app back online, so this small public call is also the probe.
+  // Any response brings the app back online, so this small public call is also the probe.
   const { refetch: probe } = useQuery({
     queryKey: ['club'],
     queryFn: refreshClub,

@@ -1,7 +1,7 @@
 import { palette } from '@pharmacy-club/shared/palette';
 import { QueryView, Screen } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
-import { useEntrance } from '@shared/session/entrance';
+import { useRequiredRoute } from '@shared/session/required-route';
 import { useMemberQuery } from '@shared/session/member';
 import { useSignedIn } from '@shared/session/store';
 import { Stack } from 'expo-router';
@@ -36,11 +36,11 @@ const OPTIONS = { headerShown: false, contentStyle: { backgroundColor: palette.p
 
 const screens = (names) => names.map((name) => <Stack.Screen key={name} name={name} />);
 
-/** A closed screen leaves the history, and gives way to the tabs, which lead to the entrance. */
+/** A closed screen leaves the history, and gives way to the tabs, which lead to sign-in or Choose unit. */
 export function GuardedStack() {
   const signedIn = useSignedIn();
   const member = useMemberQuery();
-  const entrance = useEntrance();
+  const requiredRoute = useRequiredRoute();
   const clubName = useClub((club) => club.name);
 
   if (signedIn && !member.data) {
@@ -55,7 +55,7 @@ export function GuardedStack() {
       <Stack.Screen name="(tabs)" />
       <Stack.Protected guard={!signedIn}>{screens(SIGNED_OUT)}</Stack.Protected>
       <Stack.Protected guard={signedIn}>{screens(SIGNED_IN)}</Stack.Protected>
-      <Stack.Protected guard={!entrance}>{screens(WITH_HOME_UNIT)}</Stack.Protected>
+      <Stack.Protected guard={!requiredRoute}>{screens(WITH_HOME_UNIT)}</Stack.Protected>
     </Stack>
   );
 }

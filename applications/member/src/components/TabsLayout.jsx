@@ -1,11 +1,11 @@
-import { useEntrance } from '@shared/session/entrance';
+import { useRequiredRoute } from '@shared/session/required-route';
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { BottomBar, TABS } from './BottomBar';
+import { AppTabBar, TABS } from './AppTabBar';
 
 function MembersOnly({ children }) {
-  const entrance = useEntrance();
-  return entrance ? <Redirect href={entrance} /> : children;
+  const requiredRoute = useRequiredRoute();
+  return requiredRoute ? <Redirect href={requiredRoute} /> : children;
 }
 
 // Reminders belong to the phone, not to an account, so their tab is never closed.
@@ -13,14 +13,14 @@ const guardTab = ({ route, children }) =>
   route.name === 'reminders' ? children : <MembersOnly>{children}</MembersOnly>;
 
 export function TabsLayout() {
-  const homeIsClosed = Boolean(useEntrance());
+  const homeIsClosed = Boolean(useRequiredRoute());
   return (
     <Tabs
-      // Android's back button leads to Home, unless that would only bounce to the entrance.
+      // Android's back button leads to Home, unless that would only bounce to sign-in or Choose unit.
       backBehavior={homeIsClosed ? 'none' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
       screenLayout={guardTab}
-      tabBar={(props) => <BottomBar {...props} />}
+      tabBar={(props) => <AppTabBar {...props} />}
     >
       {Object.keys(TABS).map((name) => (
         <Tabs.Screen key={name} name={name} />

@@ -1,23 +1,23 @@
 import { IconButton, IconDisc, Text } from '@shared/components';
 import { announce } from '@shared/utils/announce';
-import { hideToast, useBarHeight, useToast } from '@shared/utils/toast';
+import { dismissToast, useHeaderHeight, useToastStore } from '@shared/utils/toast';
 import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const ICONS = { green: 'check', red: 'alert-circle-outline', blue: 'bell-outline' };
-const TO_READ_MS = 5000;
-const TO_ACT_MS = 12_000;
+const DURATION_MS = 5000;
+const ACTION_DURATION_MS = 12_000;
 const GAP = 4;
 
 export function ToastHost() {
-  const toast = useToast((state) => state.toast);
-  const top = Math.max(useBarHeight(), useSafeAreaInsets().top) + GAP;
+  const toast = useToastStore((state) => state.toast);
+  const top = Math.max(useHeaderHeight(), useSafeAreaInsets().top) + GAP;
 
   useEffect(() => {
     if (!toast) return undefined;
     announce([toast.title, toast.message].join(' '));
-    const timer = setTimeout(hideToast, toast.onPress ? TO_ACT_MS : TO_READ_MS);
+    const timer = setTimeout(dismissToast, toast.onPress ? ACTION_DURATION_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -33,7 +33,7 @@ export function ToastHost() {
         focusable={Boolean(toast.onPress)}
         className="flex-1 flex-row items-center gap-3 p-3 active:opacity-70"
         onPress={() => {
-          hideToast();
+          dismissToast();
           toast.onPress?.();
         }}
       >
@@ -54,7 +54,7 @@ export function ToastHost() {
         </View>
       </Pressable>
       {toast.onPress && (
-        <IconButton icon="close" label="Dismiss" tone="white" onPress={hideToast} />
+        <IconButton icon="close" label="Dismiss" tone="white" onPress={dismissToast} />
       )}
     </View>
   );

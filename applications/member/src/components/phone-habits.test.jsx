@@ -23,13 +23,13 @@ test("a field's error is read out, and again when the field is reached", async (
 });
 
 test('a refusal that names no field is read out', async () => {
-  const refusal = 'That e-mail address or password is not right.';
+  const rejection = 'That e-mail address or password is not right.';
   await openApp('/sign-in');
   await fillIn('E-mail', 'member@example.com');
   await fillIn('Password', 'not the password');
   await tap('Sign in');
-  await screen.findByText(refusal);
-  expect(announced()).toEqual([refusal]);
+  await screen.findByText(rejection);
+  expect(announced()).toEqual([rejection]);
 });
 
 test('a question puts the keyboard away, and the back button only closes the question', async () => {

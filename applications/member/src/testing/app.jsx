@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { phone as notifications } from '@features/reminders/testing/fake-phone';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { tokenVault } from '@shared/session/token-vault';
+import { tokenStorage } from '@shared/session/token-storage';
 import { useSession } from '@shared/session/store';
 import { clearToasts } from '@shared/utils/toast';
 import {
@@ -41,7 +41,7 @@ afterEach(closeApp);
 export async function openApp(route = '/', { member } = {}) {
   await closeApp();
   if (member) {
-    await tokenVault.write(member.token);
+    await tokenStorage.write(member.token);
     await AsyncStorage.setItem('session:member-id', member.id);
   }
   render(<ExpoRoot context={routes} location={route} />);

@@ -81,7 +81,7 @@ Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// A real server answers when it likes, so updates cannot all fall inside act().
+// A real server responds when it likes, so updates cannot all fall inside act().
 const logError = console.error;
 console.error = (message, ...rest) =>
   String(message).includes('not wrapped in act') || logError(message, ...rest);

@@ -1,14 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button, Form } from 'react-bootstrap';
-import { Facts } from '../../components/Facts.jsx';
-import { Failure } from '../../components/Notice.jsx';
+import { DescriptionList } from '../../components/DescriptionList.jsx';
+import { ErrorNotice } from '../../components/Notice.jsx';
 import { Panel } from '../../components/Page.jsx';
 import { useClub } from '../../hooks/useClub.js';
-import { useDebounced } from '../../hooks/useDebounced.js';
-import { reading } from '../../services/api.js';
-import { countOf, formatMoney } from '../../services/formats.js';
-import { announce } from '../../services/toast.js';
+import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
+import { getQueryOptions } from '../../services/api.js';
+import { pluralize, formatMoney } from '../../services/formats.js';
+import { displayToast } from '../../services/toast.js';
 
 const MEMBER_NUMBER = /^\d{12}$/;
 
@@ -22,7 +22,7 @@ function toBasket({ items, card, codes }) {
 }
 
 function NewestCards({ onPick }) {
-  const members = useQuery(reading('/admin/members', { limit: 3 })).data?.items ?? [];
+  const members = useQuery(getQueryOptions('/admin/members', { limit: 3 })).data?.items ?? [];
   return members.map(({ id, name, memberNumber }) => (
     <Button
       key={id}
@@ -45,18 +45,18 @@ function Quote({ quote }) {
     ...(Number(quote.discountLost) > 0 && { 'Discount lost': amount(quote.discountLost) }),
     'Cashback used': amount(quote.cashbackUsed),
     'To pay': <strong>{amount(quote.total)}</strong>,
-    [`${quote.firstName} earns`]: `${countOf(quote.pointsEarned, 'point')}, ${amount(quote.cashbackEarned)}`,
+    [`${quote.firstName} earns`]: `${pluralize(quote.pointsEarned, 'point')}, ${amount(quote.cashbackEarned)}`,
   };
-  return <Facts facts={lines} />;
+  return <DescriptionList entries={lines} />;
 }
 
 export function Payment({ till, items, onPaid }) {
   const [card, setCard] = useState('');
   const [codes, setCodes] = useState('');
-  // One id for the sale, so that paying again after a lost answer records it once.
+  // One id for the sale, so that paying again after a lost response records it once.
   const [receiptId] = useState(() => `DEMO-${Date.now().toString(36).toUpperCase()}`);
-  const settled = { card: useDebounced(card), codes: useDebounced(codes) };
-  const basket = toBasket({ items, ...settled });
+  const debounced = { card: useDebouncedValue(card), codes: useDebouncedValue(codes) };
+  const basket = toBasket({ items, ...debounced });
   const quote = useQuery({
     queryKey: ['quote', receiptId, basket],
     queryFn: () => till.post('quotes', basket),
@@ -65,11 +65,11 @@ export function Payment({ till, items, onPaid }) {
   const pay = useMutation({
     mutationFn: () => till.post('purchases', { ...basket, receiptId }),
     onSuccess(purchase) {
-      announce('Paid');
+      displayToast('Paid');
       onPaid({ ...purchase, receiptId });
     },
   });
-  const typing = settled.card !== card || settled.codes !== codes;
+  const typing = debounced.card !== card || debounced.codes !== codes;
 
   return (
     <Panel title="Payment">
@@ -91,7 +91,7 @@ export function Payment({ till, items, onPaid }) {
         />
         <Form.Text>With commas between them. A voucher needs no card.</Form.Text>
       </Form.Group>
-      <Failure error={pay.error ?? quote.error} />
+      <ErrorNotice error={pay.error ?? quote.error} />
       {quote.data && <Quote quote={quote.data} />}
       <Button
         className="w-100"

@@ -1,25 +1,25 @@
 import { FieldTable } from '../../components/FieldTable.jsx';
 import { Heading } from '../../components/Page.jsx';
-import { AskingButton } from '../../components/Question.jsx';
+import { ConfirmButton } from '../../components/Dialog.jsx';
 import { money, wholeNumber } from '../../fields/plain-types.jsx';
-import { useChange } from '../../hooks/useChange.js';
+import { useApiMutation } from '../../hooks/useApiMutation.js';
 import { formatMoney } from '../../services/formats.js';
 
 function Return({ till, receipt, onReturned }) {
   const { receiptId } = receipt;
-  const giveBack = useChange(async () => {
+  const returnSale = useApiMutation(async () => {
     const { refund } = await till.post('returns', { receiptId, returnId: `${receiptId}-BACK` });
     onReturned({ ...receipt, refund });
   }, 'Returned');
   return (
-    <AskingButton
+    <ConfirmButton
       label="Return"
       title="Return everything on this receipt?"
       size="sm"
-      change={giveBack}
+      mutation={returnSale}
     >
       What it earned is taken back, and what its vouchers cost is given back.
-    </AskingButton>
+    </ConfirmButton>
   );
 }
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Button } from 'react-bootstrap';
+import { create } from 'zustand';
 import { FieldForm } from '../../components/FieldForm.jsx';
 import { Page, Panel } from '../../components/Page.jsx';
 import { oneOf, UNITS } from '../../fields/record-picker.jsx';
 import { useClub } from '../../hooks/useClub.js';
-import { call } from '../../services/api.js';
-import { createStore } from '../../services/store.js';
-import { MissingPage } from '../Mishaps.jsx';
+import { callApi } from '../../services/api.js';
+import { NoSuchPage } from '../ErrorPages.jsx';
 import { Receipts } from './Receipts.jsx';
 import { Sale } from './Sale.jsx';
 
@@ -20,22 +20,26 @@ const FIELDS = [
 ];
 
 // Outside the page, so that the till stays open during a look at a member's ledger.
-const openTill = createStore(null);
+const useTillStore = create(() => ({ till: null }));
+const setTill = (till) => useTillStore.setState({ till });
 
 async function open({ unitId }) {
-  const { key, unitName } = await call('POST', '/admin/till-keys', { unitId, label: 'Demo till' });
-  const post = (path, body) => call('POST', `/till/${path}`, body, { token: key });
-  openTill.set({ unitName, post, receipts: [] });
+  const { key, unitName } = await callApi('POST', '/admin/till-keys', {
+    unitId,
+    label: 'Demo till',
+  });
+  const post = (path, body) => callApi('POST', `/till/${path}`, body, { token: key });
+  setTill({ unitName, post, receipts: [] });
 }
 
 export function TillPage() {
-  const till = openTill.useValue();
+  const { till } = useTillStore();
   const [saleNumber, setSaleNumber] = useState(0);
-  if (!useClub().demo) return <MissingPage />;
+  if (!useClub().demo) return <NoSuchPage />;
 
   function addReceipt(receipt) {
     const others = till.receipts.filter(({ receiptId }) => receiptId !== receipt.receiptId);
-    openTill.set({ ...till, receipts: [receipt, ...others] });
+    setTill({ ...till, receipts: [receipt, ...others] });
   }
 
   function finishSale(receipt) {
@@ -57,7 +61,7 @@ export function TillPage() {
       }
       actions={
         till && (
-          <Button variant="outline-primary" onClick={() => openTill.set(null)}>
+          <Button variant="outline-primary" onClick={() => setTill(null)}>
             Change unit
           </Button>
         )

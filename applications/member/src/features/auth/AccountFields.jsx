@@ -27,10 +27,10 @@ export const TaxIdField = (props) => (
   />
 );
 
-export const PasswordField = (props) => (
+export const CurrentPasswordField = (props) => (
   <TextField name="password" label="Password" secret autoComplete="current-password" {...props} />
 );
 
 export const NewPasswordField = (props) => (
-  <PasswordField hint="At least 8 characters." autoComplete="new-password" {...props} />
+  <CurrentPasswordField hint="At least 8 characters." autoComplete="new-password" {...props} />
 );

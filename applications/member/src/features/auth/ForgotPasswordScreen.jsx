@@ -2,19 +2,19 @@ import { passwordReset, resetCodeRequest } from '@pharmacy-club/shared/schemas/a
 import { api } from '@shared/api/client';
 import { Button, FormError, Notice, Screen, Text, TextField } from '@shared/components';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
-import { admitMember } from '@shared/session/member';
-import { showToast } from '@shared/utils/toast';
+import { signInMember } from '@shared/session/member';
+import { displayToast } from '@shared/utils/toast';
 import { useState } from 'react';
 import { EmailField, NewPasswordField } from './AccountFields';
-import { useCodeRecipient } from './code-recipient';
+import { useResetEmail } from './reset-email';
 
 function AskForCode({ onAsked }) {
   const form = useSubmitForm({
     schema: resetCodeRequest,
-    defaultValues: useCodeRecipient.getState(),
+    defaultValues: useResetEmail.getState(),
     async onSubmit({ email }) {
       const { delivery } = await api.post('/auth/password-reset-codes', { email });
-      useCodeRecipient.setState({ email });
+      useResetEmail.setState({ email });
       onAsked(delivery);
     },
   });
@@ -29,13 +29,13 @@ function AskForCode({ onAsked }) {
 }
 
 function ChoosePassword({ delivery, onRestart }) {
-  const { email } = useCodeRecipient();
+  const { email } = useResetEmail();
   const form = useSubmitForm({
     schema: passwordReset,
     defaultValues: { email, code: '', password: '' },
     async onSubmit(reset) {
-      await admitMember(await api.post('/auth/password-resets', reset));
-      showToast('Your password is changed.');
+      await signInMember(await api.post('/auth/password-resets', reset));
+      displayToast('Your password is changed.');
     },
   });
   return (

@@ -9,7 +9,7 @@ import {
   Screen,
 } from '@shared/components';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
-import { admitMember } from '@shared/session/member';
+import { signInMember } from '@shared/session/member';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { EmailField, NameField, NewPasswordField, TaxIdField } from './AccountFields';
@@ -20,7 +20,7 @@ export function RegisterScreen() {
   const form = useSubmitForm({
     schema: registration,
     defaultValues: BLANK,
-    onSubmit: async (details) => admitMember(await api.post('/auth/register', details)),
+    onSubmit: async (details) => signInMember(await api.post('/auth/register', details)),
   });
   return (
     <Screen title="Register" back="/welcome">

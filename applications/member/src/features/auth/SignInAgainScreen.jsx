@@ -5,8 +5,8 @@ import { useSubmitForm } from '@shared/hooks/useSubmitForm';
 import { useMember } from '@shared/session/member';
 import { renewSession } from '@shared/session/store';
 import { goBack } from '@shared/utils/navigation';
-import { showToast } from '@shared/utils/toast';
-import { PasswordField } from './AccountFields';
+import { displayToast } from '@shared/utils/toast';
+import { CurrentPasswordField } from './AccountFields';
 
 export function SignInAgainScreen() {
   const { email } = useMember();
@@ -16,14 +16,14 @@ export function SignInAgainScreen() {
     async onSubmit({ password }) {
       // Sent without the token, so that a mistyped password does not end the current sign-in.
       await renewSession(api.post('/auth/sign-in', { email, password }, { anonymous: true }));
-      showToast('You are signed in again.');
+      displayToast('You are signed in again.');
       goBack();
     },
   });
   return (
     <Screen title="Sign in again">
       <Text>Enter the password for {email} to stay signed in on this phone.</Text>
-      <PasswordField form={form} last />
+      <CurrentPasswordField form={form} last />
       <FormError form={form} />
       <Button label="Sign in" loading={form.submitting} onPress={form.submit} />
     </Screen>

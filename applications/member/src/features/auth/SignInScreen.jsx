@@ -2,12 +2,12 @@ import { credentials } from '@pharmacy-club/shared/schemas/account';
 import { api } from '@shared/api/client';
 import { Button, FormError, Notice, Screen } from '@shared/components';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
-import { admitMember } from '@shared/session/member';
+import { signInMember } from '@shared/session/member';
 import { useSession } from '@shared/session/store';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { EmailField, PasswordField } from './AccountFields';
-import { useCodeRecipient } from './code-recipient';
+import { EmailField, CurrentPasswordField } from './AccountFields';
+import { useResetEmail } from './reset-email';
 import { RemindersLink } from './RemindersLink';
 
 export function SignInScreen() {
@@ -15,11 +15,11 @@ export function SignInScreen() {
   const form = useSubmitForm({
     schema: credentials,
     defaultValues: { email: '', password: '' },
-    onSubmit: async (typed) => admitMember(await api.post('/auth/sign-in', typed)),
+    onSubmit: async (typed) => signInMember(await api.post('/auth/sign-in', typed)),
   });
 
   function forgetPassword() {
-    useCodeRecipient.setState({ email: form.getValues('email') });
+    useResetEmail.setState({ email: form.getValues('email') });
     router.push('/forgot-password');
   }
 
@@ -31,7 +31,7 @@ export function SignInScreen() {
         </Notice>
       )}
       <EmailField form={form} next="password" />
-      <PasswordField form={form} last />
+      <CurrentPasswordField form={form} last />
       <FormError form={form} />
       <Button label="Sign in" loading={form.submitting} onPress={form.submit} />
       <Button label="Forgot your password?" variant="text" onPress={forgetPassword} />

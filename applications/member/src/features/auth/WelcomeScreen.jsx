@@ -1,17 +1,17 @@
 import { palette } from '@pharmacy-club/shared/palette';
 import { Button, Gradient, IconDisc, Text } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
-import { formatNumber } from '@shared/utils/format';
+import { formatDecimal } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RemindersLink } from './RemindersLink';
 import { WelcomeArt } from './WelcomeArt';
 
-const benefitsOf = ({ cashbackPercent }) => [
+const listBenefits = ({ cashbackPercent }) => [
   {
     icon: 'cash-refund',
-    text: `${Number(cashbackPercent) > 0 ? `${formatNumber(cashbackPercent)}% cashback` : 'Benefits'} on every purchase`,
+    text: `${Number(cashbackPercent) > 0 ? `${formatDecimal(cashbackPercent)}% cashback` : 'Benefits'} on every purchase`,
   },
   { icon: 'ticket-percent-outline', text: 'Points that become vouchers' },
   { icon: 'pill', text: 'Stock checks and dose reminders' },
@@ -42,7 +42,7 @@ export function WelcomeScreen() {
         className="-mt-6 gap-3 rounded-t-3xl bg-white px-6 pt-6"
         style={{ paddingBottom: insets.bottom + 8 }}
       >
-        {benefitsOf(club).map(({ icon, text }) => (
+        {listBenefits(club).map(({ icon, text }) => (
           <View key={icon} className="flex-row items-center gap-3">
             <IconDisc name={icon} />
             <Text className="flex-1">{text}</Text>

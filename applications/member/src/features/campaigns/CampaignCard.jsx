@@ -1,6 +1,6 @@
 import { Card, Picture, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
-import { formatDate } from '@shared/utils/format';
+import { formatDay } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { MembersFirstBadge } from './MembersFirstBadge';
@@ -26,7 +26,7 @@ export function CampaignCard({ campaign, compact = false }) {
         </Text>
         {!compact && <Text numberOfLines={2}>{campaign.body}</Text>}
         <Text variant="small" tone="muted">
-          Until {formatDate(campaign.endsAt)}
+          Until {formatDay(campaign.endsAt)}
         </Text>
       </View>
     </Card>

@@ -1,7 +1,7 @@
-import { ProductGrid } from '@features/search/ProductGrid';
+import { ProductGrid } from '@features/products/ProductGrid';
 import { EmptyState, Picture, QueryView, Screen, Text } from '@shared/components';
 import { usePullToRefresh } from '@shared/hooks/usePullToRefresh';
-import { formatDate } from '@shared/utils/format';
+import { formatDay } from '@shared/utils/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { MembersFirstBadge } from './MembersFirstBadge';
@@ -23,7 +23,7 @@ function Summary({ campaign }) {
         <MembersFirstBadge campaign={campaign} />
         <Text variant="title">{campaign.title}</Text>
         <Text tone="blue" weight="medium">
-          {formatDate(campaign.startsAt)} to {formatDate(campaign.endsAt)}
+          {formatDay(campaign.startsAt)} to {formatDay(campaign.endsAt)}
         </Text>
       </View>
       <Text>{campaign.body}</Text>

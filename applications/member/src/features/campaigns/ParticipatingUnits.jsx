@@ -1,7 +1,7 @@
 import { openUnitPage } from '@features/units/unit-links';
 import { Badge, Button, Row, RowGroup, Section } from '@shared/components';
 import { useMember } from '@shared/session/member';
-import { formatNumber } from '@shared/utils/format';
+import { formatDecimal } from '@shared/utils/format';
 import { useState } from 'react';
 
 const FIRST_SHOWN = 4;
@@ -38,7 +38,7 @@ export function ParticipatingUnits({ campaign: { unitIds, units } }) {
       </RowGroup>
       {units.length > shown && (
         <Button
-          label={`Show more (${formatNumber(units.length - shown)})`}
+          label={`Show more (${formatDecimal(units.length - shown)})`}
           variant="text"
           onPress={() => setShown(shown + MORE_SHOWN)}
         />

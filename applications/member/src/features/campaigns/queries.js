@@ -18,7 +18,7 @@ export function useRunningCampaigns() {
   return query;
 }
 
-/** Until its own answer arrives, and offline, a campaign shows what the list holds of it. */
+/** Until its own response arrives, and offline, a campaign shows what the list holds of it. */
 export function useCampaign(id) {
   const now = useNow();
   const listed = useQuery({ ...LIST, select: (all) => all.find((one) => one.id === id) });

@@ -1,12 +1,12 @@
-import { HomeUnitLine } from '@features/search/HomeUnitLine';
-import { ProductGrid, ProductGridSkeleton } from '@features/search/ProductGrid';
+import { HomeUnitLine } from '@features/products/HomeUnitLine';
+import { ProductGrid, ProductGridSkeleton } from '@features/products/ProductGrid';
 import { EmptyState, QueryView, Screen } from '@shared/components';
 import { usePullToRefresh } from '@shared/hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '@shared/hooks/useRefetchOnFocus';
 import { useMember } from '@shared/session/member';
 import { router } from 'expo-router';
 
-import { useFavourites } from './queries';
+import { useFavourites } from '@features/products/favourite-queries';
 
 const withoutStock = ({ availability, ...product }) => product;
 

@@ -2,7 +2,7 @@ import { SumLine } from '@features/wallet/SumLine';
 import { Badge, Card, Text } from '@shared/components';
 
 import { useMoney } from '@shared/hooks/useMoney';
-import { formatDate, formatDateTime, formatPoints } from '@shared/utils/format';
+import { formatDay, formatTimestamp, formatPoints } from '@shared/utils/format';
 import { router } from 'expo-router';
 
 const RETURNED = { part: 'Partly returned', whole: 'Returned' };
@@ -27,7 +27,7 @@ export function PurchaseRow({ item: purchase }) {
   return (
     <HistoryRow title={unitName} value={money(total)} href={`/purchase/${id}`}>
       <Text variant="small" tone="muted">
-        {formatDateTime(date)}
+        {formatTimestamp(date)}
       </Text>
       <Text variant="small" weight="medium" tone="green">
         Earned {money(cashbackEarned)} and {formatPoints(pointsEarned)}
@@ -51,7 +51,7 @@ export function EntryRow({ item: entry }) {
     >
       {note && !description.includes(note) ? <Text variant="small">{note}</Text> : null}
       <Text variant="small" tone="muted">
-        {formatDate(createdAt)}
+        {formatDay(createdAt)}
       </Text>
     </HistoryRow>
   );

@@ -1,8 +1,8 @@
 import { SumLine } from '@features/wallet/SumLine';
-import { asDeduction, isZero } from '@features/wallet/wallet-words';
+import { asDeduction, isZero } from '@features/wallet/wallet-text';
 import { Card, QueryView, Row, RowGroup, Screen, Section, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
-import { formatDate, formatDateTime, formatNumber } from '@shared/utils/format';
+import { formatDay, formatTimestamp, formatDecimal } from '@shared/utils/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { usePurchase } from './history-queries';
@@ -16,7 +16,7 @@ function Receipt({ purchase: { items, subtotal, discount, cashbackUsed, total } 
         <SumLine
           key={line}
           label={name}
-          value={qty > 1 ? `${formatNumber(qty)} × ${money(unitPrice)}` : money(unitPrice)}
+          value={qty > 1 ? `${formatDecimal(qty)} × ${money(unitPrice)}` : money(unitPrice)}
         />
       ))}
       {subtotal !== total && <SumLine label="Subtotal" value={money(subtotal)} total />}
@@ -34,17 +34,17 @@ function Return({ returned }) {
   const { date, unitName, items, refund, pointsReversed, cashbackReversed, cashbackRestored } =
     returned;
   return (
-    <Section title={`Returned on ${formatDate(date)}`}>
+    <Section title={`Returned on ${formatDay(date)}`}>
       <Card className="gap-3">
         {items.map(({ name, qty }, line) => (
-          <SumLine key={line} label={name} value={`× ${formatNumber(qty)}`} />
+          <SumLine key={line} label={name} value={`× ${formatDecimal(qty)}`} />
         ))}
         <SumLine label="Refund" note={`At ${unitName}`} value={money(refund)} total />
         {!isZero(cashbackRestored) && (
           <SumLine label="Cashback given back" value={money(cashbackRestored, { signed: true })} />
         )}
         <SumLine label="Cashback taken back" value={money(cashbackReversed)} />
-        <SumLine label="Points taken back" value={formatNumber(pointsReversed)} />
+        <SumLine label="Points taken back" value={formatDecimal(pointsReversed)} />
       </Card>
     </Section>
   );
@@ -58,7 +58,7 @@ function Purchase({ purchase }) {
       <View className="gap-1">
         <Text variant="heading">{unitName}</Text>
         <Text variant="small" tone="muted">
-          {formatDateTime(date)} · Receipt {receiptId}
+          {formatTimestamp(date)} · Receipt {receiptId}
         </Text>
         <ReturnedBadge purchase={purchase} />
       </View>
@@ -66,7 +66,7 @@ function Purchase({ purchase }) {
       <Section title="You earned">
         <Card className="gap-3">
           <SumLine label="Cashback" value={money(purchase.cashbackEarned)} tone="green" />
-          <SumLine label="Points" value={formatNumber(purchase.pointsEarned)} tone="green" />
+          <SumLine label="Points" value={formatDecimal(purchase.pointsEarned)} tone="green" />
         </Card>
       </Section>
       {vouchers.length > 0 && (

@@ -1,4 +1,4 @@
-import { startingFromList, walletDetailKey } from '@features/wallet/wallet-query';
+import { initialDataFromList, walletDetailKey } from '@features/wallet/wallet-query';
 import { api } from '@shared/api/client';
 import { pagedQuery } from '@shared/api/lists';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
@@ -19,6 +19,6 @@ export function usePurchase(id) {
     queryKey: walletDetailKey('purchase', id),
     queryFn: ({ signal }) => api.get(`/me/purchases/${encodeURIComponent(id)}`, { signal }),
     meta: { persist: true },
-    ...startingFromList(queryClient, walletDetailKey('purchases'), id),
+    ...initialDataFromList(queryClient, walletDetailKey('purchases'), id),
   });
 }

@@ -1,12 +1,12 @@
 import { ClubPanel } from '@features/wallet/ClubPanel';
 import { Figure, LabelledFigure } from '@features/wallet/Figure';
-import { useHeardRevision } from '@features/wallet/useLiveChannel';
-import { describeEarning } from '@features/wallet/wallet-words';
+import { useLiveRevision } from '@features/wallet/useLiveChannel';
+import { describeEarning } from '@features/wallet/wallet-text';
 import { Button, Icon, Skeleton, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useNow } from '@shared/hooks/useNow';
 import { useOnline } from '@shared/hooks/useOnline';
-import { formatNumber, formatUpdatedAt } from '@shared/utils/format';
+import { formatDecimal, formatUpdatedAt } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { Platform, Pressable, View } from 'react-native';
 
@@ -16,9 +16,9 @@ const LIVE_REGION = Platform.select({ web: 'polite' });
 /** Says whether the figures are live. Offline or after a failure, the line above the card does. */
 function Age({ query }) {
   const online = useOnline();
-  const heard = useHeardRevision();
+  const liveRevision = useLiveRevision();
   if (!online || query.isError) return null;
-  const live = heard !== null && heard <= query.data.revision;
+  const live = liveRevision !== null && liveRevision <= query.data.revision;
   return (
     <View aria-live="off" className="flex-row items-center gap-1.5">
       {live && <View className="h-2 w-2 rounded-full bg-green-tint" />}
@@ -67,7 +67,7 @@ function Figures({ query }) {
             {money(wallet.cashbackEarnedTotal)}
           </LabelledFigure>
           <LabelledFigure label="Points" testID="points-balance">
-            {formatNumber(wallet.pointsBalance)}
+            {formatDecimal(wallet.pointsBalance)}
           </LabelledFigure>
         </View>
         <Icon name="chevron-right" tone="white" />

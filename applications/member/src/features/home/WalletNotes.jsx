@@ -1,8 +1,8 @@
 import { VoucherTicket } from '@features/vouchers/VoucherTicket';
-import { isZero } from '@features/wallet/wallet-words';
+import { isZero } from '@features/wallet/wallet-text';
 import { Row, RowGroup, Section, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
-import { formatDate, formatPoints } from '@shared/utils/format';
+import { formatDay, formatPoints } from '@shared/utils/format';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
 
@@ -37,7 +37,7 @@ export function NextExpiry({ expiry }) {
         icon="timer-sand"
         tone={soon ? 'amber' : undefined}
         title={`Next to expire: ${formatPoints(expiry.points)}`}
-        subtitle={`On ${formatDate(expiry.expiresAt)}`}
+        subtitle={`On ${formatDay(expiry.expiresAt)}`}
         onPress={() => router.navigate('/vouchers')}
       />
     </RowGroup>

@@ -1,13 +1,13 @@
 import { push } from '@features/push/push';
 import { errorMessage } from '@shared/api/errors';
 import { Row, Toggle } from '@shared/components';
-import { showToast } from '@shared/utils/toast';
+import { displayToast } from '@shared/utils/toast';
 import { useMutation } from '@tanstack/react-query';
 
 export function CampaignMessagesRow({ optedIn }) {
   const change = useMutation({
     mutationFn: (wanted) => push.setOptIn(wanted),
-    onError: (error) => showToast(errorMessage(error), { tone: 'red' }),
+    onError: (error) => displayToast(errorMessage(error), { tone: 'red' }),
   });
   return (
     <Row

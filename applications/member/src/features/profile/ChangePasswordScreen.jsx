@@ -1,11 +1,11 @@
-import { NewPasswordField, PasswordField } from '@features/auth/AccountFields';
+import { NewPasswordField, CurrentPasswordField } from '@features/auth/AccountFields';
 import { passwordChange } from '@pharmacy-club/shared/schemas/account';
 import { api } from '@shared/api/client';
 import { Button, FormError, OfflineNotice, Screen, Text } from '@shared/components';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
 import { renewSession } from '@shared/session/store';
 import { goBack } from '@shared/utils/navigation';
-import { showToast } from '@shared/utils/toast';
+import { displayToast } from '@shared/utils/toast';
 
 export function ChangePasswordScreen() {
   const form = useSubmitForm({
@@ -13,7 +13,7 @@ export function ChangePasswordScreen() {
     defaultValues: { currentPassword: '', password: '' },
     async onSubmit(change) {
       await renewSession(api.put('/me/password', change));
-      showToast('Your password is changed.');
+      displayToast('Your password is changed.');
       goBack('/profile');
     },
   });
@@ -21,7 +21,12 @@ export function ChangePasswordScreen() {
     <Screen title="Change password" back="/profile">
       <OfflineNotice>Changing your password needs a connection.</OfflineNotice>
       <Text>You stay signed in here. Every other device is signed out.</Text>
-      <PasswordField form={form} name="currentPassword" label="Current password" next="password" />
+      <CurrentPasswordField
+        form={form}
+        name="currentPassword"
+        label="Current password"
+        next="password"
+      />
       <NewPasswordField form={form} label="New password" last />
       <FormError form={form} />
       <Button label="Save" loading={form.submitting} onPress={form.submit} />

@@ -1,5 +1,5 @@
-import { PasswordField } from '@features/auth/AccountFields';
-import { describeValue } from '@features/vouchers/voucher-words';
+import { CurrentPasswordField } from '@features/auth/AccountFields';
+import { describeValue } from '@features/vouchers/voucher-text';
 import { walletDetailKey } from '@features/wallet/wallet-query';
 import { accountDeletion } from '@pharmacy-club/shared/schemas/account';
 import { api } from '@shared/api/client';
@@ -16,11 +16,11 @@ import {
 } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
-import { formatNumber } from '@shared/utils/format';
+import { formatDecimal } from '@shared/utils/format';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { EraseRemindersChoice } from './EraseRemindersChoice';
-import { leaveAccount } from './leave-account';
+import { signOut } from './sign-out';
 
 function Losses({ wallet }) {
   const money = useMoney();
@@ -28,7 +28,7 @@ function Losses({ wallet }) {
     <Section title="What you will lose">
       <RowGroup>
         <Row icon="cash-refund" title="Cashback" value={money(wallet.cashbackBalance)} />
-        <Row icon="star-outline" title="Points" value={formatNumber(wallet.pointsBalance)} />
+        <Row icon="star-outline" title="Points" value={formatDecimal(wallet.pointsBalance)} />
         {wallet.activeVouchers.map((voucher) => (
           <Row
             key={voucher.id}
@@ -50,14 +50,14 @@ function Confirmation() {
     defaultValues: { password: '' },
     async onSubmit(data) {
       await api.delete('/me', { data });
-      await leaveAccount({ erasingReminders, farewell: 'Your account is deleted.' });
+      await signOut({ erasingReminders, message: 'Your account is deleted.' });
     },
   });
   return (
     <>
       <Text>Your personal data is erased. Your purchases are kept, without your name.</Text>
       <EraseRemindersChoice value={erasingReminders} onValueChange={setErasingReminders} />
-      <PasswordField form={form} hint="Enter it to confirm." />
+      <CurrentPasswordField form={form} hint="Enter it to confirm." />
       <FormError form={form} />
       <Button
         label="Delete my account"

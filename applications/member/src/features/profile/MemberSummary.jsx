@@ -1,5 +1,5 @@
 import { Card, Text } from '@shared/components';
-import { formatDate } from '@shared/utils/format';
+import { formatDay } from '@shared/utils/format';
 import { View } from 'react-native';
 
 function initialsOf(name) {
@@ -23,7 +23,7 @@ export function MemberSummary({ member }) {
       </Text>
       <Text className="max-w-full text-center">{member.email}</Text>
       <Text variant="small" tone="muted" className="text-center">
-        Member since {formatDate(member.createdAt)}
+        Member since {formatDay(member.createdAt)}
       </Text>
     </Card>
   );

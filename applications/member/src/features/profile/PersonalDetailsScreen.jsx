@@ -1,4 +1,9 @@
-import { EmailField, NameField, PasswordField, TaxIdField } from '@features/auth/AccountFields';
+import {
+  EmailField,
+  NameField,
+  CurrentPasswordField,
+  TaxIdField,
+} from '@features/auth/AccountFields';
 import { profileChanges } from '@pharmacy-club/shared/schemas/account';
 import { api } from '@shared/api/client';
 import {
@@ -12,7 +17,7 @@ import {
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
 import { storeMember, useMember } from '@shared/session/member';
 import { goBack } from '@shared/utils/navigation';
-import { showToast } from '@shared/utils/toast';
+import { displayToast } from '@shared/utils/toast';
 import { useState } from 'react';
 import { z } from 'zod';
 
@@ -32,7 +37,7 @@ export function PersonalDetailsScreen() {
     defaultValues: opened,
     async onSubmit(edits) {
       storeMember(await api.patch('/me', edits));
-      showToast('Your details are saved.');
+      displayToast('Your details are saved.');
       goBack('/profile');
     },
   });
@@ -45,7 +50,7 @@ export function PersonalDetailsScreen() {
       <EmailField form={form} />
       <TaxIdField form={form} />
       {(dirtyFields.email || dirtyFields.taxId || errors.password) && (
-        <PasswordField form={form} hint="Needed to change your e-mail or tax ID." last />
+        <CurrentPasswordField form={form} hint="Needed to change your e-mail or tax ID." last />
       )}
       <FormError form={form} />
       <Button label="Save" loading={form.submitting} onPress={form.submit} />

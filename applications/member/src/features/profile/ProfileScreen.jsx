@@ -1,9 +1,9 @@
-import { lapsesSoon } from '@features/auth/sign-in-lapse';
+import { expiresSoon } from '@features/auth/session-expiry';
 import { Row, RowGroup, Screen, Section } from '@shared/components';
 import { useNow } from '@shared/hooks/useNow';
 import { refreshMember, useMember } from '@shared/session/member';
 import { useSession } from '@shared/session/store';
-import { formatDate } from '@shared/utils/format';
+import { formatDay } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { CampaignMessagesRow } from './CampaignMessagesRow';
 import { MemberSummary } from './MemberSummary';
@@ -13,7 +13,7 @@ const LinkRow = ({ to, ...row }) => <Row {...row} onPress={() => router.push(to)
 
 export function ProfileScreen() {
   const member = useMember();
-  const lapsesAt = useSession((session) => session.lapsesAt);
+  const expiresAt = useSession((session) => session.expiresAt);
   const now = useNow();
   return (
     <Screen title="Profile" onRefresh={refreshMember}>
@@ -39,13 +39,13 @@ export function ProfileScreen() {
           />
           <LinkRow to="/profile/details" icon="account-edit-outline" title="Personal details" />
           <LinkRow to="/profile/password" icon="lock-outline" title="Change password" />
-          {lapsesSoon(lapsesAt, now) && (
+          {expiresSoon(expiresAt, now) && (
             <LinkRow
               to="/profile/sign-in-again"
               icon="clock-alert-outline"
               tone="amber"
               title="Sign in again"
-              subtitle={`Needed from ${formatDate(lapsesAt)}`}
+              subtitle={`Needed from ${formatDay(expiresAt)}`}
             />
           )}
           <CampaignMessagesRow optedIn={member.campaignPushOptIn} />

@@ -1,20 +1,20 @@
 import { ConfirmDialog, Row, Text } from '@shared/components';
 import { useState } from 'react';
 import { EraseRemindersChoice } from './EraseRemindersChoice';
-import { leaveAccount } from './leave-account';
+import { signOut } from './sign-out';
 
 export function SignOutRow() {
-  const [asking, setAsking] = useState(false);
+  const [confirming, setConfirming] = useState(false);
   const [erasingReminders, setErasingReminders] = useState(false);
   return (
     <>
-      <Row icon="logout" title="Sign out" onPress={() => setAsking(true)} />
+      <Row icon="logout" title="Sign out" onPress={() => setConfirming(true)} />
       <ConfirmDialog
-        visible={asking}
+        visible={confirming}
         title="Sign out?"
         confirmLabel="Yes, sign out"
-        onConfirm={() => leaveAccount({ erasingReminders, farewell: 'You are signed out.' })}
-        onCancel={() => setAsking(false)}
+        onConfirm={() => signOut({ erasingReminders, message: 'You are signed out.' })}
+        onCancel={() => setConfirming(false)}
       >
         <Text>
           Your balances and vouchers stay in your account, and are removed from this phone.

@@ -72,7 +72,7 @@ test('changing the password keeps this phone signed in, and signs the others out
   await openFromProfile('Change password');
   await fillIn('Current password', member.password);
   await fillIn('New password', 'a new password');
-  // Calls with the old token are refused while the new one is still on its way.
+  // Calls with the old token are rejected while the new one is still on its way.
   await club.setFaults({ path: '/me/password', delayMs: 1000 });
   await tap('Save');
   await waitFor(async () => expect((await member.call('GET', '/me')).status).toBe(401));

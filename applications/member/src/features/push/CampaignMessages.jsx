@@ -1,6 +1,6 @@
-import { useEntrance } from '@shared/session/entrance';
+import { useRequiredRoute } from '@shared/session/required-route';
 import { useMember } from '@shared/session/member';
-import { showToast, toastsCleared } from '@shared/utils/toast';
+import { displayToast, toastsCleared } from '@shared/utils/toast';
 import { useQueryClient } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
@@ -13,15 +13,15 @@ const AT_THE_TILL = /^\/(card$|voucher\/)/;
 export function CampaignMessages() {
   const queryClient = useQueryClient();
   const optedIn = useMember()?.campaignPushOptIn;
-  const entrance = useEntrance();
+  const requiredRoute = useRequiredRoute();
   const atTheTill = AT_THE_TILL.test(usePathname());
-  const listening = optedIn && !entrance && !atTheTill;
+  const listening = optedIn && !requiredRoute && !atTheTill;
 
   useEffect(() => {
     if (!listening) return undefined;
     return push.register(({ campaignId, title, body }) => {
       queryClient.invalidateQueries({ queryKey: ['campaigns'] });
-      showToast(body, {
+      displayToast(body, {
         tone: 'blue',
         title,
         onPress: () => router.push(`/campaigns/${campaignId}`),

@@ -59,6 +59,6 @@ export const inboxPush = {
     storeMember(await api.patch('/me', { campaignPushOptIn }));
   },
 
-  /** Hands the device a message as if it had been pushed. Answers whether it was taken. */
+  /** Hands the device a message as if it had been pushed. Returns whether it was taken. */
   inject: async (message) => device !== null && deliver(device, message),
 };

@@ -1,5 +1,5 @@
 import { addCampaign } from '@features/campaigns/testing/campaigns';
-import { showToast } from '@shared/utils/toast';
+import { displayToast } from '@shared/utils/toast';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { arriveAt, club, leaveApp, openApp, returnToApp, tap } from '@testing/app';
 import { inboxPush } from './inbox-push';
@@ -71,7 +71,7 @@ test('an injected message is shown, and comes back after another toast', async (
   });
   expect(await screen.findByText('Flu jabs')).toBeOnTheScreen();
 
-  await act(async () => showToast('Saved.'));
+  await act(async () => displayToast('Saved.'));
   expect(screen.queryByText('Flu jabs')).toBeNull();
   expect(await screen.findByText('Flu jabs')).toBeOnTheScreen();
 });

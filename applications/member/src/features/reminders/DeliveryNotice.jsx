@@ -8,7 +8,7 @@ const NOT_ALLOWED = {
   children: 'Your reminders are saved, but will not ring until you allow notifications.',
 };
 
-const OBSTACLES = {
+const PROBLEMS = {
   unsupported: {
     title: 'This browser cannot notify you',
     children: 'Reminders are saved here, but only the phone app can ring at their times.',
@@ -31,8 +31,8 @@ const OBSTACLES = {
 /** Says what keeps reminders from ringing, and offers the way past it. */
 export function DeliveryNotice() {
   const { permission, coverage, reminders } = useReminders();
-  const obstacle = OBSTACLES[coverage ? permission : 'failed'];
+  const problem = PROBLEMS[coverage ? permission : 'failed'];
   // The prompt comes with the first reminder, when the member can see what it is for.
-  if (!obstacle || (permission === 'askable' && reminders.length === 0)) return null;
-  return <Notice tone="amber" icon="bell-off-outline" {...obstacle} />;
+  if (!problem || (permission === 'askable' && reminders.length === 0)) return null;
+  return <Notice tone="amber" icon="bell-off-outline" {...problem} />;
 }

@@ -10,7 +10,7 @@ import { ReminderForm } from './ReminderForm';
 const TITLE = 'Edit reminder';
 
 function DeleteReminder({ reminder }) {
-  const [asking, setAsking] = useState(false);
+  const [confirming, setConfirming] = useState(false);
   const deletion = useMutation({ mutationFn: () => deleteReminder(reminder.id) });
   return (
     <>
@@ -19,10 +19,10 @@ function DeleteReminder({ reminder }) {
         icon="trash-can-outline"
         variant="text"
         tone="red"
-        onPress={() => setAsking(true)}
+        onPress={() => setConfirming(true)}
       />
       <ConfirmDialog
-        visible={asking}
+        visible={confirming}
         title={`Delete ${reminder.medicationName}?`}
         confirmLabel="Delete"
         cancelLabel="Keep it"
@@ -30,7 +30,7 @@ function DeleteReminder({ reminder }) {
         busy={deletion.isPending}
         error={deletion.error}
         onConfirm={deletion.mutate}
-        onCancel={() => setAsking(false)}
+        onCancel={() => setConfirming(false)}
       >
         Its notifications will stop. To stop them only for a while, pause it instead.
       </ConfirmDialog>

@@ -1,12 +1,12 @@
 import { Badge, Card, Text, Toggle } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
-import { showToast } from '@shared/utils/toast';
+import { displayToast } from '@shared/utils/toast';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { hasEnded } from './doses';
 import { switchReminder, useReminders } from './reminder-store';
-import { describeCourse, describeGap, describeNextDose } from './reminder-words';
+import { describeCourse, describeGap, describeNextDose } from './reminder-text';
 
 export function ReminderCard({ reminder, clock }) {
   const { id, medicationName, dose, notes, status } = reminder;
@@ -16,16 +16,16 @@ export function ReminderCard({ reminder, clock }) {
   const gap = active ? describeGap(reminder, coverage?.[id], permission) : null;
   const edit = () => router.push(`/reminder/${id}`);
 
-  function turn(on) {
+  function toggle(on) {
     if (on && hasEnded(reminder, clock)) {
-      showToast('Choose a later end date to switch it on.', {
+      displayToast('Choose a later end date to switch it on.', {
         tone: 'blue',
         title: 'This course has ended',
       });
       edit();
     } else {
       switchReminder(id, on).catch(() =>
-        showToast('The change could not be saved. Please try again.', { tone: 'red' }),
+        displayToast('The change could not be saved. Please try again.', { tone: 'red' }),
       );
     }
   }
@@ -58,7 +58,7 @@ export function ReminderCard({ reminder, clock }) {
         )}
       </Card>
       <View className="absolute right-3 top-2">
-        <Toggle label={`Remind me of ${medicationName}`} value={active} onValueChange={turn} />
+        <Toggle label={`Remind me of ${medicationName}`} value={active} onValueChange={toggle} />
       </View>
     </View>
   );

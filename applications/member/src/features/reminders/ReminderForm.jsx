@@ -7,13 +7,13 @@ import { readClock } from './phone-clock';
 import { reminderFormSchema } from './reminder-schema';
 import { TimesField } from './TimesField';
 
-const stillToCome = ({ endDate }) => !endDate || endDate >= todayOn(readClock());
+const hasNotEnded = ({ endDate }) => !endDate || endDate >= todayOn(readClock());
 
 export function ReminderForm({ title, initial, onSave, children }) {
   const form = useSubmitForm({
     // A finished course may be edited as it is; a new end in the past is a slip.
     schema: reminderFormSchema.refine(
-      (values) => values.endDate === initial.endDate || stillToCome(values),
+      (values) => values.endDate === initial.endDate || hasNotEnded(values),
       {
         path: ['endDate'],
         error: 'This date has passed. Choose today or later.',

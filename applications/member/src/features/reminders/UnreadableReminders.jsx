@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { eraseReminders, refreshReminders } from './reminder-store';
 
 export function UnreadableReminders() {
-  const [asking, setAsking] = useState(false);
+  const [confirming, setConfirming] = useState(false);
   const erase = useMutation({ mutationFn: eraseReminders });
   return (
     <>
@@ -21,17 +21,17 @@ export function UnreadableReminders() {
         label="Erase and start again"
         variant="text"
         tone="red"
-        onPress={() => setAsking(true)}
+        onPress={() => setConfirming(true)}
       />
       <ConfirmDialog
-        visible={asking}
+        visible={confirming}
         title="Erase all reminders?"
         confirmLabel="Erase"
         danger
         busy={erase.isPending}
         error={erase.error}
         onConfirm={erase.mutate}
-        onCancel={() => setAsking(false)}
+        onCancel={() => setConfirming(false)}
       >
         They will stop ringing, and you will need to add them again.
       </ConfirmDialog>

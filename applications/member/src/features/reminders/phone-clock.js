@@ -5,6 +5,6 @@ import { getCalendars } from 'expo-localization';
 export function readClock() {
   const now = Date.now();
   const { timeZone } = getCalendars()[0];
-  // Android can name a bare offset, which Intl refuses. Without a name, Intl uses the phone's zone.
+  // Android can name a bare offset, which Intl rejects. Without a name, Intl uses the phone's zone.
   return { now, timeZone: zoneClock(timeZone, now) ? timeZone : undefined };
 }

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { countDosesLeft, isUnderWay, nextDoses } from './doses';
 
 // How far a dated run reaches when the course goes on beyond it.
-const LONGEST_RUN_DAYS = 30;
+const MAX_RUN_DAYS = 30;
 // Without the exact-alarm permission, Android may deliver an alarm this late.
 const LATEST_DELIVERY_MS = 60 * 60_000;
 const ABOUT_TO_FIRE_MS = 60_000;
@@ -15,7 +15,7 @@ const notificationId = (reminder, timeZone, { date = 'daily', time }) =>
   [reminder.id, reminder.updatedAt, timeZone, date, time].join('|');
 
 /** Shares the phone's places: a day of every course, then whole courses, then longer runs. */
-function sharePlaces(courses, limit) {
+function allocateSlots(courses, limit) {
   let free = limit;
   const give = (course, wanted) => {
     const places = Math.min(wanted, free);
@@ -34,7 +34,7 @@ function sharePlaces(courses, limit) {
   }
 
   const runs = courses.filter(({ underWay, places, dosesLeft }) => !underWay && places < dosesLeft);
-  for (let day = 1; day < LONGEST_RUN_DAYS; day += 1) {
+  for (let day = 1; day < MAX_RUN_DAYS; day += 1) {
     for (const course of runs) {
       give(course, Math.min(course.reminder.times.length, course.dosesLeft - course.places));
     }
@@ -107,7 +107,7 @@ export function planNotifications(reminders, clock, limit) {
     dosesLeft: countDosesLeft(reminder, clock),
     places: 0,
   }));
-  sharePlaces(courses, limit);
+  allocateSlots(courses, limit);
 
   return {
     courses: courses.map((course) => planCourse(course, clock)),

@@ -1,9 +1,9 @@
-import { takeTurns } from '@shared/utils/turns';
+import { createSerialQueue } from '@shared/utils/serial-queue';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import { hasEnded } from './doses';
-import { matchSystem } from './match-system';
+import { syncNotifications } from './sync-notifications';
 import { readClock } from './phone-clock';
 import { reminderFormSchema } from './reminder-schema';
 import { readReminders, writeReminders } from './reminder-storage';
@@ -21,14 +21,14 @@ export const useReminders = create(() => ({
 }));
 
 // One change at a time: a save and a return to the app must not interleave.
-const inTurn = takeTurns();
+const enqueue = createSerialQueue();
 
 /** Pauses courses that have ended, then makes the system match. Every change ends here. */
 async function schedule(stored) {
   const clock = readClock();
   const coldStart = useReminders.getState().permission === null;
   const current = stored.map((one) => (hasEnded(one, clock) ? { ...one, status: 'paused' } : one));
-  const outcome = await matchSystem(current, clock, { coldStart }).catch(() => ({
+  const outcome = await syncNotifications(current, clock, { coldStart }).catch(() => ({
     coverage: null,
   }));
   const reminders = current.map((one) => ({
@@ -46,7 +46,7 @@ async function replaceAll(reminders) {
   await schedule(reminders);
 }
 
-const change = (edit) => inTurn(async () => replaceAll(edit(await readReminders())));
+const change = (edit) => enqueue(async () => replaceAll(edit(await readReminders())));
 
 const update = (id, changesTo) =>
   change((reminders) =>
@@ -57,7 +57,7 @@ const update = (id, changesTo) =>
 
 /** If the list cannot be read, it and its notifications are left exactly as they are. */
 export const refreshReminders = () =>
-  inTurn(() =>
+  enqueue(() =>
     readReminders().then(schedule, () => useReminders.setState({ storage: 'unreadable' })),
   );
 
@@ -93,7 +93,7 @@ export const deleteReminder = (id) =>
 
 /** Erases every reminder, unreadable ones too, and their notifications. */
 export const eraseReminders = () =>
-  inTurn(async () => {
+  enqueue(async () => {
     await replaceAll([]);
     await dismissDelivered();
   });

@@ -58,8 +58,8 @@ test('the last of a dated run asks to open the app, and opening makes it daily',
   expect(coverage(id).renewBy).toBe('2027-02-08');
 
   const shown = await phone.runUntil('2027-02-08 09:00');
-  const asking = shown.filter(({ body }) => body.includes(RENEWAL_REQUEST));
-  expect(asking).toEqual([shown.at(-1)]);
+  const confirming = shown.filter(({ body }) => body.includes(RENEWAL_REQUEST));
+  expect(confirming).toEqual([shown.at(-1)]);
 
   await launchApp();
   expect(coverage(id).renewBy).toBeNull();
@@ -145,7 +145,7 @@ test('the first reminder brings up the permission prompt', async () => {
 });
 
 test('without permission it is saved and marked, and scheduled once that is granted', async () => {
-  start({ permission: 'undetermined', promptAnswer: 'denied' });
+  start({ permission: 'undetermined', promptResult: 'denied' });
   const id = await add();
   expect(state().permission).toBe('denied');
   expect(coverage(id).unscheduledTimes).toEqual(['08:00']);

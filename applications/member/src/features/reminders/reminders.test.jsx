@@ -27,7 +27,7 @@ jest.mock('expo-linking', () => ({
 
 beforeEach(() => setUpPhone({ at: '2027-01-06 07:00' }));
 
-/** The system's picker answers with an instant in the phone's zone. */
+/** The system's picker returns an instant in the phone's zone. */
 async function pick(label, localTime) {
   await tap(label);
   if (Platform.OS === 'ios') {
@@ -71,7 +71,7 @@ test('acceptance 8: the switch pauses and resumes', async () => {
 });
 
 test('refused permission leaves it saved and marked, until settings allow it', async () => {
-  Object.assign(notifications, { permission: 'undetermined', promptAnswer: 'denied' });
+  Object.assign(notifications, { permission: 'undetermined', promptResult: 'denied' });
   await openApp('/reminders');
   await addThroughForm();
   await screen.findByText('Not scheduled');

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useCategories } from './queries';
 
-const MOST_CHIPS = 20;
+const MAX_CHIPS = 20;
 
 export function FilterChips({ filters, onChange }) {
   const { category, inStock } = filters;
@@ -29,7 +29,7 @@ export function FilterChips({ filters, onChange }) {
         />
         {!category &&
           names
-            .slice(0, MOST_CHIPS)
+            .slice(0, MAX_CHIPS)
             .map((name) => (
               <Chip
                 key={name}

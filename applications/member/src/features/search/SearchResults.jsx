@@ -1,18 +1,25 @@
 import { palette } from '@pharmacy-club/shared/palette';
 import { itemsOf } from '@shared/api/lists';
-import { EmptyState, ErrorState, Freshness, QueryView, Spinner, Text } from '@shared/components';
-import { useSettled } from '@shared/hooks/useSettled';
+import {
+  EmptyState,
+  ErrorState,
+  StaleDataNotice,
+  QueryView,
+  Spinner,
+  Text,
+} from '@shared/components';
+import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
 import { usePullToRefresh } from '@shared/hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '@shared/hooks/useRefetchOnFocus';
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { ActivityIndicator, Keyboard, ScrollView, View } from 'react-native';
 
-import { GuessNotice } from './GuessNotice';
-import { HomeUnitLine } from './HomeUnitLine';
-import { ProductGrid, ProductGridSkeleton } from './ProductGrid';
-import { useProductSearch } from './queries';
+import { CorrectionNotice } from './CorrectionNotice';
+import { HomeUnitLine } from '@features/products/HomeUnitLine';
+import { ProductGrid, ProductGridSkeleton } from '@features/products/ProductGrid';
+import { useSearchResults } from './queries';
 
-// An answer that comes sooner than this replaces the last one with no sign of waiting.
+// A response that comes sooner than this replaces the last one with no sign of waiting.
 const SLOW_AFTER_MS = 400;
 
 function adviceFor({ text, category, inStock }) {
@@ -23,7 +30,7 @@ function adviceFor({ text, category, inStock }) {
   return `${what}. Check the spelling, try the active ingredient, or ask your pharmacist.`;
 }
 
-/** Veils the last results, so that they are not taken for the answer to what is now typed. */
+/** Veils the last results, so that they are not taken for the response to what is now typed. */
 function StillSearching() {
   return (
     <View className="pointer-events-none absolute inset-0 items-center bg-page/70 pt-4">
@@ -37,12 +44,12 @@ function StillSearching() {
   );
 }
 
-function Answer({ query, onOpen, onClear }) {
-  const [answer] = query.data.pages;
+function ResultGrid({ query, onOpen, onClear }) {
+  const [response] = query.data.pages;
   const products = useMemo(() => itemsOf(query.data), [query.data]);
   const pull = usePullToRefresh(query.refetch);
   const list = useRef(null);
-  const { text, category, inStock } = answer.search;
+  const { text, category, inStock } = response.search;
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [text, category, inStock]);
@@ -63,8 +70,8 @@ function Answer({ query, onOpen, onClear }) {
       onOpen={onOpen}
       header={
         <>
-          {!query.isFetchNextPageError && <Freshness query={query} />}
-          <GuessNotice answer={answer} />
+          {!query.isFetchNextPageError && <StaleDataNotice query={query} />}
+          <CorrectionNotice response={response} />
           {products.length > 0 && <HomeUnitLine />}
         </>
       }
@@ -74,7 +81,7 @@ function Answer({ query, onOpen, onClear }) {
           role="status"
           icon="magnify-close"
           title="No products found"
-          message={adviceFor(answer.search)}
+          message={adviceFor(response.search)}
           action={{ label: 'Clear filters', variant: 'outlined', onPress: onClear }}
         />
       }
@@ -87,8 +94,8 @@ function Answer({ query, onOpen, onClear }) {
 }
 
 export function SearchResults({ search, onOpen, onClear }) {
-  const query = useProductSearch(search);
-  const slow = useSettled(query.isPlaceholderData, SLOW_AFTER_MS) && query.isPlaceholderData;
+  const query = useSearchResults(search);
+  const slow = useDebouncedValue(query.isPlaceholderData, SLOW_AFTER_MS) && query.isPlaceholderData;
   useRefetchOnFocus(query.refetch);
 
   if (!query.data) {
@@ -100,7 +107,7 @@ export function SearchResults({ search, onOpen, onClear }) {
   }
   return (
     <View className="flex-1">
-      <Answer query={query} onOpen={onOpen} onClear={onClear} />
+      <ResultGrid query={query} onOpen={onOpen} onClear={onClear} />
       {slow && <StillSearching />}
     </View>
   );

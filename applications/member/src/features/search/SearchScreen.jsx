@@ -1,5 +1,5 @@
 import { IconButton, Screen, SearchField } from '@shared/components';
-import { useSettled } from '@shared/hooks/useSettled';
+import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 
@@ -10,7 +10,7 @@ import { useRecentSearches } from './useRecentSearches';
 import { useSearchLink } from './useSearchLink';
 
 const NO_FILTERS = { category: undefined, inStock: false };
-const LONGEST_QUERY = 200;
+const MAX_QUERY_LENGTH = 200;
 // Shorter than the gap between two letters for most thumbs, yet it spares a held backspace.
 const TYPING_PAUSE_MS = 80;
 
@@ -18,12 +18,12 @@ export function SearchScreen() {
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const startSearch = useCallback((linked) => {
-    setTyped(linked.slice(0, LONGEST_QUERY));
+    setTyped(linked.slice(0, MAX_QUERY_LENGTH));
     setFilters(NO_FILTERS);
   }, []);
   const field = useSearchLink(startSearch);
   const recent = useRecentSearches();
-  const text = useSettled(typed.trim(), TYPING_PAUSE_MS);
+  const text = useDebouncedValue(typed.trim(), TYPING_PAUSE_MS);
   const filtered = Boolean(filters.category) || filters.inStock;
   const remember = () => recent.remember(typed.trim());
 
@@ -47,7 +47,7 @@ export function SearchScreen() {
           onSubmit={remember}
           label="Search products"
           placeholder="Medicine, brand or ingredient"
-          maxLength={LONGEST_QUERY}
+          maxLength={MAX_QUERY_LENGTH}
         />
       }
     >

@@ -9,11 +9,11 @@ import {
 } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { useRefetchOnFocus } from '@shared/hooks/useRefetchOnFocus';
-import { counted } from '@shared/utils/format';
+import { pluralize } from '@shared/utils/format';
 import { ScrollView, View } from 'react-native';
 
-import { DrawnPack } from './pack/DrawnPack';
-import { ProductGridSkeleton } from './ProductGrid';
+import { PackIllustration } from '@features/products/pack/PackIllustration';
+import { ProductGridSkeleton } from '@features/products/ProductGrid';
 import { useCategories } from './queries';
 
 function CategoryTiles({ categories, onBrowse }) {
@@ -23,13 +23,13 @@ function CategoryTiles({ categories, onBrowse }) {
       {categories.map(({ name, productCount }) => (
         <View key={name} className={`p-1 ${width}`}>
           <Card padded={false} className="grow" onPress={() => onBrowse(name)}>
-            <DrawnPack category={name} className="h-16" />
+            <PackIllustration category={name} className="h-16" />
             <View className="px-3 py-2">
               <Text weight="semibold" tone="ink">
                 {name}
               </Text>
               <Text variant="small" tone="muted">
-                {counted(productCount, 'product')}
+                {pluralize(productCount, 'product')}
               </Text>
             </View>
           </Card>

@@ -1,15 +1,8 @@
+import { CURRENT_STOCK } from '@features/products/queries';
 import { api } from '@shared/api/client';
 import { pagedQuery } from '@shared/api/lists';
 import { useMember } from '@shared/session/member';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-
-// Stock moves, so an answer is shown again only while a fresh one is on its way, and not for long.
-const CURRENT_STOCK = { staleTime: 0, gcTime: 60_000 };
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 export const useCategories = () =>
   useQuery({
@@ -19,10 +12,10 @@ export const useCategories = () =>
   });
 
 /**
- * Each search has a cache entry of its own, so a late answer cannot replace a newer one. The last
- * results stay until the next arrive, and every page names the `search` that it answers.
+ * Each search has a cache entry of its own, so a late response cannot replace a newer one. The last
+ * results stay until the next arrive, and every page names the `search` that it belongs to.
  */
-export function useProductSearch(search) {
+export function useSearchResults(search) {
   const unitId = useMember()?.homeUnitId;
   const params = {
     q: search.text || undefined,
@@ -38,20 +31,4 @@ export function useProductSearch(search) {
     queryFn: async (context) => ({ ...(await paged.queryFn(context)), search }),
     placeholderData: keepPreviousData,
   });
-}
-
-const previewKey = (id) => ['product-preview', id];
-
-/** Lets the detail screen open at once, and offline, with what the card already knew. */
-export const previewProduct = (queryClient, product) =>
-  queryClient.setQueryData(previewKey(product.id), product);
-
-export function useProduct(id) {
-  const queryClient = useQueryClient();
-  const query = useQuery({
-    ...CURRENT_STOCK,
-    queryKey: ['product', id],
-    queryFn: ({ signal }) => api.get(`/products/${encodeURIComponent(id)}`, { signal }),
-  });
-  return { query, product: query.data ?? queryClient.getQueryData(previewKey(id)) };
 }

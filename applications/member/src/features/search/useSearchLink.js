@@ -3,7 +3,7 @@ import { useCallback, useRef } from 'react';
 
 /**
  * Follows links into Search, once each: `?q=` starts that search, and `?focus=1` puts the cursor
- * in the field, which the tab alone does not. Gives the ref for the field.
+ * in the field, which the tab alone does not. Returns the ref for the field.
  */
 export function useSearchLink(startSearch) {
   const field = useRef(null);

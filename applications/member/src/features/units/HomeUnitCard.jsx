@@ -1,22 +1,22 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Button, Card } from '@shared/components';
 import { OpeningBadge } from './OpeningBadge';
-import { ShownUnit } from './ShownUnit';
 import { openUnitPage } from './unit-links';
-import { UnitButton } from './UnitButton';
 import { UnitSummary } from './UnitSummary';
 
 /** Home's card: it opens the unit's page, and offers to change unit or to see them all. */
 export function HomeUnitCard({ unit }) {
   return (
     <Card padded={false}>
-      <ShownUnit unit={unit}>
-        <UnitButton onPress={openUnitPage} className="gap-3 p-4 active:opacity-70">
-          <UnitSummary isHome />
-          <OpeningBadge />
-        </UnitButton>
-      </ShownUnit>
+      <Pressable
+        role="button"
+        onPress={() => openUnitPage(unit)}
+        className="gap-3 p-4 active:opacity-70"
+      >
+        <UnitSummary unit={unit} isHome />
+        <OpeningBadge unit={unit} />
+      </Pressable>
       <View className="flex-row flex-wrap justify-between border-t border-line px-2 py-1">
         <Button
           compact

@@ -1,8 +1,6 @@
-import { memo } from 'react';
 import { openingState } from '@pharmacy-club/shared/hours/opening-state';
 import { Badge } from '@shared/components';
-import { useShownUnit } from './ShownUnit';
-import { useMinute } from './useMinute';
+import { useCurrentMinute } from '@shared/hooks/useNow';
 
 const LOOKS = {
   open: { tone: 'green', icon: 'clock-outline' },
@@ -13,13 +11,11 @@ const LOOKS = {
 
 /** `{status, label, tone, icon}` for a unit, kept current. */
 export function useOpeningState(unit) {
-  const state = openingState(unit, useMinute());
+  const state = openingState(unit, useCurrentMinute());
   return { ...state, ...LOOKS[state.status] };
 }
 
-const SteadyBadge = memo(Badge);
-
-export function OpeningBadge({ className }) {
-  const { label, tone, icon } = useOpeningState(useShownUnit().unit);
-  return <SteadyBadge large label={label} tone={tone} icon={icon} className={className} />;
+export function OpeningBadge({ unit, className }) {
+  const { label, tone, icon } = useOpeningState(unit);
+  return <Badge large label={label} tone={tone} icon={icon} className={className} />;
 }

@@ -1,11 +1,9 @@
 import { View } from 'react-native';
 import { Button } from '@shared/components';
-import { useShownUnit } from './ShownUnit';
 import { callUnit, openInMaps, phoneUrl } from './unit-links';
 
-/** Call, where the shown unit has a number, and open in the maps app. */
-export function UnitActions() {
-  const { unit } = useShownUnit();
+/** Call, where the unit has a number, and open in the maps app. */
+export function UnitActions({ unit }) {
   return (
     <View className="flex-row flex-wrap gap-2">
       {phoneUrl(unit) && (

@@ -5,7 +5,7 @@ import {
   Button,
   Card,
   EmptyState,
-  Freshness,
+  StaleDataNotice,
   QueryView,
   Screen,
   Text,
@@ -13,7 +13,6 @@ import {
 import { useMember } from '@shared/session/member';
 import { metresBetween } from './distance';
 import { OpeningBadge } from './OpeningBadge';
-import { ShownUnit } from './ShownUnit';
 import { formatDistance } from './unit-text';
 import { UnitActions } from './UnitActions';
 import { UnitSummary } from './UnitSummary';
@@ -26,18 +25,18 @@ function UnitDetails({ unit, isHome }) {
   const { position } = usePosition();
   const distance = formatDistance(metresBetween(position, unit), position);
   return (
-    <ShownUnit unit={unit} distance={distance}>
+    <>
       <Card className="gap-3">
-        <UnitSummary variant="heading" isHome={isHome} />
+        <UnitSummary unit={unit} distance={distance} variant="heading" isHome={isHome} />
         <View className="flex-row flex-wrap gap-2">
-          <OpeningBadge />
+          <OpeningBadge unit={unit} />
           {isHome && <Badge large tone="blue" label="Your unit" />}
         </View>
         {unit.phone !== '' && <Text selectable>{unit.phone}</Text>}
-        <UnitActions />
+        <UnitActions unit={unit} />
       </Card>
       <WeekHours unit={unit} />
-    </ShownUnit>
+    </>
   );
 }
 
@@ -78,7 +77,7 @@ export function UnitScreen() {
   );
   return (
     <Screen title="Unit" onRefresh={query.refetch} footer={footer}>
-      {query.data && <Freshness query={query} />}
+      {query.data && <StaleDataNotice query={query} />}
       <UnitDetails unit={unit} isHome={isHome} />
     </Screen>
   );

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 import { Icon, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
-import { useShownUnit } from './ShownUnit';
 import { fullAddress } from './unit-text';
 
-function Emblem({ isHome }) {
+function UnitIcon({ isHome }) {
   if (useLargeText()) return null;
   return (
     <View
@@ -19,8 +18,7 @@ function Emblem({ isHome }) {
   );
 }
 
-function NameAndAddress({ variant }) {
-  const { unit, distance } = useShownUnit();
+function NameAndAddress({ unit, distance, variant }) {
   const address = fullAddress(unit);
   return (
     <>
@@ -41,13 +39,13 @@ function NameAndAddress({ variant }) {
   );
 }
 
-/** The shown unit's name and address, with the distance if it is known. */
-export function UnitSummary({ isHome, variant = 'body', className = '' }) {
+/** A unit's name and address, with the formatted `distance` if it is known. */
+export function UnitSummary({ unit, distance, isHome, variant = 'body', className = '' }) {
   return (
     <View className={`flex-row gap-3 ${className}`}>
-      <Emblem isHome={isHome} />
+      <UnitIcon isHome={isHome} />
       <View className="flex-1 gap-0.5">
-        <NameAndAddress variant={variant} />
+        <NameAndAddress unit={unit} distance={distance} variant={variant} />
       </View>
     </View>
   );

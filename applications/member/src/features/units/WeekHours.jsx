@@ -5,7 +5,7 @@ import { comingDays } from '@pharmacy-club/shared/hours/schedule';
 import { zoneClock } from '@pharmacy-club/shared/hours/zone-clock';
 import { Card, Section, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
-import { useMinute } from './useMinute';
+import { useCurrentMinute } from '@shared/hooks/useNow';
 
 function Day({ title, day: { spans, special }, isToday }) {
   const stacked = useLargeText();
@@ -48,7 +48,7 @@ function ZoneNote({ unit, now }) {
 
 /** The next seven days as they will really be, then special dates further ahead. */
 export function WeekHours({ unit }) {
-  const now = useMinute();
+  const now = useCurrentMinute();
   const { week, later } = comingDays(unit, now);
   return (
     <>

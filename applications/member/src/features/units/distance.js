@@ -2,7 +2,7 @@ const EARTH_RADIUS_METRES = 6_371_000;
 const FARTHER_THAN_ANY = 4 * EARTH_RADIUS_METRES;
 const RADIANS = Math.PI / 180;
 
-export const hasPosition = (place) => place?.lat != null && place.lng != null;
+export const hasPosition = (point) => point?.lat != null && point.lng != null;
 
 /** The straight distance between two `{lat, lng}`, or null if either has no position. */
 export function metresBetween(from, to) {
@@ -15,17 +15,17 @@ export function metresBetween(from, to) {
 }
 
 /**
- * Gives `[{unit, place, metres}]`, where `place` is the unit's index in `units`.
+ * Returns `[{unit, index, metres}]`, where `index` is the unit's index in `units`.
  * Units without a position come last, and ties keep their order.
  */
 export function nearestFirst(units, origin) {
-  const rows = units.map((unit, place) => ({ unit, place, metres: metresBetween(origin, unit) }));
+  const rows = units.map((unit, index) => ({ unit, index, metres: metresBetween(origin, unit) }));
   if (!hasPosition(origin)) return rows;
-  // Distance and place in one number, which sorts natively: several times quicker than a comparison function.
+  // Distance and index in one number, which sorts natively: several times quicker than a comparison function.
   const keys = new Float64Array(rows.length);
   rows.forEach(
-    ({ metres, place }) =>
-      (keys[place] = Math.round(metres ?? FARTHER_THAN_ANY) * rows.length + place),
+    ({ metres, index }) =>
+      (keys[index] = Math.round(metres ?? FARTHER_THAN_ANY) * rows.length + index),
   );
   keys.sort();
   return rows.map((_, rank) => rows[keys[rank] % rows.length]);

@@ -18,17 +18,17 @@ async function openChooser(phoneState) {
   await openApp('/choose-unit', { member: await club.addMember() });
 }
 
-/** Opens the chooser on a phone that is still looking. Gives the way to let it answer. */
+/** Opens the chooser on a phone that is still looking. Returns a function that delivers the position. */
 async function openWhileLocating() {
   const { coords } = fakeLocation;
-  let answer;
+  let deliverPosition;
   await openChooser({
     permission: 'granted',
-    coords: new Promise((resolve) => (answer = resolve)),
+    coords: new Promise((resolve) => (deliverPosition = resolve)),
   });
   await screen.findByText(/Finding where you are/);
   await expectListed(ALPHABETICAL);
-  return () => act(async () => answer(coords));
+  return () => act(async () => deliverPosition(coords));
 }
 
 test('a line says why before the system asks, and then the nearest come first', async () => {
@@ -43,7 +43,7 @@ test('a line says why before the system asks, and then the nearest come first', 
 });
 
 test('acceptance 11: with location denied, units are alphabetical and without distances', async () => {
-  await openChooser({ answer: 'denied' });
+  await openChooser({ promptResult: 'denied' });
   await tap('Use my location');
   await screen.findByText('Without your location, units are listed from A to Z.');
   expect(listedNames()).toEqual(ALPHABETICAL);
@@ -78,16 +78,16 @@ test('an approximate position gives approximate distances', async () => {
 });
 
 test('a phone that does not answer is given up on, and a late answer is still taken', async () => {
-  const answer = await openWhileLocating();
+  const deliverPosition = await openWhileLocating();
   await screen.findByText(/couldn't find where you are/, {}, { timeout: 60_000 });
-  await answer();
+  await deliverPosition();
   await expectListed(NEAREST_FIRST);
 });
 
 test('the list never reorders under a finger', async () => {
-  const answer = await openWhileLocating();
+  const deliverPosition = await openWhileLocating();
   fireEvent(screen.getByText('Abbey'), 'touchStart');
-  await answer();
+  await deliverPosition();
   expect(listedNames()).toEqual(ALPHABETICAL);
   fireEvent(screen.getByText('Abbey'), 'touchEnd');
   await expectListed(NEAREST_FIRST);

@@ -10,7 +10,7 @@ const MAX_CHARACTERS = 4_000_000;
 
 const partKey = (index) => `${PREFIX}part:${index}`;
 
-/** Gives `{units, etag, checkedAt}`, or null when there is no whole copy. */
+/** Returns `{units, etag, checkedAt}`, or null when there is no whole copy. */
 export async function loadList() {
   try {
     const { etag, checkedAt, partCount } = JSON.parse(await AsyncStorage.getItem(INDEX_KEY));

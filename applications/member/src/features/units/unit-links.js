@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
-import { showToast } from '@shared/utils/toast';
+import { displayToast } from '@shared/utils/toast';
 import { hasPosition } from './distance';
 import { fullAddress } from './unit-text';
 
@@ -34,7 +34,7 @@ export function phoneUrl({ phone }) {
 export const openUnitPage = (unit) => router.push(`/units/${unit.id}`);
 
 const open = (url, failure) =>
-  Linking.openURL(url).catch(() => showToast(failure, { tone: 'red' }));
+  Linking.openURL(url).catch(() => displayToast(failure, { tone: 'red' }));
 
 export const openInMaps = (unit) =>
   open(mapsUrl(unit), `No maps app opened. The address is ${fullAddress(unit)}.`);

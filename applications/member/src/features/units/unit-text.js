@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { formatNumber } from '@shared/utils/format';
+import { formatDecimal } from '@shared/utils/format';
 
 const METRES_PER_MILE = 1609.344;
 const MILE_REGIONS = ['US', 'GB', 'LR', 'MM'];
@@ -16,7 +16,7 @@ export function formatDistance(metres, options) {
   if (metres === null) return null;
   const { approximate = false, miles = milesByDefault } = options ?? {};
   const [amount, symbol] = miles ? [metres / METRES_PER_MILE, 'mi'] : [metres / 1000, 'km'];
-  const written = (number) => `${formatNumber(number)}\u00a0${symbol}`;
+  const written = (number) => `${formatDecimal(number)}\u00a0${symbol}`;
   if (approximate) return `About ${written(Math.max(1, Math.round(amount)))}`;
   if (!miles && metres < 950) return `${Math.max(50, Math.round(metres / 50) * 50)}\u00a0m`;
   return written(amount < 10 ? Math.max(1, Math.round(amount * 10)) / 10 : Math.round(amount));

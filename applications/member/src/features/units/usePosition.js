@@ -5,7 +5,7 @@ import { onReturnToApp } from '@shared/utils/app-state';
 import { metresBetween } from './distance';
 import { deviceLocation } from './location/device-location';
 
-const PATIENCE_MS = 10_000;
+const LOCATE_TIMEOUT_MS = 10_000;
 const APPROXIMATE_METRES = 1000;
 /** A phone at rest reports positions that wander. Less than this is not worth a new order. */
 const MOVED_METRES = 100;
@@ -20,7 +20,7 @@ export function forgetPosition() {
 }
 onSessionEnd(forgetPosition);
 
-function settled({ latitude: lat, longitude: lng, accuracy }) {
+function stablePosition({ latitude: lat, longitude: lng, accuracy }) {
   const { position } = useLocation.getState();
   const next = { lat, lng, approximate: accuracy > APPROXIMATE_METRES };
   const same =
@@ -34,7 +34,7 @@ async function locate({ ask }) {
   const attempt = (latestAttempt = { prompting: ask });
   const report = (state) => latestAttempt === attempt && useLocation.setState(state);
   const reportIfLost = (status) => useLocation.getState().position || report({ status });
-  let patience;
+  let timeout;
   try {
     const access = await deviceLocation.access({ ask }).finally(() => (attempt.prompting = false));
     if (access !== 'granted') {
@@ -43,12 +43,12 @@ async function locate({ ask }) {
     }
     reportIfLost('locating');
     // A position that comes after this is still taken.
-    patience = setTimeout(() => reportIfLost('unanswered'), PATIENCE_MS);
-    report({ status: 'found', position: settled(await deviceLocation.coordinates()) });
+    timeout = setTimeout(() => reportIfLost('unavailable'), LOCATE_TIMEOUT_MS);
+    report({ status: 'found', position: stablePosition(await deviceLocation.coordinates()) });
   } catch {
-    reportIfLost('unanswered');
+    reportIfLost('unavailable');
   } finally {
-    clearTimeout(patience);
+    clearTimeout(timeout);
   }
 }
 
@@ -57,7 +57,7 @@ export const askForPosition = () => locate({ ask: true });
 
 /**
  * `{position, status}`. `position` is `{lat, lng, approximate}` or null; using this never prompts.
- * `status` is checking, unasked, denied, blocked, off, locating, unanswered or found.
+ * `status` is checking, unasked, denied, blocked, off, locating, unavailable or found.
  */
 export function usePosition() {
   useEffect(() => {

@@ -6,7 +6,7 @@ import { errorMessage } from '@shared/api/errors';
 import { useOnline } from '@shared/hooks/useOnline';
 import { memberKey, refreshMember, storeMember, useMember } from '@shared/session/member';
 import { useSession } from '@shared/session/store';
-import { showToast } from '@shared/utils/toast';
+import { displayToast } from '@shared/utils/toast';
 import { unitsKey } from './useUnits';
 
 const mutationKey = ['home-unit'];
@@ -21,8 +21,8 @@ function showAsHome(queryClient, homeUnit) {
   }
 }
 
-/** Shows a unit as home until told to stop, even over an answer that left the server before it. */
-function keepShowing(queryClient, unit) {
+/** Shows a unit as home until told to stop, even over a response that left the server before it. */
+function applyOptimistically(queryClient, unit) {
   showAsHome(queryClient, unit);
   return queryClient.getQueryCache().subscribe(() => showAsHome(queryClient, unit));
 }
@@ -34,25 +34,27 @@ const homeUnitMutation = (queryClient) => ({
       ? api.put('/me/home-unit', { unitId: unit.id })
       : Promise.reject(new Error('The member has signed out.')),
   // Only the reply may have been lost, and asking twice does no harm.
-  retry: (failures, error) => failures < 1 && error.kind !== 'refused',
+  retry: (failures, error) => failures < 1 && error.kind !== 'rejected',
   retryDelay: 300,
-  onMutate: ({ unit, atOnce }) => ({ stopShowing: atOnce ? keepShowing(queryClient, unit) : null }),
-  onSuccess(member, { unit }, { stopShowing }) {
-    stopShowing?.();
+  onMutate: ({ unit, optimistic }) => ({
+    stopOptimistic: optimistic ? applyOptimistically(queryClient, unit) : null,
+  }),
+  onSuccess(member, { unit }, { stopOptimistic }) {
+    stopOptimistic?.();
     if (!isCurrent(queryClient)) return;
     storeMember(member);
-    showToast(`${unit.name} is now your home unit.`);
+    displayToast(`${unit.name} is now your home unit.`);
   },
-  onError(error, { previous }, { stopShowing }) {
-    stopShowing?.();
+  onError(error, { previous }, { stopOptimistic }) {
+    stopOptimistic?.();
     if (!isCurrent(queryClient)) return;
     if (previous) showAsHome(queryClient, previous);
     const title = previous
       ? `Your home unit is still ${previous.name}`
       : 'Your choice was not saved';
-    showToast(errorMessage(error), { tone: 'red', title });
+    displayToast(errorMessage(error), { tone: 'red', title });
     refreshMember();
-    if (error.kind === 'refused') queryClient.invalidateQueries({ queryKey: unitsKey });
+    if (error.kind === 'rejected') queryClient.invalidateQueries({ queryKey: unitsKey });
   },
 });
 
@@ -81,7 +83,8 @@ export function useSetHomeUnit({ thenGoHome = false } = {}) {
     (unit) => {
       if (queryClient.isMutating({ mutationKey })) return;
       if (thenGoHome || !previous) setLeaveWith(unit.id);
-      if (unit.id !== previous?.id) mutate({ unit, previous, atOnce: online && previous !== null });
+      if (unit.id !== previous?.id)
+        mutate({ unit, previous, optimistic: online && previous !== null });
     },
     [mutate, online, previous, queryClient, thenGoHome],
   );

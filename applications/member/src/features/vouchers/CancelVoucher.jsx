@@ -3,20 +3,20 @@ import { api } from '@shared/api/client';
 import { Button, ConfirmDialog, OfflineNotice, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useOnline } from '@shared/hooks/useOnline';
-import { showToast } from '@shared/utils/toast';
+import { displayToast } from '@shared/utils/toast';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { voucherKey, voucherPath } from './voucher-queries';
-import { describeRefund } from './voucher-words';
+import { describeRefund } from './voucher-text';
 
 // After a lost reply the retry finds the voucher cancelled, which is what was asked for.
-const LOST_TO = ['voucher_used', 'voucher_expired'];
+const ALREADY_ENDED_CODES = ['voucher_used', 'voucher_expired'];
 
 export function CancelVoucher({ voucher }) {
   const queryClient = useQueryClient();
   const money = useMoney();
   const online = useOnline();
-  const [asking, setAsking] = useState(false);
+  const [confirming, setConfirming] = useState(false);
   const cancel = useMutation({
     mutationFn: () => api.post(`${voucherPath(voucher.id)}/cancel`, {}),
     onSuccess(cancelled) {
@@ -24,21 +24,27 @@ export function CancelVoucher({ voucher }) {
       refreshWalletAndDetails(queryClient);
     },
     async onError({ status, code, message }) {
-      if (LOST_TO.includes(code)) showToast(message, { tone: 'red', title: 'Not cancelled' });
+      if (ALREADY_ENDED_CODES.includes(code))
+        displayToast(message, { tone: 'red', title: 'Not cancelled' });
       if (status === 409) await refreshWalletAndDetails(queryClient);
     },
   });
 
   function close() {
-    setAsking(false);
+    setConfirming(false);
     cancel.reset();
   }
 
   return (
     <>
-      <Button label="Cancel voucher" variant="text" tone="red" onPress={() => setAsking(true)} />
+      <Button
+        label="Cancel voucher"
+        variant="text"
+        tone="red"
+        onPress={() => setConfirming(true)}
+      />
       <ConfirmDialog
-        visible={asking}
+        visible={confirming}
         title="Cancel this voucher?"
         confirmLabel={cancel.isError ? 'Try again' : 'Yes, cancel it'}
         cancelLabel="Keep it"

@@ -3,7 +3,7 @@ import { ClubPanel } from '@features/wallet/ClubPanel';
 import { Figure } from '@features/wallet/Figure';
 import { SumLine } from '@features/wallet/SumLine';
 import { useWallet } from '@features/wallet/wallet-query';
-import { isBelowZero } from '@features/wallet/wallet-words';
+import { isBelowZero } from '@features/wallet/wallet-text';
 import { toCents } from '@pharmacy-club/shared/money';
 import {
   Button,
@@ -18,13 +18,13 @@ import {
 import { useClub } from '@shared/hooks/useClub';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
-import { counted } from '@shared/utils/format';
+import { pluralize } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { ConfirmVoucher } from './ConfirmVoucher';
-import { FullNotice } from './FullNotice';
-import { cashbackForm, hasCashbackToUse, isFull, LEAST_CASHBACK } from './voucher-rules';
+import { VoucherLimitNotice } from './VoucherLimitNotice';
+import { cashbackForm, hasCashbackToUse, isAtVoucherLimit, MIN_CASHBACK } from './voucher-rules';
 
 const ROUND_AMOUNTS = ['5.00', '10.00', '20.00'];
 
@@ -38,7 +38,7 @@ function AmountField({ form, balance }) {
         form={form}
         name="amount"
         label="Amount"
-        hint={`From ${money(LEAST_CASHBACK)} up to your balance.`}
+        hint={`From ${money(MIN_CASHBACK)} up to your balance.`}
         inputMode="decimal"
         maxLength={15}
         last
@@ -69,7 +69,7 @@ function ConfirmAmount({ amount, onClose }) {
       onMade={(voucher) => router.replace(`/voucher/${voucher.id}`)}
     >
       <SumLine label="Amount" value={money(amount)} />
-      {days ? <SumLine label="Valid for" value={counted(days, 'day')} /> : null}
+      {days ? <SumLine label="Valid for" value={pluralize(days, 'day')} /> : null}
       <Text variant="small">If you cancel it or it expires, the money comes back to you.</Text>
     </ConfirmVoucher>
   );
@@ -87,7 +87,7 @@ function CashbackForm({ wallet }) {
       setConfirming(amount);
     },
   });
-  const possible = hasCashbackToUse(wallet) && !isFull(wallet);
+  const possible = hasCashbackToUse(wallet) && !isAtVoucherLimit(wallet);
   return (
     <Screen
       title="Use cashback"
@@ -101,11 +101,11 @@ function CashbackForm({ wallet }) {
         <Figure>{money(balance)}</Figure>
       </ClubPanel>
       {possible && <AmountField form={form} balance={balance} />}
-      <FullNotice wallet={wallet} />
+      <VoucherLimitNotice wallet={wallet} />
       {isBelowZero(balance) && <BelowZeroNotice wallet={wallet} />}
       {!isBelowZero(balance) && !hasCashbackToUse(wallet) && (
         <Notice
-          title={`You can use cashback from ${money(LEAST_CASHBACK)}`}
+          title={`You can use cashback from ${money(MIN_CASHBACK)}`}
           action={{ label: 'Show my card', onPress: () => router.replace('/card') }}
         >
           Show your member card each time you pay, and it will build up.

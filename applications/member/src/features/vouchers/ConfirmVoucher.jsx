@@ -3,7 +3,7 @@ import { ConfirmDialog, Notice, OfflineNotice } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useOnline } from '@shared/hooks/useOnline';
 import { formatPoints } from '@shared/utils/format';
-import { showToast } from '@shared/utils/toast';
+import { displayToast } from '@shared/utils/toast';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { requestVoucher } from './request-voucher';
@@ -52,7 +52,7 @@ export function ConfirmVoucher({ title, order, confirmLabel, children, onMade, o
 
   function show(voucher) {
     if (walletBefore.activeVouchers.some(({ id }) => id === voucher.id)) {
-      showToast('You were not charged again.', { title: 'This voucher was already made' });
+      displayToast('You were not charged again.', { title: 'This voucher was already made' });
     }
     onMade(voucher);
   }
@@ -66,16 +66,16 @@ export function ConfirmVoucher({ title, order, confirmLabel, children, onMade, o
 
   const { error } = request;
   const conflict = error?.status === 409;
-  const unanswered = ['offline', 'timeout', 'server'].includes(error?.kind);
+  const unconfirmed = ['offline', 'timeout', 'server'].includes(error?.kind);
   return (
     <ConfirmDialog
       visible
       title={conflict ? 'No voucher was made' : title}
-      confirmLabel={unanswered ? 'Try again' : confirmLabel}
+      confirmLabel={unconfirmed ? 'Try again' : confirmLabel}
       cancelLabel={error ? 'Close' : 'Not now'}
       busy={request.isPending}
       confirmDisabled={conflict || (!online && request.isIdle)}
-      error={conflict || unanswered ? null : error}
+      error={conflict || unconfirmed ? null : error}
       onConfirm={confirm}
       onCancel={onClose}
     >
@@ -89,7 +89,7 @@ export function ConfirmVoucher({ title, order, confirmLabel, children, onMade, o
         children
       )}
       {request.isIdle && <OfflineNotice>Making a voucher needs a connection.</OfflineNotice>}
-      {unanswered && (
+      {unconfirmed && (
         <Notice role="alert" tone="amber" title="Not confirmed yet">
           {error.message} You will never be charged twice.
         </Notice>

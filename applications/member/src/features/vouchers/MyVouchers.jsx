@@ -11,7 +11,7 @@ const GROUPS = [
   { value: 'expired', label: 'Expired' },
 ];
 
-function Tickets({ vouchers, whenEmpty }) {
+function TicketList({ vouchers, whenEmpty }) {
   if (vouchers.length > 0) {
     return vouchers.map((voucher) => <VoucherTicket key={voucher.id} voucher={voucher} />);
   }
@@ -24,14 +24,14 @@ function Tickets({ vouchers, whenEmpty }) {
   );
 }
 
-function PastTickets({ list, whenEmpty }) {
+function PastTicketList({ list, whenEmpty }) {
   const query = useInfiniteQuery(list);
   if (!query.data) {
     return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Spinner />;
   }
   return (
     <>
-      <Tickets vouchers={itemsOf(query.data)} whenEmpty={whenEmpty} />
+      <TicketList vouchers={itemsOf(query.data)} whenEmpty={whenEmpty} />
       {query.hasNextPage && (
         <Button
           label={query.isFetchNextPageError ? 'Could not load more. Try again' : 'Show more'}
@@ -50,13 +50,16 @@ export function MyVouchers({ active }) {
     <Section title="My vouchers">
       <Segments label="My vouchers" options={GROUPS} value={group} onChange={setGroup} />
       {group === 'active' && (
-        <Tickets vouchers={active} whenEmpty="No active vouchers. Use cashback or spend points." />
+        <TicketList
+          vouchers={active}
+          whenEmpty="No active vouchers. Use cashback or spend points."
+        />
       )}
       {group === 'used' && (
-        <PastTickets list={usedVouchersQuery} whenEmpty="No used vouchers yet." />
+        <PastTicketList list={usedVouchersQuery} whenEmpty="No used vouchers yet." />
       )}
       {group === 'expired' && (
-        <PastTickets list={endedVouchersQuery} whenEmpty="No expired or cancelled vouchers." />
+        <PastTicketList list={endedVouchersQuery} whenEmpty="No expired or cancelled vouchers." />
       )}
     </Section>
   );

@@ -2,7 +2,7 @@ import { Card, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { useMoney } from '@shared/hooks/useMoney';
 import { View } from 'react-native';
-import { describeValue } from './voucher-words';
+import { describeValue } from './voucher-text';
 
 const NOTCH = 'absolute -right-2 h-4 w-4 rounded-full border border-line bg-page';
 

@@ -3,20 +3,20 @@ import { Figure } from '@features/wallet/Figure';
 import { ScanPanel } from '@features/wallet/ScanPanel';
 import { SumLine } from '@features/wallet/SumLine';
 import { refreshWalletAndDetails } from '@features/wallet/wallet-query';
-import { isZero } from '@features/wallet/wallet-words';
+import { isZero } from '@features/wallet/wallet-text';
 import { palette } from '@pharmacy-club/shared/palette';
 import { Badge, Button, Card, IconDisc, QueryView, Screen, Text } from '@shared/components';
 import { useAnnouncement } from '@shared/hooks/useAnnouncement';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useNow } from '@shared/hooks/useNow';
-import { formatDateTime, formatPoints } from '@shared/utils/format';
+import { formatTimestamp, formatPoints } from '@shared/utils/format';
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { CancelVoucher } from './CancelVoucher';
 import { useVoucher } from './voucher-queries';
-import { describeEnd, describeTimeLeft, describeValue, endsSoon } from './voucher-words';
+import { describeEnd, describeTimeLeft, describeValue, endsSoon } from './voucher-text';
 
 const FADED = [palette.muted, palette.text];
 
@@ -39,14 +39,14 @@ function Countdown({ expiresAt }) {
 }
 
 function Ending({ voucher }) {
-  const { label, story, tone, icon } = describeEnd(voucher, useMoney());
+  const { label, explanation, tone, icon } = describeEnd(voucher, useMoney());
   return (
     <View role="status" className="items-center gap-1 bg-white p-6">
       <IconDisc name={icon} tone={tone} size={64} />
       <Text variant="title" tone={tone} className="text-center">
         {label}
       </Text>
-      <Text className="text-center">{story}</Text>
+      <Text className="text-center">{explanation}</Text>
     </View>
   );
 }
@@ -57,7 +57,7 @@ function Terms({ voucher }) {
   return (
     <Card className="gap-3">
       {status === 'active' ? (
-        <SumLine label="Valid until" value={formatDateTime(expiresAt)} />
+        <SumLine label="Valid until" value={formatTimestamp(expiresAt)} />
       ) : (
         <SumLine label="Code" value={code} />
       )}

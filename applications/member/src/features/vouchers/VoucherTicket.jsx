@@ -3,7 +3,7 @@ import { useMoney } from '@shared/hooks/useMoney';
 import { useNow } from '@shared/hooks/useNow';
 import { router } from 'expo-router';
 import { Ticket, TicketNote } from './Ticket';
-import { describeConditions, describeEnd, describeTimeLeft, endsSoon } from './voucher-words';
+import { describeConditions, describeEnd, describeTimeLeft, endsSoon } from './voucher-text';
 
 function ActiveNotes({ voucher }) {
   const money = useMoney();

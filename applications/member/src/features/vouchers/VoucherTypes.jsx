@@ -1,14 +1,14 @@
 import { SumLine } from '@features/wallet/SumLine';
 import { Button, ErrorState, Section, SkeletonList, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
-import { counted, formatPoints } from '@shared/utils/format';
+import { pluralize, formatPoints } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ConfirmVoucher } from './ConfirmVoucher';
 import { Ticket, TicketNote } from './Ticket';
-import { describeShortfall, isFull } from './voucher-rules';
-import { describeConditions } from './voucher-words';
+import { describeShortfall, isAtVoucherLimit } from './voucher-rules';
+import { describeConditions } from './voucher-text';
 
 function TypeTicket({ type, wallet, onGenerate }) {
   const money = useMoney();
@@ -26,7 +26,7 @@ function TypeTicket({ type, wallet, onGenerate }) {
           label="Generate"
           aria-label={`Generate ${type.title}`}
           compact
-          disabled={Boolean(shortfall) || isFull(wallet)}
+          disabled={Boolean(shortfall) || isAtVoucherLimit(wallet)}
           onPress={onGenerate}
         />
       </View>
@@ -54,7 +54,7 @@ function ConfirmType({ type, onClose }) {
       }}
     >
       <SumLine label="Cost" value={formatPoints(type.pointsCost)} />
-      <SumLine label="Valid for" value={counted(type.validityDays, 'day')} />
+      <SumLine label="Valid for" value={pluralize(type.validityDays, 'day')} />
       <Text variant="small">
         {conditions.join('. ')}. Cancel it in time and the points come back. If it expires unused,
         the points are lost.

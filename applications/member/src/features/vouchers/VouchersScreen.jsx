@@ -5,11 +5,11 @@ import { refreshWalletAndDetails, useWallet } from '@features/wallet/wallet-quer
 import { Button, QueryView, Screen } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useRefetchOnFocus } from '@shared/hooks/useRefetchOnFocus';
-import { formatNumber } from '@shared/utils/format';
+import { formatDecimal } from '@shared/utils/format';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { FullNotice } from './FullNotice';
+import { VoucherLimitNotice } from './VoucherLimitNotice';
 import { MyVouchers } from './MyVouchers';
 import { useVoucherTypes } from './voucher-queries';
 import { VoucherTypes } from './VoucherTypes';
@@ -23,7 +23,7 @@ function Balances({ wallet }) {
           {money(wallet.cashbackBalance)}
         </LabelledFigure>
         <LabelledFigure label="Points" testID="points-to-spend">
-          {formatNumber(wallet.pointsBalance)}
+          {formatDecimal(wallet.pointsBalance)}
         </LabelledFigure>
       </View>
       <Button
@@ -53,7 +53,7 @@ export function VouchersScreen() {
             <Balances wallet={wallet} />
             <BelowZeroNotice wallet={wallet} />
             <MyVouchers active={wallet.activeVouchers} />
-            <FullNotice wallet={wallet} />
+            <VoucherLimitNotice wallet={wallet} />
             <VoucherTypes query={types} wallet={wallet} />
           </>
         )}

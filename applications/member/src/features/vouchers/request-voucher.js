@@ -6,7 +6,7 @@ import { voucherPath } from './voucher-queries';
 const newKey = () => getRandomValues(new Uint32Array(4)).join('-');
 
 // Anything else, a 401 or a 429 included, leaves open whether an earlier try went through.
-const provesNotMade = (error) => error.status === 400 || error.status === 409;
+const isDefiniteRejection = (error) => error.status === 400 || error.status === 409;
 
 /**
  * Asks for a voucher. Its idempotency key is on disk before the request leaves, and stays there
@@ -22,10 +22,10 @@ export async function requestVoucher(order, { isRetry }) {
   try {
     voucher = await api.post('/me/vouchers', order, { headers: { 'Idempotency-Key': key } });
   } catch (error) {
-    if (provesNotMade(error)) await memberStorage.remove(slot);
+    if (isDefiniteRejection(error)) await memberStorage.remove(slot);
     throw error;
   }
-  // A replay repeats the first answer, however long ago that was.
+  // A replay repeats the first response, however long ago that was.
   if (earlierKey) voucher = await api.get(voucherPath(voucher.id));
   await memberStorage.remove(slot);
 

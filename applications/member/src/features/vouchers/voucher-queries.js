@@ -1,4 +1,4 @@
-import { startingFromList, useWallet, walletDetailKey } from '@features/wallet/wallet-query';
+import { initialDataFromList, useWallet, walletDetailKey } from '@features/wallet/wallet-query';
 import { api } from '@shared/api/client';
 import { fetchAll, pagedQuery } from '@shared/api/lists';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
@@ -39,7 +39,7 @@ export function useVoucher(id) {
     queryKey: voucherKey(id),
     queryFn: ({ signal }) => api.get(voucherPath(id), { signal }),
     meta: { persist: true },
-    ...startingFromList(queryClient, PAST_KEY, id),
+    ...initialDataFromList(queryClient, PAST_KEY, id),
     ...(held && { initialData: held, initialDataUpdatedAt: wallet.dataUpdatedAt }),
   });
   // A later wallet without it means that it has ended, though how is not known yet.

@@ -1,7 +1,7 @@
 import { toDecimal } from '@pharmacy-club/shared/money';
 import fc from 'fast-check';
 import { cashbackForm } from './voucher-rules';
-import { describeTimeLeft } from './voucher-words';
+import { describeTimeLeft } from './voucher-text';
 
 const SEEDED = { seed: 4 };
 const check = (amount, balance = '3.60') => cashbackForm(balance, String).safeParse({ amount });
@@ -46,7 +46,7 @@ describe('the countdown', () => {
     [61 * MS.minute, '1 hour 1 minute left'],
     [59_999, 'Under a minute left'],
     [0, 'Time is up'],
-  ])('%d ms reads "%s"', (ms, words) => expect(withLeft(ms)).toBe(words));
+  ])('%d ms reads "%s"', (ms, text) => expect(withLeft(ms)).toBe(text));
 
   test('never promises more time than there is, nor an hour less', () => {
     const honest = (left) => {

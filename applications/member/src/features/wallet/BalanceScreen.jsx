@@ -1,14 +1,14 @@
 import { Button, Card, QueryView, Screen, Section, Text } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
 import { useMoney } from '@shared/hooks/useMoney';
-import { formatNumber } from '@shared/utils/format';
+import { formatDecimal } from '@shared/utils/format';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { BelowZeroNotice } from './BelowZeroNotice';
 import { MonthChart } from './MonthChart';
 import { SumLine } from './SumLine';
 import { cashbackSummaryQuery, refreshWalletAndDetails, useWallet } from './wallet-query';
-import { asDeduction, describeExpiry, describeRates, isZero } from './wallet-words';
+import { asDeduction, describeExpiry, describeRates, isZero } from './wallet-text';
 
 function CashbackSum({ summary: { earned, adjusted, spent, held, balance } }) {
   const money = useMoney();
@@ -38,10 +38,10 @@ function PointsSum({ wallet: { pointsBalance, pointsHeld, nextExpiry } }) {
         <SumLine
           label="To spend"
           note={nextExpiry && describeExpiry(nextExpiry)}
-          value={formatNumber(pointsBalance)}
+          value={formatDecimal(pointsBalance)}
           tone="blue"
         />
-        {pointsHeld > 0 && <SumLine label="In active vouchers" value={formatNumber(pointsHeld)} />}
+        {pointsHeld > 0 && <SumLine label="In active vouchers" value={formatDecimal(pointsHeld)} />}
       </Card>
     </Section>
   );

@@ -1,5 +1,5 @@
 import { Notice } from '@shared/components';
-import { isBelowZero } from './wallet-words';
+import { isBelowZero } from './wallet-text';
 
 const WALLETS = [
   { balance: 'cashbackBalance', title: 'Why your cashback is below zero', name: 'cashback' },

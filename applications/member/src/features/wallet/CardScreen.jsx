@@ -5,7 +5,7 @@ import { useMoney } from '@shared/hooks/useMoney';
 import { useMember } from '@shared/session/member';
 import { ClubPanel } from './ClubPanel';
 import { ScanPanel } from './ScanPanel';
-import { describeRates } from './wallet-words';
+import { describeRates } from './wallet-text';
 
 const inFours = (digits) => digits.replace(/\d{4}(?=\d)/g, '$& ');
 

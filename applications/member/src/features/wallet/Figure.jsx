@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-const ARRIVE = {
+const SLIDE_IN = {
   animationName: {
     from: { opacity: 0.2, transform: [{ translateY: 12 }] },
     to: { opacity: 1, transform: [{ translateY: 0 }] },
@@ -32,7 +32,7 @@ export function Figure({ size = 44, weight = 'bold', testID, children }) {
   if (seen.value !== children) setSeen({ value: children, changes: seen.changes + 1 });
   const still = useReducedMotion() || seen.changes === 0;
   return (
-    <Animated.View key={seen.changes} style={still ? undefined : ARRIVE}>
+    <Animated.View key={seen.changes} style={still ? undefined : SLIDE_IN}>
       <Text testID={testID} tone="white" weight={weight} allowFontScaling={false} style={fitting}>
         {children}
       </Text>

@@ -1,60 +1,57 @@
-const SIGN_IN_REFUSED = 4401;
-const CONNECT_WITHIN_MS = 15_000;
-// The server sends a heartbeat every 25 s. A phone that changes network is told of no close.
+import './message-event';
+import ReconnectingWebSocket from 'partysocket/ws';
+
+const UNAUTHORIZED = 4401;
+const CONNECT_TIMEOUT_MS = 15_000;
+// The server sends a heartbeat every 25 s. A phone that changes network gets no close event.
 const MAX_SILENCE_MS = 60_000;
-const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 30_000;
+const MIN_RETRY_MS = 1000;
+const MAX_RETRY_MS = 30_000;
 
 /**
- * Keeps a connection to the server's live channel until the function it returns is called.
- * `onRevision` hears the wallet's latest revision with every message, and null when the line drops.
+ * Keeps a connection to the server's live channel, and returns a function that closes it.
+ * `onRevision` gets the wallet's latest revision with every message, and null on a disconnection.
  */
-export function openLiveChannel({ url, token, onRevision, onRefused }) {
-  let socket;
-  let timer;
+export function openLiveChannel({ url, token, onRevision, onUnauthorized }) {
+  // Spreads the retries out, so that a restarted server is not met by every phone at once.
+  const jitter = (1 + Math.random()) / 2;
+  const socket = new ReconnectingWebSocket(url, null, {
+    connectionTimeout: CONNECT_TIMEOUT_MS,
+    minReconnectionDelay: MIN_RETRY_MS * jitter,
+    maxReconnectionDelay: MAX_RETRY_MS * jitter,
+    reconnectionDelayGrowFactor: 2,
+    shouldReconnectOnClose: ({ code }) => code !== UNAUTHORIZED,
+  });
   let revision = null;
-  let failures = 0;
+  let silenceTimer;
 
-  function after(delayMs, work) {
-    clearTimeout(timer);
-    timer = setTimeout(work, delayMs);
+  function expectMessageWithin(delayMs) {
+    clearTimeout(silenceTimer);
+    silenceTimer = setTimeout(() => socket.reconnect(), delayMs);
   }
 
-  function hangUp() {
-    clearTimeout(timer);
-    Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
-    socket.close();
+  function reportDisconnected() {
+    clearTimeout(silenceTimer);
     onRevision(null);
   }
 
-  function reconnect() {
-    hangUp();
-    const longest = Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS);
-    failures += 1;
-    // Spread out, so that a restarted server is not met by every phone at once.
-    after((longest * (1 + Math.random())) / 2, connect);
-  }
-
-  function hear({ data }) {
-    failures = 0;
-    after(MAX_SILENCE_MS, reconnect);
+  socket.onopen = () => {
+    socket.send(JSON.stringify({ token }));
+    expectMessageWithin(CONNECT_TIMEOUT_MS);
+  };
+  socket.onmessage = ({ data }) => {
+    expectMessageWithin(MAX_SILENCE_MS);
     revision = JSON.parse(data).revision ?? revision;
     onRevision(revision);
-  }
+  };
+  socket.onclose = ({ code }) => {
+    reportDisconnected();
+    if (code === UNAUTHORIZED) onUnauthorized();
+  };
 
-  function connect() {
-    socket = new WebSocket(url);
-    socket.onopen = () => socket.send(JSON.stringify({ token }));
-    socket.onmessage = hear;
-    socket.onerror = () => {}; // A close follows every error.
-    socket.onclose = ({ code }) => {
-      if (code !== SIGN_IN_REFUSED) return reconnect();
-      hangUp();
-      return onRefused();
-    };
-    after(CONNECT_WITHIN_MS, reconnect);
-  }
-
-  connect();
-  return hangUp;
+  return () => {
+    Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
+    socket.close();
+    reportDisconnected();
+  };
 }

@@ -4,13 +4,13 @@ import { Platform } from 'react-native';
 import { aShopper } from './testing/shopper';
 
 const USUAL = 0.3;
-const mockDisplay = { system: USUAL, override: null, awakeFor: new Set(), refuses: false };
+const mockDisplay = { system: USUAL, override: null, awakeFor: new Set(), fails: false };
 
 // iOS has one brightness, the phone's. Android lets a window override it.
 jest.mock('expo-brightness', () => ({
   getBrightnessAsync: async () => mockDisplay.override ?? mockDisplay.system,
   async setBrightnessAsync(level) {
-    if (mockDisplay.refuses) throw new Error('No current activity');
+    if (mockDisplay.fails) throw new Error('No current activity');
     mockDisplay[process.env.EXPO_OS === 'ios' ? 'system' : 'override'] = level;
   },
   restoreSystemBrightnessAsync: async () => (mockDisplay.override = null),
@@ -35,7 +35,7 @@ const expectAsBefore = () =>
 
 const spelled = (code) => [...code].join(' ');
 
-beforeEach(() => (mockDisplay.refuses = false));
+beforeEach(() => (mockDisplay.fails = false));
 
 test('the card is bright and awake only while it is in front', async () => {
   const { member } = await aShopper();
@@ -68,7 +68,7 @@ test('a voucher keeps the screen awake until the till takes it, which is announc
 });
 
 test('a phone that refuses to brighten still shows the card and stays awake', async () => {
-  mockDisplay.refuses = true;
+  mockDisplay.fails = true;
   const { member } = await aShopper();
 
   await openApp('/card', { member });

@@ -8,7 +8,7 @@ import { openLiveChannel } from './live-channel';
 import { refreshWallet, walletKey } from './wallet-query';
 
 /** The revision that the server last told of, or null while there is no connection to it. */
-export const useHeardRevision = create(() => null);
+export const useLiveRevision = create(() => null);
 
 const isInFront = () => focusManager.isFocused();
 
@@ -25,11 +25,11 @@ export function useLiveChannel() {
       url: socketUrl('/live'),
       token,
       onRevision(revision) {
-        useHeardRevision.setState(revision, true);
+        useLiveRevision.setState(revision, true);
         if (revision !== null) catchUp(queryClient, revision);
       },
       // The call's own 401 leads to Sign in, as it does anywhere else.
-      onRefused: () => refreshWallet(queryClient),
+      onUnauthorized: () => refreshWallet(queryClient),
     });
   }, [queryClient, token, online, inFront]);
 }

@@ -1,15 +1,15 @@
 import { watchAppState } from '@shared/utils/app-state';
-import { takeTurns } from '@shared/utils/turns';
+import { createSerialQueue } from '@shared/utils/serial-queue';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useId } from 'react';
 import { brighten, restoreBrightness } from './brightness';
 
 // Each step waits for the last, or a quick exit could restore first and brighten afterwards.
-const inTurn = takeTurns();
+const enqueue = createSerialQueue();
 
-// A phone that refuses one of the two still does the other, and shows the barcode.
-const both = (first, second) => inTurn(() => Promise.allSettled([first(), second()]));
+// A phone that fails one of the two still does the other, and shows the barcode.
+const both = (first, second) => enqueue(() => Promise.allSettled([first(), second()]));
 
 /** Keeps the screen awake and at full brightness, but only while this screen is in front. */
 export function useTillScreen() {

@@ -7,7 +7,7 @@ export const walletKey = ['wallet'];
 /** Queries under this key describe the wallet further, and go out of date whenever it changes. */
 export const walletDetailKey = (...parts) => ['wallet-detail', ...parts];
 
-/** Balances and active vouchers, in one answer, so they always agree and are saved together. */
+/** Balances and active vouchers, in one response, so they always agree and are saved together. */
 export function useWallet(options) {
   return useQuery({
     queryKey: walletKey,
@@ -24,20 +24,21 @@ export const cashbackSummaryQuery = {
 };
 
 // A call on its way may predate the change. It is dropped, so it can never land after the new one.
-async function fetchAfresh(queryClient, queryKey) {
+async function cancelAndRefetch(queryClient, queryKey) {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
 }
 
-export const refreshWallet = (queryClient) => fetchAfresh(queryClient, walletKey);
+export const refreshWallet = (queryClient) => cancelAndRefetch(queryClient, walletKey);
 
-export const refreshWalletDetails = (queryClient) => fetchAfresh(queryClient, walletDetailKey());
+export const refreshWalletDetails = (queryClient) =>
+  cancelAndRefetch(queryClient, walletDetailKey());
 
 export const refreshWalletAndDetails = (queryClient) =>
   Promise.all([refreshWallet(queryClient), refreshWalletDetails(queryClient)]);
 
 /** Options that start one record's query from a cached list, so that it opens offline too. */
-export function startingFromList(queryClient, listKey, id) {
+export function initialDataFromList(queryClient, listKey, id) {
   const copies = queryClient
     .getQueryCache()
     .findAll({ queryKey: listKey })

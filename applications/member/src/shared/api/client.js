@@ -4,7 +4,7 @@ import { endSession, useSession } from '../session/store';
 import { apiUrl } from './address';
 import { toApiError } from './errors';
 
-/** Gives whole responses. Most callers want `api`, which gives the body. */
+/** Returns whole responses. Most callers want `api`, which returns the body. */
 export const http = axios.create({
   baseURL: apiUrl,
   timeout: 15_000,

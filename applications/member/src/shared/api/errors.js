@@ -1,12 +1,12 @@
-const WORDS = {
+const MESSAGES = {
   offline: "You're offline. Check your connection and try again.",
   timeout: 'The server took too long to answer. Please try again.',
   server: 'Something went wrong on our side. Please try again.',
 };
 
-/** A failed call. `kind` is offline, timeout, server or refused; `message` is fit to show. */
+/** A failed call. `kind` is offline, timeout, server or rejected; `message` is fit to show. */
 class ApiError extends Error {
-  constructor(kind, { status, code, message = WORDS[kind], fields } = {}) {
+  constructor(kind, { status, code, message = MESSAGES[kind], fields } = {}) {
     super(message);
     Object.assign(this, { name: 'ApiError', kind, status, code, fields });
   }
@@ -22,9 +22,9 @@ export function toApiError(failure) {
   const { status, data } = response;
   // A proxy's own error page has no message of ours.
   if (status >= 500 || !data?.error?.message) return new ApiError('server', { status });
-  return new ApiError('refused', { ...data.error, status });
+  return new ApiError('rejected', { ...data.error, status });
 }
 
-/** Words for any failure. A fault in the app or the phone never shows its technical text. */
+/** Returns a message for any error. A fault in the app or the phone never shows its technical text. */
 export const errorMessage = (error) =>
   error instanceof ApiError ? error.message : 'Something went wrong. Please try again.';

@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 const MARGIN = 20;
 
-/** `children` is a sentence or any content. `error` is a failure, or words for one. */
+/** `children` is a sentence or any content. `error` is an error or a message. */
 export function ConfirmDialog({
   visible,
   title,

@@ -23,7 +23,7 @@ export function EmptyState({ icon, tone, title, message, action, ...props }) {
   );
 }
 
-const FAILURES = {
+const ERROR_STATES = {
   offline: {
     icon: 'wifi-off',
     title: "You're offline",
@@ -41,7 +41,7 @@ export function ErrorState({ error, onRetry }) {
       title="This could not be loaded"
       message={errorMessage(error)}
       action={onRetry && { label: 'Try again', icon: 'refresh', onPress: () => onRetry() }}
-      {...FAILURES[error?.kind]}
+      {...ERROR_STATES[error?.kind]}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { ErrorState } from './EmptyState';
-import { Freshness } from './Freshness';
+import { StaleDataNotice } from './StaleDataNotice';
 import { SkeletonList } from './Skeleton';
 
 /**
@@ -11,7 +11,7 @@ export function QueryView({ query, skeleton, inset = false, children }) {
   if (query.data !== undefined) {
     return (
       <>
-        <Freshness query={query} className={inset ? 'mx-4 mt-4' : ''} />
+        <StaleDataNotice query={query} className={inset ? 'mx-4 mt-4' : ''} />
         {children(query.data)}
       </>
     );

@@ -1,8 +1,8 @@
-import { TopBar } from '@components/TopBar';
 import { palette } from '@pharmacy-club/shared/palette';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { AppHeader } from './AppHeader';
 
 function ScrollingBody({ onRefresh, children }) {
   const pull = usePullToRefresh(onRefresh);
@@ -36,7 +36,7 @@ export function Screen({ scroll = true, onRefresh, footer, children, ...bar }) {
       keyboardVerticalOffset={-homeBar}
       style={{ flex: 1, backgroundColor: palette.page }}
     >
-      <TopBar {...bar} />
+      <AppHeader {...bar} />
       <View
         role="main"
         className={`flex-1 ${footer ? 'bg-white' : ''}`}

@@ -1,23 +1,9 @@
 import { palette } from '@pharmacy-club/shared/palette';
-import { memo } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
-import { Hideable } from './Hideable';
 import { Icon, IconButton } from './Icon';
 import { Text } from './Text';
 
 const BOX = 'min-h-12 flex-row items-center gap-2 rounded-xl bg-white pl-3';
-
-const ClearButton = memo(function Clear({ onChangeText }) {
-  return (
-    <IconButton
-      icon="close-circle"
-      label="Clear search"
-      tone="muted"
-      size={20}
-      onPress={() => onChangeText('')}
-    />
-  );
-});
 
 /** With `onPress` it is a button that looks like the field, and leads to the real one. */
 export function SearchField({
@@ -62,9 +48,15 @@ export function SearchField({
         className="min-h-12 min-w-0 flex-1 py-1 font-regular text-[1rem] text-text web:outline-none"
         {...input}
       />
-      <Hideable hidden={!value}>
-        <ClearButton onChangeText={onChangeText} />
-      </Hideable>
+      {value ? (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          tone="muted"
+          size={20}
+          onPress={() => onChangeText('')}
+        />
+      ) : null}
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { announce } from '../utils/announce';
 
-/** Reads `words` out as they appear. On a phone, the roles `alert` and `status` are silent. */
-export function useAnnouncement(words) {
+/** Reads `text` out as they appear. On a phone, the roles `alert` and `status` are silent. */
+export function useAnnouncement(text) {
   useEffect(() => {
-    if (words) announce(words);
-  }, [words]);
+    if (text) announce(text);
+  }, [text]);
 }

@@ -5,7 +5,7 @@ import { api } from '../api/client';
 
 const KEY = 'club:v1';
 
-/** The club's public settings. Until the server first answers, only the name is known. */
+/** The club's public settings. Until the server first responds, only the name is known. */
 export const useClub = create(() => ({ name: Constants.expoConfig.name }));
 
 export async function restoreClub() {

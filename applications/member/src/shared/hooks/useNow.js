@@ -1,17 +1,34 @@
+import { MS_PER_MINUTE } from '@pharmacy-club/shared/hours/calendar';
 import { useEffect, useState } from 'react';
 import { onReturnToApp } from '../utils/app-state';
 
-/** The time in milliseconds. It ticks, and catches up when the app returns to the front. */
-export function useNow(everyMs = 30_000) {
+const TICK_MS = MS_PER_MINUTE / 2;
+
+/**
+ * Returns the time in milliseconds. It updates on the minute and the half minute, so that a label
+ * changes as the doors close, and when the app returns to the front.
+ */
+export function useNow() {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const tick = () => setNow(Date.now());
-    const timer = setInterval(tick, everyMs);
+    let timer;
+    function scheduleTick() {
+      clearTimeout(timer);
+      timer = setTimeout(tick, TICK_MS - (Date.now() % TICK_MS));
+    }
+    function tick() {
+      setNow(Date.now());
+      scheduleTick();
+    }
+    scheduleTick();
     const stopWatching = onReturnToApp(tick);
     return () => {
-      clearInterval(timer);
+      clearTimeout(timer);
       stopWatching();
     };
-  }, [everyMs]);
+  }, []);
   return now;
 }
+
+/** Returns the start of the current minute, in milliseconds. */
+export const useCurrentMinute = () => Math.floor(useNow() / MS_PER_MINUTE) * MS_PER_MINUTE;

@@ -11,7 +11,7 @@ export function useSubmitForm({ schema, defaultValues, onSubmit }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const busy = useRef(false);
 
-  function showFailure(error) {
+  function showServerError(error) {
     const named = Object.entries(error.fields ?? {}).filter(([name]) => name in form.getValues());
     named.forEach(([name, message], index) =>
       form.setError(name, { message }, { shouldFocus: index === 0 }),
@@ -27,7 +27,7 @@ export function useSubmitForm({ schema, defaultValues, onSubmit }) {
       try {
         await onSubmit(values);
       } catch (error) {
-        showFailure(error);
+        showServerError(error);
       }
     })();
     busy.current = false;

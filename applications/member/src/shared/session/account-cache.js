@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { keepSavingQueries, restoreQueries } from '../storage/saved-queries';
+import { persistQueries, restoreQueries } from '../storage/query-persistence';
 
 const newQueryClient = () =>
   new QueryClient({
@@ -22,15 +22,15 @@ export function openGuestCache() {
   return { queryClient, closeCache: () => queryClient.clear() };
 }
 
-/** Each account has a cache of its own, so a late answer can never reach the next member. */
+/** Each account has a cache of its own, so a late response can never reach the next member. */
 export async function openMemberCache(memberId) {
   const queryClient = newQueryClient();
   await restoreQueries(queryClient, memberId).catch(() => queryClient.clear());
-  const stopSaving = keepSavingQueries(queryClient, memberId);
+  const stopPersisting = persistQueries(queryClient, memberId);
   return {
     queryClient,
     closeCache() {
-      stopSaving();
+      stopPersisting();
       queryClient.clear();
     },
   };

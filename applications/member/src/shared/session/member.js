@@ -4,17 +4,17 @@ import { beginSession, useSession, useSignedIn } from './store';
 
 export const memberKey = ['member'];
 
-const newerOf = (known, answer) => (known?.revision > answer.revision ? known : answer);
+const newerOf = (known, response) => (known?.revision > response.revision ? known : response);
 
 /**
- * Only what was learnt while the call was on its way can be newer than its answer. An earlier copy
+ * Only what was learnt while the call was on its way can be newer than its response. An earlier copy
  * with a higher revision means that the server was restored from a backup, and the server wins.
  */
 async function fetchMember({ client, signal }) {
   const before = client.getQueryData(memberKey);
-  const answer = await api.get('/me', { signal });
+  const response = await api.get('/me', { signal });
   const known = client.getQueryData(memberKey);
-  return known?.revision === before?.revision ? answer : newerOf(known, answer);
+  return known?.revision === before?.revision ? response : newerOf(known, response);
 }
 
 export function useMemberQuery() {
@@ -29,7 +29,7 @@ export function useMemberQuery() {
 /** The signed-in member: always there on a guarded screen, and undefined when signed out. */
 export const useMember = () => useMemberQuery().data;
 
-/** Takes a Member that some call answered with, unless a later revision is already known. */
+/** Takes a Member that some call returned, unless a later revision is already known. */
 export function storeMember(member) {
   const { queryClient, memberId } = useSession.getState();
   if (member.id === memberId) queryClient.setQueryData(memberKey, (old) => newerOf(old, member));
@@ -38,6 +38,6 @@ export function storeMember(member) {
 export const refreshMember = () =>
   useSession.getState().queryClient.invalidateQueries({ queryKey: memberKey });
 
-/** Takes the answer to registering, signing in or resetting a password. */
-export const admitMember = ({ token, member }) =>
+/** Takes the response to registering, signing in or resetting a password. */
+export const signInMember = ({ token, member }) =>
   beginSession(token, member.id, (queryClient) => queryClient.setQueryData(memberKey, member));

@@ -101,7 +101,7 @@ test("one member never sees another's cache, not even from a late answer", async
   await openApp('/', { member });
   await screen.findAllByText('$3.60');
   await memberStorage.set('recent', ['insulin']);
-  const lateAnswer = await member.get('/me');
+  const lateResponse = await member.get('/me');
 
   await tap('Profile');
   await tap('Sign out');
@@ -115,7 +115,7 @@ test("one member never sees another's cache, not even from a late answer", async
   await signIn(second);
   await screen.findAllByText('$0.00');
   await goOffline();
-  await act(async () => storeMember(lateAnswer));
+  await act(async () => storeMember(lateResponse));
   await openApp('/');
   await screen.findAllByText('$0.00');
   expect(screen.queryByText(/First|3\.60/)).toBeNull();
@@ -175,7 +175,7 @@ describe('as the token lapses', () => {
     await tap('Sign in');
 
     await arriveAt('/');
-    expect(useSession.getState().lapsesAt).toBeGreaterThan(Date.now() + 89 * DAY_MS);
+    expect(useSession.getState().expiresAt).toBeGreaterThan(Date.now() + 89 * DAY_MS);
     expect(phone.secureStore.get('session-token')).toBe(useSession.getState().token);
   });
 

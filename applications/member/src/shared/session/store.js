@@ -3,11 +3,11 @@ import { jwtDecode } from 'jwt-decode';
 import { create } from 'zustand';
 import { ANY_MEMBER, eraseKeys, keysUnder, memberPrefix, queryPrefix } from '../storage/keys';
 import { openGuestCache, openMemberCache } from './account-cache';
-import { tokenVault } from './token-vault';
+import { tokenStorage } from './token-storage';
 
 // iOS keeps the secure store across a reinstall, but not this: a token counts only beside it.
 const MEMBER_ID_KEY = 'session:member-id';
-const SIGNED_OUT = { token: null, memberId: null, lapsesAt: null };
+const SIGNED_OUT = { token: null, memberId: null, expiresAt: null };
 
 /** `endedBy` is `rejected` after a 401, and `member` after signing out or deleting the account. */
 export const useSession = create(() => ({
@@ -28,7 +28,7 @@ export function onSessionEnd(listener) {
   return () => endListeners.delete(listener);
 }
 
-const tokenState = (token) => ({ token, lapsesAt: jwtDecode(token).exp * 1000 });
+const tokenState = (token) => ({ token, expiresAt: jwtDecode(token).exp * 1000 });
 
 function switchTo(session) {
   const { closeCache } = useSession.getState();
@@ -36,17 +36,17 @@ function switchTo(session) {
   closeCache?.();
 }
 
-/** A lapsed token is kept: only the server's 401 ends a session, so the cache works offline. */
+/** An expired token is kept: only the server's 401 ends a session, so the cache works offline. */
 export async function restoreSession() {
   try {
     const [token, memberId] = await Promise.all([
-      tokenVault.read(),
+      tokenStorage.read(),
       AsyncStorage.getItem(MEMBER_ID_KEY),
     ]);
     if (token && memberId) {
       return switchTo({ ...tokenState(token), memberId, ...(await openMemberCache(memberId)) });
     }
-    if (token) await tokenVault.erase();
+    if (token) await tokenStorage.erase();
   } catch {
     // An unreadable token asks for a new sign-in, which replaces it.
   }
@@ -57,18 +57,18 @@ export async function restoreSession() {
 export async function beginSession(token, memberId, fillCache) {
   const ownPrefix = memberPrefix(memberId);
   await eraseKeys((await keysUnder(ANY_MEMBER)).filter((key) => !key.startsWith(ownPrefix)));
-  await tokenVault.write(token);
+  await tokenStorage.write(token);
   await AsyncStorage.setItem(MEMBER_ID_KEY, memberId);
   const cache = await openMemberCache(memberId);
   fillCache(cache.queryClient);
   switchTo({ ...tokenState(token), memberId, ...cache });
 }
 
-/** Swaps the token for the one that `call` answers with, and keeps the screens and the cache. */
+/** Swaps the token for the one that `call` returns, and keeps the screens and the cache. */
 export async function renewSession(call) {
   const renewing = call.then(({ token }) => {
     useSession.setState(tokenState(token));
-    return tokenVault.write(token);
+    return tokenStorage.write(token);
   });
   useSession.setState({ renewal: renewing.catch(() => {}) });
   await renewing;
@@ -81,5 +81,8 @@ export async function endSession(endedBy) {
   endListeners.forEach((listener) => listener());
   // After a 401 the member is expected back, so a voucher request still in doubt keeps its key.
   const prefix = endedBy === 'rejected' ? queryPrefix(memberId) : ANY_MEMBER;
-  await Promise.all([tokenVault.erase(), eraseKeys([MEMBER_ID_KEY, ...(await keysUnder(prefix))])]);
+  await Promise.all([
+    tokenStorage.erase(),
+    eraseKeys([MEMBER_ID_KEY, ...(await keysUnder(prefix))]),
+  ]);
 }

@@ -10,6 +10,6 @@ export const keysUnder = async (prefix) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
 export async function eraseKeys(keys) {
-  // On Android, multiRemove refuses an empty list.
+  // On Android, multiRemove rejects an empty list.
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }

@@ -5,7 +5,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import { club, goOffline, openApp, phone } from '@testing/app';
 import { keysUnder, queryPrefix } from './keys';
-import { keepSavingQueries } from './saved-queries';
+import { persistQueries } from './query-persistence';
 
 jest.mock('expo-location', () => require('@features/units/testing/fake-location'));
 
@@ -78,7 +78,7 @@ test('the oldest saved answers make room, so the disk does not fill over the yea
 
 test('a saved answer stays in memory after the unsaved ones are swept away', async () => {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: 1 } } });
-  keepSavingQueries(queryClient, 'someone');
+  persistQueries(queryClient, 'someone');
   await queryClient.fetchQuery({ queryKey: ['saved'], queryFn: () => 1, meta: { persist: true } });
   await queryClient.fetchQuery({ queryKey: ['unsaved'], queryFn: () => 2 });
 

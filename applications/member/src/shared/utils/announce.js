@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
 /** Has the screen reader say something, after whatever it is saying now. */
-export function announce(words) {
-  AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
+export function announce(text) {
+  AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
 }

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-/** Tells `listener` each state that the app enters: active, inactive or background. Gives a way to stop. */
+/** Calls `listener` with each state that the app enters: active, inactive or background. Returns a function that stops it. */
 export function watchAppState(listener) {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();

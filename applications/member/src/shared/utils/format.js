@@ -11,13 +11,13 @@ function formatter(Kind, options) {
   return formatters.get(key);
 }
 
-export const formatNumber = (number) => formatter(Intl.NumberFormat, {}).format(number);
+export const formatDecimal = (number) => formatter(Intl.NumberFormat, {}).format(number);
 
 /** "1 day", "1,200 points". */
-export const counted = (count, noun) =>
-  `${formatNumber(count)} ${noun}${Math.abs(count) === 1 ? '' : 's'}`;
+export const pluralize = (count, noun) =>
+  `${formatDecimal(count)} ${noun}${Math.abs(count) === 1 ? '' : 's'}`;
 
-export const formatPoints = (points) => counted(points, 'point');
+export const formatPoints = (points) => pluralize(points, 'point');
 
 /** Takes a decimal string from the server. It is only shown, never calculated with. */
 export function formatMoney(amount, currency, { signed = false } = {}) {
@@ -40,12 +40,12 @@ const CLOCK = {
 const formatInstant = (instant, options) =>
   formatter(Intl.DateTimeFormat, options).format(new Date(instant));
 
-export const formatDate = (instant) => formatInstant(instant, DAY);
-const formatTime = (instant) => formatInstant(instant, CLOCK);
-export const formatDateTime = (instant) => formatInstant(instant, { ...DAY, ...CLOCK });
+export const formatDay = (instant) => formatInstant(instant, DAY);
+const formatClockTime = (instant) => formatInstant(instant, CLOCK);
+export const formatTimestamp = (instant) => formatInstant(instant, { ...DAY, ...CLOCK });
 
 export const formatUpdatedAt = (instant) =>
-  `Updated at ${dayjs().isSame(instant, 'day') ? formatTime(instant) : formatDateTime(instant)}`;
+  `Updated at ${dayjs().isSame(instant, 'day') ? formatClockTime(instant) : formatTimestamp(instant)}`;
 
 // A calendar date or a time of day has no zone. Reading and showing it in UTC never shifts it.
 const formatZoneless = (iso, options) => formatInstant(`${iso}Z`, { ...options, timeZone: 'UTC' });
@@ -58,7 +58,7 @@ export const formatMonth = (month) =>
 export function formatAgo(instant, now) {
   for (const unit of ['day', 'hour', 'minute']) {
     const count = dayjs(now).diff(instant, unit);
-    if (count >= 1) return `${counted(count, unit)} ago`;
+    if (count >= 1) return `${pluralize(count, unit)} ago`;
   }
   return 'just now';
 }

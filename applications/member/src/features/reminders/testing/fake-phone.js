@@ -13,8 +13,8 @@ class FakePhone {
     this.reset();
   }
 
-  reset({ os = 'ios', timeZone = 'UTC', permission = 'granted', promptAnswer = 'granted' } = {}) {
-    Object.assign(this, { os, timeZone, permission, promptAnswer });
+  reset({ os = 'ios', timeZone = 'UTC', permission = 'granted', promptResult = 'granted' } = {}) {
+    Object.assign(this, { os, timeZone, permission, promptResult });
     this.alarms = new Map();
     this.channels = new Map();
     this.shown = [];
@@ -83,7 +83,7 @@ class FakePhone {
   /** Android 13 shows no prompt until the app has a channel. */
   prompt() {
     const canShow = this.os === 'ios' || this.channels.size > 0;
-    if (this.permission === 'undetermined' && canShow) this.permission = this.promptAnswer;
+    if (this.permission === 'undetermined' && canShow) this.permission = this.promptResult;
     return this.permissionResponse();
   }
 

@@ -1,8 +1,7 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Card, Icon, Text } from '@shared/components';
 import { OpeningBadge } from '../OpeningBadge';
 import { openUnitPage } from '../unit-links';
-import { UnitButton } from '../UnitButton';
 import { UnitSummary } from '../UnitSummary';
 
 function Pill({ isHome, isSaving }) {
@@ -17,29 +16,31 @@ function Pill({ isHome, isSaving }) {
 }
 
 /** The whole card chooses its unit. The button in its corner opens the unit's page instead. */
-export function ChoiceCard({ isHome, isSaving, disabled, choose }) {
+export function ChoiceCard({ unit, distance, isHome, isSaving, disabled, choose }) {
   const waiting = disabled && !isSaving;
   return (
     <Card padded={false} className="mb-3">
-      <UnitButton
+      <Pressable
+        role="button"
         testID="unit-card"
         disabled={disabled}
-        onPress={choose}
+        onPress={() => choose(unit)}
         className={`gap-3 p-4 active:opacity-70 ${waiting ? 'opacity-50' : 'opacity-100'}`}
       >
-        <UnitSummary isHome={isHome} className="pr-7" />
+        <UnitSummary unit={unit} distance={distance} isHome={isHome} className="pr-7" />
         <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <OpeningBadge className="my-auto" />
+          <OpeningBadge unit={unit} className="my-auto" />
           <Pill isHome={isHome} isSaving={isSaving} />
         </View>
-      </UnitButton>
-      <UnitButton
-        purpose="Hours and details of"
-        onPress={openUnitPage}
+      </Pressable>
+      <Pressable
+        role="button"
+        aria-label={`Hours and details of ${unit.name}`}
+        onPress={() => openUnitPage(unit)}
         className="absolute right-1 top-1 h-11 w-11 items-center justify-center rounded-full active:bg-sky-ink/10"
       >
         <Icon name="information-outline" />
-      </UnitButton>
+      </Pressable>
     </Card>
   );
 }

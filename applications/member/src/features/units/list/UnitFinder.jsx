@@ -1,24 +1,24 @@
-import { createContext, use, useCallback, useEffect, useMemo, useState } from 'react';
+import { createContext, use, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { nearestFirst } from '../distance';
-import { useMinute } from '../useMinute';
+import { useCurrentMinute } from '@shared/hooks/useNow';
 import { usePosition } from '../usePosition';
 import { useUnits } from '../useUnits';
 import { openAt, rowsAt, searchOf } from './find-units';
-import { useHeld, useListActivity } from './list-activity';
+import { useFrozenValue, useListActivity } from './list-activity';
 
 const NO_UNITS = [];
 const Finder = createContext(null);
 
 export const useFinder = () => use(Finder);
 
-/** Those of a finder's units that match `text`. The same array, until the matches change. */
+/** Returns the rows that match `text`. The array stays the same until the matches change. */
 export function useMatchingRows({ candidates, search }, text) {
-  const places = text === '' ? null : search.find(text);
-  return useMemo(() => (places ? rowsAt(candidates, places) : candidates), [candidates, places]);
+  const indexes = text === '' ? null : search.find(text);
+  return useMemo(() => (indexes ? rowsAt(candidates, indexes) : candidates), [candidates, indexes]);
 }
 
 /**
- * Gives the parts inside it the units that a member is looking through, in order and filtered.
+ * Provides the units that a member is looking through, in order and filtered.
  * Whatever would move the list by itself (a position, a newer list, the clock) waits until it is not
  * being touched, and a new order waits until the member is back at the top.
  */
@@ -27,26 +27,14 @@ export function UnitFinder({ children }) {
   const liveLocation = usePosition();
   const activity = useListActivity();
   const [text, setText] = useState('');
-  const [typing, setTyping] = useState(false);
+  const deferredText = useDeferredValue(text);
+  const [searchFocused, setSearchFocused] = useState(false);
   const [onlyOpen, setOnlyOpen] = useState(false);
-  const toggleOnlyOpen = useCallback(() => setOnlyOpen((was) => !was), []);
-  const clearFilters = useCallback(() => {
-    setText('');
-    setOnlyOpen(false);
-  }, []);
-  const { stopBrowsing } = activity;
-  const searchFor = useCallback(
-    (typed) => {
-      setText(typed);
-      stopBrowsing();
-    },
-    [stopBrowsing],
-  );
 
-  const units = useHeld(query.data ?? NO_UNITS, activity.busy);
-  const location = useHeld(liveLocation, activity.busy || activity.scrolledDown);
-  const heldTyping = useHeld(typing, activity.busy || activity.scrolledDown);
-  const minute = useHeld(useMinute(), activity.busy);
+  const units = useFrozenValue(query.data ?? NO_UNITS, activity.busy);
+  const location = useFrozenValue(liveLocation, activity.busy || activity.scrolledDown);
+  const typing = useFrozenValue(searchFocused, activity.busy || activity.scrolledDown);
+  const minute = useFrozenValue(useCurrentMinute(), activity.busy);
   const openFilter = onlyOpen ? minute : null;
 
   const { position } = location;
@@ -57,7 +45,7 @@ export function UnitFinder({ children }) {
   );
   const search = searchOf(units);
   useEffect(() => search.prepare(), [search]);
-  const rows = useMatchingRows({ candidates, search }, text);
+  const rows = useMatchingRows({ candidates, search }, deferredText);
 
   const finder = {
     query,
@@ -66,18 +54,19 @@ export function UnitFinder({ children }) {
     rows,
     location,
     activity,
-    newOrderWaits: activity.scrolledDown && !position && liveLocation.position !== null,
+    reorderPending: activity.scrolledDown && !position && liveLocation.position !== null,
+    stale: deferredText !== text,
     text,
+    setText,
+    searchFocused,
+    setSearchFocused,
+    typing,
     onlyOpen,
-    toggleOnlyOpen,
-    clearFilters,
-    startTyping() {
-      setTyping(true);
-      stopBrowsing();
+    toggleOnlyOpen: () => setOnlyOpen(!onlyOpen),
+    clearFilters() {
+      setText('');
+      setOnlyOpen(false);
     },
-    stopTyping: () => setTyping(false),
-    typing: heldTyping,
-    searchFor,
   };
   return <Finder value={finder}>{children}</Finder>;
 }

@@ -2,20 +2,20 @@ import { SearchField } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { useFinder } from './UnitFinder';
 
-const LONGEST_QUERY = 200;
+const MAX_QUERY_LENGTH = 200;
 
 export function UnitSearchField() {
-  const { text, searchFor, startTyping, stopTyping } = useFinder();
+  const { text, setText, setSearchFocused } = useFinder();
   const placeholder = useLargeText() ? 'Name or place' : 'Name, city or address';
   return (
     <SearchField
       label="Search units"
       placeholder={placeholder}
       value={text}
-      maxLength={LONGEST_QUERY}
-      onChangeText={searchFor}
-      onFocus={startTyping}
-      onBlur={stopTyping}
+      maxLength={MAX_QUERY_LENGTH}
+      onChangeText={setText}
+      onFocus={() => setSearchFocused(true)}
+      onBlur={() => setSearchFocused(false)}
     />
   );
 }

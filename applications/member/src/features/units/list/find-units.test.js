@@ -9,7 +9,7 @@ const UNITS = ['Mill Lane', 'Old Mill', 'Κοσμάς', '東京駅前'].map((nam
   lng: 0,
 }));
 const FROM_THE_NORTH = nearestFirst(UNITS, { lat: 50, lng: 0 });
-const names = (places) => rowsAt(FROM_THE_NORTH, places).map(({ unit }) => unit.name);
+const names = (indexes) => rowsAt(FROM_THE_NORTH, indexes).map(({ unit }) => unit.name);
 
 test.each([
   ['MIL', ['Old Mill', 'Mill Lane']],
@@ -31,7 +31,7 @@ test('a search gives the same results however its text was reached', () => {
   const { find } = createSearch(all.map((city) => ({ name: 'Club', address: '1 Way', city })));
   const cities = (query) =>
     find(query)
-      .map((place) => all[place])
+      .map((index) => all[index])
       .join();
   expect(['s', 'sao p', 'sa', 'san', 'paul', ''].map(cities)).toEqual([
     'São Paulo,Santos',

@@ -5,21 +5,20 @@ import { Keyboard } from 'react-native';
 const SETTLE_MS = 500;
 const NEAR_TOP = 120;
 
-/** `value`, except that while `held` it stays what it was. */
-export function useHeld(value, held) {
+/** Returns `value`, or while `frozen` the value from before. */
+export function useFrozenValue(value, frozen) {
   const [kept, setKept] = useState(value);
-  if (!held && kept !== value) setKept(value);
-  return held ? kept : value;
+  if (!frozen && kept !== value) setKept(value);
+  return frozen ? kept : value;
 }
 
 /**
- * A list is `busy` under a finger and just after, when nothing in it may move. It is `browsing` from
- * the first touch or scroll until `stopBrowsing`, and `scrolledDown` once it has left its top.
+ * A list is `busy` under a finger and just after, when nothing in it may move. It is `scrolledDown`
+ * once it has left its top.
  */
 export function useListActivity() {
   const [busy, setBusy] = useState(false);
   const [scrolledDown, setScrolledDown] = useState(false);
-  const [browsing, setBrowsing] = useState(false);
   const timer = useRef();
   useEffect(() => () => clearTimeout(timer.current), []);
 
@@ -29,7 +28,6 @@ export function useListActivity() {
       fingerDown = down;
       clearTimeout(timer.current);
       setBusy(true);
-      setBrowsing(true);
       if (!down) timer.current = setTimeout(() => setBusy(false), SETTLE_MS);
     }
     const press = () => noteActivity(true);
@@ -53,13 +51,10 @@ export function useListActivity() {
         onScrollEndDrag: release,
         onScroll({ nativeEvent: { contentOffset } }) {
           setScrolledDown(contentOffset.y > NEAR_TOP);
-          // A screen reader or a wheel scrolls without a touch.
-          if (contentOffset.y > 0) setBrowsing(true);
         },
       },
-      stopBrowsing: () => setBrowsing(false),
     };
   }, []);
 
-  return { busy, scrolledDown, browsing, ...handlers };
+  return { busy, scrolledDown, ...handlers };
 }

@@ -32,7 +32,7 @@ const NOTICES = {
     action: settings('off'),
   },
   locating: { tone: 'blue', icon: 'crosshairs', text: 'Finding where you are…' },
-  unanswered: {
+  unavailable: {
     tone: 'amber',
     icon: 'crosshairs-question',
     text: "We couldn't find where you are. You can search by city instead.",

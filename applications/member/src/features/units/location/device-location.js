@@ -11,7 +11,7 @@ function accessOf({ granted, status, canAskAgain }) {
 }
 
 export const deviceLocation = {
-  /** Gives `granted`, `unasked`, `denied`, `blocked` (for good) or `off`. Prompts only if `ask`. */
+  /** Returns `granted`, `unasked`, `denied`, `blocked` (for good) or `off`. Prompts only if `ask`. */
   async access({ ask }) {
     // First, because iOS reports every app as denied while location is switched off.
     if (!(await Location.hasServicesEnabledAsync())) return 'off';

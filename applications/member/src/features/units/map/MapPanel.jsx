@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
-import { useSettled } from '@shared/hooks/useSettled';
+import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
 import { useMember } from '@shared/session/member';
 import { hasPosition, nearestFirst } from '../distance';
 import { useFinder, useMatchingRows } from '../list/UnitFinder';
@@ -45,7 +45,7 @@ const FramedMap = memo(function Framed({ rows, position, searching }) {
 export function MapPanel() {
   const finder = useFinder();
   const { position } = finder.location;
-  const settled = useSettled(finder.text, TYPING_PAUSE_MS);
+  const settled = useDebouncedValue(finder.text, TYPING_PAUSE_MS);
   const rows = useMatchingRows(finder, settled);
   const searching = settled.trim() !== '';
   const framed = useDeferredValue(

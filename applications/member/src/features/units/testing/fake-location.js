@@ -11,7 +11,7 @@ const untouched = () => ({
   switchedOn: true,
   permission: 'unasked',
   /** What the member chooses at the system's prompt. */
-  answer: 'granted',
+  promptResult: 'granted',
   prompts: 0,
   /** May be a promise, for a position that is slow or never comes. */
   coords: { latitude: 51.4545, longitude: -2.5879, accuracy: 20 },
@@ -28,6 +28,6 @@ export const getCurrentPositionAsync = async () => ({ coords: await fakeLocation
 
 export async function requestForegroundPermissionsAsync() {
   fakeLocation.prompts += 1;
-  fakeLocation.permission = fakeLocation.answer;
+  fakeLocation.permission = fakeLocation.promptResult;
   return PERMISSIONS[fakeLocation.permission];
 }

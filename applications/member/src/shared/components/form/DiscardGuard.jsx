@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { ConfirmDialog } from '../ConfirmDialog';
 
-/** Asks before leaving a form with unsaved changes. Leaving as part of saving needs no question. */
+/** Asks before leaving a form with unsaved changes. Leaving as part of saving needs no confirmation. */
 export function DiscardGuard({ form }) {
   const navigation = useNavigation();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });

@@ -1,0 +1,69 @@
+import { HomeCampaigns } from '@features/campaigns/HomeCampaigns';
+import { HomeUnitCard } from '@features/units/HomeUnitCard';
+import { HomeUnitPill } from '@features/units/HomeUnitPill';
+import { BelowZeroNotice } from '@features/wallet/BelowZeroNotice';
+import { useWallet } from '@features/wallet/wallet-query';
+import { StaleDataNotice, Screen, SearchField, Section, Text } from '@shared/components';
+import { useClub } from '@shared/hooks/useClub';
+import { useLargeText } from '@shared/hooks/useLargeText';
+import { useNow } from '@shared/hooks/useNow';
+import { useMember } from '@shared/session/member';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { BalanceCard } from './BalanceCard';
+import { Shortcuts } from './Shortcuts';
+import { HeldInVouchers, NextExpiry } from './WalletNotes';
+
+function Greeting({ name }) {
+  const variant = useLargeText() ? 'body' : 'title';
+  const hour = new Date(useNow()).getHours();
+  const partOfDay = hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening';
+  return (
+    <Text variant={variant} role="heading" weight="medium" tone="text" numberOfLines={2}>
+      Good {partOfDay},{' '}
+      <Text variant={variant} role="none" weight="bold" tone="blue">
+        {name.split(/\s/)[0]}
+      </Text>
+    </Text>
+  );
+}
+
+export function MemberHomeScreen() {
+  const queryClient = useQueryClient();
+  const clubName = useClub((club) => club.name);
+  const { name, homeUnit } = useMember();
+  const query = useWallet();
+  const wallet = query.data;
+  const largeText = useLargeText();
+  return (
+    <Screen
+      tab
+      title={clubName}
+      search={
+        <SearchField
+          label="Search medicines and products"
+          placeholder={largeText ? 'Search' : 'Search medicines and products'}
+          onPress={() => router.navigate('/search?focus=1')}
+        />
+      }
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <View className="gap-2">
+        <Greeting name={name} />
+        {/* With large text it would push the balance out of sight. The card below says the same. */}
+        {!largeText && <HomeUnitPill unit={homeUnit} />}
+      </View>
+      <StaleDataNotice query={query} />
+      <BalanceCard query={query} />
+      {wallet && <BelowZeroNotice wallet={wallet} />}
+      <Shortcuts />
+      {wallet && <HeldInVouchers wallet={wallet} />}
+      <NextExpiry expiry={wallet?.nextExpiry} />
+      <Section title="Your pharmacy" className="mt-2">
+        <HomeUnitCard unit={homeUnit} />
+      </Section>
+      <HomeCampaigns />
+    </Screen>
+  );
+}

@@ -1,7 +1,0 @@
-const KEY = 'session-token';
-
-export const tokenVault = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
-  erase: async () => localStorage.removeItem(KEY),
-};
