@@ -128,11 +128,14 @@ describe('after a restart', () => {
 test('iOS shows a map, and Android without a key shows the plot', async () => {
   await openApp('/units', { member: await club.addMember({ unit: units.abbey }) });
   await expectListed(ALPHABETICAL);
-  const pins = screen.UNSAFE_queryAllByType('Marker').map((pin) => pin.props.title);
-  const plots = screen.queryAllByLabelText(/A plot of where/).length;
-  expect({ pins, plots }).toEqual(
-    Platform.OS === 'ios' ? { pins: ['Abbey', 'Wharf'], plots: 0 } : { pins: [], plots: 1 },
-  );
+  // The map is deferred, so it may follow the list.
+  await waitFor(() => {
+    const pins = screen.UNSAFE_queryAllByType('Marker').map((pin) => pin.props.title);
+    const plots = screen.queryAllByLabelText(/A plot of where/).length;
+    expect({ pins, plots }).toEqual(
+      Platform.OS === 'ios' ? { pins: ['Abbey', 'Wharf'], plots: 0 } : { pins: [], plots: 1 },
+    );
+  });
 });
 
 test("a unit's page has the week, a call, the maps app, and sets it as home", async () => {
