@@ -19,11 +19,13 @@ import { deleteAccount } from './delete-account.js';
 import { loadProfile, startSession } from './profile.js';
 
 export function accountRoutes(api, club) {
+  const now = () => club.clock.now();
+
   api.post(
     '/auth/register',
     forAnyone({
       summary: 'Join the club',
-      body: input.registration,
+      body: input.registration(now),
       response: { 201: signedInResponse },
     }),
     async ({ body, ip }, reply) => {
@@ -72,7 +74,7 @@ export function accountRoutes(api, club) {
     '/me',
     forMember({
       summary: 'Change personal data. A new e-mail or tax ID needs the password.',
-      body: input.profileChanges,
+      body: input.profileChanges(now),
       response: { 200: memberResponse },
     }),
     async ({ member, body, ip }) => loadProfile(club, await editProfile(club, member, body, ip)),

@@ -19,29 +19,43 @@ export const password = z
 
 const name = text(200, 'Enter your name.');
 
-const birthDate = calendarDate
-  .refine((date) => date < new Date().toISOString().slice(0, 10), 'Enter a date in the past.')
-  .refine((date) => date >= '1900-01-01', 'Enter a year from 1900 on.');
+// A schema with a birth date takes `now`, a function that reads the caller's clock.
+const birthDate = (now) =>
+  calendarDate
+    .refine(
+      (date) => date < new Date(now()).toISOString().slice(0, 10),
+      'Enter a date in the past.',
+    )
+    .refine((date) => date >= '1900-01-01', 'Enter a year from 1900 on.');
 
 export const taxId = text(40, 'Enter your tax ID.').refine(
   (value) => compactCode(value) !== '',
   'Enter the letters and digits of your tax ID.',
 );
 
-export const registration = z.object({
-  name,
-  email,
-  password: newPassword,
-  birthDate,
-  taxId,
-  acceptTerms: z.literal(true, 'Accept the terms to join.'),
-});
+export const registration = (now) =>
+  z.object({
+    name,
+    email,
+    password: newPassword,
+    birthDate: birthDate(now),
+    taxId,
+    acceptTerms: z.literal(true, 'Accept the terms to join.'),
+  });
 
 export const credentials = z.object({ email, password });
 
-export const profileChanges = z
-  .object({ name, email, birthDate, taxId, campaignPushOptIn: z.boolean(), password })
-  .partial();
+export const profileChanges = (now) =>
+  z
+    .object({
+      name,
+      email,
+      birthDate: birthDate(now),
+      taxId,
+      campaignPushOptIn: z.boolean(),
+      password,
+    })
+    .partial();
 
 export const passwordChange = z.object({ currentPassword: password, password: newPassword });
 

@@ -18,7 +18,7 @@ const BLANK = { name: '', email: '', password: '', birthDate: '', taxId: '', acc
 
 export function RegisterScreen() {
   const form = useSubmitForm({
-    schema: registration,
+    schema: registration(Date.now),
     defaultValues: BLANK,
     onSubmit: async (details) => signInMember(await api.post('/auth/register', details)),
   });

@@ -26,7 +26,7 @@ const editsTo = (opened) =>
   z.preprocess(
     (typed) =>
       Object.fromEntries(Object.entries(typed).filter(([name, value]) => value !== opened[name])),
-    profileChanges,
+    profileChanges(Date.now),
   );
 
 export function PersonalDetailsScreen() {
