@@ -17,3 +17,14 @@ export function compactCode(code) {
     .toUpperCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
+
+const isDigit = (codePoint) => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
+
+/** Digits of any script as 0 to 9. Unicode keeps each script's ten together, from zero. */
+export function toAsciiDigits(text) {
+  return text.replace(/(?![0-9])\p{Nd}/gu, (digit) => {
+    let first = digit.codePointAt(0);
+    while (isDigit(first - 1)) first -= 1;
+    return (digit.codePointAt(0) - first) % 10;
+  });
+}

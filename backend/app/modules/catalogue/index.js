@@ -43,6 +43,12 @@ export {
   productResponse,
 } from './schemas.js';
 export {
+  /** The words that count what a pack holds, such as `tablets`. */
+  COUNTED_THINGS,
+  /** The words that make a number a pack size, such as `pack` and `count`. */
+  PACK_WORDS,
+} from './text/pack-size.js';
+export {
   /** `(token)` → whether it carries on the list of strengths before it. */
   continuesStrengths,
   /** `(tokens)` → the strengths as the name writes them, or null. */
@@ -55,6 +61,8 @@ export {
   concentrationKey,
   /** `(token)` → whether it is an amount of a drug, not a volume or a count. */
   isDose,
+  /** `(word)` → whether its script is written without spaces. */
+  isUnspaced,
   /** `(value)` → the index key of a bare number. */
   numberKey,
   /** `(amount)` → its index key as a strength. */

@@ -1,4 +1,5 @@
 import { toDecimal } from '#shared/money';
+import { packSize } from './text/pack-size.js';
 import { strengthLabel } from './text/strength-label.js';
 import { tokenize } from './text/tokenize.js';
 
@@ -9,6 +10,7 @@ export const presentIdentity = (row, strength) => ({
   barcode: row.barcode || null,
   name: row.name,
   strength,
+  packSize: packSize(tokenize(row.name), tokenize(row.description)),
   category: row.category,
   description: row.description,
   activeIngredient: row.activeIngredient,

@@ -24,6 +24,7 @@ export const productResponse = z.object({
   barcode: z.string().nullable(),
   name: z.string(),
   strength: z.string().nullable().describe('The strength as it stands in the name'),
+  packSize: z.string().nullable().describe('Such as "28 tablets", from the name or description'),
   category: z.string(),
   description: z.string(),
   activeIngredient: z.string(),

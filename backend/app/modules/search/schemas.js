@@ -35,6 +35,12 @@ export const searchResponse = pageResponse(foundProductResponse).extend({
   searchedFor: z.string().optional().describe('The query as it was corrected'),
   alsoSearchedFor: z.array(z.string()).optional().describe('Other words that were equally near'),
   missingStrength: z.string().optional().describe('The strength that no product has, as typed'),
+  leftOut: z.array(z.string()).optional().describe('The words that related results do not match'),
+  didYouMean: z.array(z.string()).optional().describe('Whole queries to offer, best first'),
+  advice: z
+    .enum(['pharmacist', 'doctor'])
+    .optional()
+    .describe('Whom to ask about a complaint. With `doctor` there are no products.'),
 });
 
 export const categoriesResponse = pageResponse(
@@ -43,4 +49,7 @@ export const categoriesResponse = pageResponse(
 
 export const productDetailResponse = foundProductResponse.extend({
   stock: z.array(availabilityResponse.extend({ unitId: z.string() })),
+  alternatives: z
+    .array(foundProductResponse)
+    .describe('If it is out: the same medicine, in stock and without a prescription'),
 });

@@ -52,5 +52,5 @@ export const atUnitQuery = z.object({
 
 export const foundProductResponse = productResponse.extend({
   availability: availabilityResponse,
-  match: z.enum(['exact', 'spelling', 'other_strength']),
+  match: z.enum(['exact', 'spelling', 'other_strength', 'related']),
 });

@@ -1,13 +1,13 @@
 /** Each measure, with what its spellings are worth in it. Spellings are folded, without dots. */
 const SPELLINGS = {
   mg: [
-    [0.001, 'mcg ug ugm μg microgram micrograms microgramme microgrammes'],
-    [1, 'mg mgs milligram milligrams milligramme milligrammes'],
-    [1000, 'g gm gram grams gramme grammes'],
+    [0.001, 'mcg ug ugm μg microgram micrograms microgramme microgrammes мкг 微克'],
+    [1, 'mg mgs milligram milligrams milligramme milligrammes мг 毫克 ملغ مجم'],
+    [1000, 'g gm gram grams gramme grammes 克'],
     [1_000_000, 'kg'],
   ],
   ml: [
-    [1, 'ml millilitre millilitres milliliter milliliters'],
+    [1, 'ml millilitre millilitres milliliter milliliters мл 毫升 مل'],
     [10, 'cl'],
     [1000, 'l litre litres liter liters'],
   ],

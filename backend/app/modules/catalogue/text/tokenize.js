@@ -1,7 +1,13 @@
-import { fold } from '#shared/text';
+import { fold, toAsciiDigits } from '#shared/text';
 import { MEASURES, quantityKey, VOLUME } from './measures.js';
 
-const LETTER = String.raw`[\p{L}\p{M}]`;
+const UNSPACED_SCRIPTS = ['Han', 'Hiragana', 'Katakana', 'Thai', 'Lao', 'Khmer', 'Myanmar']
+  .map((script) => String.raw`\p{scx=${script}}`)
+  .join('');
+// A word ends where its script starts or stops using spaces: 维生素C片 is three words.
+const SPACED_LETTER = String.raw`[[\p{L}\p{M}]--[${UNSPACED_SCRIPTS}]]`;
+const UNSPACED_LETTER = String.raw`[[\p{L}\p{M}]&&[${UNSPACED_SCRIPTS}]]`;
+const LETTERS = `${SPACED_LETTER}+|${UNSPACED_LETTER}+`;
 const NUMBER = [
   // 20,000 but not 0,125
   String.raw`[1-9]\d*(?:,\d{3})+(?!\d)(?:\.\d+)?`,
@@ -11,14 +17,15 @@ const NUMBER = [
   String.raw`\d+(?:[.,]\d+)?`,
   String.raw`(?<![\p{L}\d.])\.\d+`,
 ].join('|');
-const SPELLING = String.raw`%|(?:m\.)?[ui]\.[ui]\.?|pour cent|${LETTER}+`;
+const SPELLING = String.raw`%|(?:m\.)?[ui]\.[ui]\.?|pour cent|${LETTERS}`;
 
-const NEXT_TOKEN = new RegExp(String.raw`(${NUMBER})|${LETTER}+`, 'giu');
-const MEASURE_HERE = new RegExp(String.raw`[ -]?(${SPELLING})`, 'iuy');
+const NEXT_TOKEN = new RegExp(String.raw`(${NUMBER})|${LETTERS}`, 'giv');
+const MEASURE_HERE = new RegExp(String.raw`[ \-]?(${SPELLING})`, 'ivy');
 const PER_HERE = new RegExp(
-  String.raw`(?: base)?(?: ?/ ?| (?:per|pour) )(${NUMBER})? ?(${LETTER}+)`,
-  'iuy',
+  String.raw`(?: base)?(?: ?/ ?| (?:per|pour) )(${NUMBER})? ?(${LETTERS})`,
+  'ivy',
 );
+const UNSPACED = new RegExp(UNSPACED_LETTER, 'v');
 const DIGITS_HERE = /\d+(?![.,]?\d)/y;
 
 /** Letters this few, with digits straight after, are one name: B12, D3, SPF50. */
@@ -26,6 +33,13 @@ export const MAX_CODE_LETTERS = 3;
 
 const isAscii = (text) => !/[^ -~]/.test(text);
 const foldWord = (word) => (isAscii(word) ? word.toLowerCase() : fold(word));
+
+// U+066B and U+066C are the Arabic marks for decimals and thousands.
+const normalize = (text) =>
+  toAsciiDigits(text.normalize('NFKC')).replaceAll('\u066b', '.').replaceAll('\u066c', ',');
+
+/** Whether a word is in a script that is written without spaces, such as Chinese. */
+export const isUnspaced = (word) => !isAscii(word) && UNSPACED.test(word);
 
 function matchAt(pattern, text, index) {
   pattern.lastIndex = index;
@@ -72,8 +86,9 @@ function readAmount(text, written, start) {
 
 function readWord(text, letters, start) {
   const end = start + letters.length;
-  const digits = letters.length <= MAX_CODE_LETTERS && matchAt(DIGITS_HERE, text, end)?.[0];
-  const isCode = digits && !/^\p{L}/u.test(text[end + digits.length] ?? '');
+  const mayBeCode = letters.length <= MAX_CODE_LETTERS && !isUnspaced(letters);
+  const digits = mayBeCode && matchAt(DIGITS_HERE, text, end)?.[0];
+  const isCode = digits && !/^[a-z]/i.test(text[end + digits.length] ?? '');
   const tail = isCode ? digits : '';
   return { word: foldWord(letters) + tail, digits: tail, start, end: end + tail.length };
 }
@@ -94,7 +109,7 @@ function shareMeasures(tokens) {
  * punctuation before it, and `text`, as it was written.
  */
 export function tokenize(written) {
-  const text = isAscii(written) ? written : written.normalize('NFKC');
+  const text = isAscii(written) ? written : normalize(written);
   const tokens = [];
   let end = 0;
   for (let found; (found = matchAt(NEXT_TOKEN, text, end));) {
