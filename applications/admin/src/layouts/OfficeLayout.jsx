@@ -1,19 +1,19 @@
 import { faBars, faCircleUser } from '@fortawesome/free-solid-svg-icons';
 import { FontAwesomeIcon } from '@fortawesome/react-fontawesome';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button, Offcanvas } from 'react-bootstrap';
-import { Link, Outlet, ScrollRestoration } from 'react-router';
+import { Link, ScrollRestoration } from 'react-router';
 import { ToastHost } from '../components/ToastHost.jsx';
 import { ClubMark } from '../components/ClubMark.jsx';
+import { useAdmin } from '../hooks/useAdmin.js';
 import { useClub } from '../hooks/useClub.js';
-import { getQueryOptions } from '../services/api.js';
 import { endSession } from '../services/session.js';
+import { RoleGate } from './RoleGate.jsx';
 import { SideMenu } from './SideMenu.jsx';
 
 export function OfficeLayout() {
   const club = useClub();
-  const admin = useQuery(getQueryOptions('/admin/me')).data;
+  const admin = useAdmin();
   const [menuOpen, setMenuOpen] = useState(false);
   const closeMenu = () => setMenuOpen(false);
 
@@ -55,7 +55,7 @@ export function OfficeLayout() {
           </Offcanvas>
         </div>
         <main id="page" className="page flex-grow-1 p-lg-4 p-3">
-          <Outlet />
+          <RoleGate />
         </main>
       </div>
       <ToastHost />

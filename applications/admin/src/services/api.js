@@ -20,7 +20,7 @@ export async function callApi(
     return (await http.request({ method, url, data, ...options, headers })).data;
   } catch (cause) {
     const { message = NO_RESPONSE, code, fields } = cause.response?.data?.error ?? {};
-    if (['unauthenticated', 'wrong_role'].includes(code)) expireSession(token);
+    if (code === 'unauthenticated') expireSession(token);
     throw Object.assign(new Error(message, { cause }), { code, fields });
   }
 }

@@ -2,36 +2,48 @@ import { findAdminByToken } from '#modules/admins';
 import { findMemberByToken } from '#modules/members';
 import { findTillByKey } from '#modules/till-keys';
 import { ApiError } from '#platform/errors';
+import { requireRole } from '#platform/http/access';
 import { bearerToken } from '#platform/http/headers';
+import { STAFF_ROLES } from '#shared/staff-roles';
 
-const ROLES = {
+const CALLERS = {
   member: { find: findMemberByToken, missing: 'Please sign in again.' },
   till: { find: findTillByKey, missing: 'This till has no valid key.' },
   admin: { find: findAdminByToken, missing: 'Please sign in again.' },
 };
 
-async function authenticationError(club, role, credential) {
-  for (const { find } of credential ? Object.values(ROLES) : []) {
+async function authenticationError(club, caller, credential) {
+  for (const { find } of credential ? Object.values(CALLERS) : []) {
     if (await find(club, credential)) {
       return new ApiError(403, 'wrong_role', 'This sign-in or key cannot make that call.');
     }
   }
-  return new ApiError(401, 'unauthenticated', ROLES[role].missing);
+  return new ApiError(401, 'unauthenticated', CALLERS[caller].missing);
 }
 
 /** Closes every route of `api`: the server does not start with one that names no audience. */
 export function guardRoutes(api, club) {
-  for (const role of Object.keys(ROLES)) api.decorateRequest(role, null);
+  for (const caller of Object.keys(CALLERS)) api.decorateRequest(caller, null);
 
   api.addHook('onRoute', (route) => {
-    const role = route.config?.access;
-    if (role === 'anyone') return;
-    if (!ROLES[role]) throw new Error(`${route.method} ${route.url} does not say who may call it.`);
+    const { access: caller, roles } = route.config ?? {};
+    if (caller === 'anyone') return;
+    if (!CALLERS[caller])
+      throw new Error(`${route.method} ${route.url} does not say who may call it.`);
+    if (
+      caller === 'admin' &&
+      !(roles?.length && roles.every((role) => STAFF_ROLES.includes(role)))
+    ) {
+      throw new Error(
+        `${route.method} ${route.url} does not name the staff roles that may call it.`,
+      );
+    }
 
     async function identify(request) {
       const credential = bearerToken(request);
-      request[role] = credential && (await ROLES[role].find(club, credential));
-      if (!request[role]) throw await authenticationError(club, role, credential);
+      request[caller] = credential && (await CALLERS[caller].find(club, credential));
+      if (!request[caller]) throw await authenticationError(club, caller, credential);
+      if (roles) requireRole(request.admin, roles);
     }
     route.onRequest = [identify, route.onRequest ?? []].flat();
   });

@@ -11,6 +11,7 @@ export function importRoutes(api, club) {
     api,
     '/admin/imports/:kind',
     {
+      roles: ['owner', 'marketing'],
       summary: 'Import a CSV or .xlsx file, as the command line does',
       megabytes: MAX_IMPORT_MEGABYTES,
       change: {

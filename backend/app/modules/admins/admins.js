@@ -6,10 +6,10 @@ import { findAdminBy, insertAdmin, updateAdmin } from './repository.js';
 
 export const generatePassword = () => randomBytes(10).toString('hex');
 
-export async function addAdmin(club, email, password) {
+export async function addAdmin(club, email, password, role = 'owner') {
   const passwordHash = await hashPassword(password);
   const admin = await club.db.write((tx) =>
-    insertAdmin(tx, { id: newId(), email, passwordHash, createdAt: club.clock.now() }),
+    insertAdmin(tx, { id: newId(), email, passwordHash, role, createdAt: club.clock.now() }),
   );
   if (!admin) throw conflict('email_taken', `${email} is already an administrator.`);
   return admin;

@@ -1,5 +1,5 @@
 export {
-  /** `(club, email, password)` → the administrator's row, or throws 409. */
+  /** `(club, email, password, role = 'owner')` → the administrator's row, or throws 409. */
   addAdmin,
   /** `(club, token)` → the administrator's row, or null. */
   findAdminByToken,

@@ -14,7 +14,7 @@ export const insertAdmin = (tx, admin) =>
     .onConflict((conflict) =>
       conflict
         .column('email')
-        .doUpdateSet({ passwordHash: admin.passwordHash, removedAt: null })
+        .doUpdateSet({ passwordHash: admin.passwordHash, role: admin.role, removedAt: null })
         .where('admins.removedAt', 'is not', null),
     )
     .returningAll()

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { forAdmin, forAnyone } from '#platform/http/access';
 import { tokenResponse } from '#platform/http/responses';
 import { credentials, passwordChange } from '#shared/schemas/account';
+import { STAFF_ROLES } from '#shared/staff-roles';
 import { changeOwnPassword, signInAdmin } from './admins.js';
 
 export function adminAccountRoutes(api, club) {
@@ -20,15 +21,17 @@ export function adminAccountRoutes(api, club) {
   api.get(
     '/admin/me',
     forAdmin({
+      roles: STAFF_ROLES,
       summary: 'The signed-in administrator',
-      response: { 200: z.object({ id: z.string(), email: z.string() }) },
+      response: { 200: z.object({ id: z.string(), email: z.string(), role: z.enum(STAFF_ROLES) }) },
     }),
-    ({ admin }) => ({ id: admin.id, email: admin.email }),
+    ({ admin }) => ({ id: admin.id, email: admin.email, role: admin.role }),
   );
 
   api.put(
     '/admin/password',
     forAdmin({
+      roles: STAFF_ROLES,
       summary: 'Change own password',
       change: { resource: 'password', action: 'Changed their own password' },
       body: passwordChange,

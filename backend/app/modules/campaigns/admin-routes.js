@@ -16,6 +16,7 @@ export function adminCampaignRoutes(api, club) {
   api.get(
     '/admin/campaigns',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'Search every campaign by title',
       querystring: campaignSearch,
       response: { 200: pageResponse(adminCampaignResponse) },
@@ -26,6 +27,7 @@ export function adminCampaignRoutes(api, club) {
   api.get(
     '/admin/campaigns/:id',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'One campaign',
       params: idParams,
       response: { 200: adminCampaignDetailResponse },
@@ -36,6 +38,7 @@ export function adminCampaignRoutes(api, club) {
   api.post(
     '/admin/campaigns',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'Add a campaign',
       change: recordAdded('campaigns', 'campaign'),
       body: newCampaign,
@@ -50,6 +53,7 @@ export function adminCampaignRoutes(api, club) {
   api.patch(
     '/admin/campaigns/:id',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'Change a campaign',
       change: recordChanged('campaigns', 'campaign'),
       params: idParams,
@@ -62,6 +66,7 @@ export function adminCampaignRoutes(api, club) {
   api.get(
     '/admin/campaigns/:id/audience',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: "How many members will get a campaign's message, or got it",
       params: idParams,
       response: { 200: sendingResponse },
@@ -72,6 +77,7 @@ export function adminCampaignRoutes(api, club) {
   api.post(
     '/admin/campaigns/:id/send',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: "Send a campaign's message to opted-in members. Sending twice sends once.",
       change: {
         resource: 'campaigns',

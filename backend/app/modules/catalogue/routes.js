@@ -10,6 +10,7 @@ export function catalogueRoutes(api, club) {
   api.get(
     '/admin/products',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'Search the products, deactivated ones too, by name, ingredient, SKU or barcode',
       querystring: productListQuery,
       response: { 200: pageResponse(adminProductResponse) },
@@ -22,13 +23,19 @@ export function catalogueRoutes(api, club) {
 
   api.get(
     '/admin/products/:id',
-    forAdmin({ summary: 'One product', params: idParams, response: { 200: adminProductResponse } }),
+    forAdmin({
+      roles: ['owner', 'marketing'],
+      summary: 'One product',
+      params: idParams,
+      response: { 200: adminProductResponse },
+    }),
     async ({ params }) => presentForAdmin(await getProduct(club, params.id)),
   );
 
   api.post(
     '/admin/products',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'Add a product',
       change: recordAdded('products', 'product'),
       body: newProduct,
@@ -43,6 +50,7 @@ export function catalogueRoutes(api, club) {
   api.patch(
     '/admin/products/:id',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'Change a product. `active: false` takes it out of search.',
       change: recordChanged('products', 'product'),
       params: idParams,

@@ -23,6 +23,7 @@ export function changeLogRoutes(api, club) {
   api.get(
     '/admin/changes',
     forAdmin({
+      roles: ['owner'],
       summary: 'What administrators have changed, newest first',
       querystring: changePage,
       response: { 200: pageResponse(changeResponse) },

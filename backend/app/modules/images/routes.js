@@ -30,6 +30,7 @@ export function imageRoutes(api, club) {
     api,
     '/admin/images',
     {
+      roles: ['owner', 'marketing'],
       summary: 'Upload a JPEG, PNG or WebP picture',
       change: { resource: 'images', action: 'Uploaded a picture', describe: keepFields('url') },
       megabytes: MAX_IMAGE_MEGABYTES,

@@ -21,17 +21,25 @@ export function partnerRoutes(api, club) {
 
   api.get(
     '/admin/partners',
-    forAdmin({ summary: 'Search every partner by name', querystring: partnerSearch, ...many }),
+    forAdmin({
+      roles: ['owner', 'marketing'],
+      summary: 'Search every partner by name',
+      querystring: partnerSearch,
+      ...many,
+    }),
     ({ query }) => getPartners(club, query),
   );
 
-  api.get('/admin/partners/:id', forAdmin({ summary: 'One partner', ...one }), ({ params }) =>
-    getPartner(club, params.id, { inactiveToo: true }),
+  api.get(
+    '/admin/partners/:id',
+    forAdmin({ roles: ['owner', 'marketing'], summary: 'One partner', ...one }),
+    ({ params }) => getPartner(club, params.id, { inactiveToo: true }),
   );
 
   api.post(
     '/admin/partners',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'Add a partner',
       change: recordAdded('partners', 'partner'),
       body: newPartner,
@@ -46,6 +54,7 @@ export function partnerRoutes(api, club) {
   api.patch(
     '/admin/partners/:id',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'Change a partner',
       change: recordChanged('partners', 'partner'),
       body: partnerChanges,

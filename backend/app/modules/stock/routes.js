@@ -43,6 +43,7 @@ export function stockRoutes(api, club) {
     '/admin/stock',
     forAdmin(
       {
+        roles: ['owner', 'marketing'],
         summary: "Set a unit's stock, as its till would",
         change: { resource: 'stock', action: 'Set stock', describe: describeStockChange },
         body: adminStockUpdate,
@@ -56,6 +57,7 @@ export function stockRoutes(api, club) {
   api.get(
     '/admin/stock',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: "Search a unit's stock. Products that it never reported are listed as unknown.",
       querystring: stockListQuery,
       response: { 200: pageResponse(stockLineResponse) },

@@ -16,6 +16,7 @@ export function termsRoutes(api, club) {
   api.put(
     '/admin/terms',
     forAdmin({
+      roles: ['owner'],
       summary: 'Replace the terms of membership',
       change: { resource: 'terms', action: 'Replaced the terms', describe: keepFields('version') },
       body: z.object({ text: text(100_000, 'Write the terms.') }),

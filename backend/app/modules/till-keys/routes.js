@@ -10,6 +10,7 @@ export function tillKeyRoutes(api, club) {
   api.get(
     '/admin/till-keys',
     forAdmin({
+      roles: ['owner'],
       summary: 'Till keys, revoked ones too, newest first',
       querystring: tillKeysQuery,
       response: { 200: pageResponse(tillKeyResponse) },
@@ -20,6 +21,7 @@ export function tillKeyRoutes(api, club) {
   api.post(
     '/admin/till-keys',
     forAdmin({
+      roles: ['owner'],
       summary: 'Make a key for a till. Only this response shows it.',
       change: { resource: 'till-keys', action: 'Created a till key', describe: describeKey },
       body: newTillKey,
@@ -35,6 +37,7 @@ export function tillKeyRoutes(api, club) {
   api.post(
     '/admin/till-keys/:id/revoke',
     forAdmin({
+      roles: ['owner'],
       summary: 'Revoke a till key',
       change: { resource: 'till-keys', action: 'Revoked a till key', describe: describeKey },
       params: idParams,

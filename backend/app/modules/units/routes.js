@@ -30,6 +30,7 @@ export function unitRoutes(api, club) {
   api.get(
     '/admin/units',
     forAdmin({
+      roles: ['owner', 'marketing', 'helpdesk'],
       summary: 'Search the units, closed ones too, by name, address, city or code',
       querystring: unitSearch,
       response: { 200: pageResponse(adminUnitResponse) },
@@ -39,13 +40,19 @@ export function unitRoutes(api, club) {
 
   api.get(
     '/admin/units/:id',
-    forAdmin({ summary: 'One unit', params: idParams, response: { 200: adminUnitResponse } }),
+    forAdmin({
+      roles: ['owner', 'marketing', 'helpdesk'],
+      summary: 'One unit',
+      params: idParams,
+      response: { 200: adminUnitResponse },
+    }),
     ({ params }) => getUnitForAdmin(club, params.id),
   );
 
   api.post(
     '/admin/units',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'Add a unit',
       change: recordAdded('units', 'unit'),
       body: newUnit,

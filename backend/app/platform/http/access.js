@@ -1,23 +1,31 @@
+import { ApiError } from '#platform/errors';
 import { errorResponse } from './responses.js';
 
 const openTo =
   (access) =>
-  ({ change, ...schema }, { config, ...options } = {}) => ({
+  ({ roles, change, ...schema }, { config, ...options } = {}) => ({
     ...options,
-    config: { ...config, access, change },
+    config: { ...config, access, roles, change },
     schema: {
       ...schema,
       tags: [access],
-      security: access === 'anyone' ? [] : [{ [access]: [] }],
+      security: access === 'anyone' ? [] : [{ [access]: roles ?? [] }],
       response: { ...schema.response, default: errorResponse },
     },
   });
 
 /**
  * Route options. The caller is then on the request, as `member`, `till` or `admin`.
- * An administrator's route that changes something also gives `change`: see the change-log module.
+ * An administrator's route names the staff `roles` that may call it.
+ * One that changes something also gives `change`: see the change-log module.
  */
 export const forAnyone = openTo('anyone');
 export const forMember = openTo('member');
 export const forTill = openTo('till');
 export const forAdmin = openTo('admin');
+
+export function requireRole(admin, roles) {
+  if (!roles.includes(admin.role)) {
+    throw new ApiError(403, 'wrong_role', 'Your role does not allow this. Ask an owner.');
+  }
+}

@@ -16,6 +16,7 @@ export function adminMemberRoutes(api, club) {
   api.get(
     '/admin/members',
     forAdmin({
+      roles: ['owner', 'helpdesk'],
       summary: 'Find members by name, e-mail address, member number or tax ID',
       querystring: memberSearch,
       response: { 200: pageResponse(foundMemberResponse) },
@@ -25,13 +26,19 @@ export function adminMemberRoutes(api, club) {
 
   api.get(
     '/admin/members/:id',
-    forAdmin({ summary: 'One member', params: idParams, response: { 200: memberResponse } }),
+    forAdmin({
+      roles: ['owner', 'helpdesk'],
+      summary: 'One member',
+      params: idParams,
+      response: { 200: memberResponse },
+    }),
     async ({ params }) => loadProfile(club, await getMember(club, params.id)),
   );
 
   api.post(
     '/admin/members/:id/reset-codes',
     forAdmin({
+      roles: ['owner', 'helpdesk'],
       summary: 'Issue a code with which a member chooses a new password',
       change: { resource: 'members', action: 'Issued a password reset code' },
       params: idParams,
@@ -46,6 +53,7 @@ export function adminMemberRoutes(api, club) {
   api.delete(
     '/admin/members/:id/tax-id',
     forAdmin({
+      roles: ['owner', 'helpdesk'],
       summary: "Release a member's tax ID, so that someone else can register with it",
       change: { resource: 'members', action: 'Released a tax ID' },
       params: idParams,

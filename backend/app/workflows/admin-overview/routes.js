@@ -8,6 +8,7 @@ export function adminOverviewRoutes(api, club) {
   api.get(
     '/admin/overview',
     forAdmin({
+      roles: ['owner', 'finance'],
       summary: 'How many members there are, and how many take campaign messages',
       response: { 200: overviewResponse },
     }),

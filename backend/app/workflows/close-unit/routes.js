@@ -8,6 +8,7 @@ export function unitChangeRoutes(api, club) {
   api.patch(
     '/admin/units/:id',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'Change a unit. Closing it, with `active: false`, refunds the vouchers tied to it.',
       change: recordChanged('units', 'unit'),
       params: idParams,

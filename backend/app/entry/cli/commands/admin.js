@@ -1,4 +1,4 @@
-import { InvalidArgumentError } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 import {
   addAdmin,
   generatePassword,
@@ -7,6 +7,7 @@ import {
   setAdminPassword,
 } from '#modules/admins';
 import { email } from '#shared/schemas/account';
+import { STAFF_ROLES } from '#shared/staff-roles';
 import { withClub } from '../with-club.js';
 
 function parseEmail(text) {
@@ -15,21 +16,25 @@ function parseEmail(text) {
   return data;
 }
 
-const withNewPassword = (save) => (address) =>
-  withClub(async (club) => {
-    const password = generatePassword();
-    await save(club, address, password);
-    console.log(password);
-  });
+const withNewPassword =
+  (save) =>
+  (address, { role }) =>
+    withClub(async (club) => {
+      const password = generatePassword();
+      await save(club, address, password, role);
+      console.log(password);
+    });
 
 export function addAdminCommand(program) {
   const admin = program.command('admin').description("manage the back-office's administrators");
   const aboutOne = (name, description) =>
     admin.command(name).description(description).argument('<email>', 'e-mail address', parseEmail);
 
-  aboutOne('add', 'create an administrator, and print a generated password').action(
-    withNewPassword(addAdmin),
-  );
+  aboutOne('add', 'create an administrator, and print a generated password')
+    .addOption(
+      new Option('--role <role>', 'what they may do').choices(STAFF_ROLES).default('owner'),
+    )
+    .action(withNewPassword(addAdmin));
   aboutOne('reset', 'replace a forgotten password, and print the new one').action(
     withNewPassword(setAdminPassword),
   );

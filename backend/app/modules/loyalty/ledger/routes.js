@@ -33,13 +33,19 @@ export function ledgerRoutes(api, club) {
 
   api.get(
     '/admin/members/:id/ledger',
-    forAdmin({ summary: "A member's ledger, newest first", params: idParams, ...ledger }),
+    forAdmin({
+      roles: ['owner', 'helpdesk'],
+      summary: "A member's ledger, newest first",
+      params: idParams,
+      ...ledger,
+    }),
     ({ params, query }) => readLedgerOf(club, params.id, query),
   );
 
   api.post(
     '/admin/members/:id/adjustments',
     forAdmin({
+      roles: ['owner', 'helpdesk'],
       summary: "Add to a member's points or cashback, or take from them, with a reason",
       change: adjustmentChange,
       params: idParams,
@@ -58,6 +64,7 @@ export function ledgerRoutes(api, club) {
   api.get(
     '/admin/liabilities',
     forAdmin({
+      roles: ['owner', 'finance'],
       summary: 'What the club owes its members, what it is owed, and what it has written off',
       response: { 200: schemas.liabilitiesResponse },
     }),
@@ -67,6 +74,7 @@ export function ledgerRoutes(api, club) {
   api.get(
     '/admin/write-offs',
     forAdmin({
+      roles: ['owner', 'finance'],
       summary: 'Debts lost to deleted accounts, newest first',
       querystring: schemas.writeOffsQuery,
       response: { 200: pageResponse(schemas.writeOffResponse) },

@@ -22,19 +22,24 @@ export function voucherTypeRoutes(api, club) {
 
   api.get(
     '/admin/voucher-types',
-    forAdmin({ summary: 'Every voucher type, cheapest first', ...list }),
+    forAdmin({
+      roles: ['owner', 'marketing'],
+      summary: 'Every voucher type, cheapest first',
+      ...list,
+    }),
     ({ query }) => getVoucherTypes(club, query),
   );
 
   api.get(
     '/admin/voucher-types/:id',
-    forAdmin({ summary: 'One voucher type', ...one }),
+    forAdmin({ roles: ['owner', 'marketing'], summary: 'One voucher type', ...one }),
     ({ params }) => getVoucherType(club, params.id),
   );
 
   api.post(
     '/admin/voucher-types',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'Add a voucher type',
       change: recordAdded('voucher-types', 'voucher type'),
       body: newVoucherType,
@@ -50,6 +55,7 @@ export function voucherTypeRoutes(api, club) {
   api.patch(
     '/admin/voucher-types/:id',
     forAdmin({
+      roles: ['owner', 'marketing'],
       summary: 'Change a voucher type. Vouchers already made keep their terms.',
       change: recordChanged('voucher-types', 'voucher type'),
       body: voucherTypeChanges,

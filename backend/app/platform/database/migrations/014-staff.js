@@ -1,1 +1,7 @@
-export async function up() {}
+export async function up(db) {
+  // Before there were roles, every administrator could do everything.
+  await db.schema
+    .alterTable('admins')
+    .addColumn('role', 'text', (column) => column.notNull().defaultTo('owner'))
+    .execute();
+}

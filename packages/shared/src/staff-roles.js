@@ -1,0 +1,1 @@
+export const STAFF_ROLES = ['owner', 'marketing', 'helpdesk', 'finance'];
