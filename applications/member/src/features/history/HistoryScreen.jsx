@@ -1,14 +1,5 @@
 import { itemsOf } from '@shared/api/lists';
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  List,
-  QueryView,
-  Screen,
-  Segments,
-  Spinner,
-} from '@shared/components';
+import { Chip, ChipRow, EmptyState, List, QueryView, Screen, Segments } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
 import { usePullToRefresh } from '@shared/hooks/usePullToRefresh';
 import { useMember } from '@shared/session/member';
@@ -64,10 +55,6 @@ function HistoryList({ list, month, onClearMonth }) {
     />
   );
 
-  function loadMore() {
-    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <QueryView query={query} inset>
       {(data) => (
@@ -76,9 +63,8 @@ function HistoryList({ list, month, onClearMonth }) {
           data={itemsOf(data)}
           renderItem={({ item }) => <Row item={item} />}
           contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 8 }}
-          onEndReached={loadMore}
+          paging={query}
           ListEmptyComponent={empty}
-          ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
         />
       )}
     </QueryView>

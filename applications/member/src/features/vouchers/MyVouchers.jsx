@@ -1,5 +1,5 @@
 import { itemsOf } from '@shared/api/lists';
-import { Button, Card, ErrorState, Section, Segments, Spinner, Text } from '@shared/components';
+import { Card, ErrorState, LoadMore, Section, Segments, Spinner, Text } from '@shared/components';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { endedVouchersQuery, usedVouchersQuery } from './voucher-queries';
@@ -32,14 +32,7 @@ function PastTicketList({ list, whenEmpty }) {
   return (
     <>
       <TicketList vouchers={itemsOf(query.data)} whenEmpty={whenEmpty} />
-      {query.hasNextPage && (
-        <Button
-          label={query.isFetchNextPageError ? 'Could not load more. Try again' : 'Show more'}
-          variant="text"
-          loading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <LoadMore query={query} />
     </>
   );
 }

@@ -8,7 +8,9 @@ import { Text } from './Text';
 /** Says how old a query's data is, whenever it may be out of date. Otherwise shows nothing. */
 export function StaleDataNotice({ query, className = '' }) {
   const online = useOnline();
-  if (query.data === undefined || (online && !query.isError)) return null;
+  // A next page that failed is reported at the foot of its list.
+  const failed = query.isError && !query.isFetchNextPageError;
+  if (query.data === undefined || (online && !failed)) return null;
   return (
     <View
       aria-live="polite"

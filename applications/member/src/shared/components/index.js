@@ -15,6 +15,7 @@ export { Gradient } from './Gradient';
 export { Icon, IconButton, IconDisc } from './Icon';
 export { List } from './List';
 export { ListScreen } from './ListScreen';
+export { LoadMore } from './LoadMore';
 export { Notice, OfflineNotice } from './Notice';
 export { Picture } from './Picture';
 export { QueryView } from './QueryView';
