@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { LRUCache } from 'lru-cache';
 
@@ -24,7 +24,9 @@ export function createTokens(secret, clock) {
   return {
     issue(role, { id, tokenVersion }) {
       const iat = Math.floor(clock.now() / 1000);
-      return sign({ sub: id, role, version: tokenVersion, iat, exp: iat + LIFETIME_SECONDS[role] });
+      const exp = iat + LIFETIME_SECONDS[role];
+      const jti = randomBytes(9).toString('base64url');
+      return sign({ sub: id, role, version: tokenVersion, jti, iat, exp });
     },
     /** The claims of a token of that role that has not lapsed, or null. */
     read(role, token) {

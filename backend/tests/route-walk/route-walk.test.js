@@ -116,6 +116,8 @@ describeOnEachDatabase('every route of the OpenAPI document', (t) => {
   test('answers bad input without a fault, and a refusal changes nothing', async () => {
     const faults = [];
     for (const operation of operations) {
+      // Takes no input, and would end the token that the other calls use.
+      if (operation.path.endsWith('/sign-out')) continue;
       const token = tokens[operation.role];
       const refused = [];
       for (const request of spoiledRequests(requestFor(operation))) {

@@ -14,7 +14,7 @@ function accountBy(column) {
   const select = (db, { value }) =>
     db.selectFrom('members').select(ACCOUNT_COLUMNS).where(column, '=', value);
   return {
-    find: statement((db, values) => select(db, values).select('name')),
+    find: statement((db, values) => select(db, values).select(['name', 'cashbackEarnedCarried'])),
     lock: statement((db, values) => forUpdate(db, select(db, values))),
   };
 }

@@ -1,11 +1,13 @@
 import { invalidField } from '#platform/errors';
 import { confirmPassword } from '#platform/passwords';
+import { revokeOtherTokens } from '#platform/token-revocation';
 import { compactCode } from '#shared/text';
 import { claimIdentity } from './identity.js';
-import { deleteResetCodes, updateMember } from './repository.js';
-import { lockSignedIn } from './sign-in.js';
+import { updateMember } from './repository.js';
+import { endSignIns, lockSignedIn } from './sign-in.js';
 
-export async function editProfile(club, member, edits, address) {
+export async function editProfile(club, member, edits, { address, token }) {
+  const claims = club.tokens.read('member', token);
   const { password, campaignPushOptIn, ...changes } = edits;
   if (campaignPushOptIn !== undefined) changes.campaignPushOptIn = Number(campaignPushOptIn);
   if (changes.taxId !== undefined) changes.taxIdKey = compactCode(changes.taxId);
@@ -19,10 +21,11 @@ export async function editProfile(club, member, edits, address) {
   }
 
   return club.db.write(async (tx) => {
-    await lockSignedIn(tx, member);
+    const locked = await lockSignedIn(tx, member);
     await claimIdentity(tx, member.id, changes);
-    // A code that was sent to the old address must not open the account.
-    if (differs('email')) await deleteResetCodes(tx, member.id);
-    return updateMember(tx, member.id, changes);
+    if (!differs('email')) return updateMember(tx, member.id, changes);
+    // Neither another device nor a code that was sent to the old address may open the account.
+    await endSignIns(tx, club, locked);
+    return updateMember(tx, member.id, { ...changes, ...revokeOtherTokens(locked, claims) });
   });
 }

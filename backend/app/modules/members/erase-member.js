@@ -1,3 +1,4 @@
+import { retireMemberNumber } from './card-numbers.js';
 import { updateMember } from './repository.js';
 import { endSignIns } from './sign-in.js';
 
@@ -13,9 +14,11 @@ const ERASED = {
   campaignPushOptIn: 0,
 };
 
-export const eraseMember = async (tx, club, member) =>
-  updateMember(tx, member.id, {
+export async function eraseMember(tx, club, member) {
+  await retireMemberNumber(tx, member.memberNumber);
+  return updateMember(tx, member.id, {
     ...ERASED,
     ...(await endSignIns(tx, club, member)),
     deletedAt: club.clock.now(),
   });
+}

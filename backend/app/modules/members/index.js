@@ -7,7 +7,7 @@ export {
   memberSearch,
 } from './admin-schemas.js';
 export {
-  /** `(connection, value, column = 'id')` → a member's name and balances, or undefined. */
+  /** `(connection, value, column = 'id')` → a member's name, balances and `cashbackEarnedCarried`, or undefined. */
   findLoyaltyAccount,
   /** `(connection, {now, limit})` → `[{id}]`, longest overdue first. */
   listMembersWithExpiryDue,
@@ -19,6 +19,10 @@ export {
   saveNextExpiry,
 } from './balance-repository.js';
 export {
+  /** `(tx, lockedMember)` → the member's row with a new card number. The old one is never used again. */
+  replaceMemberNumber,
+} from './card-numbers.js';
+export {
   /** `(club, member, {currentPassword, password}, address)` → the member's row. */
   changePassword,
 } from './change-password.js';
@@ -27,7 +31,7 @@ export {
   chooseHomeUnit,
 } from './choose-home-unit.js';
 export {
-  /** `(club, member, edits, address)` → the member's row. */
+  /** `(club, member, edits, {address, token})` → the member's row. A new e-mail ends every other token. */
   editProfile,
 } from './edit-profile.js';
 export {
@@ -61,7 +65,7 @@ export {
 export {
   /** `(club, email, address)` → `{delivery}`, and mails a code if the club sends mail. */
   requestResetCode,
-  /** `(club, {email, code, password}, address)` → the member's row. */
+  /** `(club, {email, code, password, acceptTerms?, termsVersion?}, address)` → the member's row. */
   resetPassword,
 } from './reset-password.js';
 export {
@@ -91,4 +95,6 @@ export {
   lockSignedIn,
   /** `(club, {email, password}, address)` → the member's row, or throws 401. */
   signIn,
+  /** `(club, member, token)`: ends that one token. */
+  signOut,
 } from './sign-in.js';

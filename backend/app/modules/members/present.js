@@ -1,5 +1,6 @@
 import { toInstant } from '#platform/http/responses';
 import { toDecimal } from '#shared/money';
+import { isClaimed } from './consent.js';
 
 export const presentMember = (member, homeUnit) => ({
   id: member.id,
@@ -9,6 +10,7 @@ export const presentMember = (member, homeUnit) => ({
   email: member.email,
   birthDate: member.birthDate,
   taxId: member.taxId,
+  claimed: isClaimed(member),
   homeUnitId: member.homeUnitId,
   homeUnit,
   pointsBalance: member.pointsBalance,

@@ -1,5 +1,6 @@
 import { batchedLookup } from '#platform/database/batched-lookup';
 import { jsonList } from '#platform/database/json-rows';
+import { ignoreConflicts } from '#platform/database/query-helpers';
 import { forUpdate, statement } from '#platform/database/statement';
 import { wordsOfName } from './name-words.js';
 
@@ -29,10 +30,7 @@ export const findMemberBy = (connection, column, value) =>
 
 /** Returns nothing when the e-mail, tax ID or member number is taken. */
 export async function insertMember(tx, member) {
-  const row = await tx
-    .insertInto('members')
-    .values(member)
-    .onConflict((conflict) => conflict.doNothing())
+  const row = await ignoreConflicts(tx.insertInto('members').values(member))
     .returningAll()
     .executeTakeFirst();
   if (row) await indexMemberName(tx, row.id, row.name);
@@ -48,6 +46,16 @@ export async function updateMember(tx, id, changes) {
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+export const insertRetiredNumber = (tx, digest) =>
+  ignoreConflicts(tx.insertInto('retiredMemberNumbers').values({ digest })).execute();
+
+export const isNumberRetired = (connection, digest) =>
+  connection
+    .selectFrom('retiredMemberNumbers')
+    .select('digest')
+    .where('digest', '=', digest)
+    .executeTakeFirst();
 
 export const insertResetCode = (tx, code) => tx.insertInto('resetCodes').values(code).execute();
 

@@ -5,7 +5,14 @@ import { hashPassword, limitGuesses } from '#platform/passwords';
 import { rateLimit } from '#platform/rate-limits/rate-limit';
 import { compactCode } from '#shared/text';
 import { savePassword } from './change-password.js';
-import { findMemberBy, findResetCode, insertResetCode, lockMember } from './repository.js';
+import { consentTo, isClaimed } from './consent.js';
+import {
+  findMemberBy,
+  findResetCode,
+  insertResetCode,
+  lockMember,
+  updateMember,
+} from './repository.js';
 
 const CODE_MINUTES = 30;
 
@@ -47,18 +54,28 @@ export async function requestResetCode(club, email, address) {
   return { delivery: 'email' };
 }
 
-export async function resetPassword(club, { email, code, password }, address) {
-  async function guess() {
-    const known = await findMemberBy(club.db.read, 'email', email);
-    const passwordHash = await hashPassword(password);
-    return club.db.write(async (tx) => {
-      const member = known && (await lockMember(tx, known.id));
-      const valid =
-        member && (await findResetCode(tx, hashOf(club, member.id, code), club.clock.now()));
-      return valid && savePassword(tx, club, member, passwordHash);
-    });
-  }
-  const member = await limitGuesses(club, { account: `reset ${email}`, address }, guess);
-  if (!member) throw invalidField('code', 'That code is wrong or has run out. Ask for a new one.');
-  return member;
+const wrongCode = () =>
+  invalidField('code', 'That code is wrong or has run out. Ask for a new one.');
+
+/** For an imported member this is the claim, at which they accept the terms. */
+export async function resetPassword(club, request, address) {
+  const { email, code, password, acceptTerms, termsVersion } = request;
+  const findCode = (connection, memberId) =>
+    findResetCode(connection, hashOf(club, memberId, code), club.clock.now());
+  const found = await limitGuesses(club, { account: `reset ${email}`, address }, async () =>
+    findCode(club.db.read, (await findMemberBy(club.db.read, 'email', email))?.id),
+  );
+  if (!found) throw wrongCode();
+
+  const passwordHash = await hashPassword(password);
+  return club.db.write(async (tx) => {
+    const member = await lockMember(tx, found.memberId);
+    if (!member || !(await findCode(tx, member.id))) throw wrongCode();
+    if (!isClaimed(member)) {
+      if (!acceptTerms)
+        throw invalidField('acceptTerms', 'Accept the terms to use your card here.');
+      await updateMember(tx, member.id, await consentTo(tx, termsVersion, club.clock.now()));
+    }
+    return savePassword(tx, club, member, passwordHash);
+  });
 }

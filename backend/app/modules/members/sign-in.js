@@ -1,8 +1,15 @@
 import { ApiError } from '#platform/errors';
 import { checkCredentials } from '#platform/passwords';
-import { deleteResetCodes, findMemberBatched, findMemberBy, lockMember } from './repository.js';
+import { isTokenValid, revokeToken } from '#platform/token-revocation';
+import {
+  deleteResetCodes,
+  findMemberBatched,
+  findMemberBy,
+  lockMember,
+  updateMember,
+} from './repository.js';
 
-/** Published with `{ memberId }` when every token of that member has stopped working. */
+/** Published with `{ memberId }` when some or all of that member's tokens have stopped working. */
 export const SIGN_INS_ENDED = 'sign-ins-ended';
 
 export async function signIn(club, { email, password }, address) {
@@ -14,7 +21,7 @@ export async function signIn(club, { email, password }, address) {
 export async function findMemberByToken(club, token) {
   const claims = club.tokens.read('member', token);
   const member = claims && (await findMemberBatched(club.db, claims.sub));
-  return member && member.tokenVersion === claims.version ? member : null;
+  return member && isTokenValid(member, claims) ? member : null;
 }
 
 /** Locks the caller's row, unless the sign-in ended while the request was on its way. */
@@ -24,6 +31,15 @@ export async function lockSignedIn(tx, { id, tokenVersion }) {
     throw new ApiError(401, 'unauthenticated', 'Please sign in again.');
   }
   return member;
+}
+
+export function signOut(club, caller, token) {
+  const claims = club.tokens.read('member', token);
+  return club.db.write(async (tx) => {
+    const member = await lockSignedIn(tx, caller);
+    await updateMember(tx, member.id, revokeToken(member, claims, club.clock.now()));
+    club.events.publish(tx, SIGN_INS_ENDED, { memberId: member.id });
+  });
 }
 
 /** Returns the change to save on the member, which is what makes the old tokens stop working. */

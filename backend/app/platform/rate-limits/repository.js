@@ -19,13 +19,5 @@ export const addAttempt = statement((db, { key, now, resetsAt }) => {
     .returningAll();
 });
 
-export const removeAttempt = statement((db, { key }) =>
-  db
-    .updateTable('attempts')
-    .set((eb) => ({ count: eb('count', '-', 1) }))
-    .where('key', '=', key)
-    .where('count', '>', 0),
-);
-
 export const deleteOldAttempts = (tx, now) =>
   tx.deleteFrom('attempts').where('resetsAt', '<=', now).execute();

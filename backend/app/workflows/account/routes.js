@@ -10,8 +10,10 @@ import {
   resetPassword,
   signedInResponse,
   signIn,
+  signOut,
 } from '#modules/members';
 import { forAnyone, forMember } from '#platform/http/access';
+import { bearerToken } from '#platform/http/headers';
 import { noContent, tokenResponse } from '#platform/http/responses';
 import * as input from '#shared/schemas/account';
 import { id } from '#shared/schemas/fields';
@@ -42,6 +44,15 @@ export function accountRoutes(api, club) {
   );
 
   api.post(
+    '/auth/sign-out',
+    forMember({ summary: 'End this token', response: { 204: noContent } }),
+    async (request, reply) => {
+      await signOut(club, request.member, bearerToken(request));
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
     '/auth/password-reset-codes',
     forAnyone({
       summary: 'Ask for a code that resets a forgotten password',
@@ -57,7 +68,8 @@ export function accountRoutes(api, club) {
   api.post(
     '/auth/password-resets',
     forAnyone({
-      summary: 'Choose a new password with a code, and sign out every other device',
+      summary:
+        'Choose a password with a code, and sign out every other device. Claims an imported account.',
       body: input.passwordReset,
       response: { 200: signedInResponse },
     }),
@@ -73,11 +85,15 @@ export function accountRoutes(api, club) {
   api.patch(
     '/me',
     forMember({
-      summary: 'Change personal data. A new e-mail or tax ID needs the password.',
+      summary:
+        'Change personal data. A new e-mail or tax ID needs the password, and a new e-mail signs out every other device.',
       body: input.profileChanges(now),
       response: { 200: memberResponse },
     }),
-    async ({ member, body, ip }) => loadProfile(club, await editProfile(club, member, body, ip)),
+    async (request) => {
+      const caller = { address: request.ip, token: bearerToken(request) };
+      return loadProfile(club, await editProfile(club, request.member, request.body, caller));
+    },
   );
 
   api.delete(

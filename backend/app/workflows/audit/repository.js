@@ -9,7 +9,7 @@ export const MEMBER_FIGURES = sql`
     select members.id,
       "pointsBalance", coalesce(entered.points, 0) as "pointsEntered",
       "cashbackBalance", coalesce(entered.cashback, 0) as "cashbackEntered",
-      "cashbackEarnedTotal", coalesce(entered.earned, 0) as "earningsEntered",
+      "cashbackEarnedTotal", "cashbackEarnedCarried" + coalesce(entered.earned, 0) as "earningsEntered",
       case when "pointsBalance" > 0 then "pointsBalance" else 0 end as "pointsAboveZero",
       coalesce(lots.points, 0) as "pointsInLots",
       coalesce(sales.points, 0) as "pointsOnReceipts",

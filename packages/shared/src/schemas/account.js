@@ -20,7 +20,7 @@ export const password = z
 const name = text(200, 'Enter your name.');
 
 // A schema with a birth date takes `now`, a function that reads the caller's clock.
-const birthDate = (now) =>
+export const birthDate = (now) =>
   calendarDate
     .refine(
       (date) => date < new Date(now()).toISOString().slice(0, 10),
@@ -33,6 +33,8 @@ export const taxId = text(40, 'Enter your tax ID.').refine(
   'Enter the letters and digits of your tax ID.',
 );
 
+const termsVersion = z.int().min(1).optional().describe('The version of the terms that was shown');
+
 export const registration = (now) =>
   z.object({
     name,
@@ -41,6 +43,7 @@ export const registration = (now) =>
     birthDate: birthDate(now),
     taxId,
     acceptTerms: z.literal(true, 'Accept the terms to join.'),
+    termsVersion,
   });
 
 export const credentials = z.object({ email, password });
@@ -65,6 +68,8 @@ export const passwordReset = z.object({
   email,
   code: text(40, 'Enter the code.'),
   password: newPassword,
+  acceptTerms: z.boolean().optional().describe('Must be true to claim an imported account'),
+  termsVersion,
 });
 
 export const accountDeletion = z.object({ password });

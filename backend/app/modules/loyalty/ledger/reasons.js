@@ -18,6 +18,7 @@ const WORDS = {
   return_cover: (entry) => `${voucher(entry)} cancelled to cover a return`,
   points_expired: () => 'Points expired after 12 months',
   manual: ({ note }) => (note ? `Adjusted by the club: ${note}` : 'Adjusted by the club'),
+  opening_balance: () => 'Carried over from your earlier card',
   account_deleted: () => 'Account deleted',
 };
 
