@@ -20,6 +20,7 @@ export async function fillSmallClub(client) {
   const member = await client.addMember({ unit, name: 'Zoë Test', email: 'zoe@example.com' });
   await member.patch('/me', { campaignPushOptIn: true });
   await member.put(`/me/favourites/${product.id}`);
+  await member.put(`/me/stock-watches/${product.id}`);
   const purchase = await till.sell(member, null, {
     receiptId: 'FIRST',
     items: [{ sku: product.sku, qty: 10, unitPrice: '100.00' }],

@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import { deleteEndedMessages } from '#modules/campaigns';
 import { expireAllDue } from '#modules/loyalty';
 import { deleteLapsedResetCodes } from '#modules/members';
+import { deleteFinishedWatches } from '#modules/stock-watches';
 import { readValues, saveValue } from '#platform/club-values-repository';
 import { advisoryLock } from '#platform/database/statement';
 import { deleteOldAttempts } from '#platform/rate-limits/repository';
@@ -24,6 +25,7 @@ export async function runNightlyJob(club) {
     await saveValue(tx, 'lastNight', night);
     await deleteOldAttempts(tx, now);
     await deleteLapsedResetCodes(tx, now);
+    await deleteFinishedWatches(tx, now);
     return true;
   });
   if (taken) {

@@ -9,6 +9,7 @@ import { partnerRoutes } from '#modules/partners';
 import { purchaseRoutes, tillRoutes } from '#modules/sales';
 import { searchRoutes } from '#modules/search';
 import { stockRoutes } from '#modules/stock';
+import { stockWatchRoutes } from '#modules/stock-watches';
 import { termsRoutes } from '#modules/terms';
 import { tillKeyRoutes } from '#modules/till-keys';
 import { unitRoutes } from '#modules/units';
@@ -16,6 +17,7 @@ import { accountRoutes, adminMemberRoutes } from '#workflows/account';
 import { adminOverviewRoutes } from '#workflows/admin-overview';
 import { unitChangeRoutes } from '#workflows/close-unit';
 import { clubRoutes } from '#workflows/club-details';
+import { inboxRoutes } from '#workflows/inbox';
 import { liveRoutes } from '#workflows/live-updates';
 import { walletOverviewRoutes } from '#workflows/wallet-overview';
 import { importRoutes } from './import-routes.js';
@@ -33,12 +35,14 @@ export const ROUTE_GROUPS = [
   favouriteRoutes,
   imageRoutes,
   importRoutes,
+  inboxRoutes,
   ledgerRoutes,
   liveRoutes,
   partnerRoutes,
   purchaseRoutes,
   searchRoutes,
   stockRoutes,
+  stockWatchRoutes,
   termsRoutes,
   tillKeyRoutes,
   tillRoutes,

@@ -4,7 +4,7 @@ import { deleteMessages, deleteMessagesOfEnded, listMessages } from './inbox-rep
 const DELETED_AT_ONCE = 5000;
 
 /** A message waits for its campaign to start, and goes when it ends or the member opts out. */
-export async function readInbox(club, member) {
+export async function readCampaignMessages(club, member) {
   if (!member.campaignPushOptIn) return [];
   const messages = await listMessages(club.db.read, member.id, club.clock.now());
   return messages.map(({ id, title, body, sentAt }) => ({
@@ -16,7 +16,7 @@ export async function readInbox(club, member) {
   }));
 }
 
-export const acknowledgeMessage = (club, member, campaignId) =>
+export const acknowledgeCampaignMessage = (club, member, campaignId) =>
   club.db.write((tx) => deleteMessages(tx, member.id, [campaignId]));
 
 export const deleteInboxOf = (tx, memberId) => deleteMessages(tx, memberId);

@@ -53,7 +53,7 @@ export const sendingResponse = z.object({
   sentAt: instantResponse.nullable(),
 });
 
-export const messageResponse = z.object({
+export const campaignMessageResponse = z.object({
   id: z.string(),
   campaignId: z.string(),
   title: z.string(),

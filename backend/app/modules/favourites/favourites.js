@@ -18,5 +18,9 @@ export async function listFavourites(club, member, query) {
   const rows = await listFavouriteProducts(club.db.read, member.id, query);
   const page = toPage(rows, query.limit, ({ createdAt, number }) => [createdAt, number]);
   const unitId = query.unitId || member.homeUnitId;
-  return { ...page, items: await withAvailability(club, page.items, unitId) };
+  const products = await withAvailability(club, page.items, unitId);
+  const items = products.map((product, at) =>
+    page.items[at].active ? product : { ...product, active: false },
+  );
+  return { ...page, items };
 }

@@ -23,7 +23,7 @@ describeOnEachDatabase('favourites', (club) => {
     expect(idsOf(await member.get('/me/favourites'))).toEqual([]);
   });
 
-  test('they page newest first, without products that left the range', async () => {
+  test('they page newest first, with products that left the range only if asked', async () => {
     const member = await club.addMember();
     const ids = [];
     while (ids.length < 4) {
@@ -34,6 +34,10 @@ describeOnEachDatabase('favourites', (club) => {
     const first = await member.get('/me/favourites?limit=2');
     const second = await member.get(`/me/favourites?cursor=${first.nextCursor}`);
     expect([...idsOf(first), ...idsOf(second)]).toEqual(ids.slice(1));
+    const { items } = await member.get('/me/favourites?includeInactive=true');
+    expect(items.map(({ id, active }) => [id, active])).toEqual(
+      ids.map((id, at) => [id, at === 0 ? false : undefined]),
+    );
     for (const id of [ids[0], 'none']) {
       expect((await member.call('PUT', `/me/favourites/${id}`)).status).toBe(404);
     }

@@ -17,15 +17,15 @@ export const deleteFavourite = (tx, memberId, productId) =>
 export const deleteFavouritesOf = (tx, memberId) =>
   tx.deleteFrom('favourites').where('memberId', '=', memberId).execute();
 
-/** Newest first. A deactivated product is left out, and returns if it goes on sale again. */
-export function listFavouriteProducts(connection, memberId, { cursor, limit }) {
+/** Newest first. A deactivated product keeps its bookmark, in case it goes on sale again. */
+export function listFavouriteProducts(connection, memberId, { cursor, limit, includeInactive }) {
   return connection
     .selectFrom('favourites')
     .innerJoin('products', 'products.id', 'favourites.productId')
     .selectAll('products')
     .select('favourites.createdAt')
     .where('memberId', '=', memberId)
-    .where('products.active', '=', 1)
+    .$if(!includeInactive, (query) => query.where('products.active', '=', 1))
     .$if(Boolean(cursor), (query) =>
       query.where(sql`("createdAt", number)`, '<', sql`(${cursor[0]}, ${cursor[1]})`),
     )

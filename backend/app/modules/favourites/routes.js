@@ -6,13 +6,22 @@ import { noContent } from '#platform/http/responses';
 import { id } from '#shared/schemas/fields';
 import { addFavourite, listFavourites, removeFavourite } from './favourites.js';
 
+const favouritesQuery = pageQuery(z.tuple([z.int(), z.int()])).extend({
+  ...atUnitQuery.shape,
+  includeInactive: z.stringbool().optional().describe('Also list what is no longer sold'),
+});
+
+const favouriteResponse = foundProductResponse.extend({
+  active: z.literal(false).optional().describe('Only on a product that is no longer sold'),
+});
+
 export function favouriteRoutes(api, club) {
   api.get(
     '/me/favourites',
     forMember({
       summary: 'Bookmarked products, newest first, as a search gives them',
-      querystring: pageQuery(z.tuple([z.int(), z.int()])).extend(atUnitQuery.shape),
-      response: { 200: pageResponse(foundProductResponse) },
+      querystring: favouritesQuery,
+      response: { 200: pageResponse(favouriteResponse) },
     }),
     ({ member, query }) => listFavourites(club, member, query),
   );
