@@ -3,6 +3,7 @@ import { conflict } from '#platform/errors';
 import { withWallets } from '../ledger/with-wallets.js';
 import { cancelVoucher } from './end-voucher.js';
 import { requireOwnVoucher } from './get-vouchers.js';
+import { expectedRefund } from './points-refunds.js';
 
 const TOO_LATE = {
   used: 'This voucher has been used, so it can no longer be cancelled.',
@@ -16,6 +17,7 @@ export const cancelOwnVoucher = (club, member, id) =>
       const voucher = await requireOwnVoucher(tx, member, id);
       const { status } = voucher;
       if (status !== 'active') throw conflict(`voucher_${status}`, TOO_LATE[status]);
-      return cancelVoucher(wallets, voucher, 'member');
+      const pointsRefund = expectedRefund(voucher, { ...wallets.account, now: wallets.now });
+      return { ...(await cancelVoucher(wallets, voucher, 'member')), pointsRefund };
     }),
   );

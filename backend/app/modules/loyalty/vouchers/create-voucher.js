@@ -6,17 +6,22 @@ import { formatMoney } from '#platform/format-money';
 import { MAX_ACTIVE_VOUCHERS } from '#shared/voucher-limits';
 import { withWallets } from '../ledger/with-wallets.js';
 import { newVoucherCode } from './code.js';
+import { checkConfirmedTerms } from './confirmed-terms.js';
+import { expectedRefund } from './points-refunds.js';
 import { findVoucher, findVoucherByKey, insertVoucher, listActiveVouchers } from './repository.js';
 import { lockUnitOfType } from './type-repository.js';
 import { isOnOffer, requireVoucherType } from './voucher-types.js';
 
-const AS_CREATED = {
+const asCreated = (voucher) => ({
+  ...voucher,
   status: 'active',
   usedAt: null,
   usedAtUnitName: null,
+  amountUsed: null,
   purchaseId: null,
   cancelReason: null,
-};
+  pointsRefund: expectedRefund(voucher, { pointsBalance: 0, now: voucher.createdAt }),
+});
 
 function replay(voucher, { typeId, cashbackAmount }) {
   const same = typeId
@@ -25,18 +30,17 @@ function replay(voucher, { typeId, cashbackAmount }) {
   if (!same) {
     throw conflict('idempotency_key_reused', 'That request was already used for another voucher.');
   }
-  return { ...voucher, ...AS_CREATED };
+  return asCreated(voucher);
 }
 
-async function termsOfType(tx, { typeId, pointsCost: confirmedCost }) {
+async function termsOfType(tx, settings, request) {
+  const { typeId } = request;
   const type = await requireVoucherType(tx, typeId);
   const { title, kind, value, pointsCost, minPurchase, unitId, validityDays } = type;
   if (!isOnOffer(type)) {
     throw conflict('voucher_type_unavailable', 'This voucher is no longer on offer.');
   }
-  if (confirmedCost !== undefined && confirmedCost !== pointsCost) {
-    throw conflict('cost_changed', `This voucher now costs ${pointsCost} points.`);
-  }
+  checkConfirmedTerms(type, request, settings);
   const terms = { title, kind, value, pointsCost, minPurchase, unitId, validityDays };
   return { source: 'points', typeId, ...terms };
 }
@@ -92,10 +96,10 @@ async function issue(wallets, { validityDays, ...terms }, idempotencyKey) {
   let stored = false;
   while (!stored) stored = await insertVoucher(tx, { ...voucher, code: newVoucherCode() });
   wallets.watchExpiry(voucher.expiresAt);
-  return findVoucher(tx, account.id, id);
+  return asCreated(await findVoucher(tx, account.id, id));
 }
 
-/** `request` is `{ typeId, pointsCost? }` or `{ cashbackAmount }` in cents. */
+/** `request` is `{ typeId, pointsCost?, terms? }` or `{ cashbackAmount }` in cents. */
 export const createVoucher = (club, member, request, idempotencyKey) =>
   club.db.write(async (tx) => {
     // The unit before the member, which is the order in which closing a unit locks them.
@@ -105,7 +109,7 @@ export const createVoucher = (club, member, request, idempotencyKey) =>
     if (earlier) return replay(earlier, request);
 
     const terms = request.typeId
-      ? await termsOfType(tx, request)
+      ? await termsOfType(tx, club.settings, request)
       : termsOfCashback(club.settings, request);
     return withWallets(tx, club, account, (wallets) => issue(wallets, terms, idempotencyKey));
   });

@@ -1,6 +1,7 @@
 import { notFound } from '#platform/errors';
 import { toPage } from '#platform/http/paging';
 import { applyDueExpiry } from '../ledger/expiry.js';
+import { withPointsRefunds } from './points-refunds.js';
 import { presentVoucher } from './present.js';
 import { findVoucher, listVouchers } from './repository.js';
 
@@ -10,13 +11,22 @@ export async function requireOwnVoucher(connection, member, id) {
   return voucher;
 }
 
+async function readVouchers(club, member, find) {
+  const account = await applyDueExpiry(club, member);
+  const { read } = club.db;
+  return withPointsRefunds(read, account, await find(read), club.clock.now());
+}
+
 export async function getVoucher(club, member, id) {
-  await applyDueExpiry(club, member);
-  return presentVoucher(await requireOwnVoucher(club.db.read, member, id));
+  const [voucher] = await readVouchers(club, member, async (connection) => [
+    await requireOwnVoucher(connection, member, id),
+  ]);
+  return presentVoucher(voucher);
 }
 
 export async function getVouchers(club, member, query) {
-  await applyDueExpiry(club, member);
-  const vouchers = await listVouchers(club.db.read, member.id, query);
+  const vouchers = await readVouchers(club, member, (connection) =>
+    listVouchers(connection, member.id, query),
+  );
   return toPage(vouchers, query.limit, ({ createdAt, id }) => [createdAt, id], presentVoucher);
 }

@@ -18,6 +18,17 @@ export const presentVoucherType = (type) => ({
   active: type.active === 1,
 });
 
+/** What a used voucher gave, and what became of the rest of its value. */
+function presentUse({ status, source, kind, value, amountUsed }) {
+  if (status !== 'used') return { amountUsed: null, change: null, discountLost: null };
+  const rest = kind === 'fixed' ? value - amountUsed : 0;
+  return {
+    amountUsed: toDecimal(amountUsed),
+    change: toDecimal(source === 'cashback' ? rest : 0),
+    discountLost: toDecimal(source === 'points' ? rest : 0),
+  };
+}
+
 export const presentVoucher = (voucher) => ({
   ...presentTerms(voucher),
   memberId: voucher.memberId,
@@ -31,4 +42,6 @@ export const presentVoucher = (voucher) => ({
   usedAtUnitName: voucher.usedAtUnitName,
   purchaseId: voucher.purchaseId,
   cancelReason: voucher.cancelReason,
+  ...presentUse(voucher),
+  pointsRefund: voucher.pointsRefund ?? null,
 });

@@ -16,6 +16,15 @@ export const voucherRequest = z
   .object({
     typeId: id,
     pointsCost: z.int().describe('The cost that the member confirmed. Another cost is refused.'),
+    terms: z
+      .object({
+        kind: z.enum(['percent', 'fixed']),
+        value: money,
+        validityDays: z.int(),
+        minPurchase: money,
+        unitId: id.nullable().default(null),
+      })
+      .describe('The terms that the member confirmed. Other terms are refused.'),
     cashbackAmount: money.refine(
       (cents) => cents >= MIN_CASHBACK_VOUCHER_CENTS,
       `Use at least ${toDecimal(MIN_CASHBACK_VOUCHER_CENTS)} of cashback.`,
@@ -68,4 +77,14 @@ export const voucherResponse = termsResponse.extend({
   usedAtUnitName: z.string().nullable(),
   purchaseId: z.string().nullable(),
   cancelReason: z.enum(CANCEL_REASONS).nullable(),
+  amountUsed: decimalResponse.nullable().describe('Once used: what it took off the purchase'),
+  change: decimalResponse.nullable().describe('Once used: cashback that went back to the balance'),
+  discountLost: decimalResponse.nullable().describe("Once used: a fixed voucher's lost excess"),
+  pointsRefund: z
+    .object({
+      points: z.int().describe('Reach the balance'),
+      expired: z.int().describe('Do not, because they are past their date'),
+    })
+    .nullable()
+    .describe('While active, what cancelling would give back; later, what was given back'),
 });
