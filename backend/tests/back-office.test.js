@@ -66,6 +66,8 @@ describeOnEachDatabase('the back-office', (t) => {
       recordId: product.id,
       label: 'Plasters',
       details: { price: '3.60' },
+      before: { price: '2.50' },
+      names: { [product.id]: 'Plasters' },
       confirmed: true,
       createdAt: expect.stringMatching(/^2030-05-01T10:00/),
     });

@@ -21,7 +21,10 @@ async function syncStoredSettings(tx, settings) {
   }
   const values = {
     secret: stored.secret ?? randomBytes(32).toString('base64url'),
-    name: settings.name ?? stored.name ?? 'Pharmacy Club',
+    // An owner can rename the club, which a restart with the same CLUB_NAME must not undo.
+    name:
+      (settings.name !== stored.lastGivenName && settings.name) || (stored.name ?? 'Pharmacy Club'),
+    lastGivenName: settings.name ?? stored.lastGivenName ?? '',
     currency: settings.currency ?? stored.currency ?? 'USD',
     timeZone:
       settings.timeZone ?? stored.timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -1,7 +1,8 @@
-import { adminAccountRoutes } from '#modules/admins';
+import { adminAccountRoutes, staffRoutes } from '#modules/admins';
 import { campaignRoutes } from '#modules/campaigns';
 import { catalogueRoutes } from '#modules/catalogue';
 import { changeLogRoutes } from '#modules/change-log';
+import { clubSettingsRoutes } from '#modules/club-settings';
 import { favouriteRoutes } from '#modules/favourites';
 import { imageRoutes } from '#modules/images';
 import { ledgerRoutes, voucherRoutes } from '#modules/loyalty';
@@ -32,6 +33,7 @@ export const ROUTE_GROUPS = [
   catalogueRoutes,
   changeLogRoutes,
   clubRoutes,
+  clubSettingsRoutes,
   favouriteRoutes,
   imageRoutes,
   importRoutes,
@@ -41,6 +43,7 @@ export const ROUTE_GROUPS = [
   partnerRoutes,
   purchaseRoutes,
   searchRoutes,
+  staffRoutes,
   stockRoutes,
   stockWatchRoutes,
   termsRoutes,

@@ -11,7 +11,8 @@ export async function addAdmin(club, email, password, role = 'owner') {
   const admin = await club.db.write((tx) =>
     insertAdmin(tx, { id: newId(), email, passwordHash, role, createdAt: club.clock.now() }),
   );
-  if (!admin) throw conflict('email_taken', `${email} is already an administrator.`);
+  const taken = `${email} is already an administrator.`;
+  if (!admin) throw conflict('email_taken', taken, { email: taken });
   return admin;
 }
 

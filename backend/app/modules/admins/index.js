@@ -11,6 +11,13 @@ export {
   setAdminPassword,
 } from './admins.js';
 export {
+  /**
+   * `(tx, club, admin, {points?, cashback?})`: counts a change of either sign against what that
+   * person may adjust in 24 hours, or throws 403 `over_helpdesk_limit`. An owner has no limit.
+   */
+  countAgainstHelpdeskLimit,
+} from './helpdesk-limit.js';
+export {
   /** `(connection)` → the rows of current administrators. */
   listAdmins,
 } from './repository.js';
@@ -18,3 +25,7 @@ export {
   /** `(api, club)`: adds the admin account routes. */
   adminAccountRoutes,
 } from './routes.js';
+export {
+  /** `(api, club)`: adds the routes of the Staff page. */
+  staffRoutes,
+} from './staff-routes.js';

@@ -1,3 +1,5 @@
+import { totalOfColumn } from '#platform/database/query-helpers';
+
 const activeAdmins = (connection) =>
   connection.selectFrom('admins').selectAll().where('removedAt', 'is', null);
 
@@ -28,4 +30,15 @@ export const updateAdmin = (tx, email, changes) =>
     .where('email', '=', email)
     .where('removedAt', 'is', null)
     .returningAll()
+    .executeTakeFirst();
+
+export const insertHelpdeskAdjustment = (tx, adjustment) =>
+  tx.insertInto('helpdeskAdjustments').values(adjustment).execute();
+
+export const totalHelpdeskAdjustments = (connection, adminId, since) =>
+  connection
+    .selectFrom('helpdeskAdjustments')
+    .select([totalOfColumn('points').as('points'), totalOfColumn('cashback').as('cashback')])
+    .where('adminId', '=', adminId)
+    .where('createdAt', '>', since)
     .executeTakeFirst();

@@ -1,3 +1,4 @@
+import { createRoute, editRoute } from '#modules/admin-writes';
 import { keepFields, recordAdded, recordChanged } from '#modules/change-log';
 import { forAdmin } from '#platform/http/access';
 import { idParams, pageResponse } from '#platform/http/paging';
@@ -37,30 +38,37 @@ export function adminCampaignRoutes(api, club) {
 
   api.post(
     '/admin/campaigns',
-    forAdmin({
-      roles: ['owner', 'marketing'],
-      summary: 'Add a campaign',
-      change: recordAdded('campaigns', 'campaign'),
-      body: newCampaign,
-      response: { 201: adminCampaignDetailResponse },
-    }),
-    async ({ body }, reply) => {
-      const campaign = await withLinkedRecords(club, await createCampaign(club, body));
-      return reply.code(201).send(campaign);
-    },
+    createRoute(
+      club,
+      {
+        roles: ['owner', 'marketing'],
+        summary: 'Add a campaign',
+        change: recordAdded('campaigns', 'campaign'),
+        body: newCampaign,
+        response: adminCampaignDetailResponse,
+      },
+      async (joined, { body }) => withLinkedRecords(joined, await createCampaign(joined, body)),
+    ),
   );
 
   api.patch(
     '/admin/campaigns/:id',
-    forAdmin({
-      roles: ['owner', 'marketing'],
-      summary: 'Change a campaign',
-      change: recordChanged('campaigns', 'campaign'),
-      params: idParams,
-      body: campaignChanges,
-      response: { 200: adminCampaignDetailResponse },
-    }),
-    async ({ params, body }) => withLinkedRecords(club, await editCampaign(club, params.id, body)),
+    editRoute(
+      club,
+      {
+        roles: ['owner', 'marketing'],
+        summary: 'Change a campaign',
+        change: recordChanged('campaigns', 'campaign'),
+        params: idParams,
+        body: campaignChanges,
+        response: adminCampaignDetailResponse,
+      },
+      {
+        read: (joined, { params }) => getCampaignForAdmin(joined, params.id),
+        save: async (joined, { params, body }) =>
+          withLinkedRecords(joined, await editCampaign(joined, params.id, body)),
+      },
+    ),
   );
 
   api.get(
@@ -83,10 +91,15 @@ export function adminCampaignRoutes(api, club) {
         resource: 'campaigns',
         action: "Sent a campaign's message",
         describe: keepFields('recipients'),
+        madeChange: ({ before }) => !before.wasSent,
       },
       params: idParams,
       response: { 200: sendingResponse },
     }),
-    ({ params }) => sendCampaign(club, params.id),
+    async (request) => {
+      const { wasSent, ...sending } = await sendCampaign(club, request.params.id);
+      request.recordBefore = { wasSent };
+      return sending;
+    },
   );
 }

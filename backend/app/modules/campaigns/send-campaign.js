@@ -23,7 +23,7 @@ export async function previewSending({ db }, id) {
 
 async function sendBatch(tx, id, { now, limit }) {
   const campaign = requireCampaign(await lockCampaign(tx, id));
-  if (campaign.sentAt !== null) return campaign;
+  if (campaign.sentAt !== null) return { ...campaign, wasSent: true };
   const stage = stageOf(campaign, now);
   if (WHY_NOT[stage]) throw conflict(`campaign_${stage}`, WHY_NOT[stage]);
 
@@ -43,6 +43,6 @@ async function sendBatch(tx, id, { now, limit }) {
 export async function sendCampaign({ db, clock }, id, { limit = MEMBERS_AT_ONCE } = {}) {
   for (;;) {
     const campaign = await db.write((tx) => sendBatch(tx, id, { now: clock.now(), limit }));
-    if (campaign.sentAt !== null) return sentState(campaign);
+    if (campaign.sentAt !== null) return { ...sentState(campaign), wasSent: campaign.wasSent };
   }
 }

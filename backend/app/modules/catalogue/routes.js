@@ -1,3 +1,4 @@
+import { createRoute, editRoute } from '#modules/admin-writes';
 import { recordAdded, recordChanged } from '#modules/change-log';
 import { forAdmin } from '#platform/http/access';
 import { idParams, pageResponse, toPage } from '#platform/http/paging';
@@ -34,29 +35,36 @@ export function catalogueRoutes(api, club) {
 
   api.post(
     '/admin/products',
-    forAdmin({
-      roles: ['owner', 'marketing'],
-      summary: 'Add a product',
-      change: recordAdded('products', 'product'),
-      body: newProduct,
-      response: { 201: adminProductResponse },
-    }),
-    async ({ body }, reply) => {
-      const product = await createProduct(club, body);
-      return reply.code(201).send(presentForAdmin(product));
-    },
+    createRoute(
+      club,
+      {
+        roles: ['owner', 'marketing'],
+        summary: 'Add a product',
+        change: recordAdded('products', 'product'),
+        body: newProduct,
+        response: adminProductResponse,
+      },
+      async (joined, { body }) => presentForAdmin(await createProduct(joined, body)),
+    ),
   );
 
   api.patch(
     '/admin/products/:id',
-    forAdmin({
-      roles: ['owner', 'marketing'],
-      summary: 'Change a product. `active: false` takes it out of search.',
-      change: recordChanged('products', 'product'),
-      params: idParams,
-      body: productChanges,
-      response: { 200: adminProductResponse },
-    }),
-    async ({ params, body }) => presentForAdmin(await updateProduct(club, params.id, body)),
+    editRoute(
+      club,
+      {
+        roles: ['owner', 'marketing'],
+        summary: 'Change a product. `active: false` takes it out of search.',
+        change: recordChanged('products', 'product'),
+        params: idParams,
+        body: productChanges,
+        response: adminProductResponse,
+      },
+      {
+        read: async (joined, { params }) => presentForAdmin(await getProduct(joined, params.id)),
+        save: async (joined, { params, body }) =>
+          presentForAdmin(await updateProduct(joined, params.id, body)),
+      },
+    ),
   );
 }

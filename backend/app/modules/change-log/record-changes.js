@@ -5,7 +5,8 @@ import { completeChange, deleteChange, insertChange } from './repository.js';
  * An entry is written before the call runs, and completed or withdrawn before the response is sent.
  * If the server stops in between, the entry stays unconfirmed: no change is ever made without one.
  */
-function hooksFor({ db, clock }, { resource, action, describe, madeChange = () => true }) {
+function hooksFor({ db, clock }, route) {
+  const { resource, action, describe, madeChange = () => true } = route.config.change;
   const entryIds = new WeakMap();
   const results = new WeakMap();
 
@@ -22,11 +23,12 @@ function hooksFor({ db, clock }, { resource, action, describe, madeChange = () =
   }
 
   function settle(tx, id, request, status) {
-    const { body, params } = request;
-    const result = results.get(request);
-    if (status >= 400 || !madeChange({ status, result })) return deleteChange(tx, id);
-    const recordId = params.id ?? result?.id;
-    return completeChange(tx, id, { recordId, details: {}, ...describe?.({ body, result }) });
+    const { body, params, query, recordBefore: before } = request;
+    const call = { body, status, before, result: results.get(request) };
+    if (status >= 400 || !madeChange(call)) return deleteChange(tx, id);
+    const recordId = params.id ?? call.result?.id;
+    const label = route.config.isUpload ? query.fileName : undefined;
+    return completeChange(tx, id, { recordId, label, details: {}, ...describe?.(call) });
   }
 
   async function onSend(request, { statusCode: status }) {
@@ -43,12 +45,13 @@ function hooksFor({ db, clock }, { resource, action, describe, madeChange = () =
 }
 
 export function recordChanges(api, club) {
+  api.decorateRequest('recordBefore', null);
   api.addHook('onRoute', (route) => {
     if (route.config?.access !== 'admin' || ['GET', 'HEAD'].includes(route.method)) return;
     if (!route.config.change) {
       throw new Error(`${route.method} ${route.url} has no line for the record of changes.`);
     }
-    for (const [name, hook] of Object.entries(hooksFor(club, route.config.change))) {
+    for (const [name, hook] of Object.entries(hooksFor(club, route))) {
       route[name] = [route[name] ?? [], hook].flat();
     }
   });

@@ -5,7 +5,11 @@ import { instantResponse } from '#platform/http/responses';
 import { id } from '#shared/schemas/fields';
 import { getChanges } from './list-changes.js';
 
-const changePage = pageQuery(id);
+const changePage = pageQuery(id).extend({
+  resource: id.optional(),
+  adminId: id.optional(),
+  recordId: id.optional(),
+});
 
 const changeResponse = z.object({
   id: z.string(),
@@ -15,6 +19,8 @@ const changeResponse = z.object({
   recordId: z.string().nullable(),
   label: z.string().nullable(),
   details: z.record(z.string(), z.unknown()),
+  before: z.record(z.string(), z.unknown()).nullable().describe('What an edit replaced'),
+  names: z.record(z.string(), z.string()).describe('The present name of each id in the entry'),
   confirmed: z.boolean().describe('False if the server failed before it knew the outcome'),
   createdAt: instantResponse,
 });

@@ -1,3 +1,4 @@
+import { createRoute, editRoute } from '#modules/admin-writes';
 import { recordAdded, recordChanged } from '#modules/change-log';
 import { forAdmin, forMember } from '#platform/http/access';
 import { idParams, pageResponse } from '#platform/http/paging';
@@ -38,28 +39,35 @@ export function partnerRoutes(api, club) {
 
   api.post(
     '/admin/partners',
-    forAdmin({
-      roles: ['owner', 'marketing'],
-      summary: 'Add a partner',
-      change: recordAdded('partners', 'partner'),
-      body: newPartner,
-      response: { 201: partnerResponse },
-    }),
-    async ({ body }, reply) => {
-      const partner = await createPartner(club, body);
-      return reply.code(201).send(partner);
-    },
+    createRoute(
+      club,
+      {
+        roles: ['owner', 'marketing'],
+        summary: 'Add a partner',
+        change: recordAdded('partners', 'partner'),
+        body: newPartner,
+        response: partnerResponse,
+      },
+      (joined, { body }) => createPartner(joined, body),
+    ),
   );
 
   api.patch(
     '/admin/partners/:id',
-    forAdmin({
-      roles: ['owner', 'marketing'],
-      summary: 'Change a partner',
-      change: recordChanged('partners', 'partner'),
-      body: partnerChanges,
-      ...one,
-    }),
-    ({ params, body }) => editPartner(club, params.id, body),
+    editRoute(
+      club,
+      {
+        roles: ['owner', 'marketing'],
+        summary: 'Change a partner',
+        change: recordChanged('partners', 'partner'),
+        body: partnerChanges,
+        params: idParams,
+        response: partnerResponse,
+      },
+      {
+        read: (joined, { params }) => getPartner(joined, params.id, { inactiveToo: true }),
+        save: (joined, { params, body }) => editPartner(joined, params.id, body),
+      },
+    ),
   );
 }

@@ -7,6 +7,8 @@ export {
   NO_SUCH_UNIT,
   /** `(club, id)` → the unit as `unitResponse`, open or closed, or null. Cached. */
   getUnit,
+  /** `(club, id)` → the unit as `adminUnitResponse`, or throws 404. */
+  getUnitForAdmin,
   /** `()` → the 404 error `unit_not_found`. */
   unitNotFound,
 } from './get-unit.js';

@@ -1,3 +1,4 @@
+import { createRoute } from '#modules/admin-writes';
 import { recordAdded } from '#modules/change-log';
 import { forAdmin, forMember } from '#platform/http/access';
 import { idParams, pageResponse } from '#platform/http/paging';
@@ -51,16 +52,16 @@ export function unitRoutes(api, club) {
 
   api.post(
     '/admin/units',
-    forAdmin({
-      roles: ['owner', 'marketing'],
-      summary: 'Add a unit',
-      change: recordAdded('units', 'unit'),
-      body: newUnit,
-      response: { 201: adminUnitResponse },
-    }),
-    async ({ body }, reply) => {
-      const unit = await createUnit(club, body);
-      return reply.code(201).send(presentUnitToAdmin(unit, club.settings));
-    },
+    createRoute(
+      club,
+      {
+        roles: ['owner', 'marketing'],
+        summary: 'Add a unit',
+        change: recordAdded('units', 'unit'),
+        body: newUnit,
+        response: adminUnitResponse,
+      },
+      async (joined, { body }) => presentUnitToAdmin(await createUnit(joined, body), club.settings),
+    ),
   );
 }

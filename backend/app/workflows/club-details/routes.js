@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { getPublicSettings, publicSettingsResponse } from '#modules/club-settings';
 import { forAnyone } from '#platform/http/access';
 
-const clubResponse = z.object({
-  name: z.string(),
+const clubResponse = publicSettingsResponse.extend({
   currency: z.string(),
   timeZone: z.string(),
   pointsPerUnit: z.number(),
@@ -11,12 +11,16 @@ const clubResponse = z.object({
   demo: z.boolean(),
 });
 
-export function clubRoutes(api, { settings }) {
+export function clubRoutes(api, club) {
+  const { settings } = club;
   api.get(
     '/club',
-    forAnyone({ summary: "The club's name, currency and rates", response: { 200: clubResponse } }),
-    () => ({
-      name: settings.name,
+    forAnyone({
+      summary: "The club's name, contact details, currency and rates",
+      response: { 200: clubResponse },
+    }),
+    async () => ({
+      ...(await getPublicSettings(club)),
       currency: settings.currency,
       timeZone: settings.timeZone,
       pointsPerUnit: settings.pointsPerHundredUnits / 100,

@@ -1,3 +1,4 @@
+import { countAgainstHelpdeskLimit } from '#modules/admins';
 import { lockLoyaltyAccount } from '#modules/members';
 import { conflict, notFound } from '#platform/errors';
 import { formatAmount } from './present.js';
@@ -20,12 +21,13 @@ async function isRetry(tx, memberId, { wallet, amount, reason }, idempotencyKey)
 }
 
 /** An administrator's correction. Only a return can put a member in debt. */
-export const adjustBalance = (club, memberId, request, idempotencyKey) =>
+export const adjustBalance = (club, memberId, request, { admin, idempotencyKey }) =>
   club.db.write(async (tx) => {
     const account = requireOpenAccount(await lockLoyaltyAccount(tx, memberId));
     if (await isRetry(tx, memberId, request, idempotencyKey)) return { account, wasRetry: true };
 
     const { wallet, amount, reason } = request;
+    await countAgainstHelpdeskLimit(tx, club, admin, { [wallet]: amount });
     return withWallets(tx, club, account, async (wallets) => {
       const balance = wallets.balanceOf(wallet);
       if (amount < 0 && balance + amount < 0) {

@@ -53,9 +53,9 @@ export function ledgerRoutes(api, club) {
       body: schemas.adjustment,
       response: { 200: schemas.balancesResponse, 201: schemas.balancesResponse },
     }),
-    async ({ params, body, headers }, reply) => {
-      const key = headers['idempotency-key'];
-      const { account, wasRetry } = await adjustBalance(club, params.id, body, key);
+    async ({ admin, params, body, headers }, reply) => {
+      const sender = { admin, idempotencyKey: headers['idempotency-key'] };
+      const { account, wasRetry } = await adjustBalance(club, params.id, body, sender);
       reply.code(wasRetry ? 200 : 201);
       return presentBalances(account);
     },

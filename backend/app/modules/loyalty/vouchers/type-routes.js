@@ -1,3 +1,4 @@
+import { createRoute, editRoute } from '#modules/admin-writes';
 import { recordAdded, recordChanged } from '#modules/change-log';
 import { forAdmin, forMember } from '#platform/http/access';
 import { idParams, pageResponse } from '#platform/http/paging';
@@ -38,29 +39,36 @@ export function voucherTypeRoutes(api, club) {
 
   api.post(
     '/admin/voucher-types',
-    forAdmin({
-      roles: ['owner', 'marketing'],
-      summary: 'Add a voucher type',
-      change: recordAdded('voucher-types', 'voucher type'),
-      body: newVoucherType,
-      response: { 201: voucherTypeResponse },
-    }),
-    async ({ body }, reply) => {
-      const type = await addVoucherType(club, body);
-      reply.code(201);
-      return presentVoucherType(type);
-    },
+    createRoute(
+      club,
+      {
+        roles: ['owner', 'marketing'],
+        summary: 'Add a voucher type',
+        change: recordAdded('voucher-types', 'voucher type'),
+        body: newVoucherType,
+        response: voucherTypeResponse,
+      },
+      async (joined, { body }) => presentVoucherType(await addVoucherType(joined, body)),
+    ),
   );
 
   api.patch(
     '/admin/voucher-types/:id',
-    forAdmin({
-      roles: ['owner', 'marketing'],
-      summary: 'Change a voucher type. Vouchers already made keep their terms.',
-      change: recordChanged('voucher-types', 'voucher type'),
-      body: voucherTypeChanges,
-      ...one,
-    }),
-    async ({ params, body }) => presentVoucherType(await editVoucherType(club, params.id, body)),
+    editRoute(
+      club,
+      {
+        roles: ['owner', 'marketing'],
+        summary: 'Change a voucher type. Vouchers already made keep their terms.',
+        change: recordChanged('voucher-types', 'voucher type'),
+        body: voucherTypeChanges,
+        params: idParams,
+        response: voucherTypeResponse,
+      },
+      {
+        read: (joined, { params }) => getVoucherType(joined, params.id),
+        save: async (joined, { params, body }) =>
+          presentVoucherType(await editVoucherType(joined, params.id, body)),
+      },
+    ),
   );
 }
