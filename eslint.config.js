@@ -71,6 +71,20 @@ export default [
     },
   },
   {
+    files: ['applications/member/src/**'],
+    ignores: ['**/shared/components/Pressable.jsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'TouchableOpacity', 'TouchableHighlight'],
+          message: 'Use the Pressable of @shared/components, which ignores a stray second tap.',
+        },
+      ],
+    },
+  },
+  {
     files: ['applications/admin/src/**', '**/*.web.{js,jsx}', 'benchmarks/**', 'browser-tests/**'],
     languageOptions: { globals: globals.browser },
   },

@@ -47,6 +47,6 @@ test('a member who opts in gets a message, which opens its campaign', async ({
   await expect(message).toBeVisible();
   await screenshot(page, 'campaign-message');
   await message.click();
-  await inspectScreen(page, 'campaign-plain', page.getByText('At all our pharmacies'));
+  await inspectScreen(page, 'campaign-plain', page.getByText('At all our units'));
   await expect(page).toHaveURL(`/campaigns/${id}`);
 });

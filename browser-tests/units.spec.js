@@ -177,7 +177,7 @@ test('on a slow, lossy connection a change shows at once and is kept', async ({
     { delayMs: 3000 },
   );
   await cards(page).filter({ hasText: 'Wharf' }).click();
-  await expect(button(page, /Wharf · /)).toBeVisible();
+  await expect(page.getByTestId('home-unit')).toContainText('Wharf');
   await expect(page.getByText('Wharf is now your home unit.')).toBeVisible();
   expect((await member.get('/me')).homeUnitId).toBe(wharf.id);
 });

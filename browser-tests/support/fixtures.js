@@ -5,6 +5,9 @@ import { storeSession } from './addresses.js';
 export { expect };
 export * from './screens.js';
 
+const clickAsKeyboard = () =>
+  addEventListener('click', (event) => Object.defineProperty(event, 'detail', { value: 0 }), true);
+
 export const test = base.extend({
   /** Options for the stand-in: `test.use({ clubOptions: { demo: true, env: { ... } } })`. */
   clubOptions: [{}, { option: true }],
@@ -23,8 +26,15 @@ export const test = base.extend({
   /** A member whose home is `unit`. `openApp` signs them in. */
   member: async ({ club, unit }, provide) => provide(await club.addMember({ unit })),
 
+  /**
+   * A test clicks faster than a person can look, which the app would take for double taps. So its
+   * clicks pass for a keyboard's, unless it says `test.use({ fingerTaps: true })`.
+   */
+  fingerTaps: [false, { option: true }],
+
   /** Any uncaught error in the page fails the test. */
-  async page({ page }, provide) {
+  async page({ page, fingerTaps }, provide) {
+    if (!fingerTaps) await page.context().addInitScript(clickAsKeyboard);
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack));
     await provide(page);

@@ -1,7 +1,6 @@
 import { palette } from '@pharmacy-club/shared/palette';
-import { Icon, Text } from '@shared/components';
+import { Icon, Pressable, Text } from '@shared/components';
 import { useFontScale } from '@shared/hooks/useFontScale';
-import { Pressable } from 'react-native';
 import { BottomNavigation } from 'react-native-paper';
 
 export const TABS = {

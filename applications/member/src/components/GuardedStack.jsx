@@ -16,14 +16,14 @@ const SIGNED_IN = [
   'profile/password',
   'profile/sign-in-again',
   'profile/delete',
-];
-const WITH_HOME_UNIT = [
   'card',
   'balance',
   'use-cashback',
   'voucher/[id]',
   'history',
   'purchase/[id]',
+];
+const WITH_HOME_UNIT = [
   'product/[id]',
   'favourites',
   'campaigns/index',

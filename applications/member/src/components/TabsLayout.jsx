@@ -3,14 +3,19 @@ import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { AppTabBar, TABS } from './AppTabBar';
 
-function MembersOnly({ children }) {
-  const requiredRoute = useRequiredRoute();
+function MembersOnly({ needsHomeUnit, children }) {
+  const requiredRoute = useRequiredRoute({ needsHomeUnit });
   return requiredRoute ? <Redirect href={requiredRoute} /> : children;
 }
 
 // Reminders belong to the phone, not to an account, so their tab is never closed.
+// Vouchers are needed at the till, with or without a home unit.
 const guardTab = ({ route, children }) =>
-  route.name === 'reminders' ? children : <MembersOnly>{children}</MembersOnly>;
+  route.name === 'reminders' ? (
+    children
+  ) : (
+    <MembersOnly needsHomeUnit={route.name !== 'vouchers'}>{children}</MembersOnly>
+  );
 
 export function TabsLayout() {
   const homeIsClosed = Boolean(useRequiredRoute());

@@ -1,8 +1,8 @@
-import { IconButton, IconDisc, Text } from '@shared/components';
+import { IconButton, IconDisc, Pressable, Text } from '@shared/components';
 import { announce } from '@shared/utils/announce';
 import { dismissToast, useHeaderHeight, useToastStore } from '@shared/utils/toast';
 import { useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const ICONS = { green: 'check', red: 'alert-circle-outline', blue: 'bell-outline' };

@@ -45,7 +45,7 @@ function ChoosePassword({ delivery, onRestart }) {
           If {email} has an account, a code is on its way.
         </Notice>
       ) : (
-        <Notice icon="storefront-outline" title="Ask at the pharmacy for a code">
+        <Notice icon="storefront-outline" title="Ask at any unit for a code">
           This club sends no e-mail. Staff can give you a code for {email}.
         </Notice>
       )}

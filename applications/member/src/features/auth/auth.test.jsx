@@ -95,7 +95,7 @@ test('without mail, a code from the pharmacy resets a forgotten password', async
   await fillIn('E-mail', member.email);
   await tap('Forgot your password?');
   await tap('Continue');
-  expect(await screen.findByText('Ask at the pharmacy for a code')).toBeOnTheScreen();
+  expect(await screen.findByText('Ask at any unit for a code')).toBeOnTheScreen();
 
   await fillIn('Code', '00000000');
   await fillIn('New password', 'a new password');

@@ -7,7 +7,7 @@ import { useState } from 'react';
 const FIRST_SHOWN = 4;
 const MORE_SHOWN = 50;
 
-/** The member's own pharmacy comes first, since it is the one that they are looking for. */
+/** The member's own unit comes first, since it is the one that they are looking for. */
 export function ParticipatingUnits({ campaign: { unitIds, units } }) {
   const { homeUnitId } = useMember();
   const [shown, setShown] = useState(FIRST_SHOWN);
@@ -15,7 +15,7 @@ export function ParticipatingUnits({ campaign: { unitIds, units } }) {
   if (unitIds.length === 0) {
     return (
       <RowGroup>
-        <Row icon="storefront-outline" title="At all our pharmacies" />
+        <Row icon="storefront-outline" title="At all our units" />
       </RowGroup>
     );
   }
@@ -24,7 +24,7 @@ export function ParticipatingUnits({ campaign: { unitIds, units } }) {
   const isHome = (unit) => unit.id === homeUnitId;
   const ordered = [...units].sort((a, b) => isHome(b) - isHome(a));
   return (
-    <Section title="Participating pharmacies">
+    <Section title="Participating units">
       <RowGroup>
         {ordered.slice(0, shown).map((unit) => (
           <Row

@@ -2,13 +2,13 @@ import { ClubPanel } from '@features/wallet/ClubPanel';
 import { Figure, LabelledFigure } from '@features/wallet/Figure';
 import { useLiveRevision } from '@features/wallet/useLiveChannel';
 import { describeEarning } from '@features/wallet/wallet-text';
-import { Button, Icon, Skeleton, Text } from '@shared/components';
+import { Button, Icon, Pressable, Skeleton, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useNow } from '@shared/hooks/useNow';
 import { useOnline } from '@shared/hooks/useOnline';
 import { formatDecimal, formatUpdatedAt } from '@shared/utils/format';
 import { router } from 'expo-router';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 // A phone is told of a change by an announcement, which a browser lacks.
 const LIVE_REGION = Platform.select({ web: 'polite' });

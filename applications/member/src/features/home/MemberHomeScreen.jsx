@@ -1,6 +1,5 @@
 import { HomeCampaigns } from '@features/campaigns/HomeCampaigns';
 import { HomeUnitCard } from '@features/units/HomeUnitCard';
-import { HomeUnitPill } from '@features/units/HomeUnitPill';
 import { BelowZeroNotice } from '@features/wallet/BelowZeroNotice';
 import { useWallet } from '@features/wallet/wallet-query';
 import { StaleDataNotice, Screen, SearchField, Section, Text } from '@shared/components';
@@ -10,7 +9,6 @@ import { useNow } from '@shared/hooks/useNow';
 import { useMember } from '@shared/session/member';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { BalanceCard } from './BalanceCard';
 import { Shortcuts } from './Shortcuts';
 import { HeldInVouchers, NextExpiry } from './WalletNotes';
@@ -49,18 +47,14 @@ export function MemberHomeScreen() {
       }
       onRefresh={() => queryClient.invalidateQueries()}
     >
-      <View className="gap-2">
-        <Greeting name={name} />
-        {/* With large text it would push the balance out of sight. The card below says the same. */}
-        {!largeText && <HomeUnitPill unit={homeUnit} />}
-      </View>
+      <Greeting name={name} />
       <StaleDataNotice query={query} />
       <BalanceCard query={query} />
       {wallet && <BelowZeroNotice wallet={wallet} />}
       <Shortcuts />
       {wallet && <HeldInVouchers wallet={wallet} />}
       <NextExpiry expiry={wallet?.nextExpiry} />
-      <Section title="Your pharmacy" className="mt-2">
+      <Section title="Your home unit" className="mt-2">
         <HomeUnitCard unit={homeUnit} />
       </Section>
       <HomeCampaigns />

@@ -1,7 +1,7 @@
-import { Icon, Text } from '@shared/components';
+import { Icon, Pressable, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 const SHORTCUTS = [
   { label: 'Vouchers', icon: 'ticket-percent-outline', href: '/vouchers' },

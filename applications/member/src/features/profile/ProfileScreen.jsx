@@ -25,7 +25,7 @@ export function ProfileScreen() {
             <LinkRow to="/favourites" icon="bookmark-outline" title="Favourites" />
             <LinkRow to="/campaigns" icon="bullhorn-outline" title="Campaigns" />
             <LinkRow to="/partners" icon="handshake-outline" title="Partners" />
-            <LinkRow to="/units" icon="map-marker-outline" title="Find a pharmacy" />
+            <LinkRow to="/units" icon="map-marker-outline" title="Find a unit" />
           </RowGroup>
         </Section>
       )}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { IconButton, Notice, Screen, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { useMember } from '@shared/session/member';
+import { EssentialLinks } from './EssentialLinks';
 import { ChoiceCard } from './list/ChoiceCard';
 import { UnitFinder } from './list/UnitFinder';
 import { UnitList } from './list/UnitList';
@@ -27,9 +28,7 @@ function Intro() {
   }
   // In large text, this would push the first unit off the screen.
   if (largeText) return null;
-  return (
-    <Text className="mb-3">Pick the pharmacy you use most. You can change it at any time.</Text>
-  );
+  return <Text className="mb-3">Pick the unit you use most. You can change it at any time.</Text>;
 }
 
 function Actions({ hasHome }) {
@@ -60,6 +59,7 @@ export function ChooseUnitScreen() {
         scroll={false}
         search={<UnitSearchField />}
         actions={<Actions hasHome={hasHome} />}
+        footer={!hasHome && <EssentialLinks />}
       >
         <UnitList intro={<Intro />} Card={ChoiceCard} choice={choice} />
       </Screen>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
-import { Button, Card } from '@shared/components';
+import { View } from 'react-native';
+import { Button, Card, Pressable } from '@shared/components';
 import { OpeningBadge } from './OpeningBadge';
 import { openUnitPage } from './unit-links';
 import { UnitSummary } from './UnitSummary';
@@ -11,6 +11,7 @@ export function HomeUnitCard({ unit }) {
     <Card padded={false}>
       <Pressable
         role="button"
+        testID="home-unit"
         onPress={() => openUnitPage(unit)}
         className="gap-3 p-4 active:opacity-70"
       >

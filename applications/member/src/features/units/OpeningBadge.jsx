@@ -5,7 +5,7 @@ import { useCurrentMinute } from '@shared/hooks/useNow';
 const LOOKS = {
   open: { tone: 'green', icon: 'clock-outline' },
   closing: { tone: 'amber', icon: 'clock-alert-outline' },
-  closed: { tone: 'red', icon: 'clock-remove-outline' },
+  closed: { tone: 'grey', icon: 'weather-night' },
   unknown: { tone: 'grey', icon: 'help-circle-outline' },
 };
 

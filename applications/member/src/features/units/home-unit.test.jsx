@@ -1,6 +1,7 @@
 import {
   arriveAt,
   club,
+  currentPath,
   fillIn,
   goOffline,
   leaveApp,
@@ -10,6 +11,7 @@ import {
 } from '@testing/app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 import { api, http } from '@shared/api/client';
 import { refreshMember } from '@shared/session/member';
@@ -23,7 +25,8 @@ beforeEach(async () => {
   units = await addChain();
 });
 
-const homePill = (name) => screen.findByText(new RegExp(`^${name} · `));
+const expectOnHome = (name) =>
+  waitFor(() => expect(screen.getByTestId('home-unit')).toHaveTextContent(new RegExp(name)));
 
 async function openChooserFromHome() {
   const member = await club.addMember({ unit: units.abbey });
@@ -52,7 +55,7 @@ test('a first choice that fails says so, and can be made again', async () => {
   await screen.findByText('Your choice was not saved');
   await club.setFaults();
   await tap('Wharf');
-  await homePill('Wharf');
+  await expectOnHome('Wharf');
 });
 
 test('a change shows before the server has it, even over an answer that still names the old unit', async () => {
@@ -62,7 +65,7 @@ test('a change shows before the server has it, even over an answer that still na
   const { put } = api;
   jest.spyOn(api, 'put').mockImplementationOnce((...call) => held.then(() => put(...call)));
   await tap('Wharf');
-  await homePill('Wharf');
+  await expectOnHome('Wharf');
   await act(refreshMember);
   expect(screen.queryByText('Abbey')).toBeNull();
   expect((await member.get('/me')).homeUnitId).toBe(units.abbey.id);
@@ -76,7 +79,7 @@ test('a failure puts the old unit back and says so', async () => {
   await tap('Wharf');
   await screen.findByText('Your home unit is still Abbey');
   expect(screen.getByText('Wharf has closed. Choose another unit.')).toBeOnTheScreen();
-  await homePill('Abbey');
+  await expectOnHome('Abbey');
 });
 
 test('a dropped reply is not taken for a failure', async () => {
@@ -84,18 +87,44 @@ test('a dropped reply is not taken for a failure', async () => {
   await club.setFaults({ method: 'PUT', dropReply: true, times: 1 });
   await tap('Wharf');
   await screen.findByText('Wharf is now your home unit.');
-  await homePill('Wharf');
+  await expectOnHome('Wharf');
 });
 
 test('a home unit that closes prompts a new choice', async () => {
   await openApp('/', { member: await club.addMember({ unit: units.abbey }) });
-  await homePill('Abbey');
+  await expectOnHome('Abbey');
   await leaveApp();
   await club.admin.patch(`/admin/units/${units.abbey.id}`, { active: false });
   await returnToApp();
   await arriveAt('/choose-unit');
   await screen.findByText('Abbey has closed');
   await expectListed(['Barrow', 'Wharf']);
+});
+
+test('without an open home unit, the card, vouchers and Reminders are within reach, offline too', async () => {
+  const member = await club.addMember({ unit: units.abbey });
+  await (await club.addTill(units.abbey)).sell(member, '200.00');
+  const { code } = await member.post('/me/vouchers', { cashbackAmount: '5.00' });
+  await club.admin.patch(`/admin/units/${units.abbey.id}`, { active: false });
+  await openApp('/', { member });
+  await tap('Vouchers');
+  await screen.findByText('Cashback voucher');
+  await waitFor(async () =>
+    expect(String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).toContain(code),
+  );
+
+  await goOffline();
+  await openApp('/');
+  await tap('My card');
+  await arriveAt('/card');
+  await tap('Back');
+  await tap('Reminders');
+  await arriveAt('/reminders');
+  await act(async () => router.navigate('/'));
+  await arriveAt('/choose-unit');
+  await tap('Vouchers');
+  await tap(/Cashback voucher/);
+  await waitFor(() => expect(currentPath()).toMatch(/^\/voucher\//));
 });
 
 describe('after a restart', () => {
@@ -107,7 +136,7 @@ describe('after a restart', () => {
   test('the list and the home unit work offline', async () => {
     await goOffline();
     await openApp('/');
-    await homePill('Abbey');
+    await expectOnHome('Abbey');
     await tap('Change unit');
     await expectListed(ALPHABETICAL);
     await screen.findByText(/Offline · Updated at/);

@@ -62,7 +62,7 @@ function Terms({ voucher }) {
         <SumLine label="Code" value={code} />
       )}
       <SumLine label="Minimum purchase" value={isZero(minPurchase) ? 'None' : money(minPurchase)} />
-      <SumLine label="Where" value={unitName ? `Only at ${unitName}` : 'Any of our pharmacies'} />
+      <SumLine label="Where" value={unitName ? `Only at ${unitName}` : 'Any of our units'} />
       {source === 'points' && <SumLine label="Cost" value={formatPoints(pointsCost)} />}
       {status === 'active' && (
         <Text variant="small" tone="muted">

@@ -44,7 +44,7 @@ export const describeRefund = (voucher, money) =>
 
 const CANCELLED_BECAUSE = {
   member: 'You cancelled it.',
-  unit_closed: 'Its pharmacy has closed.',
+  unit_closed: 'Its unit has closed.',
   return: 'Goods that earned it were returned.',
 };
 

@@ -1,6 +1,7 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { toneColours } from '../theme/tones';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const VARIANTS = {
@@ -28,6 +29,7 @@ export function Button({
   return (
     <Pressable
       role="button"
+      name={label}
       aria-busy={loading}
       disabled={disabled || loading}
       className={`flex-row items-center justify-center gap-2 border active:opacity-70 ${size} ${look.box} ${className}`}

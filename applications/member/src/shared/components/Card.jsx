@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from './Pressable';
 
 export function Card({ onPress, padded = true, className = '', ...props }) {
   const look = `overflow-hidden rounded-2xl border border-line bg-card ${padded ? 'p-4' : ''} ${className}`;

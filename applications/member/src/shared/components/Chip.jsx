@@ -1,5 +1,6 @@
-import { Platform, Pressable, ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 // A browser allows `aria-selected` on no button, and a phone knows no `aria-pressed`.

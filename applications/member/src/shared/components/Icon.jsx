@@ -1,7 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { toneColours, toneTints } from '../theme/tones';
+import { Pressable } from './Pressable';
 
 /** Decoration only: the text or the button beside it carries the meaning. */
 export const Icon = memo(function Glyph({

@@ -1,8 +1,9 @@
 import { Children } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useLargeText } from '../hooks/useLargeText';
 import { Card } from './Card';
 import { Icon, IconDisc } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const LAYOUT = 'min-h-14 flex-row items-center gap-3 px-4 py-3';

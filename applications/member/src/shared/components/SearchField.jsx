@@ -1,6 +1,7 @@
 import { palette } from '@pharmacy-club/shared/palette';
-import { Pressable, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { Icon, IconButton } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const BOX = 'min-h-12 flex-row items-center gap-2 rounded-xl bg-white pl-3';

@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useLargeText } from '../hooks/useLargeText';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 export function Segments({ options, value, onChange, label, className = '' }) {

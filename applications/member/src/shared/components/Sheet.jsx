@@ -1,7 +1,8 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Icon';
 import { Overlay } from './Overlay';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 export function Sheet({ title, onClose, children }) {

@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 
 /** A switch with a target fit for a thumb, and a tick so that colour is not the only sign. */
 export function Toggle({ label, value, onValueChange, disabled }) {

@@ -18,6 +18,7 @@ export { ListScreen } from './ListScreen';
 export { LoadMore } from './LoadMore';
 export { Notice, OfflineNotice } from './Notice';
 export { Picture } from './Picture';
+export { Pressable } from './Pressable';
 export { QueryView } from './QueryView';
 export { Row, RowGroup } from './Row';
 export { Screen } from './Screen';

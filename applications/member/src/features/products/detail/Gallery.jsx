@@ -1,6 +1,6 @@
-import { Picture } from '@shared/components';
+import { Picture, Pressable } from '@shared/components';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ProductPicture } from '../ProductPicture';
 

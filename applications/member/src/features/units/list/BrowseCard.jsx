@@ -1,5 +1,5 @@
-import { Pressable, View } from 'react-native';
-import { Badge, Button, Card } from '@shared/components';
+import { View } from 'react-native';
+import { Badge, Button, Card, Pressable } from '@shared/components';
 import { OpeningBadge } from '../OpeningBadge';
 import { openInMaps, openUnitPage } from '../unit-links';
 import { UnitSummary } from '../UnitSummary';

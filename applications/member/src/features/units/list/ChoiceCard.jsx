@@ -1,5 +1,5 @@
-import { Pressable, View } from 'react-native';
-import { Card, Icon, Text } from '@shared/components';
+import { View } from 'react-native';
+import { Card, Icon, Pressable, Text } from '@shared/components';
 import { OpeningBadge } from '../OpeningBadge';
 import { openUnitPage } from '../unit-links';
 import { UnitSummary } from '../UnitSummary';

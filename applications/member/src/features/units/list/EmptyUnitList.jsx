@@ -11,7 +11,7 @@ export function EmptyUnitList() {
       <EmptyState
         icon="storefront-outline"
         title="No units yet"
-        message="The club has not listed its pharmacies. Please try again later."
+        message="The club has not listed its units. Please try again later."
         action={{ label: 'Try again', onPress: query.refetch }}
       />
     );

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import { Pressable } from 'react-native';
 import { Icon } from '../Icon';
+import { Pressable } from '../Pressable';
 import { Text } from '../Text';
 import { Field } from './Field';
 

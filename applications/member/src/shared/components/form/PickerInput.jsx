@@ -1,11 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { Keyboard, Platform, Pressable } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { formatCalendarDate, formatTimeOfDay } from '../../utils/format';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
+import { Pressable } from '../Pressable';
 import { Text } from '../Text';
 
 // The picker deals in instants. Noon, and a day on which no clocks change, keep both from shifting.
