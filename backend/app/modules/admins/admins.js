@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { newId } from '#platform/database/ids';
 import { conflict, notFound } from '#platform/errors';
 import { checkCredentials, confirmPassword, hashPassword } from '#platform/passwords';
-import { findAdminBy, insertAdmin, updateAdmin } from './repository.js';
+import { isTokenValid, revokeToken } from '#platform/token-revocation';
+import { findAdminBy, insertAdmin, lockAdmin, saveTokenState, updateAdmin } from './repository.js';
 
 export const generatePassword = () => randomBytes(10).toString('hex');
 
@@ -38,7 +39,14 @@ export async function signInAdmin(club, { email, password }, address) {
 export async function findAdminByToken(club, token) {
   const claims = club.tokens.read('admin', token);
   const admin = claims && (await findAdminBy(club.db.read, 'id', claims.sub));
-  return admin && admin.tokenVersion === claims.version ? admin : null;
+  return admin && isTokenValid(admin, claims) ? admin : null;
+}
+
+export function signOutAdmin(club, { id }, token) {
+  const claims = club.tokens.read('admin', token);
+  return club.db.write(async (tx) =>
+    saveTokenState(tx, id, revokeToken(await lockAdmin(tx, id), claims, club.clock.now())),
+  );
 }
 
 export async function changeOwnPassword(club, admin, { currentPassword, password }, address) {

@@ -1,4 +1,5 @@
 import { totalOfColumn } from '#platform/database/query-helpers';
+import { forUpdate } from '#platform/database/statement';
 
 const activeAdmins = (connection) =>
   connection.selectFrom('admins').selectAll().where('removedAt', 'is', null);
@@ -31,6 +32,12 @@ export const updateAdmin = (tx, email, changes) =>
     .where('removedAt', 'is', null)
     .returningAll()
     .executeTakeFirst();
+
+export const lockAdmin = (tx, id) =>
+  forUpdate(tx, tx.selectFrom('admins').selectAll().where('id', '=', id)).executeTakeFirst();
+
+export const saveTokenState = (tx, id, columns) =>
+  tx.updateTable('admins').set(columns).where('id', '=', id).execute();
 
 export const insertHelpdeskAdjustment = (tx, adjustment) =>
   tx.insertInto('helpdeskAdjustments').values(adjustment).execute();

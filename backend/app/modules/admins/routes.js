@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { forAdmin, forAnyone } from '#platform/http/access';
-import { tokenResponse } from '#platform/http/responses';
+import { bearerToken } from '#platform/http/headers';
+import { noContent, tokenResponse } from '#platform/http/responses';
 import { credentials, passwordChange } from '#shared/schemas/account';
 import { STAFF_ROLES } from '#shared/staff-roles';
-import { changeOwnPassword, signInAdmin } from './admins.js';
+import { changeOwnPassword, signInAdmin, signOutAdmin } from './admins.js';
 
 export function adminAccountRoutes(api, club) {
   const tokenFor = (admin) => ({ token: club.tokens.issue('admin', admin) });
@@ -16,6 +17,20 @@ export function adminAccountRoutes(api, club) {
       response: { 200: tokenResponse },
     }),
     async ({ body, ip }) => tokenFor(await signInAdmin(club, body, ip)),
+  );
+
+  api.post(
+    '/admin/sign-out',
+    forAdmin({
+      roles: STAFF_ROLES,
+      summary: 'End this token',
+      change: { resource: 'sign-ins', action: 'Signed out', madeChange: () => false },
+      response: { 204: noContent },
+    }),
+    async (request, reply) => {
+      await signOutAdmin(club, request.admin, bearerToken(request));
+      return reply.code(204).send();
+    },
   );
 
   api.get(

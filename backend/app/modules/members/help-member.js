@@ -1,7 +1,10 @@
 import { notFound } from '#platform/errors';
 import { toInstant } from '#platform/http/responses';
+import { replaceMemberNumber } from './card-numbers.js';
+import { claimIdentity } from './identity.js';
 import { findMember, lockMember, updateMember } from './repository.js';
 import { issueResetCode } from './reset-password.js';
+import { endSignIns } from './sign-in.js';
 
 function requireMember(member) {
   if (!member) throw notFound('There is no such member, or the account was deleted.');
@@ -16,9 +19,30 @@ export async function issueCodeToMember(club, id) {
   return { code, expiresAt: toInstant(expiresAt) };
 }
 
+export const lockExistingMember = async (tx, id) => requireMember(await lockMember(tx, id));
+
+const changeMember = (club, id, change) =>
+  club.db.write(async (tx) => change(tx, await lockExistingMember(tx, id)));
+
 /** Frees a tax ID for its real owner. The member keeps their account, card and balances. */
 export const releaseTaxId = (club, id) =>
-  club.db.write(async (tx) => {
-    requireMember(await lockMember(tx, id));
-    return updateMember(tx, id, { taxId: null, taxIdKey: null });
+  changeMember(club, id, (tx) => updateMember(tx, id, { taxId: null, taxIdKey: null }));
+
+export const signOutEverywhere = (club, id) =>
+  changeMember(club, id, async (tx, member) =>
+    updateMember(tx, id, await endSignIns(tx, club, member)),
+  );
+
+/** `current` is the number that the caller saw, so that a retry does not replace the new one too. */
+export const replaceCard = (club, id, current) =>
+  changeMember(club, id, (tx, member) =>
+    member.memberNumber === current ? replaceMemberNumber(tx, member) : member,
+  );
+
+/** Neither a device nor a code that went to the old address may open the account afterwards. */
+export const setMemberEmail = (club, id, email) =>
+  changeMember(club, id, async (tx, member) => {
+    if (member.email === email) return member;
+    await claimIdentity(tx, id, { email });
+    return updateMember(tx, id, { email, ...(await endSignIns(tx, club, member)) });
   });

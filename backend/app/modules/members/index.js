@@ -45,6 +45,14 @@ export {
   issueCodeToMember,
   /** `(club, id)` → the member's row, without its tax ID. */
   releaseTaxId,
+  /** `(tx, id)` → the member's row, locked until commit, or throws 404. */
+  lockExistingMember,
+  /** `(club, id, currentNumber)` → the member's row, with a new number unless it already had one. */
+  replaceCard,
+  /** `(club, id, email)` → the member's row. A new address ends every sign-in. */
+  setMemberEmail,
+  /** `(club, id)` → the member's row, once every token and reset code has ended. */
+  signOutEverywhere,
 } from './help-member.js';
 export {
   /** `(text)` → whether it is twelve digits with the right check digit. */

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import nodemailer from 'nodemailer';
+import { readClubSettings } from '#modules/club-settings';
 import { invalidField } from '#platform/errors';
 import { hashPassword, limitGuesses } from '#platform/passwords';
 import { rateLimit } from '#platform/rate-limits/rate-limit';
@@ -35,7 +36,8 @@ async function mailCode(club, email) {
   const member = await findMemberBy(club.db.read, 'email', email);
   if (!member) return;
   const { code } = await issueResetCode(club, member.id);
-  const { name, mailFrom, smtpUrl } = club.settings;
+  const { name } = await readClubSettings(club.db.read);
+  const { mailFrom, smtpUrl } = club.settings;
   await nodemailer.createTransport(smtpUrl).sendMail({
     from: { name, address: mailFrom },
     to: { address: member.email },

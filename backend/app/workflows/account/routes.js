@@ -26,8 +26,8 @@ export function accountRoutes(api, club) {
   api.post(
     '/auth/register',
     forAnyone({
-      summary: 'Join the club',
-      body: input.registration(now),
+      summary: 'Join the club. `taxId` is required while `GET /club` says `taxIdRequired`.',
+      body: input.registration(now, { taxIdRequired: false }),
       response: { 201: signedInResponse },
     }),
     async ({ body, ip }, reply) => {

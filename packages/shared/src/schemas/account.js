@@ -35,13 +35,18 @@ export const taxId = text(40, 'Enter your tax ID.').refine(
 
 const termsVersion = z.int().min(1).optional().describe('The version of the terms that was shown');
 
-export const registration = (now) =>
+const optionalTaxId = z.preprocess(
+  (typed) => (typeof typed === 'string' && typed.trim() === '' ? undefined : typed),
+  taxId.optional(),
+);
+
+export const registration = (now, { taxIdRequired = true } = {}) =>
   z.object({
     name,
     email,
     password: newPassword,
     birthDate: birthDate(now),
-    taxId,
+    taxId: taxIdRequired ? taxId : optionalTaxId,
     acceptTerms: z.literal(true, 'Accept the terms to join.'),
     termsVersion,
   });
