@@ -1,4 +1,4 @@
-import { listTables } from '#platform/database/copy-club';
+import { listTables } from '#platform/database/list-tables';
 
 let tables;
 

@@ -36,7 +36,11 @@ describe.each(ENGINES)('backup and restore (%s)', (engine) => {
     expect(await runCommand(fresh, ['restore', file])).toMatchObject(succeeded);
     expect(await runCommand(fresh, ['audit'])).toMatchObject(succeeded);
     const restored = await serverForTest(fresh);
-    expect(await purchaseIdsOf(restored.as(member.token))).toEqual(expect.arrayContaining(before));
+    const { token } = await restored.anyone.post('/auth/sign-in', {
+      email: member.email,
+      password: member.password,
+    });
+    expect(await purchaseIdsOf(restored.as(token))).toEqual(expect.arrayContaining(before));
   });
 
   test('a restored club equals the original row for row, and is never restored over', async () => {
@@ -44,11 +48,27 @@ describe.each(ENGINES)('backup and restore (%s)', (engine) => {
     await runCommand(sandbox, ['backup', file]);
     const fresh = await sandboxForTest(engine);
     await runCommand(fresh, ['restore', file]);
-    expect(await dumpOf(fresh)).toEqual(await dumpOf(sandbox));
+    const restored = await dumpOf(fresh);
+    const isAdded = ({ name }) => ['restoredAt', 'signingKey'].includes(name);
+    expect({ ...restored, clubValues: restored.clubValues.filter((row) => !isAdded(row)) }).toEqual(
+      await dumpOf(sandbox),
+    );
 
     const again = await runCommand(fresh, ['restore', file]);
     expect(again).toMatchObject({ code: 1, stderr: expect.stringMatching(/already holds a club/) });
     expect((await runCommand(sandbox, ['backup', file])).stderr).toMatch(/already exists/);
+  });
+
+  test('any text survives the round trip', async () => {
+    const { sandbox, server, file } = await runningClub(engine);
+    const description = 'A "tab"\there, \\N, a \\ and\n\\.\n布洛芬 💊';
+    const { id } = await server.addProduct({ description, category: '' });
+    await runCommand(sandbox, ['backup', file]);
+    const fresh = await sandboxForTest(engine);
+    await runCommand(fresh, ['restore', file]);
+    expect((await dumpOf(fresh)).products).toContainEqual(
+      expect.objectContaining({ id, description, category: '' }),
+    );
   });
 
   test('a backup taken after an account is deleted holds nothing of the person', async () => {

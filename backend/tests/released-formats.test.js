@@ -24,12 +24,13 @@ describe.each(readdirSync(RELEASES))('a club saved by version %s', (version) => 
     const t = await startStandIn({ env: sandbox.env });
     onTestFinished(() => t.close());
     t.clock.set(saved.savedAt);
-    const member = t.as(saved.token);
+    // A restore ends every sign-in.
+    expect((await t.as(saved.token).call('GET', '/me')).status).toBe(401);
+    const member = t.as((await t.anyone.post('/auth/sign-in', saved.credentials)).token);
     for (const [address, response] of Object.entries(saved.answers)) {
       expect(await member.get(address), address).toMatchObject(response);
     }
     expect((await fetch(t.url + saved.pictureUrl)).status).toBe(200);
-    expect((await t.anyone.call('POST', '/auth/sign-in', saved.credentials)).status).toBe(200);
 
     const till = t.as(saved.tillKey);
     expect(await till.post('/till/purchases', saved.sale.request)).toMatchObject(saved.sale.answer);

@@ -3,6 +3,7 @@ import pino from 'pino';
 import { ensureTerms } from '#modules/terms';
 import { systemClock } from '#platform/clock';
 import { readValues, saveValue } from '#platform/club-values-repository';
+import { assertTwoDecimals } from '#platform/currency';
 import { openDatabase } from '#platform/database/database';
 import { createEvents } from '#platform/database/events';
 import { migrate } from '#platform/database/migrate';
@@ -29,10 +30,12 @@ async function syncStoredSettings(tx, settings) {
     timeZone:
       settings.timeZone ?? stored.timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,
   };
+  // A club that already has such a currency must still open.
+  if (values.currency !== stored.currency) assertTwoDecimals(values.currency);
   for (const [name, value] of Object.entries(values)) {
     if (value !== stored[name]) await saveValue(tx, name, value);
   }
-  return values;
+  return { ...values, signingKey: stored.signingKey, restoredAt: Number(stored.restoredAt ?? 0) };
 }
 
 /** Opens and migrates the database. The result, a "club", is what every service is handed. */
@@ -44,7 +47,7 @@ export async function openClub(settings, { clock = systemClock, logStream } = {}
   const db = openDatabase(settings);
   try {
     await migrate(db);
-    const { secret, ...agreed } = await db.write(async (tx) => {
+    const { secret, signingKey, ...agreed } = await db.write(async (tx) => {
       await advisoryLock(tx, 'club values');
       await ensureTerms(tx, clock.now());
       return syncStoredSettings(tx, settings);
@@ -52,7 +55,7 @@ export async function openClub(settings, { clock = systemClock, logStream } = {}
     const events = createEvents({ db, databaseUrl: settings.databaseUrl, log });
     return {
       settings: { ...settings, ...agreed },
-      tokens: createTokens(secret, clock),
+      tokens: createTokens({ secret, signingKey }, clock),
       clock,
       db,
       events,

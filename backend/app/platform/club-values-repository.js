@@ -10,3 +10,6 @@ export function saveValue(tx, name, value) {
     .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
     .execute();
 }
+
+export const deleteValue = (tx, name) =>
+  tx.deleteFrom('clubValues').where('name', '=', name).execute();

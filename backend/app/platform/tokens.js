@@ -1,21 +1,23 @@
 import { createHmac, randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
-import { LRUCache } from 'lru-cache';
 
 const HOUR_SECONDS = 3600;
 const LIFETIME_SECONDS = { member: 90 * 24 * HOUR_SECONDS, admin: 12 * HOUR_SECONDS };
 
-export function createTokens(secret, clock) {
-  const sign = createSigner({ key: secret, algorithm: 'HS256' });
-  const verify = createVerifier({ key: secret, algorithms: ['HS256'], ignoreExpiration: true });
-  // Only the signature check is remembered. Whether the sign-in still stands is read every time.
-  const verified = new LRUCache({ max: 20_000 });
+/** A restore replaces `signingKey`, which ends every sign-in and leaves fingerprints as they were. */
+export function createTokens({ secret, signingKey = secret }, clock) {
+  const sign = createSigner({ key: signingKey, algorithm: 'HS256' });
+  // Only the signature check is cached. Whether the sign-in still stands is read every time.
+  const verify = createVerifier({
+    key: signingKey,
+    algorithms: ['HS256'],
+    ignoreExpiration: true,
+    cache: 20_000,
+  });
 
   function claimsOf(token) {
     try {
-      const claims = verify(token);
-      verified.set(token, claims);
-      return claims;
+      return verify(token);
     } catch {
       return null;
     }
@@ -30,7 +32,7 @@ export function createTokens(secret, clock) {
     },
     /** The claims of a token of that role that has not lapsed, or null. */
     read(role, token) {
-      const claims = verified.get(token) ?? claimsOf(token);
+      const claims = claimsOf(token);
       return claims?.role === role && claims.exp * 1000 > clock.now() ? claims : null;
     },
     /** A keyed hash, for storing something that must be recognised but never read back. */

@@ -1,16 +1,24 @@
 import { existsSync } from 'node:fs';
-import { copyClub } from '#platform/database/copy-club';
+import { saveValue } from '#platform/club-values-repository';
+import { copyToSqlite } from '#platform/database/copy-to-sqlite';
+import { openDatabase } from '#platform/database/database';
 import { vacuumInto } from '#platform/database/sqlite-maintenance';
 import { CommandError } from '#platform/errors';
 import { writeFileAtomically } from './atomic-file.js';
 
-/** A backup is a SQLite file, from either engine. It is written afresh, so it holds no free pages. */
-export async function backUp({ db }, file) {
+async function stampBackup(sqliteFile, takenAt) {
+  const copy = openDatabase({ sqliteFile });
+  await copy.write((tx) => saveValue(tx, 'backupTakenAt', takenAt)).finally(copy.close);
+}
+
+/** A backup is a SQLite file, from either engine. It is written afresh, so it holds no old data. */
+export async function backUp({ db, clock }, file) {
   if (existsSync(file))
     throw new CommandError(`${file} already exists. Give the backup a new name.`);
-  await writeFileAtomically(file, (sqliteFile) =>
-    db.engine === 'sqlite'
-      ? vacuumInto(db.read, sqliteFile)
-      : db.snapshot((source) => copyClub(source, { sqliteFile })),
-  );
+  await writeFileAtomically(file, async (sqliteFile) => {
+    const takenAt = new Date(clock.now()).toISOString();
+    if (db.engine === 'sqlite') await vacuumInto(db.read, sqliteFile);
+    else await db.snapshot((source) => copyToSqlite(source, sqliteFile));
+    await stampBackup(sqliteFile, takenAt);
+  });
 }

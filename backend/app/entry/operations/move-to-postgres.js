@@ -1,6 +1,7 @@
 import { saveValue } from '#platform/club-values-repository';
-import { copyClub, listTables } from '#platform/database/copy-club';
+import { copyToPostgres } from '#platform/database/copy-to-postgres';
 import { CLUB_MOVED } from '#platform/database/database';
+import { listTables } from '#platform/database/list-tables';
 import { incrementRevision } from '#platform/database/revisions';
 import { forbidWrites } from '#platform/database/sqlite-maintenance';
 
@@ -14,7 +15,7 @@ async function freeze(tx, now) {
 /** Holds SQLite's write lock throughout, so that no change can fall between the two databases. */
 export async function moveToPostgres({ db, clock }, databaseUrl) {
   await db.write(async (tx) => {
-    await copyClub(tx, { databaseUrl });
+    await copyToPostgres(tx, databaseUrl);
     await freeze(tx, clock.now());
   });
 }

@@ -1,20 +1,26 @@
+import { randomBytes } from 'node:crypto';
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { readValues } from '#platform/club-values-repository';
-import { copyClub } from '#platform/database/copy-club';
+import { listAdmins } from '#modules/admins';
+import { deleteLapsedResetCodes } from '#modules/members';
+import { getTillKeys } from '#modules/till-keys';
+import { systemClock } from '#platform/clock';
+import { deleteValue, readValues, saveValue } from '#platform/club-values-repository';
+import { copyToPostgres } from '#platform/database/copy-to-postgres';
 import { openDatabase, sqliteFileIn } from '#platform/database/database';
 import { migrate } from '#platform/database/migrate';
 import { isIntact } from '#platform/database/sqlite-maintenance';
 import { CommandError } from '#platform/errors';
 import { withScratchFile, writeFileAtomically } from './atomic-file.js';
 
-async function openChecked(sqliteFile, backup) {
+const EVERY_KEY = 1_000_000;
+
+async function openChecked(sqliteFile, backup, checks) {
   let db;
   try {
     db = openDatabase({ sqliteFile });
-    if ((await isIntact(db.read)) && (await readValues(db.read)).secret) return db;
+    if ((await isIntact(db.read, checks)) && (await readValues(db.read)).secret) return db;
   } catch (error) {
     if (!/^SQLITE_(NOTADB|CORRUPT|ERROR)/.test(error.code)) throw error;
   }
@@ -24,29 +30,48 @@ async function openChecked(sqliteFile, backup) {
   );
 }
 
+/** The backup knows nothing of tokens and codes that were ended after it, so all of them end. */
+const endEverySignIn = (db) =>
+  db.write(async (tx) => {
+    await saveValue(tx, 'signingKey', randomBytes(32).toString('base64url'));
+    await deleteLapsedResetCodes(tx, Number.MAX_SAFE_INTEGER);
+    await deleteValue(tx, 'backupTakenAt');
+    await saveValue(tx, 'restoredAt', String(systemClock.now()));
+  });
+
+async function listAccessToReview(db) {
+  const { items: keys } = await getTillKeys({ db }, { limit: EVERY_KEY });
+  return {
+    tillKeys: keys.filter(({ revokedAt }) => !revokedAt),
+    admins: await listAdmins(db.read),
+  };
+}
+
 /** Works on a copy, so that the backup itself is never migrated or otherwise touched. */
-async function withCopyOf(backup, scratch, work) {
+async function restoreThrough(scratch, backup, databaseUrl) {
   await pipeline(createReadStream(backup), createWriteStream(scratch));
-  const db = await openChecked(scratch, backup);
+  const db = await openChecked(scratch, backup, { indexesToo: !databaseUrl });
   try {
     await migrate(db);
-    await work?.(db);
+    const { backupTakenAt } = await readValues(db.read);
+    await endEverySignIn(db);
+    if (databaseUrl) await db.snapshot((source) => copyToPostgres(source, databaseUrl));
+    return { backupTakenAt, ...(await listAccessToReview(db)) };
   } finally {
     await db.close();
   }
 }
 
+/** Returns `{backupTakenAt, tillKeys, admins}`. Version 1.0.0 did not date its backups. */
 export async function restore({ dataDir, databaseUrl }, backup) {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   if (databaseUrl) {
-    return withScratchFile(path.join(dataDir, `restore.${process.pid}.partial`), (scratch) =>
-      withCopyOf(backup, scratch, (db) => copyClub(db.read, { databaseUrl })),
-    );
+    return withScratchFile(dataDir, (scratch) => restoreThrough(scratch, backup, databaseUrl));
   }
   const file = sqliteFileIn(dataDir);
   // A log left by another database would be replayed over the restored one.
   if (existsSync(file) || existsSync(`${file}-wal`)) {
     throw new CommandError(`${dataDir} already holds a club. Set DATA_DIR to an empty folder.`);
   }
-  return writeFileAtomically(file, (scratch) => withCopyOf(backup, scratch));
+  return writeFileAtomically(file, (scratch) => restoreThrough(scratch, backup));
 }

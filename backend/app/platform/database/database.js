@@ -18,20 +18,27 @@ function openEngine({ databaseUrl, dataDir, sqliteFile }) {
  * - `write(work)` runs `work(tx)` in a transaction, and returns once it is on disk. `work` may wait
  *   only on its own queries, and may be run again after a deadlock.
  * - `snapshot(work)` is for reads that must all see one moment, and blocks no writer.
+ * - `longRead(work)` is a snapshot for slow queries, and holds up no other request.
+ * - `dryRun(work)` runs a transaction, returns its result, and stores nothing.
+ * - `onOneServer(name, work)` runs `work()` unless another server is running it.
+ * - `ranOutOfSpace` says that a write has failed for lack of space. Health checks clear it.
  */
 export function openDatabase(location) {
-  const { read, snapshot, transact, close } = openEngine(location);
-  return {
-    engine: read.engine,
-    read,
-    snapshot,
-    close,
+  const { transact, ...engine } = openEngine(location);
+  const db = {
+    ...engine,
+    engine: engine.read.engine,
+    ranOutOfSpace: false,
     async write(work) {
-      const { result, listeners } = await transact(work);
+      const { result, listeners } = await transact(work).catch((error) => {
+        if (isDiskFull(error)) db.ranOutOfSpace = true;
+        throw error;
+      });
       for (const listener of listeners) listener();
       return result;
     },
   };
+  return db;
 }
 
 export const isDiskFull = (error) => /^(SQLITE_FULL|SQLITE_IOERR|53100)/.test(error.code);

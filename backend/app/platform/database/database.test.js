@@ -42,10 +42,17 @@ describe.each(ENGINES)('writing (%s)', (engine) => {
     expect(await readRevision(both[0].read, 'n')).toBe(200);
   });
 
-  test('a snapshot sees one moment while writes go on', async () => {
+  test('a dry run sees its own writes, and stores none', async () => {
     const db = open(await sandboxForTest(engine));
     await migrate(db);
-    const seen = await db.snapshot(async (connection) => {
+    expect(await db.dryRun((tx) => incrementRevision(tx, 'n'))).toBe(1);
+    expect(await readRevision(db.read, 'n')).toBe(0);
+  });
+
+  test.each(['snapshot', 'longRead'])('a %s sees one moment while writes go on', async (kind) => {
+    const db = open(await sandboxForTest(engine));
+    await migrate(db);
+    const seen = await db[kind](async (connection) => {
       const before = await readRevision(connection, 'n');
       await db.write((tx) => incrementRevision(tx, 'n'));
       return [before, await readRevision(connection, 'n')];

@@ -5,6 +5,7 @@ import { CONNECT_TIMEOUT_MS } from './postgres.js';
 
 const CHANNEL = 'club_events';
 const RECONNECT_MS = 1000;
+const PING_MS = 3000;
 const GATHER_MS = 5;
 // PostgreSQL takes 8,000 bytes in a notification, and an event is an id or two.
 const EVENTS_PER_NOTIFICATION = 40;
@@ -44,12 +45,18 @@ function relayThroughPostgres({ db, databaseUrl, log }, emitter) {
   async function listen() {
     client = new pg.Client({
       connectionString: databaseUrl,
+      fallback_application_name: 'pharmacy-club events',
       keepAlive: true,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      query_timeout: CONNECT_TIMEOUT_MS,
     });
     client.on('notification', receive);
     client.on('error', () => {});
+    const { stream } = client.connection;
+    // A connection that has gone silent looks like one with no news, until it is asked something.
+    const ping = setInterval(() => client.query('select 1').catch(() => stream.destroy()), PING_MS);
     client.once('end', () => {
+      clearInterval(ping);
       if (!closed) retry = setTimeout(listen, RECONNECT_MS);
     });
     try {
@@ -57,7 +64,7 @@ function relayThroughPostgres({ db, databaseUrl, log }, emitter) {
       await client.query(`listen ${CHANNEL}`);
       emitter.emit(EVENTS_MISSED);
     } catch {
-      await client.end();
+      stream.destroy();
     }
   }
 

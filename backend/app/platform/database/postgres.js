@@ -1,6 +1,7 @@
 import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
 import pg from 'pg';
 import { Connection } from './connection.js';
+import { NamedClient, watchPool } from './postgres-watchdog.js';
 
 const POOL_SIZE = 16;
 const DEADLOCK = '40P01';
@@ -28,6 +29,7 @@ function markIfLost(error) {
 }
 
 const clientOver = (pgClient) => ({
+  handle: pgClient,
   query: (text, values, name) =>
     pgClient
       .query({ text, values, name })
@@ -37,6 +39,7 @@ const clientOver = (pgClient) => ({
 export function openPostgres(connectionString) {
   const pool = new pg.Pool({
     connectionString,
+    Client: NamedClient,
     types,
     max: POOL_SIZE,
     keepAlive: true,
@@ -44,21 +47,23 @@ export function openPostgres(connectionString) {
   });
   // The query that was using a broken connection reports it, and the pool opens another.
   pool.on('error', () => {});
+  const stopWatching = watchPool(pool, connectionString);
   const connections = new WeakMap();
   pool.on('connect', (pgClient) => {
     pgClient.on('error', () => {});
     connections.set(pgClient, new Connection(engine, clientOver(pgClient)));
   });
 
-  async function inTransaction(begin, work) {
+  async function inTransaction(begin, work, end = 'commit') {
     const pgClient = await pool.connect().catch(markIfLost);
     const tx = connections.get(pgClient);
     let broken;
     try {
       await tx.client.query(begin);
       const result = await work(tx);
-      const { command } = await pgClient.query('commit').catch(markIfLost);
-      if (command !== 'COMMIT') throw new Error('A transaction went on after a query had failed.');
+      const { command } = await pgClient.query(end).catch(markIfLost);
+      if (command !== end.toUpperCase())
+        throw new Error('A transaction went on after a query had failed.');
       return { result, listeners: tx.takeCommitListeners() };
     } catch (error) {
       tx.takeCommitListeners();
@@ -78,11 +83,29 @@ export function openPostgres(connectionString) {
     }
   }
 
+  const snapshot = async (work) =>
+    (await inTransaction('begin isolation level repeatable read read only', work)).result;
+
+  // The lock goes with its connection, so a server that is killed does not keep it.
+  async function onOneServer(name, work) {
+    const pgClient = await pool.connect().catch(markIfLost);
+    const call = (lock) =>
+      clientOver(pgClient).query(`select ${lock}(hashtextextended($1, 0)) as done`, [name]);
+    try {
+      if (!(await call('pg_try_advisory_lock')).rows[0].done) return undefined;
+      return await work().finally(() => call('pg_advisory_unlock'));
+    } finally {
+      pgClient.release(true);
+    }
+  }
+
   return {
     read: new Connection(engine, clientOver(pool)),
-    snapshot: async (work) =>
-      (await inTransaction('begin isolation level repeatable read read only', work)).result,
+    snapshot,
+    longRead: snapshot,
+    dryRun: async (work) => (await inTransaction('begin', work, 'rollback')).result,
+    onOneServer,
     transact,
-    close: () => pool.end(),
+    close: () => pool.end().finally(stopWatching),
   };
 }

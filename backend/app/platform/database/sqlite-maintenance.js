@@ -2,9 +2,11 @@ import { sql } from 'kysely';
 
 export const vacuumInto = (connection, file) => sql`vacuum into ${file}`.execute(connection);
 
-export async function isIntact(connection) {
-  const { rows } = await sql`pragma integrity_check(1)`.execute(connection);
-  return rows[0].integrity_check === 'ok';
+/** Checking the indexes takes most of the time, and is needless where they will be built afresh. */
+export async function isIntact(connection, { indexesToo }) {
+  const check = indexesToo ? sql`pragma integrity_check(1)` : sql`pragma quick_check(1)`;
+  const { rows } = await check.execute(connection);
+  return Object.values(rows[0])[0] === 'ok';
 }
 
 /** Makes every later write to `tables` fail with `message`, in any process. */

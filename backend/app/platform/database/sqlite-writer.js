@@ -4,7 +4,7 @@ const WRITE_LOCK_TIMEOUT_MS = 30_000;
 const FULL_GROUP = 64;
 
 /** Waits for another process's write lock on timers, because SQLite's own wait stops Node whole. */
-async function beginWriting({ handle, busyTimeoutMs }) {
+export async function beginWriting({ handle, busyTimeoutMs }) {
   const giveUpAt = performance.now() + WRITE_LOCK_TIMEOUT_MS;
   for (;;) {
     try {

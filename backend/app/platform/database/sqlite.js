@@ -1,13 +1,11 @@
-import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { Connection } from './connection.js';
+import { connect } from './sqlite-client.js';
 import { createLogSync } from './sqlite-log-sync.js';
-import { createWriter } from './sqlite-writer.js';
+import { connectOnThread } from './sqlite-thread.js';
+import { beginWriting, createWriter } from './sqlite-writer.js';
 
 export const IN_MEMORY = ':memory:';
-
-const BUSY_TIMEOUT_MS = 5000;
 const MAX_IDLE_READERS = 32;
 
 const engine = {
@@ -18,51 +16,6 @@ const engine = {
     createQueryCompiler: () => new SqliteQueryCompiler(),
   },
 };
-
-/** Rows are fetched as arrays and named here, which is quicker than the driver's own objects. */
-function prepare(handle, sql) {
-  const statement = handle.prepare(sql);
-  if (!statement.reader) {
-    return (parameters) => ({ rows: [], changes: statement.run(parameters).changes });
-  }
-  statement.raw();
-  let names = [];
-  let blank;
-  function toRow(values) {
-    // A migration can add to what `select *` gives.
-    if (values.length !== names.length) {
-      names = statement.columns().map(({ name }) => name);
-      blank = Object.fromEntries(names.map((name) => [name, null]));
-    }
-    const row = { ...blank };
-    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
-    return row;
-  }
-  return (parameters) => ({ rows: statement.all(parameters).map(toRow), changes: 0 });
-}
-
-function connect(file) {
-  const handle = new Database(file, { timeout: BUSY_TIMEOUT_MS });
-  // A sale changes a few bytes on each of several pages, and each is logged whole: small pages and
-  // rare checkpoints (every 32 MB) halve what goes to disk. `normal` leaves a commit's sync to
-  // `createLogSync`, which the writer waits for before it resolves. The page cache is small because
-  // a large one makes commits slower, and the system caches the file anyway.
-  handle.exec(`
-    pragma page_size = 2048;
-    pragma journal_mode = wal;
-    pragma wal_autocheckpoint = 16000;
-    pragma synchronous = normal;
-    pragma foreign_keys = on;
-    pragma secure_delete = fast;
-    pragma temp_store = memory;
-    pragma cache_size = -4096;
-    pragma journal_size_limit = 67108864;
-  `);
-  const prepared = new LRUCache({ max: 500, memoMethod: (sql) => prepare(handle, sql) });
-
-  const query = (sql, parameters = []) => (prepared.get(sql) ?? prepared.memo(sql))(parameters);
-  return { handle, query, busyTimeoutMs: BUSY_TIMEOUT_MS };
-}
 
 export function openSqlite(file) {
   const client = connect(file);
@@ -85,22 +38,38 @@ export function openSqlite(file) {
   // A snapshot needs a client to itself. Idle ones are kept, with their prepared statements.
   const idleReaders = [];
 
-  async function snapshot(work) {
+  /** Runs `work` in a transaction that `begin(client)` opens, and that is never committed. */
+  async function withReader(begin, work) {
     const reader = idleReaders.pop() ?? new Connection(engine, connect(file));
-    reader.client.query('begin');
+    const { handle, query } = reader.client;
     try {
+      await begin(reader.client);
       return await work(reader);
     } finally {
-      const { handle, query } = reader.client;
+      reader.takeCommitListeners();
       if (handle.inTransaction) query('rollback');
       if (client.handle.open && idleReaders.length < MAX_IDLE_READERS) idleReaders.push(reader);
       else handle.close();
     }
   }
 
+  async function longRead(work) {
+    const threaded = connectOnThread(file);
+    try {
+      await threaded.query('begin');
+      return await work(new Connection(engine, threaded));
+    } finally {
+      await threaded.close();
+    }
+  }
+
   return {
     read,
-    snapshot,
+    snapshot: (work) => withReader(({ query }) => query('begin'), work),
+    dryRun: (work) => withReader(beginWriting, work),
+    longRead,
+    // One server runs on a SQLite file, so there is no other to keep out.
+    onOneServer: (name, work) => work(),
     transact: writer.transact,
     async close() {
       await writer.idle();

@@ -1,6 +1,7 @@
 import { CommandError } from '#platform/errors';
 import { readSettings } from '#platform/settings';
 import { backUp } from '../../operations/backup.js';
+import { describeRestore } from '../../operations/describe-restore.js';
 import { moveToPostgres } from '../../operations/move-to-postgres.js';
 import { restore } from '../../operations/restore.js';
 import { withExistingClub } from '../with-club.js';
@@ -20,8 +21,7 @@ export function addCopyCommands(program) {
     .description('restore a backup into an empty DATA_DIR, or into an unused DATABASE_URL')
     .argument('<file>')
     .action(async (file) => {
-      await restore(readSettings(process.env), file);
-      console.error('The club is restored.');
+      console.log(describeRestore(file, await restore(readSettings(process.env), file)));
     });
 
   program
