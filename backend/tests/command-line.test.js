@@ -38,8 +38,27 @@ test('every wrong setting is named at once, from the environment or from .env', 
 test('a port that is in use is named', async () => {
   const sandbox = await sandboxForTest();
   const PORT = new URL((await serverForTest(sandbox)).url).port;
-  const { code, stderr } = await runCommand(sandbox, ['serve'], { env: { PORT } });
+  const { code, stderr } = await runCommand(await sandboxForTest(), ['serve'], { env: { PORT } });
   expect([code, stderr]).toEqual([1, `Port ${PORT} is in use. Set PORT to another.\n`]);
+});
+
+test('a second server on one SQLite folder is refused, until the first has gone', async () => {
+  const sandbox = await sandboxForTest();
+  const first = await serverForTest(sandbox);
+  const { code, stderr } = await runCommand(sandbox, ['serve']);
+  expect([code, stderr]).toEqual([1, expect.stringMatching(/^Another server is running on /)]);
+  await first.stop('SIGKILL');
+  expect((await fetch(`${(await serverForTest(sandbox)).url}/health`)).status).toBe(200);
+});
+
+test.each(['JPY', 'KWD'])('a new club refuses %s, and says why', async (CURRENCY) => {
+  const { code, stderr } = await runCommand(await sandboxForTest(), ['serve'], {
+    env: { CURRENCY },
+  });
+  expect([code, stderr]).toEqual([
+    1,
+    expect.stringMatching(/CURRENCY must have two decimal places/),
+  ]);
 });
 
 test('an administrator is added, reset and removed while the server runs', async () => {

@@ -1,10 +1,14 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { sql } from 'kysely';
 import { openDatabase } from '#platform/database/database';
 import { ENGINES } from '#testing/databases';
+import { connectApp } from '#testing/live-app';
 import { runCommand } from '#testing/processes';
 import { keepSelling, purchaseIdsOf, sandboxForTest, serverForTest } from '#testing/scoped';
+import { startProxy } from '#testing/tcp-proxy';
 import { startPostgres } from '../../scripts/postgres.js';
 
 async function shop(sandbox, options) {
@@ -58,6 +62,15 @@ describe.each(ENGINES)('on %s', (engine) => {
   });
 });
 
+test('a connection that sends nothing does not keep the server from stopping', async () => {
+  const server = await serverForTest(await sandboxForTest());
+  const idle = connect(new URL(server.url).port, '127.0.0.1').on('error', () => {});
+  onTestFinished(() => idle.destroy());
+  await once(idle, 'connect');
+  await fetch(`${server.url}/health`);
+  expect(await server.stop()).toBe(0);
+});
+
 test('a full disk refuses the sale, and keeps every earlier one', async () => {
   const sandbox = await sandboxForTest();
   // A limit on file size fails a write as a full disk does, and needs no rights to set.
@@ -75,6 +88,8 @@ test('a full disk refuses the sale, and keeps every earlier one', async () => {
   }
   expect([refused.status, refused.body.error.code]).toEqual([503, 'storage_full']);
   expect((await member.get('/me')).pointsBalance).toBe(acknowledged.length * 10);
+  const health = await fetch(`${server.url}/health`);
+  expect([health.status, (await health.json()).error.code]).toEqual([503, 'storage_full']);
   await server.stop('SIGKILL');
 
   expect((await runCommand(sandbox, ['audit'])).code).toBe(0);
@@ -102,4 +117,50 @@ test('losing PostgreSQL gives 503, and the server recovers by itself', async ({ 
   await expect.poll(health, { timeout: 20_000 }).toBe(200);
   await till.post('/till/purchases', saleOf(member, 'OUTAGE'));
   expect((await member.get('/me')).pointsBalance).toBe(10);
+});
+
+describe.runIf(ENGINES.includes('postgres'))("PostgreSQL's connections", () => {
+  const soon = { timeout: 40_000 };
+
+  test('that go silent give 503, and are replaced, the one for events too', async () => {
+    const sandbox = await sandboxForTest('postgres');
+    const url = new URL(sandbox.env.DATABASE_URL);
+    const proxy = await startProxy(url.port);
+    onTestFinished(proxy.close);
+    const other = await serverForTest(sandbox);
+    const DATABASE_URL = Object.assign(url, { port: proxy.port }).href;
+    const { server, till, member } = await shop(sandbox, { env: { DATABASE_URL } });
+    const selling = keepSelling(till, member);
+    await expect.poll(() => selling.acknowledged.length, soon).toBeGreaterThan(10);
+
+    proxy.silence();
+    const refused = await till.call('POST', '/till/purchases', saleOf(member, 'FAILOVER'));
+    expect([refused.status, refused.body.error.code]).toEqual([503, 'unavailable']);
+    await selling.stop();
+
+    proxy.resume();
+    const sell = async () =>
+      (await till.call('POST', '/till/purchases', saleOf(member, 'FAILOVER'))).status;
+    await expect.poll(sell, soon).toBe(201);
+
+    const listeners = async () => {
+      const db = openDatabase({ databaseUrl: sandbox.env.DATABASE_URL });
+      const query = sql`select from pg_stat_activity where datname = current_database()
+        and application_name = 'pharmacy-club events'`;
+      return (await query.execute(db.read).finally(db.close)).rows.length;
+    };
+    // The other server's, the silent one, and its replacement.
+    await expect.poll(listeners, soon).toBeGreaterThanOrEqual(3);
+    const app = await connectApp(server.url, member.token);
+    onTestFinished(() => app.socket.terminate());
+    await app.next();
+    await other.as(till.key).post('/till/purchases', saleOf(member, 'ELSEWHERE'));
+    expect(await app.next()).toMatchObject({ type: 'changed' });
+  });
+
+  test('are left alone while a slow query runs', async () => {
+    const db = openDatabase({ databaseUrl: (await sandboxForTest('postgres')).env.DATABASE_URL });
+    const slow = sql`select 'done' as state from pg_sleep(5)`.execute(db.read);
+    expect((await slow.finally(db.close)).rows).toEqual([{ state: 'done' }]);
+  });
 });

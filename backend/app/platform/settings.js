@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { z } from 'zod';
 import { toCents } from '#shared/money';
 import { isTimeZone } from '#shared/time-zone';
@@ -20,6 +21,14 @@ const hundredths = (max) => {
         .max(max * 100, problem),
     );
 };
+
+function isProxy(entry) {
+  const [address, range = '1'] = entry.trim().split('/');
+  const isRange = /^\d+$/.test(range) || isIP(range);
+  return (
+    /^(loopback|linklocal|uniquelocal)$/.test(entry.trim()) || Boolean(isIP(address) && isRange)
+  );
+}
 
 const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -50,7 +59,13 @@ const environment = z.object({
     .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
     .optional(),
   MAIL_FROM: z.string().default('no-reply@localhost'),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every(isProxy),
+      "must list the proxy's addresses or ranges, or be loopback",
+    )
+    .optional(),
   METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
   RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
   LOG_LEVEL: z

@@ -7,3 +7,12 @@ test('a time zone is named by its place, because BST would mean Dhaka', () => {
     'CLUB_TIME_ZONE must be a time zone',
   );
 });
+
+test('TRUST_PROXY names addresses, and a count or a yes is refused', () => {
+  for (const TRUST_PROXY of ['loopback', '10.0.0.0/8, ::1', '127.0.0.1']) {
+    expect(readSettings({ TRUST_PROXY }).trustProxy).toBe(TRUST_PROXY);
+  }
+  for (const TRUST_PROXY of ['1', 'true', 'loopback,2']) {
+    expect(() => readSettings({ TRUST_PROXY })).toThrow("TRUST_PROXY must list the proxy's");
+  }
+});

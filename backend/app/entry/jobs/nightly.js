@@ -5,48 +5,48 @@ import { expireAllDue } from '#modules/loyalty';
 import { deleteLapsedResetCodes } from '#modules/members';
 import { deleteFinishedWatches } from '#modules/stock-watches';
 import { readValues, saveValue } from '#platform/club-values-repository';
-import { advisoryLock } from '#platform/database/statement';
 import { deleteOldAttempts } from '#platform/rate-limits/repository';
 
 const NIGHT_HOUR = 3;
 
-/**
- * Runs the job unless some server has already taken tonight's, and returns whether it did. A run
- * that is cut short harms no balance, since whatever is due also expires on a read.
- */
-export async function runNightlyJob(club) {
+/** Every step can be repeated, and the night counts as done only after the last one. */
+async function runSteps(club, night, signal) {
+  if ((await readValues(club.db.read)).lastNight === night) return false;
   const now = club.clock.now();
-  const night = DateTime.fromMillis(now, { zone: club.settings.timeZone })
-    .minus({ hours: NIGHT_HOUR })
-    .toISODate();
-  const taken = await club.db.write(async (tx) => {
-    await advisoryLock(tx, 'nightly job');
-    if ((await readValues(tx)).lastNight === night) return false;
-    await saveValue(tx, 'lastNight', night);
+  await club.db.write(async (tx) => {
     await deleteOldAttempts(tx, now);
     await deleteLapsedResetCodes(tx, now);
     await deleteFinishedWatches(tx, now);
-    return true;
   });
-  if (taken) {
-    await expireAllDue(club);
-    await deleteEndedMessages(club);
-    club.log.info({ night }, 'The nightly job is done');
-  }
-  return taken;
+  await expireAllDue(club, signal);
+  await deleteEndedMessages(club, signal);
+  if (signal?.aborted) return false;
+  await club.db.write((tx) => saveValue(tx, 'lastNight', night));
+  club.log.info({ night }, 'The nightly job is done');
+  return true;
 }
 
-/** Looks every hour, so that a night when no server was up is made up for. */
+/** Runs the job unless tonight's is done or running elsewhere, and returns whether it finished it. */
+export async function runNightlyJob(club, signal) {
+  const night = DateTime.fromMillis(club.clock.now(), { zone: club.settings.timeZone })
+    .minus({ hours: NIGHT_HOUR })
+    .toISODate();
+  return Boolean(await club.db.onOneServer('nightly job', () => runSteps(club, night, signal)));
+}
+
+/** Looks at the start and every hour, so that a night that was missed or cut short is made up for. */
 export function scheduleNightlyJob(club) {
+  const stopping = new AbortController();
   let running;
   const run = () =>
-    (running = runNightlyJob(club).catch((err) =>
+    (running = runNightlyJob(club, stopping.signal).catch((err) =>
       club.log.error({ err }, 'The nightly job failed'),
     ));
   const cron = new Cron('0 * * * *', { timezone: club.settings.timeZone, protect: true }, run);
   cron.trigger();
   return async function stop() {
     cron.stop();
+    stopping.abort();
     await running;
   };
 }

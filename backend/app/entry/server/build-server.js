@@ -1,11 +1,10 @@
 import Fastify, { LogController } from 'fastify';
-import { CLUB_MOVED } from '#platform/database/database';
-import { readRevision } from '#platform/database/revisions';
 import { sendError } from '#platform/http/error-handler';
 import { readBodiesAsJson, validateWithZod } from '#platform/http/read-request';
 import { UpgradeOnlyToLive } from '#workflows/live-updates';
 import { startBackgroundTasks } from '../jobs/background-tasks.js';
 import { API_PREFIX, serveApi } from './api.js';
+import { checkHealth } from './health.js';
 import { serveMetrics } from './metrics.js';
 import { serveWebBuilds, WEB_BUILDS } from './web-builds.js';
 
@@ -33,10 +32,7 @@ export async function buildServer(club, { webBuilds = WEB_BUILDS, prepare } = {}
 
   await prepare?.(server);
   serveMetrics(server, club);
-  server.get('/health', async () => {
-    if (await readRevision(club.db.read, CLUB_MOVED)) throw new Error(CLUB_MOVED);
-    return { status: 'ok' };
-  });
+  server.get('/health', () => checkHealth(club));
   await server.register(serveApi, { prefix: API_PREFIX, club });
   await serveWebBuilds(server, webBuilds);
   await club.events.listen();

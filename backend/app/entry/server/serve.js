@@ -1,7 +1,13 @@
 import { once } from 'node:events';
+import path from 'node:path';
 import { CommandError } from '#platform/errors';
+import { tryLockFile } from '#platform/file-lock';
 import { scheduleNightlyJob } from '../jobs/nightly.js';
+import { removeAbandonedScratchFiles } from '../operations/atomic-file.js';
 import { buildServer } from './build-server.js';
+
+const GRACE_MS = 10_000;
+const EXIT_DEADLINE_MS = 18_000;
 
 function explainListenError(error, { host, port }) {
   if (error.code === 'EADDRINUSE')
@@ -10,26 +16,53 @@ function explainListenError(error, { host, port }) {
   return error;
 }
 
-/** A connection that is kept alive after its last response would hold the server up for a minute. */
+/** Two servers on one SQLite file would not hear of each other's changes. */
+async function claimDataDir({ dataDir }) {
+  const unlock = tryLockFile(path.join(dataDir, 'serve.lock'));
+  if (!unlock) {
+    throw new CommandError(
+      `Another server is running on ${dataDir}. Stop it first, or move to PostgreSQL to run several.`,
+    );
+  }
+  await removeAbandonedScratchFiles(dataDir);
+  return unlock;
+}
+
+/** Gives requests under way some time, and then cuts off callers that are slow or silent. */
 async function finishAndClose(server) {
   const sweeper = setInterval(() => server.server.closeIdleConnections(), 50);
-  await server.close().finally(() => clearInterval(sweeper));
+  const cutOff = setTimeout(() => server.server.closeAllConnections(), GRACE_MS);
+  await server.close().finally(() => {
+    clearInterval(sweeper);
+    clearTimeout(cutOff);
+  });
+}
+
+/** Whatever still runs by then is lost as in a crash, which loses nothing acknowledged. */
+function exitAtDeadline(log) {
+  setTimeout(() => {
+    log.error('Stopping took too long, so work under way was cut short');
+    process.exit(1);
+  }, EXIT_DEADLINE_MS).unref();
 }
 
 /** Serves until SIGINT or SIGTERM, then finishes the requests that are under way. */
 export async function serveUntilStopped(club, onListening) {
   const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  stopped.then(() => exitAtDeadline(club.log));
+  const unlock = club.db.engine === 'sqlite' ? await claimDataDir(club.settings) : null;
   const server = await buildServer(club);
+  let stopNightlyJob;
   try {
     const { host, port } = club.settings;
     const url = await server.listen({ host, port }).catch((error) => {
       throw explainListenError(error, club.settings);
     });
-    const stopNightlyJob = scheduleNightlyJob(club);
+    stopNightlyJob = scheduleNightlyJob(club);
     onListening(url);
     await stopped;
-    await stopNightlyJob();
   } finally {
-    await finishAndClose(server);
+    await Promise.all([stopNightlyJob?.(), finishAndClose(server)]);
+    unlock?.();
   }
 }

@@ -22,7 +22,10 @@ export const acknowledgeCampaignMessage = (club, member, campaignId) =>
 export const deleteInboxOf = (tx, memberId) => deleteMessages(tx, memberId);
 
 /** In short transactions, so that tills are not kept waiting. */
-export async function deleteEndedMessages(club) {
+export async function deleteEndedMessages(club, signal) {
   const now = club.clock.now();
-  while (await club.db.write((tx) => deleteMessagesOfEnded(tx, now, DELETED_AT_ONCE)));
+  while (
+    !signal?.aborted &&
+    (await club.db.write((tx) => deleteMessagesOfEnded(tx, now, DELETED_AT_ONCE)))
+  );
 }
