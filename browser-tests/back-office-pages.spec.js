@@ -3,7 +3,18 @@ import { expect, expectAccessible, screenshot } from './support/fixtures.js';
 import { test } from './support/office.js';
 
 const WITH_RECORDS = ['members', 'campaigns', 'voucher-types', 'partners', 'units', 'products'];
-const OTHERS = ['', 'stock', 'import', 'till-keys', 'terms', 'changes', 'account', 'till'];
+const OTHERS = [
+  '',
+  'stock',
+  'import',
+  'till-keys',
+  'terms',
+  'changes',
+  'account',
+  'till',
+  'settings',
+  'staff',
+];
 
 test.use({ clubOptions: { demo: true } });
 

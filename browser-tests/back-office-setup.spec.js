@@ -56,6 +56,7 @@ test('an empty club is set up through the pages alone, and a member sees it all 
   await office.goTo('Stock');
   await office.pick('Unit', 'Quay');
   await page.getByLabel('Level of Sunscreen').selectOption('In stock');
+  await page.getByRole('button', { name: 'Save level' }).click();
   await office.announced('Stock saved');
 
   await office.goTo('Voucher types');

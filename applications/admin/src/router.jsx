@@ -9,6 +9,8 @@ import { CrashPage, NoSuchPage } from './pages/ErrorPages.jsx';
 import { OverviewPage } from './pages/OverviewPage.jsx';
 import { EditRecordPage, NewRecordPage } from './pages/RecordPage.jsx';
 import { ResourcePage } from './pages/ResourcePage.jsx';
+import { SettingsPage } from './pages/SettingsPage.jsx';
+import { StaffPage } from './pages/StaffPage.jsx';
 import { StockPage } from './pages/StockPage.jsx';
 import { TermsPage } from './pages/TermsPage.jsx';
 import { TillPage } from './pages/till/TillPage.jsx';
@@ -34,6 +36,8 @@ const pages = [
   { path: 'import', Component: ImportPage },
   { path: 'till-keys', Component: TillKeysPage },
   { path: 'terms', Component: TermsPage },
+  { path: 'settings', Component: SettingsPage },
+  { path: 'staff', Component: StaffPage },
   { path: 'changes', Component: ChangesPage },
   { path: 'account', Component: AccountPage },
   { path: 'till', Component: TillPage },

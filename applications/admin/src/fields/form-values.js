@@ -1,6 +1,7 @@
 /*
  * A field is `{name, label, type, optional?, hint?, width?}`, and its type is
  * `{Input, toForm?(value, club), toApi?(typed, club), show?(value, club)}`.
+ * `dependsOn` names the other fields that give a field its meaning.
  * A field's own `toForm(record)` or `show(record, club)` is for what needs more than its value.
  */
 
@@ -38,10 +39,33 @@ export function readForm(fields, typed, { club, schema }) {
   return { values, errors };
 }
 
+const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
 /** Only these are sent, so that a save never undoes what someone else changed in another field. */
-export const changedFields = (fields, values, { typed, defaultValues }) =>
+export const changedFields = (fields, typed, untouched) =>
+  fields.filter(({ name }) => !same(typed[name], untouched[name]));
+
+/** What the changed fields held when the form was filled, which the server checks that they still do. */
+export const expectedValues = (changed, record) =>
   Object.fromEntries(
-    fields
-      .filter(({ name }) => JSON.stringify(typed[name]) !== JSON.stringify(defaultValues[name]))
-      .map(({ name }) => [name, values[name]]),
+    changed
+      .flatMap(({ name, dependsOn = [] }) => [name, ...dependsOn])
+      .map((name) => [name, record[name]]),
+  );
+
+const isRowOfInputs = (value) => Array.isArray(value) && typeof value[0] === 'string';
+
+function keepTypedValue(typed, from, to) {
+  if (same(typed, from)) return to;
+  // Each day of a week is its own input.
+  if ([typed, from, to].every((value) => isRowOfInputs(value) && value.length === typed.length)) {
+    return typed.map((part, index) => keepTypedValue(part, from[index], to[index]));
+  }
+  return typed;
+}
+
+/** The form values `to`, except where what is `typed` differs from the values `from`. */
+export const keepTyped = (typed, from, to) =>
+  Object.fromEntries(
+    Object.keys(to).map((name) => [name, keepTypedValue(typed[name], from[name], to[name])]),
   );

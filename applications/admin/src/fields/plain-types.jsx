@@ -44,14 +44,30 @@ export const wholeNumber = numberLike(/^\d+$/, 'Enter a whole number, in digits 
 
 export const decimal = numberLike(/^-?\d+([.,]\d+)?$/, 'Enter a number such as -2.59.');
 
+/** Drops the club's own currency sign or code. Another currency's stays, and is then refused. */
+export function withoutCurrency(typed, { currency }) {
+  const signs = ['code', 'symbol', 'narrowSymbol'].map(
+    (currencyDisplay) =>
+      new Intl.NumberFormat(undefined, { style: 'currency', currency, currencyDisplay })
+        .formatToParts(0)
+        .find(({ type }) => type === 'currency').value,
+  );
+  const sign = signs.find((candidate) => typed.includes(candidate));
+  return (sign && /\d/.test(typed) ? typed.replace(sign, '') : typed).trim();
+}
+
+const moneyProblem = (typed, club) =>
+  /^\d*[.,]\d{3,}$/.test(withoutCurrency(typed, club))
+    ? 'Enter an amount with at most two decimal places, and no thousands separator.'
+    : `Enter an amount in ${club.currency}, such as 3.60.`;
+
 export const money = {
   Input: control({ inputMode: 'decimal' }),
   numeric: true,
   show: formatMoney,
-  toApi(typed) {
-    const cents = typedToCents(typed || '0');
-    if (cents === null)
-      throw new FieldParseError('Enter an amount with at most two decimal places.');
+  toApi(typed, club) {
+    const cents = typedToCents(withoutCurrency(typed, club) || '0');
+    if (cents === null) throw new FieldParseError(moneyProblem(typed, club));
     return toDecimal(cents);
   },
 };

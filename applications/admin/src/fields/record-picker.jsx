@@ -21,6 +21,10 @@ const theme = (base) => ({
   },
 });
 
+const STYLES = {
+  option: (base, { isDisabled }) => (isDisabled ? { ...base, color: palette.muted } : base),
+};
+
 export const UNITS = {
   path: '/admin/units',
   placeholder: 'Search the units',
@@ -33,6 +37,10 @@ export const PRODUCTS = {
   labelOf: ({ name, requiresPrescription }) =>
     requiresPrescription ? `${name} (prescription)` : name,
 };
+
+const MORE = { id: 'more', label: 'There are more. Type to narrow the list.' };
+
+const optionsOf = ({ items, nextCursor }) => (nextCursor ? [MORE, ...items] : items);
 
 /** Picks active records out of thousands, by searching on the server. Its value is whole records. */
 export function RecordPicker({ source, id, field, ...select }) {
@@ -49,14 +57,16 @@ export function RecordPicker({ source, id, field, ...select }) {
     <Select
       inputId={id}
       theme={theme}
+      styles={STYLES}
       placeholder={source.placeholder}
       isClearable={field?.optional}
       // Enter must never pick from the response to an earlier search.
-      options={current ? found.data?.items : []}
+      options={current && found.data ? optionsOf(found.data) : []}
+      isOptionDisabled={(option) => option === MORE}
       isLoading={open && !current}
       filterOption={null}
       getOptionValue={(record) => record.id}
-      getOptionLabel={source.labelOf}
+      getOptionLabel={(option) => (option === MORE ? MORE.label : source.labelOf(option))}
       noOptionsMessage={() => found.error?.message ?? 'Nothing matches.'}
       onInputChange={(typed) => setText(typed)}
       onMenuOpen={() => setOpen(true)}

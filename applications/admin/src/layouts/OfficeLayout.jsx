@@ -7,7 +7,7 @@ import { ToastHost } from '../components/ToastHost.jsx';
 import { ClubMark } from '../components/ClubMark.jsx';
 import { useAdmin } from '../hooks/useAdmin.js';
 import { useClub } from '../hooks/useClub.js';
-import { endSession } from '../services/session.js';
+import { signOut } from '../services/api.js';
 import { RoleGate } from './RoleGate.jsx';
 import { SideMenu } from './SideMenu.jsx';
 
@@ -38,7 +38,7 @@ export function OfficeLayout() {
           <span className="visually-hidden">Your account</span>
           <span className="d-none d-md-inline ms-2">{admin?.email}</span>
         </Link>
-        <Button variant="outline-primary" size="sm" className="text-nowrap" onClick={endSession}>
+        <Button variant="outline-primary" size="sm" className="text-nowrap" onClick={signOut}>
           Sign out
         </Button>
       </header>

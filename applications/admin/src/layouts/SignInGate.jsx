@@ -8,9 +8,10 @@ import { OfficeLayout } from './OfficeLayout.jsx';
 
 export function SignInGate() {
   const { token, expired } = useSession();
-  const clubQuery = useQuery({ ...getQueryOptions('/club'), staleTime: 'static' });
+  const clubQuery = useQuery({ ...getQueryOptions('/club'), staleTime: Infinity });
+  // Every save reads the club again. If that fails, the page says so for its own calls.
   return (
-    <QueryView query={clubQuery}>
+    <QueryView query={clubQuery.data ? { data: clubQuery.data } : clubQuery}>
       {(club) => (
         <ClubContext value={club}>
           {token ? <OfficeLayout /> : <SignInPage />}

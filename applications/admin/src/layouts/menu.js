@@ -6,11 +6,13 @@ import {
   faFileImport,
   faFileLines,
   faGaugeHigh,
+  faGear,
   faHandshake,
   faKey,
   faPills,
   faStore,
   faTicket,
+  faUserShield,
   faUsers,
 } from '@fortawesome/free-solid-svg-icons';
 
@@ -33,6 +35,8 @@ export const MENU = [
     { to: '/import', label: 'Import', icon: faFileImport, roles: ['owner', 'marketing'] },
   ],
   [
+    { to: '/settings', label: 'Settings', icon: faGear, roles: ['owner'] },
+    { to: '/staff', label: 'Staff', icon: faUserShield, roles: ['owner'] },
     { to: '/till-keys', label: 'Till keys', icon: faKey, roles: ['owner'] },
     { to: '/terms', label: 'Terms', icon: faFileLines, roles: ['owner'] },
     { to: '/changes', label: 'Changes', icon: faClockRotateLeft, roles: ['owner'] },

@@ -1,41 +1,58 @@
+import { useQuery } from '@tanstack/react-query';
+import { Form } from 'react-bootstrap';
 import { Link } from 'react-router';
 import { Page } from '../components/Page.jsx';
 import { Pill } from '../components/Pill.jsx';
 import { RecordList } from '../components/RecordList.jsx';
-import { instant } from '../fields/plain-types.jsx';
+import { describeValue } from '../fields/describe-value.js';
+import { instant, Options } from '../fields/plain-types.jsx';
+import { useListState } from '../hooks/useListState.js';
 import { RESOURCES } from '../resources/index.js';
+import { SETTINGS_FIELDS } from '../resources/settings-fields.js';
+import { ROLE_FIELD } from '../resources/staff-fields.js';
+import { getQueryOptions } from '../services/api.js';
 
-const LINKS = {
-  ...Object.fromEntries(RESOURCES.map(({ path, noun }) => [path, { path, noun }])),
-  members: { path: 'members', noun: 'member' },
-  stock: { path: 'units', noun: 'unit' },
+/** By the `resource` of an entry. `page` is where its record opens. */
+const KINDS = {
+  members: { title: 'Members', page: 'members' },
+  ...Object.fromEntries(
+    RESOURCES.map(({ path, title, fields }) => [path, { title, fields, page: path }]),
+  ),
+  stock: { title: 'Stock', page: 'units' },
+  imports: { title: 'Imports' },
+  images: { title: 'Pictures' },
+  programme: { title: 'Programme' },
+  settings: { title: 'Settings', fields: SETTINGS_FIELDS },
+  staff: { title: 'Staff', fields: [ROLE_FIELD] },
+  'till-keys': { title: 'Till keys' },
+  terms: { title: 'Terms' },
 };
 
-function recordOf({ resource, recordId, label }) {
-  const link = recordId && LINKS[resource];
-  return link ? (
-    <Link to={`/${link.path}/${recordId}`}>{label ?? `Open the ${link.noun}`}</Link>
-  ) : (
-    label
-  );
+function recordOf({ resource, recordId, label, names }) {
+  const name = label ?? names[recordId];
+  if (resource === 'members' && !name) return 'A deleted member';
+  const page = recordId && KINDS[resource]?.page;
+  return page ? <Link to={`/${page}/${recordId}`}>{name}</Link> : name;
 }
 
-function inWords(value, field, club) {
-  if (value == null || value.length === 0) return 'none';
-  if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  // A field that shows itself does so from the whole record, of which only a part was kept.
-  return (!field?.show && field?.type.show?.(value, club)) || [value].flat().join(', ');
-}
+/** `pointsPerUnit` gives "Points per unit". */
+const spelledOut = (name) =>
+  name[0].toUpperCase() + name.slice(1).replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
 
-function detailsOf({ resource, details, confirmed }, club) {
+function detailsOf({ resource, details, before, names, confirmed }, club) {
   if (!confirmed) return <Pill tone="amber">Outcome unknown</Pill>;
-  const fields = RESOURCES.find(({ path }) => path === resource)?.fields ?? [];
   const lines = Object.entries(details).map(([name, value]) => {
-    const field = fields.find((candidate) => candidate.name === name);
+    const field = KINDS[resource]?.fields?.find((candidate) => candidate.name === name);
     return (
       <div key={name} className="small text-break">
-        <span className="text-body-secondary">{field?.label ?? name}:</span>{' '}
-        {inWords(value, field, club)}
+        <span className="text-body-secondary">{field?.label ?? spelledOut(name)}:</span>{' '}
+        {describeValue(value, field, club, names)}
+        {before && (
+          <span className="text-body-secondary">
+            {' '}
+            (was {describeValue(before[name], field, club, names)})
+          </span>
+        )}
       </div>
     );
   });
@@ -56,14 +73,37 @@ const FIELDS = [
   { label: 'Details', show: detailsOf },
 ];
 
+function Filter({ name, label, all, options }) {
+  const [list, changeList] = useListState();
+  return (
+    <Form.Select
+      aria-label={label}
+      className="mw-100 w-auto"
+      value={list[name] ?? ''}
+      onChange={({ target }) => changeList({ [name]: target.value || undefined })}
+    >
+      <Options labels={{ '': all, ...Object.fromEntries(options) }} />
+    </Form.Select>
+  );
+}
+
 export function ChangesPage() {
+  const [{ resource, adminId }] = useListState();
+  const staff = useQuery(getQueryOptions('/admin/staff')).data?.items ?? [];
+  const kinds = Object.entries(KINDS).map(([name, { title }]) => [name, title]);
+  const people = staff.map(({ id, email }) => [id, email]);
   return (
     <Page title="Changes" about="Everything that administrators have changed, newest first.">
+      <div className="d-flex mb-3 flex-wrap gap-2">
+        <Filter name="resource" label="Kind of change" all="Every kind" options={kinds} />
+        <Filter name="adminId" label="Changed by" all="Everyone" options={people} />
+      </div>
       <RecordList
         label="Changes"
         path="/admin/changes"
+        params={{ resource, adminId }}
         fields={FIELDS}
-        empty="Nothing has been changed yet."
+        empty={resource || adminId ? 'No change matches.' : 'Nothing has been changed yet.'}
       />
     </Page>
   );

@@ -5,6 +5,8 @@ import { QueryView } from '../components/QueryView.jsx';
 import { Page, Panel } from '../components/Page.jsx';
 import { ConfirmButton } from '../components/Dialog.jsx';
 import { useApiMutation } from '../hooks/useApiMutation.js';
+import { useRecordCreate } from '../hooks/useRecordCreate.js';
+import { useRecordSave } from '../hooks/useRecordSave.js';
 import { statusOf, activationLabels } from '../resources/status.jsx';
 import { callApi, getQueryOptions } from '../services/api.js';
 
@@ -18,12 +20,9 @@ function ResourceForm({ resource: { fields, schema }, ...form }) {
 
 export function NewRecordPage({ resource }) {
   const navigate = useNavigate();
-  const create = useApiMutation(
-    (values) => callApi('POST', `/admin/${resource.path}`, values),
-    'Saved',
-  );
+  const create = useRecordCreate(`/admin/${resource.path}`);
   async function save(values) {
-    const { id } = await create.mutateAsync(values);
+    const { id } = await create(values);
     await navigate(`../${id}`, { replace: true });
   }
   return (
@@ -58,8 +57,7 @@ export function EditRecordPage({ resource }) {
   const path = `/admin/${resource.path}/${encodeURIComponent(useParams().id)}`;
   // Never from the cache: a form starts from the first record that it is given.
   const query = useQuery({ ...getQueryOptions(path), gcTime: 0 });
-  const edit = useApiMutation((changes) => callApi('PATCH', path, changes), 'Saved');
-  const save = (values, changes) => edit.mutateAsync(changes);
+  const save = useRecordSave(path);
 
   return (
     <div className="form-width" key={path}>

@@ -38,8 +38,7 @@ export function SignInPage() {
         </div>
         <SignInForm />
         <p className="form-text mb-0 mt-4">
-          No account, or a forgotten password? Whoever runs the club's server can give you a new
-          one.
+          No account, or a forgotten password? An owner can give you a new one.
         </p>
       </Card>
     </main>

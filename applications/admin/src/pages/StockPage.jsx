@@ -1,4 +1,5 @@
-import { Form } from 'react-bootstrap';
+import { useState } from 'react';
+import { Button, Form } from 'react-bootstrap';
 import { Page } from '../components/Page.jsx';
 import { RecordList } from '../components/RecordList.jsx';
 import { UnitFilter } from '../components/UnitFilter.jsx';
@@ -11,26 +12,41 @@ import { ImportLink } from './ImportPage.jsx';
 const LEVELS = { in_stock: 'In stock', low: 'Low', out: 'Out' };
 const TONES = { in_stock: 'green', low: 'amber', out: 'red', unknown: 'grey' };
 
+/** A choice is saved by its button, one at a time, so that two cannot land out of order. */
 function LevelSelect({ line: { unitId, sku, name, level } }) {
+  const [chosen, setChosen] = useState(null);
   const set = useApiMutation(
-    (chosen) => callApi('PUT', '/admin/stock', { unitId, items: [{ sku, level: chosen }] }),
+    () => callApi('PUT', '/admin/stock', { unitId, items: [{ sku, level: chosen }] }),
     'Stock saved',
   );
-  const shown = set.isPending ? set.variables : level;
+  const shown = chosen ?? level;
+  const save = () => set.mutate(undefined, { onSuccess: () => setChosen(null) });
   return (
     <>
-      <Form.Select
-        size="sm"
-        aria-label={`Level of ${name}`}
-        className={`w-auto tone-${TONES[shown]}`}
-        value={shown}
-        onChange={({ target }) => set.mutate(target.value)}
-      >
-        <option value="unknown" disabled>
-          Unknown
-        </option>
-        <Options labels={LEVELS} />
-      </Form.Select>
+      <div className="d-flex gap-2">
+        <Form.Select
+          size="sm"
+          aria-label={`Level of ${name}`}
+          className={`w-auto tone-${TONES[shown]}`}
+          value={shown}
+          disabled={set.isPending}
+          onChange={({ target }) => setChosen(target.value)}
+        >
+          <option value="unknown" disabled>
+            Unknown
+          </option>
+          <Options labels={LEVELS} />
+        </Form.Select>
+        <Button
+          size="sm"
+          className={chosen ? '' : 'invisible'}
+          aria-label={`Save level of ${name}`}
+          disabled={set.isPending}
+          onClick={save}
+        >
+          Save
+        </Button>
+      </div>
       {set.error && (
         <div role="alert" className="invalid-feedback d-block">
           Not saved. {set.error.message}
@@ -52,7 +68,7 @@ export function StockPage() {
   return (
     <Page
       title="Stock"
-      about="Tills and files report stock. A level that you choose here is saved at once."
+      about="Tills and files report stock. To correct a level, choose it and press Save."
       actions={<ImportLink kind="stock" />}
     >
       <UnitFilter label="Unit" />

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { expireSession, useSession } from './session.js';
+import { endSession, expireSession, useSession } from './session.js';
 
 const http = axios.create({ baseURL: '/api/v1', timeout: 30_000 });
 
@@ -36,5 +36,21 @@ export async function upload(path, file, { megabytes, params }) {
   if (file.size > megabytes * 1024 * 1024) {
     throw new Error(`${file.name} is too large. A file may have up to ${megabytes} MB.`);
   }
-  return callApi('POST', path, file, { ...LONG_TIMEOUT, params });
+  return callApi('POST', path, file, {
+    ...LONG_TIMEOUT,
+    params: { ...params, fileName: file.name },
+  });
+}
+
+/** This tab signs out whether or not the server can be told. */
+export function signOut() {
+  callApi('POST', '/admin/sign-out').catch(() => {});
+  endSession();
+}
+
+/** Hands the browser a file to save. */
+export function saveFile(blob, name) {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
 }

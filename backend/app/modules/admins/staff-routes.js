@@ -41,6 +41,17 @@ export function staffRoutes(api, club) {
     () => getStaff(club),
   );
 
+  api.get(
+    '/admin/staff/:id',
+    forAdmin({
+      roles: ['owner'],
+      summary: 'One administrator',
+      params: idParams,
+      response: { 200: staffResponse },
+    }),
+    ({ params }) => getStaffMember(club, params.id),
+  );
+
   api.post(
     '/admin/staff',
     forAdmin({
