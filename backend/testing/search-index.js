@@ -1,7 +1,10 @@
 import { toColumns } from '#backend/modules/catalogue/repository';
 import { ProductIndex } from '#backend/modules/search/index/product-index';
-import { matchProducts } from '#backend/modules/search/match';
-import { selectPage } from '#backend/modules/search/select-page';
+import { matchProducts } from '#backend/modules/search/matching/match';
+import { byPopularity, selectPage } from '#backend/modules/search/select-page';
+import { STARTING_ENTRIES, WordList } from '#backend/modules/search/word-list/word-list';
+
+const wordList = new WordList(STARTING_ENTRIES);
 
 /** A stored product from a name, or from some of its fields. */
 export const toRow = (product, number) =>
@@ -26,10 +29,22 @@ export function indexOf(products) {
   return index;
 }
 
-/** Searches without a database or a server, for tests of the rules. */
+/** A member's page without a database or a server: `{slots, next, match, notes}`. */
+export function searchPage(index, query, options) {
+  const { match, notes, ...matches } = matchProducts({ index, wordList }, query);
+  const page = selectPage(index, matches, {
+    compare: byPopularity(index, { isBrowsing: query === '' }),
+    accepts: () => true,
+    isLater: (slot) => index.needsPrescription[slot],
+    isHeld: () => false,
+    limit: 100,
+    ...options,
+  });
+  return { ...page, match, notes };
+}
+
+/** For tests of the rules. */
 export function search(index, query) {
-  const matches = matchProducts(index, query);
-  const { slots } = selectPage(index, matches, { isHeld: () => false, limit: 100 });
-  const names = slots.map((slot) => JSON.parse(`{${index.products[slot].identityJson}}`).name);
-  return { names, match: matches.match, ...matches.guesses };
+  const { slots, match, notes } = searchPage(index, query);
+  return { names: slots.map((slot) => index.products[slot].response.name), match, ...notes };
 }

@@ -1,9 +1,10 @@
-import { searchIndexOf } from '#modules/search';
+import { emptySearchesOf, searchIndexOf } from '#modules/search';
 import { shelfCacheOf } from '#modules/stock';
 import { liveChannelOf } from '#workflows/live-updates';
 import { repeatTask } from './repeat-task.js';
 
 const CACHE_REFRESH_MS = 200;
+const EMPTY_SEARCHES_MS = 5000;
 const HEARTBEAT_MS = 25_000;
 
 /** Starts what a server repeats while it runs. Returns a function that stops it all. */
@@ -13,6 +14,7 @@ export async function startBackgroundTasks(club) {
   await searchIndex.refresh();
   const stops = [
     ['search index', CACHE_REFRESH_MS, searchIndex.refresh],
+    ['empty searches', EMPTY_SEARCHES_MS, emptySearchesOf(club).flush],
     ['stock cache', CACHE_REFRESH_MS, shelfCacheOf(club).warm],
     ['live heartbeat', HEARTBEAT_MS, () => liveChannelOf(club).heartbeat()],
   ].map(([name, intervalMs, task]) => repeatTask(task, { name, intervalMs, log: club.log }));

@@ -7,8 +7,6 @@ export {
   listProducts,
 } from './list-products.js';
 export {
-  /** `(row, strength)` → the fields by which a product is found. */
-  presentIdentity,
   /** `(row)` → the price, the pictures and whether a prescription is needed. */
   presentOffer,
   /** `(row)` → the product, as `productResponse`. */

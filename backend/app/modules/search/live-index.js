@@ -1,8 +1,13 @@
 import { setImmediate as yieldToEventLoop, setTimeout } from 'node:timers/promises';
 import { CATALOGUE_REVISION, listChangedProducts } from '#modules/catalogue';
 import { readRevision } from '#platform/database/revisions';
+import { cachedByRevision } from '#platform/database/revision-cache';
 import { perClub } from '#platform/per-club';
 import { ProductIndex } from './index/product-index.js';
+import { readProductSales, SALES_REVISION } from './sales-rank/repository.js';
+import { listEntries } from './word-list/entries.js';
+import { WORDS_REVISION } from './word-list/repository.js';
+import { WordList } from './word-list/word-list.js';
 
 // About ten milliseconds of work, after which waiting requests are served.
 const ROWS_PER_BATCH = 500;
@@ -11,8 +16,21 @@ const WAIT_FOR_CHANGE_MS = 100;
 
 const emptyIndex = () => ({ index: new ProductIndex(), position: { revision: -1, number: 0 } });
 
-/** Keeps a `ProductIndex` in step with the database, whichever process changed it. */
-function createLiveIndex({ db, log }) {
+const getWordList = cachedByRevision(WORDS_REVISION, async ({ db }) => {
+  const entries = await listEntries(db.read);
+  return new WordList(entries.filter(({ active }) => active));
+});
+
+const getSales = cachedByRevision(SALES_REVISION, ({ db }) => readProductSales(db.read));
+
+/**
+ * Keeps what search reads, `{index, wordList}`, in step with the database, whichever process
+ * changed it.
+ */
+function createLiveIndex(club) {
+  const { db, log } = club;
+  let wordList;
+  let sales = new Map();
   let current = emptyIndex();
   let loadedRevision = -1;
   let catchingUp = null;
@@ -30,6 +48,7 @@ function createLiveIndex({ db, log }) {
       await yieldToEventLoop();
     }
     next.index.publish();
+    next.index.setSales(sales);
     current = next;
     loadedRevision = revision;
   }
@@ -48,21 +67,32 @@ function createLiveIndex({ db, log }) {
 
   const storedRevision = () => readRevision(db.read, CATALOGUE_REVISION);
 
+  async function refreshWordsAndSales() {
+    [wordList, sales] = await Promise.all([getWordList(club), getSales(club)]);
+    current.index.setSales(sales);
+  }
+
+  async function refresh() {
+    const [revision] = await Promise.all([storedRevision(), refreshWordsAndSales()]);
+    while (revision > loadedRevision) {
+      startCatchingUp(revision);
+      await catchingUp;
+    }
+    return { index: current.index, wordList };
+  }
+
   return {
-    /** The index, with the latest edits unless they would keep the caller waiting. */
+    refresh,
+    refreshWordsAndSales,
+
+    /** With the latest edits unless they would keep the caller waiting. */
     async get(knownRevision) {
       const revision = knownRevision ?? (await storedRevision());
       while (revision > loadedRevision) {
         startCatchingUp(revision);
         if (!(await briefWait)) break;
       }
-      return current.index;
-    },
-
-    async refresh() {
-      const revision = await storedRevision();
-      if (revision > loadedRevision) startCatchingUp(revision);
-      await catchingUp;
+      return { index: current.index, wordList };
     },
   };
 }

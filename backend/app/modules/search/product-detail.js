@@ -1,8 +1,14 @@
 import { requireProduct } from '#modules/catalogue';
 import { stockAtEveryUnit, withAvailability } from '#modules/stock';
+import { findAlternatives } from './alternatives.js';
 
 export async function getProductDetail(club, id, unitId) {
   const product = await requireProduct(club.db.read, id, { onSale: true });
   const [shown] = await withAvailability(club, [product], unitId);
-  return { ...shown, stock: await stockAtEveryUnit(club, product), alternatives: [] };
+  const isOut = shown.availability.level === 'out';
+  return {
+    ...shown,
+    stock: await stockAtEveryUnit(club, product),
+    alternatives: isOut ? await findAlternatives(club, product, unitId) : [],
+  };
 }

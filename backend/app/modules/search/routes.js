@@ -9,8 +9,11 @@ import {
   searchResponse,
 } from './schemas.js';
 import { listCategories, searchProducts } from './search-products.js';
+import { wordListRoutes } from './word-list/routes.js';
 
 export function searchRoutes(api, club) {
+  wordListRoutes(api, club);
+
   api.get(
     '/products',
     forMember({
@@ -18,13 +21,7 @@ export function searchRoutes(api, club) {
       querystring: searchQuery,
       response: { 200: searchResponse },
     }),
-    async ({ query, member }, reply) => {
-      const json = await searchProducts(club, {
-        ...query,
-        unitId: query.unitId || member.homeUnitId,
-      });
-      return reply.type('application/json; charset=utf-8').send(json);
-    },
+    ({ query, member }) => searchProducts(club, member, query),
   );
 
   api.get(

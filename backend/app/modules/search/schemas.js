@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { atUnitQuery, availabilityResponse, foundProductResponse } from '#modules/stock';
 import { encodeCursor, pageQuery, pageResponse } from '#platform/http/paging';
 import { optionalText } from '#shared/schemas/fields';
-import { MAX_SEARCH_LENGTH } from '#shared/schemas/product';
+import { MAX_INGREDIENT_LENGTH, MAX_SEARCH_LENGTH } from '#shared/schemas/product';
 import { MAX_SHOWN_EARLY } from './select-page.js';
 
 const MAX_CURSOR_LENGTH = 8 * MAX_SHOWN_EARLY;
@@ -23,7 +23,11 @@ const searchCursor = z
 
 export const searchQuery = pageQuery(searchCursor, MAX_CURSOR_LENGTH).extend({
   ...atUnitQuery.shape,
-  q: optionalText(MAX_SEARCH_LENGTH).default('').describe('Leave it out to browse'),
+  q: optionalText(MAX_INGREDIENT_LENGTH)
+    .default('')
+    .describe(
+      `Leave it out to browse. Only a product's whole ingredient may exceed ${MAX_SEARCH_LENGTH} characters.`,
+    ),
   category: optionalText(200).optional(),
   inStock: z
     .stringbool({ truthy: ['true', '1'], falsy: ['false', '0', ''] })
@@ -33,7 +37,6 @@ export const searchQuery = pageQuery(searchCursor, MAX_CURSOR_LENGTH).extend({
 
 export const searchResponse = pageResponse(foundProductResponse).extend({
   searchedFor: z.string().optional().describe('The query as it was corrected'),
-  alsoSearchedFor: z.array(z.string()).optional().describe('Other words that were equally near'),
   missingStrength: z.string().optional().describe('The strength that no product has, as typed'),
   leftOut: z.array(z.string()).optional().describe('The words that related results do not match'),
   didYouMean: z.array(z.string()).optional().describe('Whole queries to offer, best first'),

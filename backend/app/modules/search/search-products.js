@@ -1,65 +1,67 @@
-import { LRUCache } from 'lru-cache';
-import {
-  levelIn,
-  momentIn,
-  requireShelf,
-  shelfCacheOf,
-  shownLevel,
-  toAvailability,
-  trustedSince,
-} from '#modules/stock';
-import { toInstant } from '#platform/http/responses';
+import { requireShelf, shelfCacheOf, trustedSince } from '#modules/stock';
 import { fold } from '#shared/text';
+import { foundNothing } from './empty-searches/list.js';
+import { emptySearchesOf } from './empty-searches/record.js';
 import { compareText } from './index/sorted.js';
 import { searchIndexOf } from './live-index.js';
-import { matchProducts } from './match.js';
+import { matchProducts } from './matching/match.js';
 import { encodeSearchCursor } from './schemas.js';
-import { selectPage } from './select-page.js';
+import { byPopularity, selectPage } from './select-page.js';
 
-const NO_SUCH_CATEGORY = -1;
-
-const UNREPORTED = JSON.stringify(toAvailability(undefined));
-
-// A unit reports many products at one moment, and writing a date costs more than finding them.
-const writtenMoments = new LRUCache({ max: 10_000, memoMethod: toInstant });
-
-function availabilityJson(packed, since) {
-  if (packed === undefined) return UNREPORTED;
-  const updatedAt = momentIn(packed);
-  const level = shownLevel({ level: levelIn(packed), updatedAt }, since);
-  const written = writtenMoments.get(updatedAt) ?? writtenMoments.memo(updatedAt);
-  return `{"level":"${level}","updatedAt":"${written}"}`;
-}
-
-/** The response to a search as JSON text, joined from each product's ready-made JSON. */
-export async function searchProducts(club, query) {
-  const stored = query.unitId ? await requireShelf(club.db.read, query.unitId) : undefined;
-  const index = await searchIndexOf(club).get(stored?.catalogueRevision);
+/** The catalogue and a unit's stock, as current as the database. `unitId` may be null. */
+export async function openCatalogue(club, unitId) {
+  const stored = unitId ? await requireShelf(club.db.read, unitId) : undefined;
+  const catalogue = await searchIndexOf(club).get(stored?.catalogueRevision);
   const shelf = await shelfCacheOf(club).asOf(stored);
   const since = trustedSince(club.clock.now(), club.settings);
-  const matches = matchProducts(index, query.q);
-  const { slots, next } = selectPage(index, matches, {
-    categoryId: query.category
-      ? (index.categories.get(fold(query.category))?.id ?? NO_SUCH_CATEGORY)
-      : undefined,
-    inStock: query.inStock,
-    isHeld: (product) => shelf.holds(product, since),
-    limit: query.limit,
-    cursor: query.cursor,
-  });
+  const { products, numbers } = catalogue.index;
+  return {
+    ...catalogue,
+    isHeld: (number) => shelf.holds(number, since),
+    present: (slot, match) => ({
+      ...products[slot].response,
+      availability: shelf.availabilityOf(numbers[slot], since),
+      match,
+    }),
+  };
+}
 
-  const items = slots.map((slot) => {
-    const availability = availabilityJson(shelf.packedOf(index.numbers[slot]), since);
-    const { identityJson, offerJson } = index.products[slot];
-    return `{${identityJson},${offerJson},"availability":${availability},"match":"${matches.match}"}`;
+/** A test of whether a slot is in `category`, which every slot passes if there is none. */
+export function inCategory({ categories, categoryIds }, category) {
+  const id = category && categories.get(fold(category))?.id;
+  return (slot) => !category || categoryIds[slot] === id;
+}
+
+export async function searchProducts(
+  club,
+  member,
+  { q, unitId, category, inStock, limit, cursor },
+) {
+  const { index, wordList, isHeld, present } = await openCatalogue(
+    club,
+    unitId || member.homeUnitId,
+  );
+  const matches = matchProducts({ index, wordList }, q);
+  if (!cursor) emptySearchesOf(club).note(member.id, q, q !== '' && foundNothing(matches));
+  const { slots, next } = selectPage(index, matches, {
+    compare: byPopularity(index, { isBrowsing: q === '' }),
+    accepts: inCategory(index, category),
+    isLater: (slot) => index.needsPrescription[slot],
+    isHeld,
+    inStock,
+    limit,
+    cursor,
   });
-  const rest = JSON.stringify({ nextCursor: next && encodeSearchCursor(next), ...matches.guesses });
-  return `{"items":[${items.join(',')}],${rest.slice(1)}`;
+  return {
+    items: slots.map((slot) => present(slot, matches.match)),
+    nextCursor: next && encodeSearchCursor(next),
+    ...matches.notes,
+  };
 }
 
 /** The categories that hold a product on sale, largest first. */
 export async function listCategories(club) {
-  const index = await searchIndexOf(club).get();
+  const { index } = await searchIndexOf(club).get();
   const items = [...index.categories.values()]
     .filter(({ name, productCount }) => name && productCount > 0)
     .map(({ name, productCount }) => ({ name, productCount }))

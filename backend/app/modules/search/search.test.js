@@ -55,6 +55,25 @@ describeOnEachDatabase('search', (club) => {
     expect(await names({ q: 'balm', inStock: false })).toHaveLength(4);
   });
 
+  test('a product that is out has the same medicine from the shelf as its alternative', async () => {
+    const same = { name: 'Fevrex 300 mg tablets', activeIngredient: 'Fevrazol', quantity: 9 };
+    const { member, products } = await openShop(
+      { ...same, name: 'Fevrazol 300 mg tablets', quantity: 0 },
+      same,
+      { ...same, quantity: 0 },
+      { ...same, quantity: null },
+      { ...same, active: false },
+      { ...same, requiresPrescription: true },
+      { ...same, name: 'Fevrex 600 mg tablets' },
+    );
+    const alternativesOf = async (at) =>
+      (await member.get(`/products/${products[at].id}`)).alternatives;
+    expect(await alternativesOf(0)).toMatchObject([
+      { id: products[1].id, availability: { level: 'in_stock' }, match: 'exact' },
+    ]);
+    expect(await alternativesOf(3)).toEqual([]);
+  });
+
   test('a drug that is filtered out is never replaced by one that is not', async () => {
     const { names } = await openShop(
       { name: 'Tolmarin 5 mg', category: 'Heart', quantity: 0 },

@@ -1,74 +1,74 @@
 /**
- * Results go by score, then what the unit has, then name. Stock can change between pages, so a
- * cursor cannot be a mere offset. Within one score it holds how far the walk by name has come
+ * Results go by score, then what needs no prescription, then what the unit has, then in a fixed
+ * order: by sales, the shorter name, and the name. Stock can change between pages, so a cursor
+ * cannot be a mere offset. Within one score it holds how far the walk in the fixed order has come
  * (`after`), and the products that were shown early for being in stock (`early`).
  */
 
-/** Bounds the cursor. Past this many within one score, the rest simply follow by name. */
+/** Bounds the cursor. Past this many within one score, the rest simply follow the fixed order. */
 export const MAX_SHOWN_EARLY = 1000;
 
-const MAX_SCORE = 4096;
-const PLACES = 2 ** 24;
-const START = { score: MAX_SCORE, after: null, early: [] };
+const START = { score: Infinity, after: null, early: [] };
 
-const toRank = (score, isEarly, sandbox) =>
-  ((MAX_SCORE - score) * 2 + (isEarly ? 0 : 1)) * PLACES + sandbox;
-
-const fromRank = (rank) => ({
-  score: MAX_SCORE - Math.floor(rank / PLACES / 2),
-  isEarly: Math.floor(rank / PLACES) % 2 === 0,
-  sandbox: rank % PLACES,
-});
-
-function insertKeeping(size, ranks, rank) {
-  let at = Math.min(ranks.length, size - 1);
-  for (; at > 0 && ranks[at - 1] > rank; at -= 1) ranks[at] = ranks[at - 1];
-  ranks[at] = rank;
-}
-
-function cursorAfter(index, page, cursor) {
+function cursorAfter({ numbers }, page, cursor) {
   const { score } = page.at(-1);
   const from = score === cursor.score ? cursor : START;
   const next = { score, after: from.after, early: [...from.early] };
   for (const item of page) {
     if (item.score !== score) continue;
-    const number = index.numbers[index.slotsByName[item.sandbox]];
-    if (item.isEarly) next.early.push(number);
-    else next.after = number;
+    if (item.isEarly) next.early.push(numbers[item.slot]);
+    else next.after = numbers[item.slot];
   }
   return next;
 }
 
-/** `isHeld(number)` tells whether the unit has a product. */
-export function selectPage(index, matches, { categoryId, inStock, isHeld, limit, cursor = START }) {
-  const { places, numbers, categoryIds } = index;
-  const { slots, scores, count } = matches;
-  const walkedTo = places[index.slotsByNumber.get(cursor.after)] ?? -1;
+/** For members. A shorter name has fewer words that were not asked for. */
+export function byPopularity({ unitsSold, nameLengths, places }, { isBrowsing }) {
+  return (a, b) =>
+    unitsSold[b] - unitsSold[a] ||
+    (isBrowsing ? 0 : nameLengths[a] - nameLengths[b]) ||
+    places[a] - places[b];
+}
+
+/**
+ * One page of `matches`, as `{slots, next}`. `compare(a, b)` is the fixed order of two slots,
+ * `accepts(slot)` filters, `isLater(slot)` puts a product after its equals, and `isHeld(number)`
+ * tells whether the unit has a product.
+ */
+export function selectPage(index, { slots, scores }, options) {
+  const { compare, accepts, isLater, isHeld, inStock, limit, cursor = START } = options;
+  const { numbers } = index;
+  const walkedTo = index.slotsByNumber.get(cursor.after);
   const shown = new Set(cursor.early);
   const cursorIsFull = shown.size + limit > MAX_SHOWN_EARLY;
+  const precedes = (slot, score, isEarly, other) =>
+    (other.score - score || other.isEarly - isEarly || compare(slot, other.slot)) < 0;
 
-  const ranks = [];
-  let worst = Infinity;
-  for (let at = 0; at < count; at += 1) {
+  // One more than a page, which shows that another follows.
+  const best = [];
+  for (let at = 0; at < slots.length; at += 1) {
     const slot = slots[at];
-    const score = scores[at];
-    const sandbox = places[slot];
+    const score = 2 * scores[at] + (isLater(slot) ? 0 : 1);
     const resumes = score === cursor.score;
     const mayBeEarly = !inStock && !(resumes && cursorIsFull);
-    if (score > cursor.score || toRank(score, mayBeEarly, sandbox) > worst) continue;
-    if (categoryId !== undefined && categoryIds[slot] !== categoryId) continue;
-    if (resumes && (sandbox <= walkedTo || shown.has(numbers[slot]))) continue;
+    const worst = best[limit];
+    if (score > cursor.score || (worst && !precedes(slot, score, mayBeEarly, worst))) continue;
+    if (!accepts(slot)) continue;
+    const isWalked = resumes && walkedTo !== undefined && compare(slot, walkedTo) <= 0;
+    if (isWalked || (resumes && shown.has(numbers[slot]))) continue;
 
     const held = isHeld(numbers[slot]);
-    const rank = toRank(score, mayBeEarly && held, sandbox);
-    if (rank > worst || (inStock && !held)) continue;
-    insertKeeping(limit + 1, ranks, rank);
-    if (ranks.length > limit) worst = ranks[limit];
+    if (inStock && !held) continue;
+    const isEarly = mayBeEarly && held;
+    let place = best.length;
+    while (place > 0 && precedes(slot, score, isEarly, best[place - 1])) place -= 1;
+    best.splice(place, 0, { slot, score, isEarly });
+    if (best.length > limit + 1) best.pop();
   }
 
-  const page = ranks.slice(0, limit).map(fromRank);
+  const page = best.slice(0, limit);
   return {
-    slots: page.map(({ sandbox }) => index.slotsByName[sandbox]),
-    next: ranks.length > limit ? cursorAfter(index, page, cursor) : null,
+    slots: page.map(({ slot }) => slot),
+    next: best.length > limit ? cursorAfter(index, page, cursor) : null,
   };
 }

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { indexOf } from '#testing/search-index';
-import { matchProducts } from './match.js';
+import { indexOf, searchPage } from '#testing/search-index';
 import { encodeSearchCursor, searchQuery } from './schemas.js';
-import { MAX_SHOWN_EARLY, selectPage } from './select-page.js';
+import { MAX_SHOWN_EARLY } from './select-page.js';
 
 /** The product numbers of every page, with each cursor taken through its form on the wire. */
 function readAllPages(index, query, limit, isHeldOnPage) {
@@ -11,7 +10,7 @@ function readAllPages(index, query, limit, isHeldOnPage) {
   let cursor;
   for (let page = 0; ; page += 1) {
     const isHeld = (number) => isHeldOnPage(page, number);
-    const { slots, next } = selectPage(index, matchProducts(index, query), {
+    const { slots, next } = searchPage(index, query, {
       isHeld,
       limit,
       cursor,

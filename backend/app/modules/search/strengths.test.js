@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { strengthLabel, tokenize } from '#modules/catalogue';
-import { indexOf, search } from '#testing/search-index';
+import { presentProduct, strengthLabel, tokenize } from '#modules/catalogue';
+import { indexOf, search, toRow } from '#testing/search-index';
 
 function matchOf(product, query) {
   const { names, match } = search(indexOf([product]), query);
@@ -25,6 +25,15 @@ test.each([
   ['EQ 250MG BASE/5ML', '250 mg / 5 ml'],
   ['500 mg', '500'],
   ['500 mg', '500 m'],
+  ['1GM', '1000'],
+  ['1 g', '1'],
+  ['0.05MG', '50'],
+  ['400 IU', '400'],
+  ['250 mg/5 ml', '250/5'],
+  ['400 mg', '٤٠٠'],
+  ['2.5 mg', '٢٫٥ mg'],
+  ['400 mg', '४०० mg'],
+  ['400 mg', '４００ｍｇ'],
 ])('%s is %s', (written, typed) => {
   expect(matchOf(`Drug ${written}`, `drug ${typed}`)).toBe('exact');
 });
@@ -42,9 +51,38 @@ test.each([
   ['0,125 mg', '125 mg'],
   ['1 500 mg', '500 mg'],
   ['250 mg/5 ml', '250 mg/ml'],
+  ['250 mg/5 ml', '5'],
+  ['200 mg', '٤٠٠'],
   ['100MG/50ML (2MG/ML)', '100 mg/ml'],
 ])('%s is not %s', (written, typed) => {
   expect(matchOf(`Drug ${written}`, `drug ${typed}`)).toBe('other_strength');
+});
+
+describe.each([
+  { name: 'Prednisolone 5 mg tablets, 30 pack' },
+  { name: 'Prednisolone 5mg 30 soluble tablets' },
+  { name: 'Prednisolone 30 tablets', activeIngredient: 'Prednisolone 5 mg' },
+  { name: 'Prednisolone 5 mg tablets', description: 'plaquette(s) PVC de 30 comprimé(s)' },
+])('a pack of 30 in $name', (product) => {
+  test.each([
+    ['prednisolone 30', 'other_strength'],
+    ['prednisolone 30 tablets', 'other_strength'],
+    ['prednisolone 30 mg', 'other_strength'],
+    ['prednisolone 5 tablets', 'exact'],
+    ['prednisolone 5 mg 30', 'exact'],
+    ['prednisolone 30 pack', 'exact'],
+    ['prednisolone pack of 30', 'exact'],
+    ['prednisolone 30 count', 'exact'],
+    ['prednisolone 5 pack', 'related'],
+    ['prednisolone 5 mg 28', 'related'],
+  ])('%s is %s', (query, match) => expect(matchOf(product, query)).toBe(match));
+});
+
+test('the weight of a tube is no strength, and other goods have none', () => {
+  expect(matchOf('Ibuprofen 5% gel, 50 g', 'ibuprofen 50')).toBe('other_strength');
+  expect(matchOf('Ibuprofen 5% gel, 50 g', 'ibuprofen 50 g')).toBe('exact');
+  expect(matchOf('Plasters, 40 pack', 'plasters 40')).toBe('exact');
+  expect(matchOf('Nappies size 3', 'nappies size 4')).toBe('related');
 });
 
 test('two numbers side by side stay two', () => {
@@ -95,7 +133,7 @@ describe.each([
   ['Exforge (valsartan 80 mg, amlodipine 5 mg)', 'Amlodipine + Valsartan'],
   ['Exforge tablets', 'Amlodipine 5 mg; Valsartan 80 mg'],
   ['EXFORGE EQ 5MG BASE;80MG TABLET', 'AMLODIPINE BESYLATE; VALSARTAN'],
-  ['VALSARTAN AND AMLODIPINE 5MG;80MG TABLET', 'AMLODIPINE BESYLATE; VALSARTAN'],
+  ['AMLODIPINE AND VALSARTAN 5MG;80MG TABLET', 'AMLODIPINE BESYLATE; VALSARTAN'],
 ])('in "%s" of "%s"', (name, activeIngredient) => {
   test.each([
     ['valsartan 80 mg', 'exact'],
@@ -132,6 +170,9 @@ test.each([
   ['Zelvorin 5 mg/Tolmarin 80 mg', '', 'tolmarin 5 mg', 'other_strength'],
   ['Zelvorin 5 mg/Tolmarin Sodium 80 mg', '', 'zelvorin 80 mg', 'other_strength'],
   ['Janumet 50MG/500MG;50MG/1000MG', 'Metformin; Sitagliptin', 'metformin 50 mg', 'other_strength'],
+  ['OLMESARTAN AND HCTZ 20MG;12.5MG', 'HCTZ; OLMESARTAN', 'olmesartan 12.5mg', 'other_strength'],
+  ['OLMESARTAN AND HCTZ 12.5MG;20MG', 'HCTZ; OLMESARTAN', 'olmesartan 12.5mg', 'other_strength'],
+  ['IRBESARTAN AND HCTZ 25MG/300MG', 'HCTZ; IRBESARTAN', 'irbesartan 25 mg', 'other_strength'],
   ['Premarin 0.3 mg', 'Estrogens, conjugated', 'estrogens 0.3 mg', 'exact'],
 ])('in "%s" of "%s", %s is %s', (name, activeIngredient, query, match) => {
   expect(matchOf({ name, activeIngredient }, query)).toBe(match);
@@ -146,4 +187,18 @@ test.each([
   ['Plasters, 40 pack', null],
 ])('the strength of "%s" is %s', (name, label) => {
   expect(strengthLabel(tokenize(name))).toBe(label);
+});
+
+test.each([
+  ['Ramipril 5 mg capsules, 28 pack', '', '28 pack'],
+  ['Paracetamol 120 mg/5 ml suspension, 100 ml', '', '100 ml'],
+  ['Ibuprofen 5% gel, 50 g', '', '50 g'],
+  ['Tissues, box of 64', '', '64 pack'],
+  ['Shampoo 12.5 fl oz', '', '12.5 fl oz'],
+  ['SOLUPRED 5 mg, comprimé', 'plaquette(s) PVC de 30 comprimé(s)', '30 comprimés'],
+  ['SOLUPRED 5 mg, comprimé', '3 pilulier(s) de 30 comprimé(s)', '3 × 30 comprimés'],
+  ['Omega 3 capsules', 'Take 2 capsules a day.', null],
+  ['Amoxicillin 1 g tablets', '', null],
+])('the pack size of "%s", "%s" is %s', (name, description, packSize) => {
+  expect(presentProduct(toRow({ name, description }, 1)).packSize).toBe(packSize);
 });

@@ -3,14 +3,6 @@ export {
   stockImporter,
 } from './importer.js';
 export {
-  /** `(packed)` → the level of a packed stock record. */
-  levelIn,
-  /** `(packed)` → the instant of a packed stock record. */
-  momentIn,
-  /** `(record, since)` → its level, or `unknown` if it is older than `since`. */
-  shownLevel,
-  /** `(record, since)` → the record, as `availabilityResponse`. */
-  toAvailability,
   /** `(now, settings)` → the instant before which a level reads as unknown. */
   trustedSince,
 } from './levels.js';

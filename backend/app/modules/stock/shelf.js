@@ -1,5 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { levelIn, momentIn, pack } from './levels.js';
+import { levelIn, momentIn, pack, toAvailability } from './levels.js';
 import { listRowsFrom } from './repository.js';
 
 const ROWS_PER_READ = 2000;
@@ -31,6 +31,13 @@ export class Shelf {
   packedOf(product) {
     const at = this.#placeOf(product);
     return this.products[at] === product ? this.packed[at] : undefined;
+  }
+
+  /** The product's level and its date, as `availabilityResponse`. */
+  availabilityOf(product, since) {
+    const packed = this.packedOf(product);
+    if (packed === undefined) return toAvailability(undefined);
+    return toAvailability({ level: levelIn(packed), updatedAt: momentIn(packed) }, since);
   }
 
   /** Whether the product is in stock or low, by a report from `since` or later. */

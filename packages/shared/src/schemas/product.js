@@ -4,6 +4,7 @@ import { imageAddress } from './image.js';
 
 export const MAX_PRODUCT_IMAGES = 10;
 export const MAX_SEARCH_LENGTH = 200;
+export const MAX_INGREDIENT_LENGTH = 2000;
 
 /** Null clears the field, as empty text does. */
 const clearable = (max) =>
@@ -19,7 +20,7 @@ export const productFields = {
   category: clearable(200),
   description: clearable(5000),
   barcode: clearable(64),
-  activeIngredient: clearable(2000),
+  activeIngredient: clearable(MAX_INGREDIENT_LENGTH),
   requiresPrescription: z.boolean(),
   imageUrls: z
     .array(imageAddress)

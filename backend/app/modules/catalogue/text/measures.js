@@ -4,7 +4,7 @@ const SPELLINGS = {
     [0.001, 'mcg ug ugm μg microgram micrograms microgramme microgrammes мкг 微克'],
     [1, 'mg mgs milligram milligrams milligramme milligrammes мг 毫克 ملغ مجم'],
     [1000, 'g gm gram grams gramme grammes 克'],
-    [1_000_000, 'kg'],
+    [1_000_000, 'kg kgs'],
   ],
   ml: [
     [1, 'ml millilitre millilitres milliliter milliliters мл 毫升 مل'],

@@ -1,6 +1,8 @@
-import { presentIdentity, presentOffer } from '#modules/catalogue';
-import { compactCode, fold } from '#shared/text';
+import { presentOffer, presentProduct } from '#modules/catalogue';
+import { barcodeKey } from '#shared/barcode';
+import { compactCode, fold, toAsciiDigits } from '#shared/text';
 import { describeProduct, FIELD } from '../text/describe-product.js';
+import { KNOWN_DRUG_NAMES } from '../text/known-drugs.js';
 import { compareText, mergeSorted } from './sorted.js';
 import { Vocabulary } from './vocabulary.js';
 
@@ -11,13 +13,13 @@ export const ownerIn = (entry) => (entry >> 3) & 31;
 export const fieldIn = (entry) => entry & 7;
 
 const MIN_WASTED_SLOTS = 1000;
+const INDEXED_TEXTS = ['sku', 'barcode', 'name', 'category', 'description', 'activeIngredient'];
 
 /** Names sort with their numbers by size, so that 5 mg comes before 10 mg. */
 const toSortKey = (foldedName) =>
   foldedName.replace(/(?<![.,\d])\d+/g, (digits) => `${Math.min(digits.length, 9)}${digits}`);
 
-/** Without its braces, for a response to join with others. */
-const toJsonFields = (fields) => JSON.stringify(fields).slice(1, -1);
+const toCodeKey = (code) => compactCode(toAsciiDigits(code));
 
 /**
  * The catalogue in memory. Each version of a product takes a new slot, by which the lists here are
@@ -28,23 +30,42 @@ export class ProductIndex {
   /** The entries of slot `s` run from `starts[s]` to `starts[s + 1]`. */
   entries = [];
   starts = [0];
+  /** For each entry, the count of words before it in its product. */
+  positions = [];
+  /** Each `{response, active, category}`, or null once it is replaced. */
   products = [];
   numbers = [];
   titleLengths = [];
+  nameLengths = [];
+  headPositions = [];
   drugCounts = [];
+  isMedicine = [];
+  needsPrescription = [];
   isOnSale = [];
+  /** On sale or deactivated: anything but a replaced or unpublished version. */
+  isCurrent = [];
   categoryIds = [];
+  unitsSold = [];
   /** Each slot's place by name, and the slots in that order. */
   places = new Int32Array(0);
   slotsByName = new Int32Array(0);
   slotsByNumber = new Map();
   /** By folded name. */
   categories = new Map();
+  /** Goes up whenever a search could find something else. */
+  version = 0;
   #sortKeys = [];
   #slotsByCode = new Map();
+  #salesByNumber = new Map();
   #stagedByName = this.slotsByName;
   #stagedOffers = new Map();
   #publishedSlots = 0;
+
+  constructor() {
+    const { vocabulary } = this;
+    for (const name of KNOWN_DRUG_NAMES) vocabulary.medicineUses[vocabulary.reserve(name)] = 1;
+    vocabulary.sort();
+  }
 
   /** True once replaced versions outweigh current ones, and a fresh index would be worth building. */
   get isWasteful() {
@@ -62,7 +83,7 @@ export class ProductIndex {
   }
 
   publish() {
-    for (const [product, offerJson] of this.#stagedOffers) product.offerJson = offerJson;
+    for (const [product, offer] of this.#stagedOffers) Object.assign(product.response, offer);
     this.#stagedOffers.clear();
     if (this.#publishedSlots === this.products.length) return;
 
@@ -70,11 +91,12 @@ export class ProductIndex {
       const replaced = this.slotsByNumber.get(this.numbers[slot]);
       if (replaced !== undefined) {
         this.#count(replaced, -1);
-        this.isOnSale[replaced] = false;
+        this.isOnSale[replaced] = this.isCurrent[replaced] = false;
         this.products[replaced] = this.#sortKeys[replaced] = null;
       }
       this.slotsByNumber.set(this.numbers[slot], slot);
       this.isOnSale[slot] = this.products[slot].active;
+      this.isCurrent[slot] = true;
       this.#count(slot, 1);
     }
     this.#publishedSlots = this.products.length;
@@ -83,61 +105,78 @@ export class ProductIndex {
     );
     this.places = new Int32Array(this.products.length);
     this.slotsByName.forEach((slot, place) => (this.places[slot] = place));
+    this.version += 1;
   }
 
-  /** The products on sale whose SKU or barcode is `code`. */
+  /** Takes a map from product number to the units sold lately. */
+  setSales(salesByNumber) {
+    if (salesByNumber === this.#salesByNumber) return;
+    this.#salesByNumber = salesByNumber;
+    this.unitsSold = this.numbers.map((number) => salesByNumber.get(number) ?? 0);
+  }
+
+  /** The slots, replaced ones too, whose SKU or barcode is `code`. */
   withCode(code) {
-    const slots = this.#slotsByCode.get(compactCode(code));
-    return slots === undefined ? [] : [slots].flat().filter((slot) => this.isOnSale[slot]);
+    const key = toCodeKey(code);
+    const slots = [key, `barcode ${barcodeKey(key)}`].map(
+      (one) => this.#slotsByCode.get(one) ?? [],
+    );
+    return [...new Set(slots.flat())];
   }
 
   /** A new price needs no new slot, which makes a whole price list quick to take in. */
   #stageOffer(row) {
     const product = this.products[this.slotsByNumber.get(row.number)];
     if (!product || product.isOutdated) return false;
+    const { response } = product;
     product.isOutdated =
       product.active !== Boolean(row.active) ||
-      product.identityJson !== toJsonFields(presentIdentity(row, product.strength));
-    if (!product.isOutdated) this.#stagedOffers.set(product, toJsonFields(presentOffer(row)));
+      response.requiresPrescription !== Boolean(row.requiresPrescription) ||
+      INDEXED_TEXTS.some((field) => (response[field] ?? '') !== row[field]);
+    if (!product.isOutdated) this.#stagedOffers.set(product, presentOffer(row));
     return !product.isOutdated;
   }
 
   #add(row) {
     const slot = this.products.length;
-    const { keys, drugCount, titleLength, strength } = describeProduct(row);
-    for (const { key, owner, field } of keys) {
+    const { keys, drugCount, isMedicine, titleLength, nameLength, headPosition } =
+      describeProduct(row);
+    for (const { key, owner, field, position } of keys) {
       const id = this.vocabulary.idOf(key);
       const postings = this.vocabulary.postings[id];
       this.entries.push(toEntry(id, owner, field));
-      if (row.active && postings.at(-1) !== slot) postings.push(slot);
+      this.positions.push(position);
+      if (postings.at(-1) !== slot) postings.push(slot);
     }
     const category = this.#categoryNamed(row.category);
     this.starts.push(this.entries.length);
     this.numbers.push(row.number);
     this.titleLengths.push(titleLength);
+    this.nameLengths.push(nameLength);
+    this.headPositions.push(headPosition);
     this.drugCounts.push(drugCount);
+    this.isMedicine.push(isMedicine);
+    this.needsPrescription.push(Boolean(row.requiresPrescription));
     this.isOnSale.push(false);
+    this.isCurrent.push(false);
     this.categoryIds.push(category.id);
+    this.unitsSold.push(this.#salesByNumber.get(row.number) ?? 0);
     this.#sortKeys.push(toSortKey(row.foldedName));
     this.products.push({
+      response: presentProduct(row),
       active: Boolean(row.active),
       isOutdated: false,
       category,
-      strength,
-      identityJson: toJsonFields(presentIdentity(row, strength)),
-      offerJson: toJsonFields(presentOffer(row)),
     });
-    this.#addCode(row.sku, slot);
-    if (row.barcode) this.#addCode(row.barcode, slot);
+    this.#addCode(toCodeKey(row.sku), slot);
+    if (row.barcode) this.#addCode(`barcode ${barcodeKey(toCodeKey(row.barcode))}`, slot);
     return slot;
   }
 
   /** Most codes name one product, and a list for each would weigh more than the code. */
-  #addCode(code, slot) {
-    const key = compactCode(code);
+  #addCode(key, slot) {
     const others = this.#slotsByCode.get(key);
-    if (key === '' || others === slot) return;
-    this.#slotsByCode.set(key, others === undefined ? slot : [...new Set([others, slot].flat())]);
+    if (key !== '') this.#slotsByCode.set(key, others === undefined ? slot : [others, slot].flat());
   }
 
   /** Spellings that differ only in case or accents are one category, named by the latest. */
@@ -151,13 +190,20 @@ export class ProductIndex {
 
   /** The words of a deactivated product stay reserved, so that they are never corrected. */
   #count(slot, change) {
-    const { active, category } = this.products[slot];
-    const { uses, reservations } = this.vocabulary;
+    const { active, category, response } = this.products[slot];
+    const { uses, allUses, headUses, medicineUses, reservations } = this.vocabulary;
+    const isBrand = response.requiresPrescription || response.activeIngredient !== '';
     if (active) category.productCount += change;
     for (let at = this.starts[slot]; at < this.starts[slot + 1]; at += 1) {
-      const entry = this.entries[at];
-      if (active) uses[idIn(entry)] += change;
-      else if (fieldIn(entry) <= FIELD.ingredient) reservations[idIn(entry)] += change;
+      const id = idIn(this.entries[at]);
+      const field = fieldIn(this.entries[at]);
+      allUses[id] += change;
+      if (active) uses[id] += change;
+      else if (field <= FIELD.ingredient) reservations[id] += change;
+      if (active && this.positions[at] === this.headPositions[slot]) headUses[id] += change;
+      if (field === FIELD.ingredient || (field === FIELD.firstWord && isBrand)) {
+        medicineUses[id] += change;
+      }
     }
   }
 }

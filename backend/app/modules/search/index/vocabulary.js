@@ -1,4 +1,5 @@
-import { KNOWN_DRUG_NAMES } from '../known-drugs.js';
+import { isUnspaced } from '#modules/catalogue';
+import { stemOf } from '../text/word-forms.js';
 import { compareText, lowerBound, mergeSorted } from './sorted.js';
 
 /** One bit for each letter that a word holds: words that differ in many cannot be near. */
@@ -15,19 +16,21 @@ export class Vocabulary {
   letters = [];
   /** The slots of the products that hold the key, replaced ones included. */
   postings = [];
-  /** How often the key stands in an active product. */
+  /** How often the key stands in a product on sale, and in any product. */
   uses = [];
-  /** Above zero for the name of a drug, whether or not it is on sale. */
+  allUses = [];
+  /** How often it is the word that says what a product on sale is. */
+  headUses = [];
+  /** How often it is a medicine's first word or in an ingredient. */
+  medicineUses = [];
+  /** Above zero for a word that is known though nothing on sale has it, as a drug's name is. */
   reservations = [];
-  /** Ids of the words without digits, by their length. Only these take part in correction. */
+  /** Ids of the plain words: by length, by stem, and those of scripts without spaces. */
   byLength = [];
+  byStem = new Map();
+  unspaced = [];
   sorted = new Int32Array(0);
   #unsorted = [];
-
-  constructor() {
-    for (const name of KNOWN_DRUG_NAMES) this.reservations[this.idOf(name)] += 1;
-    this.sort();
-  }
 
   idOf(key) {
     let id = this.ids.get(key);
@@ -36,10 +39,22 @@ export class Vocabulary {
     this.ids.set(key, id);
     this.letters.push(lettersOf(key));
     this.postings.push([]);
-    this.uses.push(0);
+    for (const counts of [this.uses, this.allUses, this.headUses, this.medicineUses])
+      counts.push(0);
     this.reservations.push(0);
-    if (!/\d/.test(key)) (this.byLength[key.length] ??= []).push(id);
     this.#unsorted.push(id);
+    if (/^[-+#]|\d/.test(key)) return id;
+
+    if (isUnspaced(key)) this.unspaced.push(id);
+    (this.byLength[key.length] ??= []).push(id);
+    const stem = stemOf(key);
+    this.byStem.set(stem, [...(this.byStem.get(stem) ?? []), id]);
+    return id;
+  }
+
+  reserve(word) {
+    const id = this.idOf(word);
+    this.reservations[id] += 1;
     return id;
   }
 

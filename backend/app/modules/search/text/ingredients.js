@@ -1,5 +1,5 @@
 import { isDose } from '#modules/catalogue';
-import { KNOWN_DRUG_NAMES } from '../known-drugs.js';
+import { KNOWN_DRUG_NAMES } from './known-drugs.js';
 
 export const JOINING_WORDS = new Set(['and', 'with', 'plus', 'et', 'avec', 'con', 'com']);
 

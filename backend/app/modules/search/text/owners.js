@@ -42,7 +42,12 @@ function ownDosesAfterDrugs(tokens, doses) {
   }
 }
 
-/** "5MG;80MG" follows the order of the ingredient column, as drug registers write it. */
+const isInColumnOrder = (owners) => owners.every((owner, at) => at === 0 || owner > owners[at - 1]);
+
+/**
+ * "5MG;80MG" follows the order of the ingredient column, as drug registers write it. Where the name
+ * has the drugs in another order, registers follow now one and now the other.
+ */
 function ownSemicolonList(name, doses, ingredients) {
   let start = name.findIndex((token, at) => token.gap.includes(';') && at > name.indexOf(doses[0]));
   if (start < 0) return false;
@@ -52,6 +57,7 @@ function ownSemicolonList(name, doses, ingredients) {
   // "50MG/500MG;50MG/1000MG" lists two products' strengths, not two drugs'.
   const holdsPairs = doses.some(({ gap }) => gap.trim() === '/');
   if (groups.length !== ingredients.length || holdsPairs) return false;
+  if (!isInColumnOrder(ownersNamedIn(name.slice(0, start)))) return true;
   groups.forEach((group, at) => {
     for (const token of group) if (doses.includes(token)) token.owner = ingredients[at][0].owner;
   });
@@ -67,11 +73,15 @@ function nameLastIngredient(title, ingredients) {
   for (const token of parts[0]) if (!JOINING_WORDS.has(token.word)) token.owner = left[0][0].owner;
 }
 
-/** "5 mg/80 mg" follows the order of the drugs in the name. After a brand it follows no rule. */
+/**
+ * "5 mg/80 mg" follows the order of the drugs in the name. After a brand it follows no rule, and
+ * after "B and A" it may follow the ingredient column instead.
+ */
 function ownSlashList(name, doses, ingredients) {
   const title = name.slice(0, name.indexOf(doses[0]));
   nameLastIngredient(title, ingredients);
   const named = ownersNamedIn(title);
+  if (title.some(({ word }) => JOINING_WORDS.has(word)) && !isInColumnOrder(named)) return;
   if (named.length === doses.length) doses.forEach((dose, at) => (dose.owner = named[at]));
 }
 

@@ -1,0 +1,91 @@
+import { FIELD } from '../text/describe-product.js';
+import { TermMatcher } from './term-matcher.js';
+
+// By field, the worth of a prefix, a shared stem and a whole word.
+const WEIGHTS = [
+  [32, 36, 48], // first word
+  [16, 20, 28], // title
+  [16, 20, 28], // rest of the name
+  [10, 11, 12], // ingredient
+  [5, 5, 6], // category
+  [2, 2, 3], // description
+  [1, 1, 1], // said to be absent
+].flat();
+const WHOLE_TITLE_BONUS = 6;
+const TYPED_ORDER_BONUS = 2;
+const SINGLE_DRUG_BONUS = 1;
+// Other goods are named by phrases, whose last word says what they are. Medicines are not.
+const NEIGHBOUR_BONUS = 20;
+const HEAD_BONUS = 3;
+// Of two products with "cold", the one that is also what the word list means by it comes first.
+const MEANING_BONUS = 8;
+
+function scoreOf(matcher, slot) {
+  const { titleLengths, headPositions, drugCounts, isMedicine } = matcher.index;
+  let score = drugCounts[slot] > 1 ? 0 : SINGLE_DRUG_BONUS;
+  if (matcher.titleWords >= titleLengths[slot]) score += WHOLE_TITLE_BONUS;
+  let previous = null;
+  for (const state of matcher.states) {
+    if (state.weight === 0) continue;
+    if (state.term.role === 'meaning') {
+      score += MEANING_BONUS * state.reading.share;
+      continue;
+    }
+    score += state.weight;
+    if (previous && state.first > previous.last) score += TYPED_ORDER_BONUS;
+    if (!isMedicine[slot]) {
+      const follows =
+        previous && (state.first === previous.last + 1 || state.first === previous.first);
+      if (follows) score += NEIGHBOUR_BONUS;
+      if (state.last === headPositions[slot] && state.isWhole) score += HEAD_BONUS;
+    }
+    previous = state;
+  }
+  return Math.round(score);
+}
+
+const sizeOf = ({ readings }) =>
+  readings.reduce(
+    (sum, { reading }) => sum + Math.min(...reading.keySets.map(({ size }) => size)),
+    0,
+  );
+
+/**
+ * The products that match every term that `isRequired`, as `{slots, scores, matcher}`, or null.
+ * `accepts(slot)` is the last word on each.
+ */
+export function matchEvery({ index, isShown }, query, readingsOf, { isRequired, accepts }) {
+  const readings = new Map();
+  for (const term of query.terms) {
+    readings.set(term, readingsOf(term));
+    if (isRequired(term) && readings.get(term).length === 0) return null;
+  }
+  if (query.meaning) readings.set(query.meaning, readingsOf(query.meaning));
+  const matcher = new TermMatcher(
+    index,
+    [...readings.keys()],
+    (term) => readings.get(term),
+    WEIGHTS,
+  );
+  const required = matcher.states.filter(({ term }) => term !== query.meaning && isRequired(term));
+  if (required.length === 0) return null;
+
+  // A last letter is the start of a word only if no product has it by itself, as Claritin-D does.
+  const letter =
+    required.length > 1 &&
+    /^[a-z]$/.test(required.at(-1).term.token.word) &&
+    !required.at(-1).term.lettered &&
+    required.at(-1);
+  const [whole, others] = [0, 1].map(() => ({ slots: [], scores: [], matcher }));
+  // Only the products of the rarest term need a look.
+  const rarest = required.reduce((a, b) => (sizeOf(b) < sizeOf(a) ? b : a));
+  matcher.forEachCandidate([rarest], isShown, (slot) => {
+    matcher.match(slot);
+    for (const { weight } of required) if (weight === 0) return;
+    if (!accepts(slot)) return;
+    const found = letter && letter.isWhole && letter.field <= FIELD.title ? whole : others;
+    found.slots.push(slot);
+    found.scores.push(scoreOf(matcher, slot));
+  });
+  return [whole, others].find(({ slots }) => slots.length > 0) ?? null;
+}

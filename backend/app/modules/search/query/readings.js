@@ -1,0 +1,142 @@
+import { concentrationKey, isUnspaced, numberKey, strengthKey } from '#modules/catalogue';
+import { packKey, perKey } from '../text/amount-keys.js';
+import { letterKey } from '../text/describe-product.js';
+import { absenceKey, negatedWithin } from '../text/negation.js';
+import { isEnglish } from '../text/word-forms.js';
+
+/**
+ * A reading is one way for a product to match a term: it must hold a key of each of its `keySets`.
+ * Its `source` says how far it is from what was typed.
+ */
+export const SOURCE = { typed: 0, otherName: 1, brand: 2, wordList: 3 };
+
+const SOURCE_OF_KIND = {
+  'short form': SOURCE.typed,
+  'other name': SOURCE.otherName,
+  everyday: SOURCE.wordList,
+  complaint: SOURCE.wordList,
+};
+
+// What was typed beats another way of writing it, and a list's first choice beats its later ones.
+const REWRITTEN = 0.95;
+const LISTED = 0.9;
+const LISTED_STEP = 0.03;
+const MIN_LISTED = 0.6;
+
+export const toReading = (keySets, more) => ({
+  keySets,
+  source: SOURCE.typed,
+  share: 1,
+  phrase: null,
+  text: null,
+  ...more,
+});
+
+const isPossible = ({ keySets }) => keySets.every(({ size }) => size > 0);
+
+/** A bare number is as written, or in milligrams, micrograms or units. */
+function keySetOfAmount({ token, role }, lexicon) {
+  const { value, scale, per, gap } = token;
+  if (per) return lexicon.keys([concentrationKey(token)]);
+  if (scale) return lexicon.keys([strengthKey(token)]);
+  if (role === 'pack') return lexicon.keys([packKey(value)]);
+  const keys = [numberKey(value)];
+  if (role === 'number') keys.push(packKey(value));
+  if (gap === '/') keys.push(perKey(value));
+  if (typeof value !== 'number') return lexicon.keys(keys);
+  const inMeasure = (measure, factor) => strengthKey({ value, scale: { measure, factor } });
+  return lexicon.keys([...keys, inMeasure('mg', 1), inMeasure('iu', 1)], [inMeasure('mg', 0.001)]);
+}
+
+/** A word and the single words that mean the same: "fragrance" is also "perfume". */
+export function withSynonyms(word, wordList) {
+  const targets = wordList
+    .meaningsOf(word)
+    .flatMap(({ kind, targets: all }) => (kind === 'complaint' ? [] : all));
+  return [word, ...targets.flatMap(({ keys }) => (keys.length === 1 ? keys : []))];
+}
+
+/** 布洛芬胶囊 is in 布洛芬缓释胶囊. */
+function splitUnspaced(word, lexicon) {
+  const parts = [...new Intl.Segmenter('und', { granularity: 'word' }).segment(word)];
+  return parts.slice(1).map(({ index }) => {
+    const halves = [word.slice(0, index), word.slice(index)];
+    return toReading(halves.map((half) => lexicon.word(half)));
+  });
+}
+
+/** Looks up what a query's terms match. With `wholeWords`, only an unfinished word is a prefix. */
+export function createReader(
+  { lexicon, wordList },
+  { tokens, terms },
+  { wholeWords = false } = {},
+) {
+  const found = new Map();
+  function wordSet(word, asPrefix = false) {
+    const key = asPrefix ? `${word}*` : word;
+    if (!found.has(key)) found.set(key, lexicon.word(word, { asPrefix }));
+    return found.get(key);
+  }
+
+  function isPrefix({ token, phrases }) {
+    const isLast = token === tokens.at(-1);
+    // The "er" of "metformin er" is not ertugliflozin.
+    const isShortForm = phrases.some(
+      ({ kind, span }) => kind === 'short form' && span.length === 1,
+    );
+    if (token.word.length <= 2 && isShortForm && terms.length > 1) return false;
+    if (!wholeWords) return token.word.length > 1 || isLast;
+    const isWord = token.word.length > 2 && isEnglish(token.word);
+    return !isWord && (isLast || token.word.length > 3) && wordSet(token.word).size === 0;
+  }
+
+  function asTyped(term) {
+    const { token, role, lettered } = term;
+    const { word } = token;
+    if (!word) return [toReading([keySetOfAmount(term, lexicon)])];
+    const absence = (thing) =>
+      toReading([lexicon.keys(withSynonyms(thing, wordList).map(absenceKey))]);
+    if (role === 'absent') return [absence(word)];
+    if (lettered) {
+      const [thing, letter] = lettered;
+      const letterSet = wordSet(letter.digits ? letter.word : letterKey(letter.word));
+      return [toReading([wordSet(thing.word.replace(/s$/, ''), true), letterSet])];
+    }
+
+    const readings = [toReading([wordSet(word, isPrefix(term))])];
+    if (negatedWithin(word)) readings.push(absence(negatedWithin(word)));
+    if (isUnspaced(word) && !isPossible(readings[0]))
+      readings.push(...splitUnspaced(word, lexicon));
+    const at = tokens.indexOf(token);
+    for (const [left, right] of [
+      tokens.slice(Math.max(at - 1, 0), at + 1),
+      tokens.slice(at, at + 2),
+    ]) {
+      if (!left.word || !right?.word || right.isFiller) continue;
+      const isUnfinished = right === tokens.at(-1) && right.word.length > 1 && !wholeWords;
+      const joined = lexicon.joined(left.word + right.word, { asPrefix: isUnfinished });
+      readings.push(toReading([joined], { phrase: { span: [left, right] } }));
+    }
+    return readings;
+  }
+
+  const listed = new Map();
+  function ofPhrase(phrase) {
+    const source = SOURCE_OF_KIND[phrase.kind];
+    const shareAt = (at) =>
+      source === SOURCE.wordList ? Math.max(LISTED - at * LISTED_STEP, MIN_LISTED) : REWRITTEN;
+    // Another language adds an ending to a substance's name: "amoxicilline".
+    const keySetOf = (key) => wordSet(key, source === SOURCE.otherName && key.length > 6);
+    const toListed = ({ keys, text }, at) =>
+      toReading(keys.map(keySetOf), { source, share: shareAt(at), phrase, text });
+    if (!listed.has(phrase)) listed.set(phrase, phrase.targets.map(toListed));
+    return listed.get(phrase);
+  }
+
+  /** The readings of a term that some product could match, from no farther than `farthest`. */
+  return (term, farthest) => {
+    if (term.role === 'meaning') return term.phrases.flatMap(ofPhrase).filter(isPossible);
+    const phrases = term.phrases.filter(({ kind }) => SOURCE_OF_KIND[kind] <= farthest);
+    return [...asTyped(term), ...phrases.flatMap(ofPhrase)].filter(isPossible);
+  };
+}

@@ -1,0 +1,212 @@
+import { describe, expect, test } from 'vitest';
+import { indexOf, search } from '#testing/search-index';
+import { describeMedicine } from './text/same-medicine.js';
+
+const prescribed = (name, activeIngredient, description = '') => ({
+  name,
+  activeIngredient,
+  description,
+  requiresPrescription: true,
+});
+
+const index = indexOf([
+  'Mint toothpaste',
+  'Whitening toothpaste',
+  'Whitening laundry soap',
+  'Fabric adhesive bandages',
+  'Antacid chews',
+  'Chest rub',
+  { name: 'Calmex 500 mg tablets', activeIngredient: 'Paracetamol' },
+  prescribed('Paracetamol and codeine 500 mg/30 mg tablets', 'Paracetamol; Codeine'),
+  prescribed('Prednisolone sodium phosphate 5 mg tablets', 'Prednisolone sodium phosphate'),
+  prescribed('Omeprazole 40 mg capsules', 'Omeprazole', 'For stomach ulcers'),
+  ...['ramipril', 'atenolol', 'digoxin', 'warfarin', 'lithium'].map((drug) =>
+    prescribed(`Apo ${drug} tablets`, drug),
+  ),
+]);
+
+describe('related results', () => {
+  test('answer most of the query, and say what was left out', () => {
+    expect(search(index, 'Sparklo whitening toothpaste for pirates')).toEqual({
+      names: ['Whitening toothpaste'],
+      match: 'related',
+      leftOut: ['Sparklo', 'pirates'],
+    });
+  });
+
+  test('still say a wrong strength', () => {
+    expect(search(index, 'prednisolone 25 mg syrup')).toEqual({
+      names: ['Prednisolone sodium phosphate 5 mg tablets'],
+      match: 'related',
+      missingStrength: '25 mg',
+      leftOut: ['syrup'],
+    });
+  });
+
+  test('may rest on a safe correction, and stand beside a guess that they do not rest on', () => {
+    expect(search(index, 'whitenning toothpaste pirates')).toMatchObject({
+      match: 'related',
+      searchedFor: 'whitening toothpaste pirates',
+    });
+    expect(search(index, 'hint toothpaste')).toMatchObject({
+      names: ['Mint toothpaste', 'Whitening toothpaste'],
+      leftOut: ['hint'],
+      didYouMean: ['mint toothpaste'],
+    });
+  });
+
+  test('lead from a brand to its ingredient through the catalogue', () => {
+    expect(search(index, 'calmex with codeine')).toEqual({
+      names: ['Paracetamol and codeine 500 mg/30 mg tablets'],
+      match: 'related',
+      leftOut: [],
+    });
+    expect(search(index, 'tylenol').names).toEqual([]);
+  });
+
+  test.each([
+    'zorblax tablets',
+    'zorblax 500 mg',
+    'zorblax extra strength capsules',
+    'prednisone sodium phosphate',
+    'apo zorblax',
+    'zorblax for ulcers',
+  ])('%s finds nothing', (query) => expect(search(index, query).names).toEqual([]));
+});
+
+describe('the word list', () => {
+  test.each(['plasters', 'sticking plaster', 'bandaids', 'plasterss'])('%s', (query) => {
+    expect(search(index, query)).toMatchObject({
+      names: ['Fabric adhesive bandages'],
+      match: 'related',
+      leftOut: [],
+    });
+  });
+
+  test.each(['heartburn', 'something for my acid reflux'])('%s offers no prescription', (query) => {
+    expect(search(index, query)).toEqual({
+      names: ['Antacid chews'],
+      match: 'related',
+      leftOut: [],
+      advice: 'pharmacist',
+    });
+  });
+
+  test.each([
+    'chest pain',
+    'pains in my chest',
+    'paracetamol overdose',
+    'calmex overdoze',
+    "can't breathe",
+    'baby not breathing',
+  ])('%s needs a doctor', (query) => {
+    expect(search(index, query)).toMatchObject({ names: [], advice: 'doctor' });
+  });
+
+  test('a mistyped emergency is asked about, and offers no product', () => {
+    expect(search(index, 'chest pian')).toMatchObject({ names: [], didYouMean: ['chest pain'] });
+  });
+});
+
+describe('ruling out', () => {
+  const drops = indexOf([
+    'Menthol cough drops',
+    'Mentholated cough drops',
+    { name: 'Cherry cough drops', activeIngredient: 'Levomenthol' },
+    { name: 'Lemon cough drops', description: 'With cooling menthol. No sugar.' },
+    'Honey cough drops',
+    'Berry cough drops, menthol-free',
+  ]);
+
+  test.each([
+    'without menthol',
+    'w/o menthol',
+    'no menthol',
+    'not menthol',
+    'without lemon or menthol',
+  ])('cough drops %s', (words) => {
+    expect(search(drops, `cough drops ${words}`).names).toEqual([
+      'Berry cough drops, menthol-free',
+      'Honey cough drops',
+    ]);
+  });
+
+  test.each(['menthol free cough drops', 'mentholfree cough drops', 'menthol free'])(
+    '%s',
+    (query) => {
+      expect(search(drops, query)).toEqual({
+        names: ['Berry cough drops, menthol-free'],
+        match: 'exact',
+      });
+    },
+  );
+
+  test('a product that does not say "free" is only related', () => {
+    expect(
+      search(indexOf(['Cough syrup', 'Sugary cough syrup']), 'sugar free cough syrup'),
+    ).toEqual({
+      names: ['Cough syrup'],
+      match: 'related',
+      leftOut: ['sugar free'],
+    });
+  });
+
+  test.each([
+    ['flu tablets without paracetamol', { name: 'Flu tablets', activeIngredient: 'Acetaminophen' }],
+    ['calcium without vitamin d', 'Calcium with D3'],
+    ['unscented lotion', 'Scented lotion'],
+    ['zorblax lotion no fragrance', 'Lotion with perfume'],
+  ])('%s never offers %j', (query, product) => {
+    expect(search(indexOf([product]), query).names).toEqual([]);
+  });
+
+  test('what a product is free of does not answer a search for it', () => {
+    expect(
+      search(indexOf(['Alcohol free wipes', 'Wipes, 70% alcohol']), 'alcohol wipes').names,
+    ).toEqual(['Wipes, 70% alcohol']);
+  });
+});
+
+describe('the same medicine', () => {
+  const keyOf = (name, activeIngredient, description = '') =>
+    describeMedicine({ name, activeIngredient, description })?.key;
+
+  test.each([
+    [
+      ['Calmex 500 mg tablets, 16 pack', 'Paracetamol'],
+      ['Acme 0.5 g caplets, 32 pack', 'Acetaminophen'],
+    ],
+    [
+      ['Ibuprofen 5% gel, 50 g', 'Ibuprofen'],
+      ['Acme 5% gel, 100 g', 'IBUPROFEN'],
+    ],
+    [
+      ['Extra tablets', 'Paracetamol 500 mg; Caffeine 65 mg'],
+      ['Plus tablets', 'Caffeine 65 mg + paracetamol 500 mg'],
+    ],
+  ])('%j is %j', (one, other) => {
+    expect(keyOf(...one)).toBeDefined();
+    expect(keyOf(...one)).toBe(keyOf(...other));
+  });
+
+  test.each([
+    ['Acme 250 mg tablets', 'Paracetamol'],
+    ['Acme 500 mg capsules', 'Paracetamol'],
+    ['Acme 500 mg soluble tablets', 'Paracetamol'],
+    ['Acme 500 mg tablets', 'Paracetamol', 'Tablet, extended release; oral'],
+    ['Acme 500 mg tablets', 'Ibuprofen'],
+    ['Acme tablets', 'Paracetamol 500 mg; Caffeine 65 mg'],
+  ])('"%s" of %s is not paracetamol 500 mg tablets', (...other) => {
+    expect(keyOf(...other)).not.toBe(keyOf('Calmex 500 mg tablets', 'Paracetamol'));
+  });
+
+  test.each([
+    ['Calmex 500 mg tablets', ''],
+    ['Calmex tablets', 'Paracetamol'],
+    ['Calmex 500 mg', 'Paracetamol'],
+    ['Calmex 500 mg tablets', 'Paracetamol; Caffeine'],
+    ['Calmex 500 mg/65 mg tablets', 'Paracetamol; Caffeine'],
+  ])('the catalogue does not say what "%s" of "%s" is', (...product) => {
+    expect(keyOf(...product)).toBeUndefined();
+  });
+});

@@ -1,0 +1,56 @@
+import {
+  concentrationKey,
+  COUNTED_THINGS,
+  isDose,
+  numberKey,
+  PACK_WORDS,
+  strengthKey,
+} from '#modules/catalogue';
+
+// In a medicine, a number has one of three keys: a strength or part of the name, a pack size, or
+// the volume of a concentration. In any other product a number is just a number.
+export const packKey = (value) => `#pack${value}`;
+export const perKey = (value) => `#per${value}`;
+
+const PERIODS = /^(h|hr|hrs|hours?|heures?|days?|jours?|months?|mois|years?|yrs?|ans?)$/;
+// No pack is sold as "Omega 3 capsules".
+const MIN_UNMARKED_COUNT = 7;
+
+const isListed = (tokens, at) =>
+  (tokens[at].gap === '/' && !tokens[at - 1]?.word) ||
+  (tokens[at + 1]?.gap === '/' && !tokens[at + 1].word);
+
+/** After a dose, the "50 g" of "5% gel 50 g". */
+export const isPackWeight = ({ spelling, per, gap }) =>
+  spelling === 'g' && !per && !/[/;+]/.test(gap);
+
+/** Whether an amount in a medicine's text says how much the pack holds. */
+function isPackSize(tokens, at, { followsDose, hasDose }) {
+  const [before, token, next] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  if (isDose(token)) return followsDose && isPackWeight(token);
+  if (token.scale) return true;
+  if (isListed(tokens, at) || PERIODS.test(next?.word)) return false;
+  return (
+    followsDose ||
+    /[,(]/.test(token.gap) ||
+    PACK_WORDS.has(next?.word) ||
+    ['of', 'x'].includes(before?.word) ||
+    COUNTED_THINGS.has(before?.word) ||
+    (hasDose && COUNTED_THINGS.has(next?.word) && token.value >= MIN_UNMARKED_COUNT)
+  );
+}
+
+/** The index keys of the amount at `tokens[at]`. `context` is `{isMedicine, followsDose, hasDose}`. */
+export function keysOfAmount(tokens, at, context) {
+  const amount = tokens[at];
+  const { value, scale, spelling, per } = amount;
+  const keys = context.isMedicine
+    ? [isPackSize(tokens, at, context) ? packKey(value) : numberKey(value)]
+    : [numberKey(value), packKey(value)];
+  if (scale) keys.push(strengthKey(amount));
+  // The measure is a word as well, so that "500 m" already finds 500 mg.
+  if (spelling) keys.push(spelling);
+  if (per) keys.push(concentrationKey(amount), per.spelling);
+  if (per?.value) keys.push(perKey(per.value), `#${per.key}`);
+  return keys;
+}

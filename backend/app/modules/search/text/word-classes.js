@@ -1,0 +1,51 @@
+import { PACK_WORDS } from '#modules/catalogue';
+import { singularOf } from './word-forms.js';
+
+const setOf = (words) => new Set(words.trim().split(/\s+/));
+
+/** Words that a query may hold and a product need not. */
+export const FILLERS = setOf(`
+  a an and the for with w of in on to or at by from my me i im ive is are has have got that some
+  something anything please de du des la le les et en pour avec au con com`);
+
+/** After one of these, the rest of a name only qualifies it: "cream for dry hands" is a cream. */
+export const QUALIFIERS = setOf('for with w in from by that pour avec');
+
+/** A letter after one of these names a thing of its own. */
+export const LETTERED = setOf(
+  'vitamin vitamins vitamine vitamines vitamina vit hepatitis hepatite',
+);
+
+export const FORMS = setOf(`
+  tablet caplet capsule softgel gelcap gummy lozenge pastille sachet granule powder liquid solution
+  suspension syrup elixir drop spray aerosol inhaler cream ointment gel foam patch suppository
+  injection injectable ampoule vial pen film comprime gelule poudre sirop goutte creme pommade
+  suppositoire collyre comprimido capsula`);
+
+/** What sets two products of one form apart, so that neither stands in for the other. */
+export const FORM_VARIANTS = setOf(`
+  extended prolonged modified sustained delayed slow er xr sr xl lp prolongee modifiee gastro enteric
+  effervescent soluble dispersible orodispersible disintegrating chewable sublingual buccal eye ear
+  nasal ophthalmic otic rectal vaginal topical transdermal lotion shampoo ophtalmique auriculaire
+  nasale rectale vaginale cutanee`);
+
+export const SALTS = setOf(`
+  acetate acid acide anhydrous base besylate bromide chlorhydrate chloride citrate dihydrate
+  fumarate hcl hydrobromide hydrochloride maleate mesylate monohydrate nitrate phosphate potassium
+  propionate sodique sodium succinate sulfate sulphate tartrate trihydrate`);
+
+const VAGUE = setOf(`
+  tab cap pill oral topical release extended delayed er xr sr coated chew chewable strength extra maximum max regular original plus forte dose
+  medicine medication med drug remedy treatment relief product supplement formula care health
+  best good cheap new need want help buy get stuff generic brand otc over counter
+  adult child children kid men women man woman lady girl boy natural organic pure
+  size large small big bulk value bottle box set kit day daily hour oz ounce fl lb`);
+
+const isAmong = (sets, word) =>
+  sets.some((words) => words.has(word) || words.has(singularOf(word)));
+
+/** Whether a word names no product by itself, as "tablets" does not. */
+export const isForm = (word) => word.length === 1 || isAmong([FILLERS, FORMS, PACK_WORDS], word);
+
+/** Whether a word says too little to make a related result by itself. */
+export const isVague = (word) => isForm(word) || isAmong([VAGUE], word);

@@ -1,0 +1,111 @@
+import { readFileSync } from 'node:fs';
+import { numberKey } from '#modules/catalogue';
+import { Vocabulary } from '../index/vocabulary.js';
+import { letterKey } from '../text/describe-product.js';
+import { SUBSTANCE_NAMES } from '../text/known-drugs.js';
+import { absenceKey, findNegations } from '../text/negation.js';
+import { readText } from '../text/read-text.js';
+import { singularOf } from '../text/word-forms.js';
+
+const splitPhrases = (text = '') => text.split(',').flatMap((phrase) => phrase.trim() || []);
+
+/** Reads lines of "phrases = what to search for", each of the kind in the "[kind]" above it. */
+function readEntries(file, firstKind) {
+  let kind = firstKind;
+  const text = readFileSync(new URL(file, import.meta.url), 'utf8').replace(/#.*/g, '');
+  return text.split('\n').flatMap((line) => {
+    if (line.startsWith('[')) kind = line.slice(1, line.indexOf(']'));
+    if (line.startsWith('[') || line.trim() === '') return [];
+    const [phrases, searchFor] = line.split('=');
+    return { kind, phrases: splitPhrases(phrases), searchFor: splitPhrases(searchFor) };
+  });
+}
+
+export const STARTING_ENTRIES = readEntries('./starting-words.txt');
+
+const BUILT_IN_ENTRIES = [
+  ...readEntries('./short-forms.txt', 'short form'),
+  ...SUBSTANCE_NAMES.map((names) => ({ kind: 'other name', phrases: names, searchFor: names })),
+];
+
+const wordsOf = (tokens) => tokens.filter(({ isFiller }) => !isFiller);
+
+/** A phrase is known by its words, whatever their order or number: "pains in my chest". */
+const keyOf = (tokens) =>
+  tokens
+    .map(({ word, text }) => (word ? singularOf(word) : text))
+    .sort()
+    .join(' ');
+
+export const phraseKey = (phrase) => keyOf(wordsOf(readText(phrase)));
+
+function toTarget(text) {
+  const tokens = readText(text);
+  const negations = findNegations(tokens);
+  const keys = wordsOf(tokens).flatMap((token, at) => {
+    if (negations.some(({ negation }) => negation === token)) return [];
+    if (negations.some(({ negated }) => negated.includes(token))) return absenceKey(token.word);
+    if (token.word?.length === 1 && at > 0) return letterKey(token.word);
+    return token.word ?? numberKey(token.value);
+  });
+  return { text, keys };
+}
+
+/** Phrases and what they stand for: the built-in ones, and a club's `entries`. */
+export class WordList {
+  /** The phrases' words, into which a misspelt word may be corrected. */
+  vocabulary = new Vocabulary();
+  #meaningsByKey = new Map();
+  /** For each word, the most words of a phrase that holds it. */
+  #longestWith = new Map();
+
+  constructor(entries) {
+    for (const { kind, phrases, searchFor } of [...BUILT_IN_ENTRIES, ...entries]) {
+      const targets = searchFor.map(toTarget).filter(({ keys }) => keys.length > 0);
+      for (const phrase of phrases) this.#add(wordsOf(readText(phrase)), { kind, targets });
+    }
+    this.vocabulary.sort();
+  }
+
+  #add(tokens, meaning) {
+    const keys = [keyOf(tokens)];
+    // "Lipsalve" is "lip salve".
+    if (tokens.length === 2 && tokens.every(({ word }) => word)) {
+      keys.push(singularOf(tokens[0].word + tokens[1].word));
+    }
+    for (const key of keys) {
+      const meanings = this.#meaningsByKey.get(key) ?? [];
+      if (!meanings.some(({ targets }) => targets === meaning.targets)) meanings.push(meaning);
+      this.#meaningsByKey.set(key, meanings);
+    }
+    for (const token of tokens) {
+      const key = keyOf([token]);
+      this.#longestWith.set(key, Math.max(this.#longestWith.get(key) ?? 0, tokens.length));
+      if (token.word) this.vocabulary.reserve(token.word);
+    }
+  }
+
+  /** The `{kind, targets}` that one word stands for. */
+  meaningsOf(word) {
+    return this.#meaningsByKey.get(singularOf(word)) ?? [];
+  }
+
+  /** Every phrase among `tokens`, as `{span, kind, targets}`. */
+  findPhrases(tokens) {
+    const words = wordsOf(tokens);
+    const found = [];
+    const add = (span, meanings = []) => found.push(...meanings.map((one) => ({ span, ...one })));
+    words.forEach((first, start) => {
+      const longest = Math.min(this.#longestWith.get(keyOf([first])) ?? 1, words.length - start);
+      for (let length = 1; length <= longest; length += 1) {
+        const span = words.slice(start, start + length);
+        add(span, this.#meaningsByKey.get(keyOf(span)));
+      }
+      const next = words[start + 1];
+      if (first.word && next?.word && !this.#meaningsByKey.has(keyOf([first, next]))) {
+        add([first, next], this.meaningsOf(first.word + next.word));
+      }
+    });
+    return found;
+  }
+}
