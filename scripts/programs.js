@@ -1,10 +1,12 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 // These scripts run before anything is installed, so they use only what Node has.
 
-export const ROOT = path.join(import.meta.dirname, '..');
+// Not `import.meta.dirname`, which a Node that is too old lacks: it must get as far as being told so.
+export const ROOT = fileURLToPath(new URL('..', import.meta.url)).slice(0, -1);
 
 export function succeeds(command, args, { env, cwd = ROOT, output = 'inherit' } = {}) {
   const { status } = spawnSync(command, args, {

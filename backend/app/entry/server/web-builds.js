@@ -28,6 +28,7 @@ async function singlePageApp(scope, { root }) {
   await scope.register(fastifyStatic, {
     root,
     preCompressed: true,
+    dotfiles: 'ignore',
     cacheControl: false,
     setHeaders: (reply, file) =>
       reply.header(
