@@ -50,6 +50,14 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: palette.skyDeep },
     ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera reads the barcode on a pack. No picture is kept or sent.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     '@react-native-community/datetimepicker',
   ],

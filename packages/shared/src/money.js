@@ -1,3 +1,5 @@
+import { toAsciiDigits } from './text.js';
+
 const AMOUNT = /^(-?)(\d{1,12})(?:\.(\d{1,2}))?$/;
 
 /** Guards every sum of money: a fraction of a cent is a bug, never something to round. */
@@ -21,7 +23,7 @@ export function toDecimal(cents) {
   return `${cents < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
-/** Reads an amount as a person types it, with a point or a comma. */
+/** Reads an amount as a person types it, in any script's digits, with a point or a comma. */
 export function typedToCents(text) {
-  return toCents(text.trim().replace(',', '.').replace(/^\./, '0.'));
+  return toCents(toAsciiDigits(text).trim().replace(/[,٫]/, '.').replace(/^\./, '0.'));
 }

@@ -14,6 +14,7 @@ test('any amount survives the wire, as text and as a JSON number', () => {
 
 test('a typed amount takes a point or a comma, and nothing else', () => {
   expect(['3,60', ' 3.6 ', '3', ',50'].map(typedToCents)).toEqual([360, 360, 300, 50]);
+  expect(['٣٫٦٠', '۳.۶', '३,६०'].map(typedToCents)).toEqual([360, 360, 360]);
   const refused = ['3.605', '1e2', '', '1,000.00', '3..6', '0x10', 'Infinity'];
   expect(refused.map(typedToCents)).toEqual(refused.map(() => null));
 });

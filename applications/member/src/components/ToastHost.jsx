@@ -1,4 +1,4 @@
-import { IconButton, IconDisc, Pressable, Text } from '@shared/components';
+import { Button, IconButton, IconDisc, Pressable, Text } from '@shared/components';
 import { announce } from '@shared/utils/announce';
 import { dismissToast, useHeaderHeight, useToastStore } from '@shared/utils/toast';
 import { useEffect } from 'react';
@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const ICONS = { green: 'check', red: 'alert-circle-outline', blue: 'bell-outline' };
 const DURATION_MS = 5000;
-const ACTION_DURATION_MS = 12_000;
+const LONG_DURATION_MS = 12_000;
 const GAP = 4;
 
 export function ToastHost() {
@@ -17,25 +17,28 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return undefined;
     announce([toast.title, toast.message].join(' '));
-    const timer = setTimeout(dismissToast, toast.onPress ? ACTION_DURATION_MS : DURATION_MS);
+    const long = toast.onPress || toast.action || toast.tone === 'red';
+    const timer = setTimeout(dismissToast, long ? LONG_DURATION_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
+  const { onPress, action } = toast;
+  const dismissAnd = (act) => () => {
+    dismissToast();
+    act?.();
+  };
   return (
     <View
       role="status"
       className="absolute inset-x-4 flex-row items-center rounded-2xl bg-sky-ink pr-1"
-      style={{ top, pointerEvents: toast.onPress ? 'auto' : 'none' }}
+      style={{ top, pointerEvents: onPress || action ? 'auto' : 'none' }}
     >
       <Pressable
-        role={toast.onPress && 'button'}
-        focusable={Boolean(toast.onPress)}
+        role={onPress && 'button'}
+        focusable={Boolean(onPress)}
         className="flex-1 flex-row items-center gap-3 p-3 active:opacity-70"
-        onPress={() => {
-          dismissToast();
-          toast.onPress?.();
-        }}
+        onPress={dismissAnd(onPress)}
       >
         <IconDisc name={ICONS[toast.tone] ?? ICONS.blue} tone={toast.tone} size={36} />
         <View className="flex-1">
@@ -44,18 +47,21 @@ export function ToastHost() {
               {toast.title}
             </Text>
           ) : null}
-          <Text
-            variant={toast.title ? 'small' : 'body'}
-            tone="white"
-            numberOfLines={toast.onPress && 2}
-          >
+          <Text variant={toast.title ? 'small' : 'body'} tone="white" numberOfLines={onPress && 2}>
             {toast.message}
           </Text>
         </View>
       </Pressable>
-      {toast.onPress && (
-        <IconButton icon="close" label="Dismiss" tone="white" onPress={dismissToast} />
+      {action && (
+        <Button
+          label={action.label}
+          variant="light"
+          compact
+          className="mr-2"
+          onPress={dismissAnd(action.onPress)}
+        />
       )}
+      {onPress && <IconButton icon="close" label="Dismiss" tone="white" onPress={dismissToast} />}
     </View>
   );
 }

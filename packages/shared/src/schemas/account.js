@@ -1,11 +1,29 @@
+import punycode from 'punycode/punycode.js';
 import { z } from 'zod';
 import { compactCode } from '../text.js';
 import { calendarDate, text } from './fields.js';
 
+// Mail servers, and a browser's e-mail field, write a domain such as bücher.example in ASCII.
+const withAsciiDomain = (address) =>
+  address.replace(/@([^@]+)$/, (_, domain) => `@${punycode.toASCII(domain.normalize('NFKC'))}`);
+
+/** A stored address as its owner writes it. */
+export function readableEmail(address) {
+  try {
+    return punycode.toUnicode(address);
+  } catch {
+    return address;
+  }
+}
+
+const NOT_AN_EMAIL = 'Enter an e-mail address such as name@example.com.';
+
 export const email = text(254, 'Enter your e-mail address.')
   .toLowerCase()
-  .regex(z.regexes.html5Email, 'Enter an e-mail address such as name@example.com.')
-  .regex(/@.+\./, 'Enter an e-mail address such as name@example.com.');
+  .overwrite(withAsciiDomain)
+  .max(254, NOT_AN_EMAIL)
+  .regex(z.regexes.html5Email, NOT_AN_EMAIL)
+  .regex(/@.+\./, NOT_AN_EMAIL);
 
 export const newPassword = z
   .string('Choose a password.')
@@ -17,7 +35,13 @@ export const password = z
   .min(1, 'Enter your password.')
   .max(128, 'Use at most 128 characters.');
 
-const name = text(200, 'Enter your name.');
+// Hangul fillers count as letters, yet draw nothing.
+const VISIBLE = /(?![\u115f\u1160\u3164\uffa0])[\p{L}\p{N}]/u;
+
+const name = text(200, 'Enter your name.').refine(
+  (value) => VISIBLE.test(value),
+  'Enter your name.',
+);
 
 // A schema with a birth date takes `now`, a function that reads the caller's clock.
 export const birthDate = (now) =>

@@ -17,8 +17,8 @@ export function SignInAgainScreen() {
       // Sent without the token, so that a mistyped password does not end the current sign-in.
       await renewSession(api.post('/auth/sign-in', { email, password }, { anonymous: true }));
       displayToast('You are signed in again.');
-      goBack();
     },
+    onSuccess: () => goBack(),
   });
   return (
     <Screen title="Sign in again">

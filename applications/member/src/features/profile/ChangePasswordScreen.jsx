@@ -14,8 +14,8 @@ export function ChangePasswordScreen() {
     async onSubmit(change) {
       await renewSession(api.put('/me/password', change));
       displayToast('Your password is changed.');
-      goBack('/profile');
     },
+    onSuccess: () => goBack('/profile'),
   });
   return (
     <Screen title="Change password" back="/profile">

@@ -38,8 +38,8 @@ export function PersonalDetailsScreen() {
     async onSubmit(edits) {
       storeMember(await api.patch('/me', edits));
       displayToast('Your details are saved.');
-      goBack('/profile');
     },
+    onSuccess: () => goBack('/profile'),
   });
   const { dirtyFields, errors } = form.formState;
   return (

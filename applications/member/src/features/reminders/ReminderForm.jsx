@@ -20,10 +20,8 @@ export function ReminderForm({ title, initial, onSave, children }) {
       },
     ),
     defaultValues: initial,
-    async onSubmit(values) {
-      await onSave(values);
-      goBack('/reminders');
-    },
+    onSubmit: onSave,
+    onSuccess: () => goBack('/reminders'),
   });
 
   return (

@@ -16,7 +16,7 @@ export function TimesField({ form }) {
   const isWrong = (time) => !time || times.indexOf(time) !== times.lastIndexOf(time);
 
   return (
-    <Field label="Times of day" error={(error?.root ?? error)?.message}>
+    <Field form={form} label="Times of day" error={(error?.root ?? error)?.message}>
       {times.map((time, place) => (
         <View key={place} className="flex-row items-center gap-1">
           <PickerInput

@@ -28,3 +28,6 @@ export function toApiError(failure) {
 /** Returns a message for any error. A fault in the app or the phone never shows its technical text. */
 export const errorMessage = (error) =>
   error instanceof ApiError ? error.message : 'Something went wrong. Please try again.';
+
+/** True when no verdict came back, so the server may have done what was asked. */
+export const isInDoubt = (error) => error instanceof ApiError && error.kind !== 'rejected';

@@ -1,8 +1,12 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import drawings from '../theme/icons';
 import { toneColours, toneTints } from '../theme/tones';
 import { Pressable } from './Pressable';
+
+// A drawing would otherwise take the touch that is meant for its button.
+const UNTOUCHABLE = { pointerEvents: 'none' };
 
 /** Decoration only: the text or the button beside it carries the meaning. */
 export const Icon = memo(function Glyph({
@@ -11,7 +15,14 @@ export const Icon = memo(function Glyph({
   tone = 'blue',
   color = toneColours[tone],
 }) {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />;
+  if (__DEV__ && !drawings[name]) throw new Error(`Add the icon '${name}' to theme/icons.js.`);
+  return (
+    <View aria-hidden style={UNTOUCHABLE}>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={drawings[name]} fill={color} />
+      </Svg>
+    </View>
+  );
 });
 
 export function IconDisc({ name, size = 40, tone = 'blue' }) {

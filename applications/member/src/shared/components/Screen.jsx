@@ -1,13 +1,18 @@
 import { palette } from '@pharmacy-club/shared/palette';
+import { useRef } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { AppHeader } from './AppHeader';
+import { ErrorScrollContext, useErrorScroll } from './form/error-scroll';
 
 function ScrollingBody({ onRefresh, children }) {
   const pull = usePullToRefresh(onRefresh);
+  const scrollView = useRef(null);
+  const reveal = useErrorScroll(scrollView);
   return (
     <ScrollView
+      ref={scrollView}
       testID="screen-scroll"
       // Lets a keyboard scroll a page that has nothing else to focus.
       tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
@@ -19,7 +24,7 @@ function ScrollingBody({ onRefresh, children }) {
         )
       }
     >
-      {children}
+      <ErrorScrollContext value={reveal}>{children}</ErrorScrollContext>
     </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { onSessionEnd } from '../session/store';
 
-const NONE = { toast: null, interrupted: null };
+const NONE = { toast: null, waiting: [] };
 
 export const useToastStore = create(() => NONE);
 
@@ -9,17 +9,20 @@ export const useToastStore = create(() => NONE);
 export const useHeaderHeight = create(() => 0);
 
 /**
- * Shows a short message at the top of the screen, in place of any that is there. One that waits
- * for a tap is only interrupted, and comes back afterwards.
+ * Shows a short message at the top of the screen. One with `onPress` opens something and is never
+ * dropped: it waits for its turn, and comes back if interrupted. Any other shows at once, and a
+ * later one replaces it. `action` is `{ label, onPress }`, for a button such as Undo.
  */
-export const displayToast = (message, { tone = 'green', title, onPress } = {}) =>
-  useToastStore.setState(({ toast, interrupted }) => ({
-    toast: { message, tone, title, onPress },
-    interrupted: toast?.onPress ? toast : interrupted,
-  }));
+export function displayToast(message, { tone = 'green', title, onPress, action } = {}) {
+  const next = { message, tone, title, onPress, action };
+  useToastStore.setState(({ toast, waiting }) => {
+    if (toast && onPress) return { waiting: [...waiting, next] };
+    return { toast: next, waiting: toast?.onPress ? [toast, ...waiting] : waiting };
+  });
+}
 
 export const dismissToast = () =>
-  useToastStore.setState(({ interrupted }) => ({ toast: interrupted, interrupted: null }));
+  useToastStore.setState(({ waiting: [toast = null, ...waiting] }) => ({ toast, waiting }));
 
 export const clearToasts = () => useToastStore.setState(NONE);
 

@@ -21,7 +21,7 @@ export function Checkbox({ label, value, onValueChange }) {
 export function CheckboxField({ form, name, label }) {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
-    <Field error={fieldState.error?.message}>
+    <Field form={form} error={fieldState.error?.message}>
       <Checkbox label={label} value={field.value} onValueChange={field.onChange} />
     </Field>
   );

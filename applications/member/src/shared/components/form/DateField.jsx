@@ -8,7 +8,7 @@ import { PickerInput } from './PickerInput';
 export function DateField({ form, name, label, hint, clearable = false, placeholder }) {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field form={form} label={label} hint={hint} error={fieldState.error?.message}>
       <View className="flex-row items-center gap-1">
         <PickerInput
           mode="date"

@@ -4,6 +4,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
+import { useRevealOnSubmit } from './error-scroll';
 
 function FieldError({ message }) {
   useAnnouncement(message);
@@ -19,9 +20,11 @@ function FieldError({ message }) {
 }
 
 /** A label above a control, and its error or its hint below. */
-export function Field({ label, hint, error, className = '', children }) {
+export function Field({ form, label, hint, error, className = '', children }) {
+  const { submitCount } = useFormState({ control: form.control });
+  const view = useRevealOnSubmit(submitCount, Boolean(error));
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View ref={view} className={`gap-1.5 ${className}`}>
       {label ? (
         <Text weight="medium" tone="ink">
           {label}
@@ -40,6 +43,12 @@ export function Field({ label, hint, error, className = '', children }) {
 
 /** A failure that belongs to no single field. */
 export function FormError({ form }) {
-  const { errors } = useFormState({ control: form.control });
-  return errors.root ? <Notice tone="red">{errors.root.message}</Notice> : null;
+  const { errors, submitCount } = useFormState({ control: form.control });
+  const view = useRevealOnSubmit(submitCount, Boolean(errors.root));
+  if (!errors.root) return null;
+  return (
+    <Notice ref={view} tone="red">
+      {errors.root.message}
+    </Notice>
+  );
 }

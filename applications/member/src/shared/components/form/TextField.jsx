@@ -6,7 +6,13 @@ import { Input } from './Input';
 export function TextField({ form, name, label, hint, next, last, className, ...input }) {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} className={className}>
+    <Field
+      form={form}
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      className={className}
+    >
       <Input
         ref={field.ref}
         label={label}
