@@ -1,5 +1,5 @@
 import { SessionExpiryPrompt } from '@features/auth/SessionExpiryPrompt';
-import { CampaignMessages } from '@features/push/CampaignMessages';
+import { InboxMessages } from '@features/push/InboxMessages';
 import { ReminderSync } from '@features/reminders/ReminderSync';
 import { WalletSync } from '@features/sync/WalletSync';
 import { useSignedIn } from '@shared/session/store';
@@ -13,7 +13,7 @@ export function BackgroundWork() {
       <ConnectionWatcher />
       <ReminderSync />
       {signedIn && <SessionExpiryPrompt />}
-      {signedIn && <CampaignMessages />}
+      {signedIn && <InboxMessages />}
       {signedIn && <WalletSync />}
     </>
   );

@@ -26,6 +26,7 @@ const SIGNED_IN = [
 const WITH_HOME_UNIT = [
   'product/[id]',
   'favourites',
+  'scan',
   'campaigns/index',
   'campaigns/[id]',
   'partners/index',

@@ -48,6 +48,14 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   loadAsync: async () => {},
 }));
+jest.mock(
+  'expo-camera/build/ExpoCameraManager',
+  () => require('@features/scanner/testing/fake-camera').nativeModule,
+);
+jest.mock(
+  'expo-camera/build/ExpoCamera',
+  () => require('@features/scanner/testing/fake-camera').NativeView,
+);
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-notifications', () => require('@features/reminders/testing/fake-notifications'));
 jest.mock('@react-native-community/datetimepicker', () => ({

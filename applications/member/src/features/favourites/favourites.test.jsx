@@ -44,7 +44,21 @@ test('after a restart offline the list is still there, and a change queues nothi
   await openApp('/favourites');
   await screen.findByText(/Updated at/);
   await tap(/^Remove Paracetamol/);
-  await screen.findByText(/You're offline/);
+  await screen.findByText(/^Could not remove Paracetamol/);
+  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Removed/)).toBeNull();
   expect(await screen.findByRole('button', { name: /^Remove Paracetamol/ })).toBeOnTheScreen();
   expect(await savedOnServer()).toEqual([product.id]);
+});
+
+test('a removal whose reply is lost shows as done, and can be undone', async () => {
+  await member.put(`/me/favourites/${product.id}`);
+  await openApp('/favourites', { member });
+  await club.setFaults({ method: 'DELETE', path: '/favourites', dropReply: true });
+  await tap(/^Remove Paracetamol/);
+  await screen.findByText(/^Removed Paracetamol/);
+  await tap(/^Undo: put back Paracetamol/);
+  await screen.findByRole('button', { name: /^Remove Paracetamol/ });
+  expect(await savedOnServer()).toEqual([product.id]);
+  expect(screen.queryByText(/Could not/)).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { HomeCampaigns } from '@features/campaigns/HomeCampaigns';
+import { BackInStock } from '@features/products/watches/BackInStock';
 import { HomeUnitCard } from '@features/units/HomeUnitCard';
 import { BelowZeroNotice } from '@features/wallet/BelowZeroNotice';
 import { useWallet } from '@features/wallet/wallet-query';
@@ -52,6 +53,7 @@ export function MemberHomeScreen() {
       <BalanceCard query={query} />
       {wallet && <BelowZeroNotice wallet={wallet} />}
       <Shortcuts />
+      <BackInStock />
       {wallet && <HeldInVouchers wallet={wallet} />}
       <NextExpiry expiry={wallet?.nextExpiry} />
       <Section title="Your home unit" className="mt-2">

@@ -1,25 +1,12 @@
-import { formatProductText } from './product-name';
 import { IconButton } from '@shared/components';
-import { displayToast } from '@shared/utils/toast';
 
 import { useIsFavourite, useSetFavourite } from './favourite-queries';
+import { formatProductText } from './product-name';
 
 export function FavouriteButton({ product, tone = 'blue', className }) {
   const saved = useIsFavourite(product.id);
   const setFavourite = useSetFavourite();
   const name = formatProductText(product.name);
-
-  function toggle() {
-    if (saved) {
-      displayToast('Tap to undo.', {
-        tone: 'blue',
-        title: 'Removed from favourites',
-        onPress: () => setFavourite({ product, wanted: true }),
-      });
-    }
-    setFavourite({ product, wanted: !saved });
-  }
-
   return (
     <IconButton
       icon={saved ? 'bookmark' : 'bookmark-outline'}
@@ -27,7 +14,7 @@ export function FavouriteButton({ product, tone = 'blue', className }) {
       tone={tone}
       size={26}
       className={className}
-      onPress={toggle}
+      onPress={() => setFavourite({ product, wanted: !saved })}
     />
   );
 }

@@ -8,8 +8,19 @@ import { ProductTile } from './ProductTile';
 
 const MARGINS = { padding: 8 };
 
-/** Cards in two columns, or in one when the text is large. Other props go to the list. */
-export function ProductGrid({ products, header, footer, onOpen, ...list }) {
+/**
+ * Cards in two columns, or in one when the text is large. `label` and `onOpen` go to each `Tile`,
+ * and other props to the list.
+ */
+export function ProductGrid({
+  products,
+  header,
+  footer,
+  label,
+  onOpen,
+  Tile = ProductTile,
+  ...list
+}) {
   const columns = useLargeText() ? 1 : 2;
   const differences = useMemo(() => findDescriptionDifferences(products), [products]);
   return (
@@ -20,7 +31,12 @@ export function ProductGrid({ products, header, footer, onOpen, ...list }) {
       numColumns={columns}
       renderItem={({ item }) => (
         <View className="grow p-1">
-          <ProductTile product={item} difference={differences.get(item.id)} onOpen={onOpen} />
+          <Tile
+            product={item}
+            label={label}
+            difference={differences.get(item.id)}
+            onOpen={onOpen}
+          />
         </View>
       )}
       ListHeaderComponent={header ? <View className="gap-2 p-1 pb-2">{header}</View> : null}

@@ -1,7 +1,7 @@
 import { Text } from '@shared/components';
 import { View } from 'react-native';
 
-import { splitName } from './product-name';
+import { packSizeBeside, splitName } from './product-name';
 
 // A word this long would break in the middle on half of a small phone.
 const LONG_WORD = /[^\s/-]{15}/;
@@ -10,9 +10,10 @@ const LONG_WORD = /[^\s/-]{15}/;
 const breakable = (text) =>
   text.replaceAll('/', '/\u200b').replace(/([a-zà-ÿ]{12})(?=[a-zà-ÿ]{6})/gi, '$1\u00ad');
 
-/** The whole name, never cut short: two medicines can differ by their last word alone. */
+/** The whole name and the pack size, never cut short: two medicines can differ by their last word alone. */
 export function ProductName({ product, large = false }) {
   const { title, strength, form } = splitName(product);
+  const packSize = packSizeBeside(product);
   const tight = LONG_WORD.test(title);
   const [onCard, onDetail] = tight ? ['small', 'heading'] : ['body', 'title'];
   return (
@@ -34,6 +35,11 @@ export function ProductName({ product, large = false }) {
       {form ? (
         <Text variant={large ? 'body' : 'small'} tone="muted">
           {breakable(form)}
+        </Text>
+      ) : null}
+      {packSize ? (
+        <Text variant={large ? 'body' : 'small'} weight="medium">
+          {packSize}
         </Text>
       ) : null}
     </View>

@@ -1,32 +1,36 @@
-import { FavouriteButton } from './FavouriteButton';
 import { Badge, Card, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
-import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { memo } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
+import { FavouriteButton } from './FavouriteButton';
 import { PrescriptionLabel } from './PrescriptionLabel';
 import { ProductName } from './ProductName';
 import { ProductPicture } from './ProductPicture';
-import { previewProduct } from './queries';
 import { StockAge } from './StockAge';
 import { StockBadge } from './StockBadge';
+import { useOpenProduct } from './useOpenProduct';
 
-// The notice above the results scrolls away, so every guessed card says so itself.
-const MATCH_LABELS = { spelling: 'Similar spelling', other_strength: 'Other strength' };
-
-/** `difference` tells the product from others of the same name. */
-export const ProductTile = memo(function ProductTile({ product, difference, onOpen }) {
+/**
+ * `label` is a badge above the name, and `difference` tells the product from others of the same
+ * name. `overlay` lies over the picture, in place of the bookmark.
+ */
+export const ProductTile = memo(function ProductTile({
+  product,
+  label,
+  difference,
+  overlay,
+  onOpen,
+}) {
   const money = useMoney();
-  const queryClient = useQueryClient();
-  const { availability, category, match, price, requiresPrescription } = product;
+  const openProduct = useOpenProduct();
+  const { category, price, requiresPrescription } = product;
+  const onSale = product.active !== false;
+  const availability = onSale && product.availability;
 
   function open() {
-    Keyboard.dismiss();
     onOpen?.();
-    previewProduct(queryClient, product);
-    router.push(`/product/${product.id}`);
+    openProduct(product);
   }
 
   return (
@@ -34,9 +38,10 @@ export const ProductTile = memo(function ProductTile({ product, difference, onOp
       <Card padded={false} className="grow" onPress={open}>
         <ProductPicture product={product} className="h-[72px]" />
         <View className="grow gap-1 px-2.5 pb-2.5 pt-2">
+          {!onSale && <Badge label="No longer sold" tone="grey" icon="package-variant-remove" />}
           {availability && <StockBadge level={availability.level} />}
           {availability && <StockAge stock={availability} brief />}
-          {MATCH_LABELS[match] && <Badge label={MATCH_LABELS[match]} />}
+          {label ? <Badge label={label} /> : null}
           <ProductName product={product} />
           {difference ? (
             <Text variant="caption" tone="text" numberOfLines={5}>
@@ -50,13 +55,21 @@ export const ProductTile = memo(function ProductTile({ product, difference, onOp
               </Text>
             ) : null}
             {requiresPrescription && <PrescriptionLabel />}
-            <Text variant="heading" role="none" weight="bold" tone="blue">
-              {money(price)}
-            </Text>
+            {onSale && (
+              <Text variant="heading" role="none" weight="bold" tone="blue">
+                {money(price)}
+              </Text>
+            )}
           </View>
         </View>
       </Card>
-      <FavouriteButton product={product} className="absolute right-0.5 top-0.5" />
+      {overlay ? (
+        <View className="absolute inset-x-px top-px h-[72px] overflow-hidden rounded-t-[15px]">
+          {overlay}
+        </View>
+      ) : (
+        <FavouriteButton product={product} className="absolute right-0.5 top-0.5" />
+      )}
     </View>
   );
 });

@@ -5,7 +5,11 @@ import { useMember } from '@shared/session/member';
 import { displayToast } from '@shared/utils/toast';
 import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { formatProductText } from './product-name';
+
 const KEY = ['favourites'];
+
+const includes = ({ products }, productId) => products.some(({ id }) => id === productId);
 
 /** The data is `{ unitId, products }`: a saved copy must remember whose stock it shows. */
 export function useFavourites(options) {
@@ -14,7 +18,10 @@ export function useFavourites(options) {
     queryKey: KEY,
     queryFn: async ({ signal }) => ({
       unitId,
-      products: await fetchAll('/me/favourites', { params: { unitId }, signal }),
+      products: await fetchAll('/me/favourites', {
+        params: { unitId, includeInactive: true },
+        signal,
+      }),
     }),
     meta: { persist: true },
     ...options,
@@ -36,20 +43,26 @@ export function useSetFavourite() {
       queryClient.setQueryData(KEY, (list) => {
         if (!list) return undefined;
         const others = list.products.filter(({ id }) => id !== product.id);
-        const { match, stock, ...plain } = product;
+        const { stock, alternatives, earning, ...plain } = product;
         return { ...list, products: wanted ? [plain, ...others] : others };
       });
       queryClient.invalidateQueries({ queryKey: KEY });
     },
-    onError: (error) =>
-      displayToast(errorMessage(error), { tone: 'red', title: 'Favourites not changed' }),
+    async onError(error, { product, wanted }) {
+      // Only the reply may have been lost.
+      await queryClient.invalidateQueries({ queryKey: KEY });
+      const list = queryClient.getQueryData(KEY);
+      if (list && includes(list, product.id) === wanted) return;
+      const title = `Could not ${wanted ? 'add' : 'remove'} ${formatProductText(product.name)}`;
+      displayToast(errorMessage(error), { tone: 'red', title });
+    },
   }).mutate;
 }
 
 /** Shows a tap at once, and goes back by itself if the server does not take it. */
 export function useIsFavourite(productId) {
   const { data: saved = false } = useFavourites({
-    select: ({ products }) => products.some(({ id }) => id === productId),
+    select: (list) => includes(list, productId),
     // Cards mount by the dozen while scrolling; none of them should cause a request.
     staleTime: Infinity,
     retryOnMount: false,

@@ -62,17 +62,22 @@ export function splitName({ name, strength }) {
   };
 }
 
+/** The pack size, unless the name already says it. */
+export function packSizeBeside({ name, packSize }) {
+  if (!packSize) return '';
+  const size = formatProductText(packSize);
+  return ` ${formatProductText(name)}`.toLowerCase().includes(` ${size.toLowerCase()}`) ? '' : size;
+}
+
 /**
- * Packs of one medicine often share a name. Returns, by product id, the part of each one's
- * description that sets it apart from others of that name.
+ * Packs of one medicine can share a name and a size. Returns, by product id, the part of each one's
+ * description that sets it apart from the others.
  */
 export function findDescriptionDifferences(products) {
   const byName = new Map();
-  for (const { id, name, description } of products) {
-    byName.set(name, [
-      ...(byName.get(name) ?? []),
-      { id, words: (description ?? '').split(/\s+/) },
-    ]);
+  for (const { id, name, packSize, description } of products) {
+    const key = `${name} ${packSize}`;
+    byName.set(key, [...(byName.get(key) ?? []), { id, words: (description ?? '').split(/\s+/) }]);
   }
 
   const differences = new Map();

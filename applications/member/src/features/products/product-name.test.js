@@ -1,4 +1,4 @@
-import { splitName, findDescriptionDifferences } from './product-name';
+import { findDescriptionDifferences, packSizeBeside, splitName } from './product-name';
 
 test.each([
   ['AMOXICILLIN 500MG CAPSULE', '500MG', 'Amoxicillin|500 mg|Capsule'],
@@ -16,10 +16,21 @@ test.each([
   expect(shown.replaceAll('\u00a0', ' ')).toBe(parts);
 });
 
+test.each([
+  ['CALMA 80 mg, comprimé', '30 comprimés', '30 comprimés'],
+  ['Cough syrup, 200ML', '200ML', ''],
+  ['Mira 5 mg/15 ml syrup', '5 ml', '5\u00a0ml'],
+  ['Mira 5 mg/100 ml syrup', '100 ml', '100\u00a0ml'],
+  ['Mira', null, ''],
+])('the pack size of %s is said once', (name, packSize, shown) => {
+  expect(packSizeBeside({ name, packSize })).toBe(shown);
+});
+
 test('namesakes are told apart by where their descriptions differ', () => {
   const differences = findDescriptionDifferences([
     { id: 'small', name: 'Calma', description: 'Blister pack of 30 tablets' },
     { id: 'large', name: 'Calma', description: 'Blister pack of 90 tablets' },
+    { id: 'sized', name: 'Calma', packSize: '7 tablets', description: 'Box of 7 tablets' },
     { id: 'alone', name: 'Mira', description: 'Blister pack of 28 tablets' },
   ]);
   expect(Object.fromEntries(differences)).toEqual({ small: '30 tablets', large: '90 tablets' });

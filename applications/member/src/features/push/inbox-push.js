@@ -25,7 +25,7 @@ async function collect(target) {
   if (target.collecting || !focusManager.isFocused()) return;
   target.collecting = true;
   try {
-    for (const message of (await api.get('/me/messages')).items) {
+    for (const message of (await api.get('/me/messages?include=back_in_stock')).items) {
       if (!(await deliver(target, message)) || target !== device) break;
       await api.delete(`/me/messages/${message.id}`);
     }

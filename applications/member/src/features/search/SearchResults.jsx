@@ -1,34 +1,21 @@
 import { palette } from '@pharmacy-club/shared/palette';
 import { itemsOf } from '@shared/api/lists';
-import {
-  EmptyState,
-  ErrorState,
-  StaleDataNotice,
-  QueryView,
-  Spinner,
-  Text,
-} from '@shared/components';
+import { StaleDataNotice, QueryView, Text } from '@shared/components';
 import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
 import { usePullToRefresh } from '@shared/hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '@shared/hooks/useRefetchOnFocus';
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { ActivityIndicator, Keyboard, ScrollView, View } from 'react-native';
 
-import { CorrectionNotice } from './CorrectionNotice';
 import { HomeUnitLine } from '@features/products/HomeUnitLine';
 import { ProductGrid, ProductGridSkeleton } from '@features/products/ProductGrid';
+import { NoResults } from './NoResults';
 import { useSearchResults } from './queries';
+import { describeMatch } from './result-text';
+import { ResultNotices } from './ResultNotices';
 
 // A response that comes sooner than this replaces the last one with no sign of waiting.
 const SLOW_AFTER_MS = 400;
-
-function adviceFor({ text, category, inStock }) {
-  const what = text ? `Nothing for “${text}”` : 'Nothing';
-  const where = category ? ` in ${category}` : '';
-  if (inStock) return `${what}${where} is in stock at your unit. Other units may have it.`;
-  if (category) return `${what}${where}. It may be in another category.`;
-  return `${what}. Check the spelling, try the active ingredient, or ask your pharmacist.`;
-}
 
 /** Veils the last results, so that they are not taken for the response to what is now typed. */
 function StillSearching() {
@@ -44,7 +31,7 @@ function StillSearching() {
   );
 }
 
-function ResultGrid({ query, onOpen, onClear }) {
+function ResultGrid({ query, onOpen, onSearch, onClear }) {
   const [response] = query.data.pages;
   const products = useMemo(() => itemsOf(query.data), [query.data]);
   const pull = usePullToRefresh(query.refetch);
@@ -54,38 +41,21 @@ function ResultGrid({ query, onOpen, onClear }) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [text, category, inStock]);
 
-  function loadMore() {
-    if (!query.isPlaceholderData && !query.isError) query.fetchNextPage({ cancelRefetch: false });
-  }
-
-  const more = query.isFetchNextPageError ? (
-    <ErrorState error={query.error} onRetry={query.fetchNextPage} />
-  ) : (
-    <Spinner />
-  );
   return (
     <ProductGrid
       ref={list}
       products={products}
+      label={describeMatch(response)}
       onOpen={onOpen}
       header={
         <>
-          {!query.isFetchNextPageError && <StaleDataNotice query={query} />}
-          <CorrectionNotice response={response} />
+          <StaleDataNotice query={query} />
+          <ResultNotices response={response} onSearch={onSearch} />
           {products.length > 0 && <HomeUnitLine />}
         </>
       }
-      footer={query.data.pages.at(-1).nextCursor ? more : null}
-      ListEmptyComponent={
-        <EmptyState
-          role="status"
-          icon="magnify-close"
-          title="No products found"
-          message={adviceFor(response.search)}
-          action={{ label: 'Clear filters', variant: 'outlined', onPress: onClear }}
-        />
-      }
-      onEndReached={loadMore}
+      ListEmptyComponent={<NoResults response={response} onClear={onClear} />}
+      paging={query.isPlaceholderData ? undefined : query}
       onEndReachedThreshold={1.5}
       onScrollBeginDrag={Keyboard.dismiss}
       {...pull}
@@ -93,7 +63,7 @@ function ResultGrid({ query, onOpen, onClear }) {
   );
 }
 
-export function SearchResults({ search, onOpen, onClear }) {
+export function SearchResults({ search, ...handlers }) {
   const query = useSearchResults(search);
   const slow = useDebouncedValue(query.isPlaceholderData, SLOW_AFTER_MS) && query.isPlaceholderData;
   useRefetchOnFocus(query.refetch);
@@ -107,7 +77,7 @@ export function SearchResults({ search, onOpen, onClear }) {
   }
   return (
     <View className="flex-1">
-      <ResultGrid query={query} onOpen={onOpen} onClear={onClear} />
+      <ResultGrid query={query} {...handlers} />
       {slow && <StillSearching />}
     </View>
   );

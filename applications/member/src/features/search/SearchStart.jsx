@@ -1,4 +1,5 @@
 import {
+  Button,
   Card,
   Chip,
   EmptyState,
@@ -15,6 +16,7 @@ import { ScrollView, View } from 'react-native';
 import { PackIllustration } from '@features/products/pack/PackIllustration';
 import { ProductGridSkeleton } from '@features/products/ProductGrid';
 import { useCategories } from './queries';
+import { CAN_SCAN, openScanner } from './scanner-link';
 
 function CategoryTiles({ categories, onBrowse }) {
   const width = useLargeText() ? 'w-full' : 'w-1/2';
@@ -47,6 +49,14 @@ export function SearchStart({ recent, onSearch, onBrowse }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-4">
       {categories.data && <OfflineNotice>Searching needs a connection.</OfflineNotice>}
+      {CAN_SCAN && (
+        <Button
+          label="Scan a barcode"
+          icon="barcode-scan"
+          variant="outlined"
+          onPress={openScanner}
+        />
+      )}
       {recent.searches.length > 0 && (
         <Section
           title="Recent searches"

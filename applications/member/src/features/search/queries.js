@@ -11,6 +11,17 @@ export const useCategories = () =>
     meta: { persist: true },
   });
 
+/** The filter that emptied a search, with the first products that it hides. Undefined if none did. */
+async function findHidingFilter(params, signal) {
+  const wider = { ...params };
+  for (const filter of ['inStock', 'category'].filter((name) => params[name])) {
+    delete wider[filter];
+    const { items, nextCursor } = await api.get('/products', { params: wider, signal });
+    if (items.length > 0) return { filter, items, nextCursor };
+  }
+  return undefined;
+}
+
 /**
  * Each search has a cache entry of its own, so a late response cannot replace a newer one. The last
  * results stay until the next arrive, and every page names the `search` that it belongs to.
@@ -28,7 +39,12 @@ export function useSearchResults(search) {
     ...paged,
     ...CURRENT_STOCK,
     queryKey: ['products', params],
-    queryFn: async (context) => ({ ...(await paged.queryFn(context)), search }),
+    async queryFn(context) {
+      const page = await paged.queryFn(context);
+      const isEmpty = page.items.length === 0 && !context.pageParam;
+      const hiddenBy = isEmpty ? await findHidingFilter(params, context.signal) : undefined;
+      return { ...page, search, hiddenBy };
+    },
     placeholderData: keepPreviousData,
   });
 }

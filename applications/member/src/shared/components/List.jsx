@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { KeepLayout } from './KeepLayout';
 import { LoadMore } from './LoadMore';
 
 // FlashList would otherwise hold on to a row that stays, and push a new first row out of sight.
@@ -19,12 +20,14 @@ const pagingProps = (query) => ({
  */
 export function List({ paging, ...props }) {
   return (
-    <FlashList
-      keyExtractor={idOf}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-      {...(paging?.hasNextPage && pagingProps(paging))}
-    />
+    <KeepLayout>
+      <FlashList
+        keyExtractor={idOf}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        {...props}
+        {...(paging?.hasNextPage && pagingProps(paging))}
+      />
+    </KeepLayout>
   );
 }

@@ -1,10 +1,11 @@
 import { Button, Card, Section, Text } from '@shared/components';
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { formatProductText } from '../product-name';
+import { ingredientSearch } from './ingredient-search';
 
-export function ProductFacts({ product: { description, activeIngredient, barcode, sku } }) {
+export function ProductFacts({ product }) {
+  const { description, activeIngredient, barcode, sku } = product;
   const ingredient = formatProductText(activeIngredient ?? '');
   const facts = [
     ['Active ingredient', ingredient],
@@ -25,12 +26,10 @@ export function ProductFacts({ product: { description, activeIngredient, barcode
         ))}
         {ingredient ? (
           <Button
-            label="Search by this ingredient"
-            icon="magnify"
+            {...ingredientSearch(product)}
             variant="outlined"
             compact
             className="self-start"
-            onPress={() => router.dismissTo({ pathname: '/search', params: { q: ingredient } })}
           />
         ) : null}
       </Card>

@@ -1,17 +1,19 @@
 import { FavouriteButton } from '../FavouriteButton';
-import { Card, EmptyState, QueryView, Screen, SkeletonList, Text } from '@shared/components';
+import { Card, QueryView, Screen, SkeletonList, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useRefetchOnFocus } from '@shared/hooks/useRefetchOnFocus';
 import { useMember } from '@shared/session/member';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { PrescriptionLabel } from '../PrescriptionLabel';
 import { ProductName } from '../ProductName';
 import { useProduct } from '../queries';
 import { Gallery } from './Gallery';
+import { ProductEarning } from './ProductEarning';
 import { ProductFacts } from './ProductFacts';
 import { ProductStock } from './ProductStock';
+import { UnlistedProduct } from './UnlistedProduct';
 
 function ProductSummary({ product }) {
   const money = useMoney();
@@ -28,6 +30,7 @@ function ProductSummary({ product }) {
           {product.requiresPrescription && <PrescriptionLabel variant="small" />}
         </View>
       </View>
+      {product.earning && <ProductEarning earning={product.earning} />}
     </Card>
   );
 }
@@ -38,15 +41,10 @@ export function ProductScreen() {
   const { query, product } = useProduct(id);
   useRefetchOnFocus(query.refetch);
 
-  if (query.error?.status === 404) {
+  if (query.error?.status === 404 || product?.active === false) {
     return (
       <Screen title="Product" back="/search">
-        <EmptyState
-          icon="package-variant-remove"
-          title="This product is no longer listed"
-          message="Search for its active ingredient, or ask your pharmacist for an alternative."
-          action={{ label: 'Search products', onPress: () => router.dismissTo('/search') }}
-        />
+        <UnlistedProduct product={product} />
       </Screen>
     );
   }
@@ -61,9 +59,7 @@ export function ProductScreen() {
     >
       {product && <ProductSummary product={product} />}
       <QueryView query={query} skeleton={<SkeletonList rows={2} />}>
-        {({ stock }) =>
-          homeUnit && <ProductStock stock={stock} homeUnit={homeUnit} about={about} />
-        }
+        {() => homeUnit && <ProductStock product={product} homeUnit={homeUnit} about={about} />}
       </QueryView>
       {!query.data && about}
     </Screen>

@@ -1,12 +1,13 @@
 import { hasPosition } from '@features/units/distance';
 import { askForPosition, usePosition } from '@features/units/usePosition';
 import { useUnits } from '@features/units/useUnits';
-import { Button, Notice, QueryView, Section, SkeletonList, Text } from '@shared/components';
+import { Button, QueryView, Section, SkeletonList, Text } from '@shared/components';
 import { formatDecimal } from '@shared/utils/format';
 import { useMemo, useState } from 'react';
 
 import { isAvailable } from '../availability';
 import { arrangeStock } from './arrange-stock';
+import { HomeStock } from './HomeStock';
 import { StockCard } from './StockCard';
 
 const PAGE_STEP = 10;
@@ -32,14 +33,9 @@ function StockCards({ places, position, initialCount, more }) {
   );
 }
 
-function homeStockNotice({ unit, stock }) {
-  return stock.level === 'out'
-    ? { tone: 'red', icon: 'close-circle', title: `Out of stock at ${unit.name}` }
-    : { tone: 'grey', icon: 'help-circle', title: `Stock unknown at ${unit.name}` };
-}
-
-/** Shows where the product is in stock: the home unit, or else the nearest that has it, first. */
-export function ProductStock({ stock, homeUnit, about }) {
+/** The home unit comes first. Unless it has the product, the nearest unit that does comes next. */
+export function ProductStock({ product, homeUnit, about }) {
+  const { stock } = product;
   const units = useUnits();
   const { position, status } = usePosition();
   const { home, available, unavailable } = useMemo(
@@ -52,17 +48,12 @@ export function ProductStock({ stock, homeUnit, about }) {
 
   return (
     <>
+      <HomeStock product={product} place={home} position={position} />
       {lead && (
-        <>
-          <Notice {...homeStockNotice(home)} role={undefined} />
-          <Section title={measured ? 'Nearest unit that has it' : 'Another unit has it'}>
-            <StockCard place={lead} position={position} />
-          </Section>
-        </>
+        <Section title={measured ? 'Nearest unit that has it' : 'Another unit has it'}>
+          <StockCard place={lead} position={position} />
+        </Section>
       )}
-      <Section title="At your unit">
-        <StockCard place={home} position={position} isHome />
-      </Section>
       {about}
       {!units.data && <QueryView query={units} skeleton={<SkeletonList rows={1} />} />}
       {others.length + unavailable.length > 0 && (
@@ -93,7 +84,7 @@ export function ProductStock({ stock, homeUnit, about }) {
             places={unavailable}
             position={position}
             initialCount={0}
-            more="Out of stock or unknown"
+            more="Show the remaining units"
           />
         </Section>
       )}

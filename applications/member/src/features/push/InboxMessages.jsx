@@ -1,3 +1,4 @@
+import { useStockWatches, WATCHES_KEY } from '@features/products/watches/queries';
 import { useRequiredRoute } from '@shared/session/required-route';
 import { useMember } from '@shared/session/member';
 import { displayToast, toastsCleared } from '@shared/utils/toast';
@@ -9,22 +10,29 @@ import { push } from './push';
 // A message must not cover a code that the till is about to scan.
 const AT_THE_TILL = /^\/(card$|voucher\/)/;
 
-/** Shows each campaign message that arrives. Tapping it opens the campaign. */
-export function CampaignMessages() {
+const subjectOf = ({ kind, campaignId, productId }) =>
+  kind === 'back_in_stock'
+    ? { queryKey: WATCHES_KEY, route: `/product/${productId}` }
+    : { queryKey: ['campaigns'], route: `/campaigns/${campaignId}` };
+
+/** Shows each message that arrives. Tapping it opens its campaign or product. */
+export function InboxMessages() {
   const queryClient = useQueryClient();
   const optedIn = useMember()?.campaignPushOptIn;
+  const { data: watching } = useStockWatches({ select: (watches) => watches.length > 0 });
   const requiredRoute = useRequiredRoute();
   const atTheTill = AT_THE_TILL.test(usePathname());
-  const listening = optedIn && !requiredRoute && !atTheTill;
+  const listening = (optedIn || watching) && !requiredRoute && !atTheTill;
 
   useEffect(() => {
     if (!listening) return undefined;
-    return push.register(({ campaignId, title, body }) => {
-      queryClient.invalidateQueries({ queryKey: ['campaigns'] });
+    return push.register(({ title, body, ...message }) => {
+      const { queryKey, route } = subjectOf(message);
+      queryClient.invalidateQueries({ queryKey });
       displayToast(body, {
         tone: 'blue',
         title,
-        onPress: () => router.push(`/campaigns/${campaignId}`),
+        onPress: () => router.push(route),
       });
       return toastsCleared();
     });

@@ -1,0 +1,2 @@
+/** A phone keeps the layout of a screen that is behind another. */
+export const KeepLayout = ({ children }) => children;
