@@ -2,6 +2,7 @@ import { Button } from 'react-bootstrap';
 import { pluralize, formatCount } from '../services/formats.js';
 import { FieldTable } from './FieldTable.jsx';
 import { FigureCards } from './FigureCards.jsx';
+import { ImportChanges } from './ImportChanges.jsx';
 import { Notice } from './Notice.jsx';
 import { Heading } from './Page.jsx';
 
@@ -49,10 +50,15 @@ export function ImportReport({ fileName, report, onApply }) {
           value: formatCount(count),
         }))}
       />
-      {ignoredColumns.length > 0 && (
+      {report.cleared > 0 && (
         <Notice tone="amber">
-          These columns are unknown, and are ignored: {ignoredColumns.join(', ')}.
+          {applied ? 'This cleared' : 'Importing would clear'} {pluralize(report.cleared, 'value')},
+          because of empty cells.
+          {!applied && ' To keep them, ignore that column.'}
         </Notice>
+      )}
+      {ignoredColumns.length > 0 && (
+        <Notice tone="amber">These columns are ignored: {ignoredColumns.join(', ')}.</Notice>
       )}
       {warnings.map((warning) => (
         <Notice key={warning} tone="amber">
@@ -64,6 +70,7 @@ export function ImportReport({ fileName, report, onApply }) {
       {listedLines < invalid && (
         <p>Only the first {pluralize(listedLines, 'bad row')} are listed.</p>
       )}
+      <ImportChanges report={report} />
     </>
   );
 }

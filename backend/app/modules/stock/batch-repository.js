@@ -31,6 +31,14 @@ export async function publishBatch(tx, batch, shelves) {
     .execute();
 }
 
+/** Makes every server read the shelf whole, as after an import: catching up keeps the later date. */
+export const markShelfForReload = (tx, { number, revision }) =>
+  tx
+    .updateTable('shelves')
+    .set({ importedRevision: revision })
+    .where('number', '=', number)
+    .execute();
+
 /** Gives up `batch` unless it was published, and any that started before `staleBefore`. */
 export async function abandonBatches(tx, batch, staleBefore) {
   await stillWriting(tx, 'abandoned')

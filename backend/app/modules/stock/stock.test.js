@@ -1,3 +1,5 @@
+import { mkdir, utimes, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { afterEach, expect, test } from 'vitest';
 import { runImport } from '#platform/imports/run-import';
 import { describeOnEachDatabase } from '#testing/each-database';
@@ -147,6 +149,75 @@ describeOnEachDatabase('stock', (club) => {
     await importLevel('out', hoursAgo(0));
     expect(await level()).toBe('out');
     expect(await storedRows(unit)).toHaveLength(1);
+  });
+
+  test('lots of one date add up, in a call and in a file, and differing levels are refused', async () => {
+    const { unit, sku, till, report, level } = await openShop();
+    await report({ quantity: 40 }, { quantity: 0 });
+    expect(await level()).toBe('in_stock');
+    const items = [
+      { sku, level: 'out' },
+      { sku, level: 'low' },
+    ];
+    expect((await till.call('PUT', '/till/stock', { items })).status).toBe(400);
+    expect(await level()).toBe('in_stock');
+
+    const lots = (...cells) => [
+      'unit,sku,batch,quantity,level',
+      ...cells.map((each, at) => `${unit.code},${sku},L${at},${each}`),
+    ];
+    await importRows(lots('2,', '0,'));
+    expect(await level()).toBe('low');
+    await importRows(lots('3,', '3,', '0,'));
+    expect(await level()).toBe('in_stock');
+    expect(await importRows(lots(',out', ',low'))).toMatchObject({
+      applied: false,
+      problems: [{ line: 2 }, { line: 3 }],
+    });
+  });
+
+  test("an undated row has its file's time, so an old file cannot undo a till's report", async () => {
+    const { unit, sku, report, shown, level } = await openShop();
+    const file = path.join(club.sandbox.env.DATA_DIR, 'stock.csv');
+    const text = `unit,sku,quantity\n${unit.code},${sku},40`;
+    const savedAt = new Date(Math.floor(Date.now() / 1000) * 1000 - HOUR_MS);
+    await mkdir(path.dirname(file), { recursive: true });
+    await writeFile(file, text);
+    await utimes(file, savedAt, savedAt);
+    await importRows([], { file });
+    expect(await shown()).toEqual({ level: 'in_stock', updatedAt: savedAt.toISOString() });
+
+    await report({ quantity: 0 });
+    expect(await importRows([], { file })).toMatchObject({ changed: 0, unchanged: 1 });
+    const upload = (query) => club.admin.post(`/admin/imports/stock?${query}`, Buffer.from(text));
+    await upload(`modifiedAt=${savedAt.toISOString()}`);
+    expect(await level()).toBe('out');
+    expect((await upload(`modifiedAt=${hoursAgo(-5)}`)).changes).toEqual([
+      { record: `${sku} at ${unit.code}`, field: 'level', before: 'out', after: 'in_stock' },
+    ]);
+  });
+
+  test('the same level is no change but stays fresh, and rows too old to show are warned of', async () => {
+    const { unit, sku, shown } = await openShop();
+    const importAt = (at) =>
+      importRows(['unit,sku,quantity,updatedAt', `${unit.code},${sku},9,${at}`]);
+    expect((await importAt(hoursAgo(8 * 24))).warnings).toEqual([
+      expect.stringContaining('Line 2: dated over 7 days ago'),
+    ]);
+    const updatedAt = hoursAgo(1);
+    expect(await importAt(updatedAt)).toMatchObject({ changed: 0, unchanged: 1, warnings: [] });
+    expect(await shown()).toEqual({ level: 'in_stock', updatedAt });
+  });
+
+  test("after the server's clock steps back, a till's later report counts, and a stale one does not", async () => {
+    const { report, level } = await openShop();
+    club.clock.advance(HOUR_MS);
+    await report({ quantity: 40 });
+    expect(await level()).toBe('in_stock');
+    club.clock.reset();
+    expect(await report({ quantity: 2, updatedAt: hoursAgo(3) })).toMatchObject({ updated: 0 });
+    expect(await report({ quantity: 0 })).toMatchObject({ updated: 1 });
+    expect(await level()).toBe('out');
   });
 
   const storedRows = (unit) =>

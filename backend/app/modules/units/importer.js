@@ -1,10 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
+import { createLineWarning } from '#platform/imports/line-warning';
 import { listUnits } from './repository.js';
 import { changeUnits, saveUnits } from './save-units.js';
-import { applyRow, UNIT_COLUMNS } from './unit-rows.js';
+import { applyRow, toRow, UNIT_COLUMNS } from './unit-rows.js';
 import { HALF_A_POSITION, isClosing, missingCoordinate } from './unit-rules.js';
-
-const LINES_NAMED = 10;
 
 const unitsByCode = async (connection) =>
   new Map((await listUnits(connection)).map((unit) => [unit.code, unit]));
@@ -13,13 +12,9 @@ const unitsByCode = async (connection) =>
 const looksTwelveHour = ({ open, close }) => open < '12:00' && close >= '03:00' && close < open;
 
 function warnAbout(changes, what) {
-  if (changes.length === 0) return [];
-  const lines = changes
-    .slice(0, LINES_NAMED)
-    .map(({ line }) => line)
-    .join(', ');
-  const more = changes.length > LINES_NAMED ? ` and ${changes.length - LINES_NAMED} more` : '';
-  return [`${changes.length === 1 ? 'Line' : 'Lines'} ${lines}${more}: ${what}`];
+  const warning = createLineWarning(what);
+  for (const { line } of changes) warning.add(line);
+  return warning.toList();
 }
 
 function planChanges(rows, known) {
@@ -30,6 +25,14 @@ function planChanges(rows, known) {
     })
     .filter(({ before, after }) => !isDeepStrictEqual(before, after));
 }
+
+const applyRows = (club, rows, onClose) =>
+  changeUnits(club, async (tx) => {
+    // Planned against what is stored now, since someone may have edited a unit meanwhile.
+    const changes = planChanges(rows, await unitsByCode(tx));
+    await saveUnits(club, tx, changes, onClose);
+    return changes;
+  });
 
 function summarise(rows, changes) {
   const added = changes.filter(({ before }) => !before).length;
@@ -57,7 +60,7 @@ export const createUnitsImporter = (onClose) => ({
   required: ['code', 'name', 'address', 'city'],
   uniqueBy: 'code',
 
-  async begin(club) {
+  async begin(club, { changeList }) {
     const known = await unitsByCode(club.db.read);
     const staged = [];
     return {
@@ -72,13 +75,11 @@ export const createUnitsImporter = (onClose) => ({
       },
 
       async finish({ apply }) {
-        if (!apply) return summarise(staged, planChanges(staged, known));
-        return changeUnits(club, async (tx) => {
-          // Planned against what is stored now, since someone may have edited a unit meanwhile.
-          const changes = planChanges(staged, await unitsByCode(tx));
-          await saveUnits(club, tx, changes, onClose);
-          return summarise(staged, changes);
-        });
+        const changes = apply ? await applyRows(club, staged, onClose) : planChanges(staged, known);
+        for (const { before, after } of changes) {
+          if (before) changeList.compare(after.code, toRow(before), toRow(after));
+        }
+        return summarise(staged, changes);
       },
     };
   },

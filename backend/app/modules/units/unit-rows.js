@@ -1,6 +1,6 @@
 import * as cells from '#platform/imports/cells';
 import { DAY_NAMES } from '#shared/hours/calendar';
-import { DAY_TEXT_HINT, parseDayText } from '#shared/hours/day-text';
+import { DAY_TEXT_HINT, describeSpans, parseDayText } from '#shared/hours/day-text';
 import { daySpans, unitFields } from '#shared/schemas/unit';
 import { blankUnit } from './unit-rules.js';
 
@@ -57,4 +57,14 @@ export function applyRow(values, unit = blankUnit()) {
     active: active ?? unit.active,
     hours: hoursFrom(values, unit.hours),
   };
+}
+
+/** The unit by column, as a file would hold it. */
+export function toRow(unit) {
+  const valueOf = (column) => {
+    const day = DAY_COLUMNS.indexOf(column);
+    if (day < 0) return unit[column];
+    return unit.hours && describeSpans(unit.hours.filter((span) => span.day === day)).join(', ');
+  };
+  return Object.fromEntries(Object.keys(UNIT_COLUMNS).map((column) => [column, valueOf(column)]));
 }

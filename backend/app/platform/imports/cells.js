@@ -1,8 +1,7 @@
-import { LRUCache } from 'lru-cache';
-import { DateTime } from 'luxon';
+import { compile } from 'html-to-text';
 import { z } from 'zod';
 import { toCents } from '#shared/money';
-import { text } from '#shared/schemas/fields';
+import { optionalText, text } from '#shared/schemas/fields';
 
 // Schemas that turn a cell's text, trimmed and not empty, into a value. Importers build columns from them.
 
@@ -16,11 +15,22 @@ export const readBy = (parse, message) =>
 
 const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 
+// What keeps a spreadsheet from reading a code as a number: '007, '007' and ="007".
+const GUARDED = /^(?:['’](.*?)'?|="(.*)")$/s;
+
 /** A code, SKU or barcode: text, so leading zeros stay. */
-export const code = text(64).refine(
-  (cell) => !SHORTENED_NUMBER.test(cell),
-  'A spreadsheet has shortened this code to a number. Format the column as text and enter it again.',
-);
+export const code = z
+  .string()
+  .overwrite((cell) => cell.replace(GUARDED, '$1$2'))
+  .pipe(
+    text(64).refine(
+      (cell) => !SHORTENED_NUMBER.test(cell),
+      'A spreadsheet has shortened this code to a number. Format the column as text and enter it again.',
+    ),
+  );
+
+/** Whether a column's schema is `code`, or starts with it. */
+export const isCode = (schema) => schema === code || schema.in === code;
 
 const MAX_NUMBER_LENGTH = 64;
 const UNGROUPED = /^([+-]?)(\d*)(?:[.,](\d+))?$/;
@@ -55,14 +65,38 @@ export const wholeNumber = readBy((cell) => {
   return Number(parts.sign + parts.whole);
 }, 'Write a whole number without separators, such as 1200.');
 
-const CURRENCY = /^(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3})|(?:\p{Sc}|[A-Z]{3})$/u;
+const CURRENCY = /^(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})|(?:\p{Sc}|[A-Z]{3})$/u;
 
-/** Returns cents. */
+/** Returns cents, whatever currency the cell names. */
 export const money = readBy((cell) => {
   const parts = numberParts(cell.replace(CURRENCY, '').trim());
   if (!parts || parts.sign === '-') return null;
   return toCents(`${parts.whole}.${significant(parts.fraction) || '0'}`);
 }, 'Write an amount of 0 or more with at most two decimal places, such as 1234.50 or 1234,50.');
+
+/** How a currency is written: CAD, $, C$ and CA$. */
+function marksOf(currency) {
+  const symbol = new Intl.NumberFormat('en', {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'narrowSymbol',
+  })
+    .formatToParts(0)
+    .find(({ type }) => type === 'currency').value;
+  return [currency, ...[0, 1, 2, 3].map((length) => currency.slice(0, length) + symbol)];
+}
+
+/** Returns cents. An amount may name its currency, which must be this one. */
+export function moneyIn(currency) {
+  const marks = marksOf(currency);
+  return z
+    .string()
+    .refine(
+      (cell) => !/\d/.test(cell) || marks.includes(CURRENCY.exec(cell)?.[0] ?? currency),
+      `This amount is in another currency. The club's is ${currency}.`,
+    )
+    .pipe(money);
+}
 
 const YES_NO = new Map(
   Object.entries({
@@ -89,27 +123,32 @@ export const choice = (options) =>
     `Write one of: ${options.join(', ')}.`,
   );
 
-/** Several values, such as web addresses, between bars or spaces. */
-export const list = z.transform((cell) => cell.split(/[,;]?[|\s]+/).filter(Boolean));
+/** Web addresses, between bars or spaces, or after a comma where the next one starts. */
+export const list = z.transform((cell) =>
+  cell.split(/[,;]?[|\s]+|[,;](?=https?:\/\/|\/api\/)/).filter(Boolean),
+);
 
-const YEAR_FIRST = /^(\d{4})[-/](\d\d)[-/](\d\d)(?:[T ](.+))?$/;
+const MAX_HTML_LENGTH = 50_000;
+const TAG = /<\/[a-z]\w*>|<(br|hr|p|li|img)\b[^<>]*>/i;
+const ENTITY = /&#?\w+;/;
 
-/** Returns milliseconds since 1970. A time without an offset is read in `timeZone`. */
-export function instant(timeZone) {
-  const parse = (cell) => {
-    const [, year, month, day, time = '00:00'] = YEAR_FIRST.exec(cell) ?? [];
-    if (!year) return null;
-    const iso = `${year}-${month}-${day}T${time
-      .replace(/^\d:/, '0$&')
-      .replace(/ ?UTC$/, 'Z')
-      .replace(' ', '')}`;
-    const parsed = DateTime.fromISO(iso, { zone: timeZone });
-    return parsed.isValid ? parsed.toMillis() : null;
-  };
-  // Zone arithmetic is slow, and an export repeats the same few moments over millions of rows.
-  const known = new LRUCache({ max: 100_000, memoMethod: parse });
-  return readBy(
-    (cell) => known.memo(cell),
-    'Write the year first, as in 2027-01-31 09:30 or 2027-01-31T09:30:00Z.',
-  );
-}
+const toPlainText = compile({
+  wordwrap: false,
+  preserveNewlines: true,
+  limits: { maxDepth: 100 },
+  selectors: [
+    { selector: 'a', options: { ignoreHref: true } },
+    { selector: 'img', format: 'skip' },
+    { selector: 'ul', options: { itemPrefix: '• ' } },
+    { selector: 'tr', format: 'paragraph' },
+    ...['td', 'th'].map((selector) => ({ selector, format: 'block' })),
+    ...[1, 2, 3, 4, 5, 6].map((n) => ({ selector: `h${n}`, options: { uppercase: false } })),
+  ],
+});
+
+/** A web shop's export holds HTML. Other text stays as typed, "<under 6>" included. */
+export const withoutHtml = optionalText(MAX_HTML_LENGTH).overwrite((cell) => {
+  if (cell.length > MAX_HTML_LENGTH) return cell;
+  if (TAG.test(cell)) return toPlainText(cell).replace(/\n\s*\n/g, '\n\n');
+  return ENTITY.test(cell) ? toPlainText(cell.replaceAll('<', '&lt;')) : cell;
+});

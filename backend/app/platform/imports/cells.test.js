@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { toDecimal } from '#shared/money';
 import * as cells from './cells.js';
+import { dayCell, instantCell } from './date-cells.js';
 
 const REFUSED = undefined;
 
@@ -9,7 +10,17 @@ describe.each([
   [
     'code',
     cells.code,
-    { '000123': '000123', '12E34': '12E34', '3.40095E+12': REFUSED, '3,4E+12': REFUSED },
+    {
+      "'0004004": '0004004',
+      '="007"': '007',
+      "'007'": '007',
+      "O'NEIL": "O'NEIL",
+      "'": REFUSED,
+      '000123': '000123',
+      '12E34': '12E34',
+      '3.40095E+12': REFUSED,
+      '3,4E+12': REFUSED,
+    },
   ],
   [
     'decimal',
@@ -55,6 +66,41 @@ describe.each([
       '1,2,3': REFUSED,
     },
   ],
+  [
+    'moneyIn CAD',
+    cells.moneyIn('CAD'),
+    {
+      '12.50': 1250,
+      $4: 400,
+      C$4: 400,
+      '4 CAD': 400,
+      '12.50 EUR': REFUSED,
+      '£4': REFUSED,
+      US$4: REFUSED,
+    },
+  ],
+  [
+    'withoutHtml',
+    cells.withoutHtml,
+    {
+      'Baby wash &amp; shampoo': 'Baby wash & shampoo',
+      '<p>Gentle <strong>wash</strong></p>': 'Gentle wash',
+      '<h2>Use</h2><p>One<br>Two</p><script>x()</script>': 'Use\n\nOne\nTwo',
+      'Not for children <under 6> & infants': 'Not for children <under 6> & infants',
+      'Cr&egrave;me <mild>': 'Crème <mild>',
+    },
+  ],
+  [
+    'day',
+    dayCell({}),
+    { '1950-03-10T00:00:00': '1950-03-10', '10-Mar-1950': '1950-03-10', '10 Marzo 1950': REFUSED },
+  ],
+  [
+    'day, day first',
+    dayCell({ dateOrder: 'dmy' }),
+    { '10/3/1950': '1950-03-10', '03/13/1950': REFUSED },
+  ],
+  ['day, month first', dayCell({ dateOrder: 'mdy' }), { '10/3/1950': '1950-10-03' }],
   ['yesNo', cells.yesNo, { YES: true, False: false, 1: true, 0: false, maybe: REFUSED }],
   [
     'choice',
@@ -64,16 +110,22 @@ describe.each([
   [
     'list',
     cells.list,
-    { 'https://a/1,2.png, https://b | https://c': ['https://a/1,2.png', 'https://b', 'https://c'] },
+    {
+      'https://a/1,2.png, https://b | https://c': ['https://a/1,2.png', 'https://b', 'https://c'],
+      'https://a/1.jpg,https://a/2.jpg': ['https://a/1.jpg', 'https://a/2.jpg'],
+    },
   ],
   [
     'instant',
-    cells.instant('America/Sao_Paulo'),
+    instantCell({ timeZone: 'America/Sao_Paulo' }),
     {
       '2027-01-31T09:30:00Z': Date.UTC(2027, 0, 31, 9, 30),
       '2027-01-31 09:30:00 +01:00': Date.UTC(2027, 0, 31, 8, 30),
       '2027-01-31 9:30': Date.UTC(2027, 0, 31, 12, 30),
       '2027/01/31': Date.UTC(2027, 0, 31, 3),
+      '5 Jan 2027': Date.UTC(2027, 0, 5, 3),
+      'January 5, 2027 09:30': Date.UTC(2027, 0, 5, 12, 30),
+      '05.01.2027': Date.UTC(2027, 0, 5, 3),
       '01/02/2027': REFUSED,
       '2027-02-30': REFUSED,
     },

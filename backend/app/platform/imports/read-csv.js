@@ -80,14 +80,14 @@ async function* readBatches(source, encoding, delimiter) {
 }
 
 /** Streams a CSV file. The delimiter is the one under which its header names most columns. */
-export async function readCsv(source, names) {
+export async function readCsv(source, naming) {
   const sample = await buffer(source.stream(SAMPLE_BYTES));
   const encoding =
     chardet.analyse(sample).find(({ name }) => UNICODE.includes(name))?.name ?? 'windows-1252';
   const text = iconv.decode(sample, encoding);
   const { header, delimiter } = withBestHeader(
     DELIMITERS.map((candidate) => ({ delimiter: candidate, rows: firstRows(text, candidate) })),
-    names,
+    naming,
   );
   return {
     header,

@@ -17,7 +17,7 @@ function* chunksOf(bytes) {
   }
 }
 
-/** `{size, stream(length?)}` over a path or a buffer. */
+/** `{size, modifiedAt?, stream(length?)}` over a path or a buffer. */
 async function openSource(file) {
   if (Buffer.isBuffer(file)) {
     return {
@@ -29,15 +29,17 @@ async function openSource(file) {
   if (!stats?.isFile()) throw new ImportFileError(`There is no file at ${file}.`);
   return {
     size: stats.size,
+    modifiedAt: Math.floor(stats.mtimeMs),
     stream: (length = Infinity) => createReadStream(file, { end: length - 1 }),
   };
 }
 
 /**
- * Opens a CSV file or an .xlsx workbook, told apart by content. `names` are the columns to look for.
- * Returns `{header, batches, warnings}`; each batch is `{rows: [{line, cells}], fraction}`, all text.
+ * Opens a CSV file or an .xlsx workbook, told apart by content. `naming` is as in header.js.
+ * Returns `{header, batches, warnings, modifiedAt?, numberColumns?, close?}`.
+ * Each batch is `{rows: [{line, cells}], fraction}`, all text.
  */
-export async function readTable(file, names) {
+export async function readTable(file, naming) {
   const source = await openSource(file);
   if (source.size === 0) throw new ImportFileError('The file is empty.');
   const signature = (await buffer(source.stream(4))).toString('hex');
@@ -51,5 +53,5 @@ export async function readTable(file, names) {
       ? [readWorkbook, 'A workbook', MAX_WORKBOOK_BYTES]
       : [readCsv, 'A CSV file', MAX_CSV_BYTES];
   if (source.size > maxBytes) throw tooLarge(`${kind} can be at most ${maxBytes / MEGABYTE} MB.`);
-  return read(source, names);
+  return { ...(await read(source, naming)), modifiedAt: source.modifiedAt };
 }

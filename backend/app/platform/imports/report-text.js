@@ -19,6 +19,17 @@ export function describeRemarks({ ignoredColumns, warnings, problems, invalid })
   ];
 }
 
+/** What changes in existing records, a line for each field. A dry run gives examples too. */
+export const describeChanges = ({ applied, fieldChanges, changes }) =>
+  fieldChanges.flatMap(({ field, changed, cleared }) => [
+    `${field}: ${count(changed)} changed, ${count(cleared)} cleared.`,
+    ...changes
+      .filter((change) => !applied && change.field === field)
+      .map(
+        ({ record, before, after }) => `  ${quoted(record)}: ${quoted(before)} → ${quoted(after)}`,
+      ),
+  ]);
+
 export function describeOutcome({ kind, applied, added, changed, unchanged, invalid }) {
   const counts = Object.entries({ added, changed, unchanged, invalid }).map(
     ([name, number]) => `${number} ${name}`,

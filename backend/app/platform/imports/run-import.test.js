@@ -4,11 +4,12 @@ import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { optionalText } from '#shared/schemas/fields';
 import * as cells from './cells.js';
+import { instantCell } from './date-cells.js';
 import { MAX_LISTED_PROBLEMS, MAX_UNPACKED_WORKBOOK_BYTES, MAX_WORKBOOK_BYTES } from './limits.js';
-import { runImport } from './run-import.js';
+import { readColumns, runImport } from './run-import.js';
 
 /** Runs a file through an importer that only keeps what it is given. */
-async function read(file, options) {
+async function read(file, options, run = runImport) {
   const rows = [];
   const importer = {
     kind: 'goods',
@@ -17,16 +18,17 @@ async function read(file, options) {
       sku: cells.code,
       fullName: optionalText(50),
       price: cells.money,
-      seenAt: cells.instant('Europe/Paris'),
+      seenAt: instantCell({ timeZone: 'Europe/Paris' }),
     }),
     required: ['sku', 'fullName'],
+    aliases: { price: ['RRP'] },
     uniqueBy: 'sku',
     begin: () => ({
       add: (batch) => void rows.push(...batch),
       finish: () => ({ added: rows.length, changed: 0, unchanged: 0 }),
     }),
   };
-  const report = await runImport(importer, {}, { file: Buffer.from(file), ...options });
+  const report = await run(importer, {}, { file: Buffer.from(file), ...options });
   return { ...report, values: rows.map(({ values }) => values) };
 }
 
@@ -68,6 +70,40 @@ describe('however a file was saved, it reads the same', () => {
       { sku: '007', fullName: 'Crème, São Paulo’s', price: 360 },
       { sku: '8', fullName: 'Plain', price: null },
     ]);
+  });
+});
+
+describe("a chain's own headers", () => {
+  const FILE = 'Price list\nPIP Code;Title;SKU;RRP\n007;Soap, mild;web-1;3,60\n';
+  const columnMatches = [
+    ['pip_code', 'sku'],
+    ['Title', 'Full name'],
+  ];
+
+  test('are listed with a first value, though none is known', async () => {
+    expect(await read('Price list\nPIP;Title\n007;A, b\n', {}, readColumns)).toMatchObject({
+      0: { title: 'PIP', field: null, example: '007' },
+      1: { title: 'Title', field: null, example: 'A, b' },
+    });
+  });
+
+  test('are read once matched, and a match beats a known title', async () => {
+    expect(await read(FILE, { columnMatches })).toMatchObject({
+      values: [{ sku: '007', fullName: 'Soap, mild', price: 360 }],
+      ignoredColumns: ['SKU'],
+    });
+  });
+
+  test('can be ignored, and a known title beats an alias', async () => {
+    const ignoring = await read(FILE, { columnMatches: [...columnMatches, ['RRP', '']] });
+    expect(ignoring.values).toEqual([{ sku: '007', fullName: 'Soap, mild' }]);
+    expect((await read('sku,fullName,RRP,price\n1,A,9,2')).values).toMatchObject([{ price: 200 }]);
+  });
+
+  test('cannot be matched to a field that does not exist', async () => {
+    await expect(read(FILE, { columnMatches: [['Title', 'colour']] })).rejects.toThrow(
+      'has no column colour',
+    );
   });
 });
 

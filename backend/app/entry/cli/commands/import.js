@@ -1,7 +1,9 @@
-import { Argument } from 'commander';
+import { Argument, InvalidArgumentError, Option } from 'commander';
 import { CommandError } from '#platform/errors';
-import { describeOutcome, describeRemarks } from '#platform/imports/report-text';
+import { DATE_ORDERS } from '#platform/imports/date-cells';
+import { describeChanges, describeOutcome, describeRemarks } from '#platform/imports/report-text';
 import { runImport } from '#platform/imports/run-import';
+import { columnMatch } from '#platform/imports/schemas';
 import { importers } from '../../importers.js';
 import { withClub } from '../with-club.js';
 
@@ -16,13 +18,28 @@ function progressPrinter() {
   };
 }
 
-async function importFile(kind, file, { dryRun, skipInvalid }) {
+function addColumnMatch(given, earlier = []) {
+  const { data, error } = columnMatch.safeParse(given);
+  if (error) throw new InvalidArgumentError(error.issues[0].message);
+  return [...earlier, data];
+}
+
+async function importFile(kind, file, { column, ...options }) {
+  const { dryRun, skipInvalid } = options;
   const report = await withClub((club) =>
-    runImport(importers[kind], club, { file, dryRun, skipInvalid, onProgress: progressPrinter() }),
+    runImport(importers[kind], club, {
+      ...options,
+      file,
+      columnMatches: column,
+      onProgress: progressPrinter(),
+    }),
   );
   for (const remark of describeRemarks(report)) console.error(remark);
   const refused = report.invalid > 0 && !skipInvalid;
-  if (dryRun || !refused) console.log(describeOutcome(report));
+  if (dryRun || !refused) {
+    for (const change of describeChanges(report)) console.error(change);
+    console.log(describeOutcome(report));
+  }
   if (refused) {
     throw new CommandError(
       'Nothing was imported. Mend those rows, or add --skip-invalid to take the rest.',
@@ -38,5 +55,15 @@ export function addImportCommand(program) {
     .argument('<file>', 'the file; docs/file-formats.md lists its columns')
     .option('--skip-invalid', 'take the good rows, and list the rest')
     .option('--dry-run', 'only report what would change')
+    .option(
+      '--column <title=field>',
+      'read a column as a field, as in "PIP Code=sku"; repeatable',
+      addColumnMatch,
+    )
+    .addOption(
+      new Option('--date-order <order>', 'how to read a date such as 01/02/2027').choices(
+        DATE_ORDERS,
+      ),
+    )
     .action(importFile);
 }

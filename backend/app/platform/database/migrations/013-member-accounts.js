@@ -12,4 +12,17 @@ export async function up(db) {
     await db.schema.alterTable(table).addColumn('tokenExceptions', 'text').execute();
   }
   await createTable(db, 'retiredMemberNumbers', { digest: 'text' }, { key: ['digest'] });
+
+  // A members file between being read and being written. A batch's records are JSON.
+  await createTable(db, 'stagedMemberImports', {
+    id: 'text primary key',
+    state: "text not null check (state in ('staging', 'accepted', 'abandoned'))",
+    touchedAt: 'integer not null',
+  });
+  await createTable(
+    db,
+    'stagedMemberBatches',
+    { importId: 'text', firstLine: 'integer', records: 'text not null' },
+    { key: ['importId', 'firstLine'] },
+  );
 }
