@@ -14,7 +14,9 @@ const sources = readdirSync(APP, { recursive: true })
 test('each table is written by one module', () => {
   const writers = {};
   for (const { file, text } of sources) {
-    for (const [, table] of text.matchAll(/(?:insertInto|updateTable|deleteFrom)\(\s*'(\w+)/g)) {
+    for (const [, table] of text.matchAll(
+      /(?:insertInto|insertRows|updateTable|updateRows|deleteFrom)\(\s*'(\w+)/g,
+    )) {
       (writers[table] ??= new Set()).add(file.slice(0, 2).join('/'));
     }
   }

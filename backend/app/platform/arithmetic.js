@@ -6,8 +6,10 @@ export const BASIS_POINTS = 10_000;
 export const sum = (items, valueOf = (item) => item) =>
   items.reduce((total, item) => total + valueOf(item), 0);
 
-/** `amount × part ÷ whole`, rounded down. The product can outgrow a double, hence BigInt. */
+/** `amount × part ÷ whole`, rounded down. A product that outgrows a double needs BigInt. */
 export function shareOf(amount, part, whole) {
+  const product = wholeCents(amount) * part;
+  if (Number.isSafeInteger(product)) return wholeCents((product - (product % whole)) / whole);
   return wholeCents(Number((BigInt(amount) * BigInt(part)) / BigInt(whole)));
 }
 

@@ -19,5 +19,12 @@ export function latestMonths(now, zone, count) {
   );
 }
 
+/** The instants at which the day of an instant, or of `"2027-01-31"`, starts and ends in the zone. */
+export function dayPeriod(day, zone) {
+  const time =
+    typeof day === 'string' ? DateTime.fromISO(day, { zone }) : DateTime.fromMillis(day, { zone });
+  return { start: time.startOf('day').toMillis(), end: time.endOf('day').toMillis() + 1 };
+}
+
 export const endOfDay = (instant, zone) =>
   DateTime.fromMillis(instant, { zone }).endOf('day').toMillis();

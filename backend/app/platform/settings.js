@@ -48,8 +48,8 @@ const environment = z.object({
     .toUpperCase()
     .pipe(z.enum(Intl.supportedValuesOf('currency'), 'must be a currency code such as USD'))
     .optional(),
-  POINTS_PER_UNIT: hundredths(1000).prefault('1'),
-  CASHBACK_PERCENT: hundredths(100).prefault('3'),
+  POINTS_PER_UNIT: hundredths(1000).optional(),
+  CASHBACK_PERCENT: hundredths(100).optional(),
   MAX_SALE_TOTAL: hundredths(100_000_000).prefault('50000'),
   CASHBACK_VOUCHER_DAYS: whole(1, 365).default(30),
   LOW_STOCK_QUANTITY: whole(0, 100_000).default(5),

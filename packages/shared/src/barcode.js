@@ -13,3 +13,6 @@ export function barcodeSpellings(code) {
     (each) => barcodeKey(each) === key,
   );
 }
+
+/** A scanner can be set to say first what kind of barcode it read, as in `]C0` (ISO/IEC 15424). */
+export const withoutSymbology = (scanned) => scanned.replace(/^\][a-z][a-z\d]/i, '');

@@ -10,10 +10,9 @@ export function fold(text) {
     .replace(/[æœøßłđı]/g, (letter) => PLAIN_LETTERS[letter]);
 }
 
-/** The form in which codes and tax IDs are compared: upper case, without spaces or punctuation. */
+/** The form in which codes and tax IDs are compared: upper-case letters, and digits as 0 to 9. */
 export function compactCode(code) {
-  return code
-    .normalize('NFKC')
+  return toAsciiDigits(code.normalize('NFKC'))
     .toUpperCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
 }

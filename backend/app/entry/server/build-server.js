@@ -1,4 +1,5 @@
 import Fastify, { LogController } from 'fastify';
+import { applyRateSettings } from '#modules/programme';
 import { sendError } from '#platform/http/error-handler';
 import { readBodiesAsJson, validateWithZod } from '#platform/http/read-request';
 import { UpgradeOnlyToLive } from '#workflows/live-updates';
@@ -35,6 +36,7 @@ export async function buildServer(club, { webBuilds = WEB_BUILDS, prepare } = {}
   server.get('/health', () => checkHealth(club));
   await server.register(serveApi, { prefix: API_PREFIX, club });
   await serveWebBuilds(server, webBuilds);
+  await applyRateSettings(club);
   await club.events.listen();
   server.addHook('onClose', await startBackgroundTasks(club));
   return server;

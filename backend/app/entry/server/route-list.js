@@ -7,7 +7,8 @@ import { favouriteRoutes } from '#modules/favourites';
 import { imageRoutes } from '#modules/images';
 import { ledgerRoutes, voucherRoutes } from '#modules/loyalty';
 import { partnerRoutes } from '#modules/partners';
-import { purchaseRoutes, tillRoutes } from '#modules/sales';
+import { programmeRoutes } from '#modules/programme';
+import { missedReceiptRoutes, purchaseRoutes, tillRoutes } from '#modules/sales';
 import { searchRoutes } from '#modules/search';
 import { stockRoutes } from '#modules/stock';
 import { stockWatchRoutes } from '#modules/stock-watches';
@@ -40,7 +41,9 @@ export const ROUTE_GROUPS = [
   inboxRoutes,
   ledgerRoutes,
   liveRoutes,
+  missedReceiptRoutes,
   partnerRoutes,
+  programmeRoutes,
   purchaseRoutes,
   searchRoutes,
   staffRoutes,

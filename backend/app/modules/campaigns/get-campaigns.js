@@ -1,3 +1,4 @@
+import { readProgramme } from '#modules/programme';
 import { getProducts } from '#modules/stock';
 import { notFound } from '#platform/errors';
 import { toPage } from '#platform/http/paging';
@@ -17,10 +18,13 @@ import { requireCampaign } from './save-campaign.js';
 
 const positionOf = ({ startsAt, id }) => [startsAt, id];
 
-async function withPromotableProducts(connection, campaigns) {
+async function withPromotableProducts(club, campaigns) {
   const linkedIds = [...new Set(campaigns.flatMap(({ productIds }) => productIds))];
-  const linked = await findLinkedProducts(connection, linkedIds);
-  const promotable = new Set(linked.filter(mayBePromoted).map(({ id }) => id));
+  const linked = await findLinkedProducts(club.db.read, linkedIds);
+  const programme = await readProgramme(club.db.read, club);
+  const promotable = new Set(
+    linked.filter((product) => mayBePromoted(product, programme)).map(({ id }) => id),
+  );
   return campaigns.map((campaign) => ({
     ...campaign,
     productIds: campaign.productIds.filter((id) => promotable.has(id)),
@@ -28,9 +32,10 @@ async function withPromotableProducts(connection, campaigns) {
 }
 
 /** `list` is the repository's list for the audience: members, or anyone. */
-async function getCampaigns({ db, clock }, list, page) {
+async function getCampaigns(club, list, page) {
+  const { db, clock } = club;
   const now = clock.now();
-  const campaigns = await withPromotableProducts(db.read, await list(db.read, now, page));
+  const campaigns = await withPromotableProducts(club, await list(db.read, now, page));
   return toPage(campaigns, page.limit, positionOf, (campaign) => presentCampaign(campaign, now));
 }
 
@@ -43,7 +48,7 @@ export async function getCampaign(club, id, homeUnitId) {
   const now = clock.now();
   const found = await findRunningCampaign(db.read, id, now);
   if (!found) throw notFound('This campaign is not running.', 'campaign_not_found');
-  const [campaign] = await withPromotableProducts(db.read, [found]);
+  const [campaign] = await withPromotableProducts(club, [found]);
   const units = await findLinkedUnits(db.read, campaign.unitIds);
   return {
     ...presentCampaign(campaign, now),
@@ -65,7 +70,8 @@ export async function withLinkedRecords({ db, clock }, campaign) {
     ...presentCampaignToAdmin(campaign, clock.now()),
     units: units.map((unit) => ({ ...unit, active: Boolean(unit.active) })),
     products: products.map((product) => ({
-      ...product,
+      id: product.id,
+      name: product.name,
       requiresPrescription: Boolean(product.requiresPrescription),
       active: Boolean(product.active),
     })),

@@ -12,6 +12,8 @@ export const presentCampaign = (campaign, now) => ({
   membersFirst: isMembersFirst(campaign, now),
   unitIds: campaign.unitIds,
   productIds: campaign.productIds,
+  pointsMultiplier: campaign.pointsMultiplier,
+  cashbackPercent: campaign.cashbackBasisPoints && campaign.cashbackBasisPoints / 100,
 });
 
 export const presentCampaignToAdmin = (campaign, now) => ({

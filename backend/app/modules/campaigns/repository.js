@@ -81,4 +81,9 @@ export const findLinkedUnits = (connection, ids) =>
   findLinked(connection, 'units', ['id', 'name', 'address', 'city', 'active'], ids);
 
 export const findLinkedProducts = (connection, ids) =>
-  findLinked(connection, 'products', ['id', 'name', 'requiresPrescription', 'active'], ids);
+  findLinked(
+    connection,
+    'products',
+    ['id', 'name', 'requiresPrescription', 'active', 'rewards', 'category'],
+    ids,
+  );

@@ -1,3 +1,5 @@
+import { isOutsideRewards } from '#modules/programme';
+
 /** Both ends count: a campaign still runs at the very instant of `endsAt`. */
 export function stageOf({ active, startsAt, endsAt }, now) {
   if (!active) return 'inactive';
@@ -8,6 +10,6 @@ export function stageOf({ active, startsAt, endsAt }, now) {
 export const isMembersFirst = ({ earlyAccessUntil }, now) =>
   earlyAccessUntil !== null && now < earlyAccessUntil;
 
-/** Asked on every read, because a product can come to need a prescription after it was linked. */
-export const mayBePromoted = ({ active, requiresPrescription }) =>
-  Boolean(active) && !requiresPrescription;
+/** Asked on every read, because a product can change after it was linked, and so can the programme. */
+export const mayBePromoted = (product, programme) =>
+  Boolean(product.active) && !product.requiresPrescription && !isOutsideRewards(programme, product);

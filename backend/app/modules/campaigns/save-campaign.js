@@ -1,3 +1,4 @@
+import { saveBoostOf } from '#modules/programme';
 import { newId } from '#platform/database/ids';
 import { invalidField, notFound } from '#platform/errors';
 import {
@@ -13,6 +14,8 @@ const BLANK = {
   earlyAccessUntil: null,
   unitIds: [],
   productIds: [],
+  pointsMultiplier: 1,
+  cashbackBasisPoints: null,
   active: true,
   sentAt: null,
   sentCount: 0,
@@ -33,18 +36,24 @@ async function check(tx, { startsAt, endsAt, unitIds, productIds }) {
   }
 }
 
+/** The schema has read the percentage as hundredths. */
+const toStored = ({ cashbackPercent, ...fields }) =>
+  cashbackPercent === undefined ? fields : { ...fields, cashbackBasisPoints: cashbackPercent };
+
 export const createCampaign = (club, fields) =>
   club.db.write(async (tx) => {
-    const campaign = { id: newId(), ...BLANK, ...fields };
+    const campaign = { id: newId(), ...BLANK, ...toStored(fields) };
     await check(tx, campaign);
     await insertCampaign(tx, campaign);
+    await saveBoostOf(tx, campaign, club.clock.now());
     return campaign;
   });
 
 export const editCampaign = (club, id, changes) =>
   club.db.write(async (tx) => {
-    const campaign = { ...requireCampaign(await lockCampaign(tx, id)), ...changes };
+    const campaign = { ...requireCampaign(await lockCampaign(tx, id)), ...toStored(changes) };
     await check(tx, campaign);
     await updateCampaign(tx, campaign);
+    await saveBoostOf(tx, campaign, club.clock.now());
     return campaign;
   });

@@ -20,6 +20,8 @@ export const campaignResponse = z.object({
   membersFirst: z.boolean().describe('True until `earlyAccessUntil`'),
   unitIds: z.array(z.string()).describe('Empty when every unit takes part'),
   productIds: z.array(z.string()),
+  pointsMultiplier: z.int().describe('1 when it leaves points as they are'),
+  cashbackPercent: z.number().nullable().describe('The rate to which it raises cashback'),
 });
 
 const unit = z.object({ id: z.string(), name: z.string(), address: z.string(), city: z.string() });

@@ -11,6 +11,7 @@ const PRODUCT_COLUMNS = {
   price: cells.money,
   barcode: cells.code,
   requiresPrescription: cells.yesNo,
+  rewards: cells.yesNo,
   imageUrls: cells.list.pipe(productFields.imageUrls),
   active: cells.yesNo,
 };

@@ -1,4 +1,11 @@
 export {
+  /**
+   * `(connection, codes)` → a map from each code that is an SKU, or one product's barcode, to
+   * `{id, number, sku, name, category, requiresPrescription, rewards}`.
+   */
+  findProductsByCodes,
+} from './code-repository.js';
+export {
   /** The importer of product files, for `runImport`. */
   productsImporter,
 } from './importer.js';
@@ -19,8 +26,6 @@ export {
   findNumbersBySkus,
   /** `(connection, ids)` → a map from id to row. */
   findProductsByIds,
-  /** `(connection, skus)` → a map from SKU to what a sale needs to know of the product. */
-  findSaleFactsBySkus,
   /** `(connection, {revision, number}, limit)` → the rows changed after that position. */
   listChangedProducts,
 } from './repository.js';

@@ -8,6 +8,7 @@ export const presentOffer = (row) => ({
   price: toDecimal(row.price),
   imageUrls: JSON.parse(row.imageUrls),
   requiresPrescription: Boolean(row.requiresPrescription),
+  rewards: Boolean(row.rewards),
 });
 
 export function presentProduct(row) {

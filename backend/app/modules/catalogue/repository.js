@@ -6,13 +6,14 @@ import { fold } from '#shared/text';
 export const CATALOGUE_REVISION = 'products';
 
 /** Turns a product's fields, as far as they are given, into columns. */
-export function toColumns({ imageUrls, requiresPrescription, active, ...fields }) {
+export function toColumns({ imageUrls, requiresPrescription, rewards, active, ...fields }) {
   return {
     ...fields,
     ...(fields.name != null && { foldedName: fold(fields.name) }),
     ...(fields.activeIngredient != null && { foldedIngredient: fold(fields.activeIngredient) }),
     ...(imageUrls != null && { imageUrls: JSON.stringify(imageUrls) }),
     ...(requiresPrescription != null && { requiresPrescription: Number(requiresPrescription) }),
+    ...(rewards != null && { rewards: Number(rewards) }),
     ...(active != null && { active: Number(active) }),
   };
 }
@@ -41,12 +42,6 @@ function selectWhereIn(column, columns) {
 // Each gives a map by what was asked for. Deactivated products are included.
 export const findProductsByIds = selectWhereIn('id');
 export const findProductsBySkus = selectWhereIn('sku');
-export const findSaleFactsBySkus = selectWhereIn('sku', [
-  'id',
-  'sku',
-  'name',
-  'requiresPrescription',
-]);
 export const findNumbersBySkus = selectWhereIn('sku', ['sku', 'number']);
 
 export const findProduct = async (connection, id) =>

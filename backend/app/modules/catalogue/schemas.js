@@ -31,6 +31,7 @@ export const productResponse = z.object({
   price: decimalResponse,
   imageUrls: z.array(z.string()),
   requiresPrescription: z.boolean(),
+  rewards: z.boolean().describe('False puts it outside rewards, as an excluded category also does'),
 });
 
 export const adminProductResponse = productResponse.extend({ active: z.boolean() });

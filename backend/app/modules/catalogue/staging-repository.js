@@ -16,6 +16,7 @@ const DEFAULTS = {
   imageUrls: '[]',
   price: 0,
   requiresPrescription: 0,
+  rewards: 1,
   active: 1,
 };
 const COLUMNS = Object.keys(DEFAULTS);

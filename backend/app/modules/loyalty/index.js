@@ -41,10 +41,9 @@ export {
   WALLETS_CHANGED,
 } from './ledger/wallets.js';
 export {
-  /**
-   * `(tx, club, lockedAccount, work)` → the result of `work(wallets)`. The only way to move a
-   * balance.
-   */
+  /** `(tx, club, now, work)` → the result of `work(open)`. `open(lockedAccount)` gives `wallets`. */
+  withManyWallets,
+  /** `(tx, club, lockedAccount, work)` → the result of `work(wallets)`, which moves balances. */
   withWallets,
 } from './ledger/with-wallets.js';
 export {
@@ -62,10 +61,14 @@ export {
 export {
   /** `(wallets, voucher, cancelReason)` → the voucher, cancelled and refunded. */
   cancelVoucher,
+  /** `(wallets, voucher)`: makes a used voucher active again, after `takeBackChange`. */
+  reactivateVoucher,
   /** `(wallets, {voucher, amount}, purchaseId)`: marks it used, and credits any change. */
   redeemVoucher,
   /** `(wallets, voucher, cause)`: credits what the voucher cost. */
   refundVoucher,
+  /** `(wallets, usedVoucher)` → whether its change was still there to take back. */
+  takeBackChange,
 } from './vouchers/end-voucher.js';
 export {
   /** `(voucher)` → the voucher, as `voucherResponse`. */

@@ -1,3 +1,4 @@
+import { isOneOf, updateRows } from '#platform/database/many-rows';
 import { forUpdate, statement } from '#platform/database/statement';
 
 const ACCOUNT_COLUMNS = [
@@ -16,6 +17,14 @@ function accountBy(column) {
   return {
     find: statement((db, values) => select(db, values).select(['name', 'cashbackEarnedCarried'])),
     lock: statement((db, values) => forUpdate(db, select(db, values))),
+    lockFree: statement((db, { values }) => {
+      const columns = [...new Set([...ACCOUNT_COLUMNS, column])];
+      const named = db
+        .selectFrom('members')
+        .select(columns)
+        .where(isOneOf(db, column, values));
+      return forUpdate(db, named, { skipLocked: true });
+    }),
   };
 }
 
@@ -32,18 +41,29 @@ export const findLoyaltyAccount = (connection, value, column = 'id') =>
 export const lockLoyaltyAccount = (tx, value, column = 'id') =>
   ACCOUNTS[column].lock.first(tx, { value });
 
-export const saveBalances = statement(
-  (db, { id, revision, pointsBalance, cashbackBalance, cashbackEarnedTotal }) =>
-    db
-      .updateTable('members')
-      .set({ revision, pointsBalance, cashbackBalance, cashbackEarnedTotal })
-      .where('id', '=', id),
-).run;
+/**
+ * Locks the accounts that `keys`, each `{column, value}`, name. Gives them in the same order, with
+ * undefined for one that does not exist, or that another transaction has locked.
+ */
+export async function lockFreeLoyaltyAccounts(tx, keys) {
+  const found = {};
+  for (const column of new Set(keys.map((key) => key.column))) {
+    const values = keys.filter((key) => key.column === column).map(({ value }) => value);
+    const rows = await ACCOUNTS[column].lockFree.all(tx, { values: JSON.stringify(values) });
+    found[column] = new Map(rows.map((row) => [row[column], row]));
+  }
+  return keys.map(({ column, value }) => found[column].get(value));
+}
+
+export const saveBalances = updateRows('members', [
+  'revision',
+  'pointsBalance',
+  'cashbackBalance',
+  'cashbackEarnedTotal',
+]);
 
 // Apart from the balances, because it is indexed and most sales leave it as it was.
-export const saveNextExpiry = statement((db, { id, nextExpiryAt }) =>
-  db.updateTable('members').set({ nextExpiryAt }).where('id', '=', id),
-).run;
+export const saveNextExpiries = updateRows('members', ['nextExpiryAt']);
 
 export const listMembersWithExpiryDue = statement((db, { now, limit }) =>
   db

@@ -11,12 +11,14 @@ export {
   findLoyaltyAccount,
   /** `(connection, {now, limit})` → `[{id}]`, longest overdue first. */
   listMembersWithExpiryDue,
+  /** `(tx, [{column, value}])` → their balances, locked, or undefined where busy or unknown. */
+  lockFreeLoyaltyAccounts,
   /** `(tx, value, column = 'id')` → a member's balances, locked until commit, or undefined. */
   lockLoyaltyAccount,
-  /** `(tx, account)`: stores the balances. Only the loyalty module calls it. */
+  /** `(tx, accounts)`: stores the balances. Only the loyalty module calls it. */
   saveBalances,
-  /** `(tx, account)`: stores when expiry is next due. Only the loyalty module calls it. */
-  saveNextExpiry,
+  /** `(tx, accounts)`: stores when expiry is next due. Only the loyalty module calls it. */
+  saveNextExpiries,
 } from './balance-repository.js';
 export {
   /** `(tx, lockedMember)` → the member's row with a new card number. The old one is never used again. */

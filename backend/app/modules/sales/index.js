@@ -1,4 +1,10 @@
 export {
+  /** `(club, member, id)` → the purchase, as `purchaseDetailResponse`, or throws 404. */
+  getPurchase,
+  /** `(club, member, {month?, cursor?, limit})` → a page of the member's purchases. */
+  getPurchases,
+} from './purchases/get-purchases.js';
+export {
   /** `(tx, memberId)`: erases what could link the member's purchases to a card or tax ID. */
   eraseBuyerDigests,
   /** `(connection, {memberId})` → the newest sale that earned and stands, or undefined. */
@@ -10,6 +16,18 @@ export {
   /** `(api, club)`: adds the purchase routes. */
   purchaseRoutes,
 } from './purchases/routes.js';
+export {
+  /** The response schema of a purchase, with its vouchers and returns. */
+  purchaseDetailResponse,
+} from './purchases/schemas.js';
+export {
+  /** `(club, tx, unitIds)`: notes when those units closed, which limits what their tills may send. */
+  recordClosings,
+} from './till/closed-units.js';
+export {
+  /** `(api, club)`: adds the route by which staff add a missed receipt. */
+  missedReceiptRoutes,
+} from './till/missed-receipt-routes.js';
 export {
   /** `(club, till, request)` → the stored sale. A repeated request returns the first. */
   recordPurchase,

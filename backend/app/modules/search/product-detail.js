@@ -1,4 +1,5 @@
 import { requireProduct } from '#modules/catalogue';
+import { getProductEarning } from '#modules/programme';
 import { stockAtEveryUnit, withAvailability } from '#modules/stock';
 import { findAlternatives } from './alternatives.js';
 
@@ -8,6 +9,7 @@ export async function getProductDetail(club, id, unitId) {
   const isOut = shown.availability.level === 'out';
   return {
     ...shown,
+    earning: await getProductEarning(club, product, unitId),
     stock: await stockAtEveryUnit(club, product),
     alternatives: isOut ? await findAlternatives(club, product, unitId) : [],
   };

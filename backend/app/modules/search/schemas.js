@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { earningResponse } from '#modules/programme';
 import { atUnitQuery, availabilityResponse, foundProductResponse } from '#modules/stock';
 import { encodeCursor, pageQuery, pageResponse } from '#platform/http/paging';
 import { optionalText } from '#shared/schemas/fields';
@@ -51,6 +52,7 @@ export const categoriesResponse = pageResponse(
 );
 
 export const productDetailResponse = foundProductResponse.extend({
+  earning: earningResponse.describe('What one earns now at the unit, at its list price'),
   stock: z.array(availabilityResponse.extend({ unitId: z.string() })),
   alternatives: z
     .array(foundProductResponse)

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 class Parameter {
   constructor(name) {
     this.name = name;
@@ -35,8 +37,9 @@ export function statement(build) {
 }
 
 /** Locks the selected rows until commit. SQLite has one writer at a time, and no such clause. */
-export function forUpdate(connection, select) {
-  return connection.engine === 'postgres' ? select.forNoKeyUpdate() : select;
+export function forUpdate(connection, select, { skipLocked = false } = {}) {
+  if (connection.engine !== 'postgres') return select;
+  return skipLocked ? select.forNoKeyUpdate().skipLocked() : select.forNoKeyUpdate();
 }
 
 const namedLock = statement((db, { name }) =>
@@ -49,3 +52,14 @@ const namedLock = statement((db, { name }) =>
 export async function advisoryLock(tx, name) {
   if (tx.engine === 'postgres') await namedLock.run(tx, { name });
 }
+
+const freeLocks = statement((db, { names }) =>
+  db
+    .selectFrom(sql`unnest(cast(${names} as text[]))`.as('name'))
+    .select('name')
+    .where(sql`pg_try_advisory_xact_lock(hashtextextended(name, 0))`),
+);
+
+/** `advisoryLock` for those of `names` that are free, without waiting. Returns them. */
+export const tryAdvisoryLocks = async (tx, names) =>
+  tx.engine === 'postgres' ? (await freeLocks.all(tx, { names })).map(({ name }) => name) : names;

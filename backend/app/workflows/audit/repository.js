@@ -21,7 +21,7 @@ export const MEMBER_FIGURES = sql`
       select "memberId",
         ${sumWhere("wallet = 'points'")} as points,
         ${sumWhere("wallet = 'cashback'")} as cashback,
-        ${sumWhere("wallet = 'cashback' and reason in ('purchase', 'return')")} as earned,
+        ${sumWhere("wallet = 'cashback' and reason in ('purchase', 'return', 'void')")} as earned,
         ${sumWhere("wallet = 'points' and reason = 'purchase'")} as "salePoints",
         ${sumWhere("wallet = 'cashback' and reason = 'purchase'")} as "saleCashback"
       from "ledgerEntries" group by "memberId"
@@ -35,21 +35,26 @@ export const MEMBER_FIGURES = sql`
     ) as sales on sales."memberId" = members.id
   ) as figures`;
 
+// A points voucher is refunded once its sale is undone, unless its member had been deleted by then.
 export const VOUCHER_FIGURES = sql`
   select * from (
-    select id,
+    select vouchers.id,
       case when source = 'points' then "pointsCost" else value end as cost,
       coalesce(entered.paid, 0) as paid,
       case
         when source = 'cashback' and status <> 'active' then value - coalesce("amountUsed", 0)
         when source = 'points' and status = 'cancelled' then "pointsCost"
+        when "deletedAt" is not null and coalesce(entered.refunded, 0) = 0 then 0
         when source = 'points' and exists (
           select 1 from returns where returns."purchaseId" = vouchers."purchaseId" and whole = 1
+          union all
+          select 1 from purchases where id = vouchers."purchaseId" and "voidedAt" is not null
         ) then "pointsCost"
         else 0
       end as "refundDue",
       coalesce(entered.refunded, 0) as refunded
     from vouchers
+    join members on members.id = vouchers."memberId"
     left join (
       select "voucherId",
         -${sumWhere("reason = 'voucher_created'")} as paid,

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { getPublicSettings, publicSettingsResponse } from '#modules/club-settings';
+import { getProgramme, programmeResponse } from '#modules/programme';
 import { forAnyone } from '#platform/http/access';
 
 const clubResponse = publicSettingsResponse.extend({
   currency: z.string(),
   timeZone: z.string(),
-  pointsPerUnit: z.number(),
-  cashbackPercent: z.number(),
+  ...programmeResponse.shape,
   cashbackVoucherDays: z.int(),
   demo: z.boolean(),
 });
@@ -16,15 +16,14 @@ export function clubRoutes(api, club) {
   api.get(
     '/club',
     forAnyone({
-      summary: "The club's name, contact details, currency and rates",
+      summary: "The club's name, contact details, currency and programme",
       response: { 200: clubResponse },
     }),
     async () => ({
       ...(await getPublicSettings(club)),
       currency: settings.currency,
       timeZone: settings.timeZone,
-      pointsPerUnit: settings.pointsPerHundredUnits / 100,
-      cashbackPercent: settings.cashbackBasisPoints / 100,
+      ...(await getProgramme(club)),
       cashbackVoucherDays: settings.cashbackVoucherDays,
       demo: Boolean(settings.demo),
     }),

@@ -22,6 +22,7 @@ export const productFields = {
   barcode: clearable(64),
   activeIngredient: clearable(MAX_INGREDIENT_LENGTH),
   requiresPrescription: z.boolean(),
+  rewards: z.boolean(),
   imageUrls: z
     .array(imageAddress)
     .max(MAX_PRODUCT_IMAGES, `A product can have at most ${MAX_PRODUCT_IMAGES} pictures.`),

@@ -1,4 +1,5 @@
-import { insertInto, totalOfColumn } from '#platform/database/query-helpers';
+import { insertRows } from '#platform/database/many-rows';
+import { totalOfColumn } from '#platform/database/query-helpers';
 import { statement } from '#platform/database/statement';
 
 const KEY = ['memberId', 'expiresAt', 'number'];
@@ -27,14 +28,14 @@ export const totalExpiringBy = statement((db, { memberId, instant }) =>
     .where('expiresAt', '<=', instant),
 ).first;
 
-/** Opens the lot, or adds to it. */
-export const addToLot = insertInto('pointLots', [...KEY, 'points', 'purchaseId'], (insert) =>
+/** Opens each lot, or adds to it. */
+export const addToLots = insertRows('pointLots', [...KEY, 'points', 'purchaseId'], (insert) =>
   insert.onConflict((conflict) =>
     conflict
       .columns(KEY)
       .doUpdateSet((eb) => ({ points: eb('pointLots.points', '+', eb.ref('excluded.points')) })),
   ),
-).run;
+);
 
 const isLot = (values) => (eb) => eb.and(KEY.map((column) => eb(column, '=', values[column])));
 

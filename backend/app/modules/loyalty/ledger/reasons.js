@@ -16,6 +16,10 @@ const WORDS = {
       ? `${voucher(entry)} refunded, because the whole purchase was returned`
       : `Given back for returned goods bought ${at(entry)}`,
   return_cover: (entry) => `${voucher(entry)} cancelled to cover a return`,
+  return_withheld: (entry) => `Repaid out of the refund for goods bought ${at(entry)}`,
+  void: (entry) => `Taken back, because the sale ${at(entry)} was cancelled`,
+  void_refund: (entry) => `${voucher(entry)} refunded, because the sale ${at(entry)} was cancelled`,
+  void_change: (entry) => `Back in your voucher, because the sale ${at(entry)} was cancelled`,
   points_expired: () => 'Points expired after 12 months',
   manual: ({ note }) => (note ? `Adjusted by the club: ${note}` : 'Adjusted by the club'),
   opening_balance: () => 'Carried over from your earlier card',
@@ -33,4 +37,4 @@ export const kindOf = ({ wallet, reason }) =>
   reason in KIND_ENDINGS ? `${wallet}_${KIND_ENDINGS[reason]}` : 'adjustment';
 
 /** The reasons that move the total of cashback earned. */
-export const EARNING_REASONS = ['purchase', 'return'];
+export const EARNING_REASONS = ['purchase', 'return', 'void'];

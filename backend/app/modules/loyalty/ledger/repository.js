@@ -1,7 +1,8 @@
-import { insertInto, newestFirst, totalOfColumn } from '#platform/database/query-helpers';
+import { insertRows } from '#platform/database/many-rows';
+import { newestFirst, totalOfColumn } from '#platform/database/query-helpers';
 import { statement } from '#platform/database/statement';
 
-export const insertEntry = insertInto('ledgerEntries', [
+export const insertEntries = insertRows('ledgerEntries', [
   'memberId',
   'createdAt',
   'number',
@@ -12,7 +13,7 @@ export const insertEntry = insertInto('ledgerEntries', [
   'voucherId',
   'note',
   'idempotencyKey',
-]).run;
+]);
 
 export const findEntryByKey = (connection, memberId, idempotencyKey) =>
   connection

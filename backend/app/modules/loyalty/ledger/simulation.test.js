@@ -94,12 +94,14 @@ function actionsOf({ shop, model, types, club }) {
       const sale = one(model.sales, pick);
       if (!sale) return;
       const undone = model.takeBack(sale, item);
-      const expected = undone && {
-        refund: toDecimal(undone.refund),
-        pointsReversed: undone.pointsTaken,
-        cashbackReversed: toDecimal(undone.cashbackOwed),
-        cashbackRestored: toDecimal(undone.restored),
-      };
+      const expected =
+        undone &&
+        figuresOf({
+          refund: toDecimal(undone.refund),
+          pointsReversed: undone.pointsTaken,
+          cashbackReversed: toDecimal(undone.cashbackOwed),
+          cashbackRestored: toDecimal(undone.restored),
+        });
       await send(expected, shop.till, '/till/returns', shop.returning(sale, item?.qty, item?.sku));
     },
     async retry({ pick }) {

@@ -1,31 +1,31 @@
-import { saveBalances, saveNextExpiry } from '#modules/members';
+import { saveBalances, saveNextExpiries } from '#modules/members';
 import { sum } from '#platform/arithmetic';
 import { wholeCents } from '#shared/money';
-import { addToLot, listDueLots, listLots, takeFromLot } from './lot-repository.js';
+import { listDueLots, listLots, takeFromLot } from './lot-repository.js';
 import { afterDebt, lotExpiry, ownLotFirst, splitLots } from './lots.js';
 import { EARNING_REASONS } from './reasons.js';
-import { insertEntry } from './repository.js';
 
 /** Published with `{ memberId, revision }` when a member's balances or vouchers have changed. */
 export const WALLETS_CHANGED = 'wallets-changed';
 
 /**
  * A member's points and cashback during one transaction, and the only code that writes entries,
- * lots or balances. Get one from `withWallets`, with the member's row locked.
+ * lots or balances. Get one from `withWallets`, with the member's row locked. New entries and lots
+ * are written at its end, so code that reads them sooner calls `flush` first.
  *
  * A `cause` is `{ reason, purchaseId?, voucherId?, note?, idempotencyKey?, at? }`.
  * `at` defaults to now.
  */
 export class Wallets {
-  #club;
+  #pending;
   #storedExpiryAt;
 
-  constructor(tx, club, account) {
-    this.#club = club;
+  constructor({ tx, settings, now, pending }, account) {
+    this.#pending = pending;
     this.#storedExpiryAt = account.nextExpiryAt;
     this.tx = tx;
-    this.settings = club.settings;
-    this.now = club.clock.now();
+    this.settings = settings;
+    this.now = now;
     this.account = { ...account };
   }
 
@@ -38,31 +38,31 @@ export class Wallets {
     this.account.nextExpiryAt = Math.min(this.account.nextExpiryAt ?? Infinity, instant);
   }
 
-  async moveCashback(amount, cause) {
+  moveCashback(amount, cause) {
     this.account.cashbackBalance += amount;
     if (EARNING_REASONS.includes(cause.reason)) this.account.cashbackEarnedTotal += amount;
-    await this.#enter('cashback', amount, cause);
+    this.#enter('cashback', amount, cause);
   }
 
   /** Credits new points, which last twelve months from `earnedAt`. */
   addPoints(points, cause, earnedAt = this.now) {
     const expiresAt = lotExpiry(earnedAt, this.settings.timeZone);
     const number = this.account.revision + 1;
-    return this.refillLots([{ number, purchaseId: cause.purchaseId, expiresAt, points }], cause);
+    this.refillLots([{ number, purchaseId: cause.purchaseId, expiresAt, points }], cause);
   }
 
   /** Credits points to the lots that `parts` name. Those of a lot that is past its date expire. */
-  async refillLots(parts, cause) {
+  refillLots(parts, cause) {
     const entering = afterDebt(parts, this.account.pointsBalance);
-    await this.#movePoints(
+    this.#movePoints(
       sum(parts, ({ points }) => points),
       cause,
     );
     for (const part of entering) {
       if (part.expiresAt <= this.now) {
-        await this.#lapse(part, this.now);
+        this.#lapse(part, this.now);
       } else {
-        await addToLot(this.tx, { ...part, memberId: this.account.id });
+        this.#pending.addToLot(this.account.id, part);
         this.watchExpiry(part.expiresAt);
       }
     }
@@ -74,20 +74,21 @@ export class Wallets {
    */
   async takePoints(points, cause) {
     const memberId = this.account.id;
+    await this.flush();
     const lots = await listLots(this.tx, { memberId });
     const { taken } = splitLots(
       cause.purchaseId ? ownLotFirst(lots, cause.purchaseId) : lots,
       points,
     );
     for (const part of taken) await takeFromLot(this.tx, { ...part, memberId });
-    await this.#movePoints(-points, cause);
+    this.#movePoints(-points, cause);
     return taken;
   }
 
   /** A change of either sign to either wallet, which belongs to no sale and no voucher. */
   async adjust(wallet, amount, cause) {
-    if (wallet === 'cashback') await this.moveCashback(amount, cause);
-    else if (amount > 0) await this.addPoints(amount, cause);
+    if (wallet === 'cashback') this.moveCashback(amount, cause);
+    else if (amount > 0) this.addPoints(amount, cause);
     else await this.takePoints(-amount, cause);
   }
 
@@ -96,37 +97,42 @@ export class Wallets {
     const memberId = this.account.id;
     for (const lot of await listDueLots(this.tx, { memberId, now: this.now })) {
       await takeFromLot(this.tx, { ...lot, memberId });
-      await this.#lapse(lot, lot.expiresAt);
+      this.#lapse(lot, lot.expiresAt);
     }
   }
 
-  async save() {
-    const { account, tx } = this;
-    // A voucher can change without an entry, and apps must see that as newer too.
-    account.revision += 1;
-    await saveBalances(tx, account);
-    if (account.nextExpiryAt !== this.#storedExpiryAt) await saveNextExpiry(tx, account);
-    const change = { memberId: account.id, revision: account.revision };
-    this.#club.events.publish(tx, WALLETS_CHANGED, change);
+  flush() {
+    return this.#pending.flush();
+  }
+
+  static async saveAll(tx, club, opened) {
+    const accountsOf = (list) => list.map(({ account }) => account);
+    for (const { account } of opened) {
+      // A voucher can change without an entry, and apps must see that as newer too.
+      account.revision += 1;
+      club.events.publish(tx, WALLETS_CHANGED, {
+        memberId: account.id,
+        revision: account.revision,
+      });
+    }
+    const moved = opened.filter((each) => each.account.nextExpiryAt !== each.#storedExpiryAt);
+    await saveBalances(tx, accountsOf(opened));
+    await saveNextExpiries(tx, accountsOf(moved));
   }
 
   #lapse({ points, purchaseId }, at) {
-    return this.#movePoints(-points, { reason: 'points_expired', purchaseId, at });
+    this.#movePoints(-points, { reason: 'points_expired', purchaseId, at });
   }
 
   #movePoints(amount, cause) {
     this.account.pointsBalance += amount;
-    return this.#enter('points', amount, cause);
+    this.#enter('points', amount, cause);
   }
 
-  async #enter(
-    wallet,
-    amount,
-    { reason, purchaseId, voucherId, note, idempotencyKey, at = this.now },
-  ) {
+  #enter(wallet, amount, { reason, purchaseId, voucherId, note, idempotencyKey, at = this.now }) {
     if (wholeCents(amount) === 0) return;
     this.account.revision += 1;
-    await insertEntry(this.tx, {
+    this.#pending.addEntry({
       memberId: this.account.id,
       createdAt: at,
       number: this.account.revision,

@@ -1,6 +1,7 @@
 import { lockLoyaltyAccount } from '#modules/members';
 import { expireVouchers } from '../vouchers/end-voucher.js';
 import { findOldestLot } from './lot-repository.js';
+import { PendingWrites } from './pending-writes.js';
 import { Wallets } from './wallets.js';
 
 export const isExpiryDue = ({ nextExpiryAt }, now) => nextExpiryAt !== null && nextExpiryAt <= now;
@@ -10,21 +11,37 @@ async function applyExpiry(wallets) {
   account.nextExpiryAt = null;
   await wallets.expireLots();
   await expireVouchers(wallets);
+  await wallets.flush();
   const oldest = await findOldestLot(tx, { memberId: account.id });
   if (oldest) wallets.watchExpiry(oldest.expiresAt);
 }
 
 /**
- * The door through which every change to a balance passes: it applies expiry that is due, runs
- * `work(wallets)`, and stores the balances. `account` is the member's row, locked in `tx`.
+ * Every change to a balance passes through here. `work` is handed `open(account)`, which takes a
+ * member's row, locked in `tx`, and gives their wallets with due expiry applied. All that were opened
+ * are then stored together.
  */
-export async function withWallets(tx, club, account, work) {
-  const wallets = new Wallets(tx, club, account);
-  if (isExpiryDue(account, wallets.now)) await applyExpiry(wallets);
-  const result = await work?.(wallets);
-  await wallets.save();
+export async function withManyWallets(tx, club, now, work) {
+  const pending = new PendingWrites(tx);
+  const opened = new Map();
+  const result = await work(async (account) => {
+    if (opened.has(account.id)) return opened.get(account.id);
+    const wallets = new Wallets({ tx, settings: club.settings, now, pending }, account);
+    opened.set(account.id, wallets);
+    if (isExpiryDue(account, now)) await applyExpiry(wallets);
+    return wallets;
+  });
+  await pending.flush();
+  await Wallets.saveAll(tx, club, [...opened.values()]);
   return result;
 }
+
+/** Runs `work(wallets)` for one member. */
+export const withWallets = (tx, club, account, work) =>
+  withManyWallets(tx, club, club.clock.now(), async (open) => {
+    const wallets = await open(account);
+    return work?.(wallets);
+  });
 
 /** The same for several members. Locking them in one order keeps two such calls from deadlock. */
 export async function withWalletsOfEach(tx, club, members, work) {

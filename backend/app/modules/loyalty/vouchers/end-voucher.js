@@ -1,9 +1,10 @@
-import { listActiveVouchers, saveVoucherEnd } from './repository.js';
+import { listActiveVouchers, saveVoucherActive, saveVoucherEnd } from './repository.js';
 
-// The three ways in which an active voucher ends, and what each gives back.
+// The three ways in which an active voucher ends, and what each gives back. Only a void undoes one.
 
 const REFUND_REASONS = {
   member: 'voucher_cancelled',
+  staff: 'voucher_cancelled',
   unit_closed: 'unit_closed',
   return: 'return_cover',
   account_deleted: 'voucher_cancelled',
@@ -20,7 +21,7 @@ export function refundVoucher(wallets, { id, source, lots, value }, cause) {
 export async function cancelVoucher(wallets, voucher, cancelReason) {
   const ending = { status: 'cancelled', cancelReason };
   await saveVoucherEnd(wallets.tx, voucher.id, ending);
-  await refundVoucher(wallets, voucher, { reason: REFUND_REASONS[cancelReason] });
+  refundVoucher(wallets, voucher, { reason: REFUND_REASONS[cancelReason] });
   return { ...voucher, ...ending };
 }
 
@@ -30,8 +31,21 @@ export async function redeemVoucher(wallets, { voucher, amount }, purchaseId) {
   await saveVoucherEnd(wallets.tx, voucher.id, ending);
   if (voucher.source === 'cashback') {
     const cause = { reason: 'voucher_change', voucherId: voucher.id, purchaseId };
-    await wallets.moveCashback(voucher.value - amount, cause);
+    wallets.moveCashback(voucher.value - amount, cause);
   }
+}
+
+/** The first step in undoing a use. Returns false, and takes nothing, if the change has been spent. */
+export function takeBackChange(wallets, { id, source, value, amountUsed, purchaseId }) {
+  const change = source === 'cashback' ? value - amountUsed : 0;
+  if (change > Math.max(0, wallets.balanceOf('cashback'))) return false;
+  wallets.moveCashback(-change, { reason: 'void_change', voucherId: id, purchaseId });
+  return true;
+}
+
+export async function reactivateVoucher(wallets, { id, expiresAt }) {
+  await saveVoucherActive(wallets.tx, id);
+  wallets.watchExpiry(expiresAt);
 }
 
 /** A cashback voucher's money comes back. A points voucher is forfeited. */
@@ -43,7 +57,7 @@ export async function expireVouchers(wallets) {
     }
     await saveVoucherEnd(wallets.tx, voucher.id, { status: 'expired' });
     if (voucher.source === 'cashback') {
-      await refundVoucher(wallets, voucher, { reason: 'voucher_expired', at: voucher.expiresAt });
+      refundVoucher(wallets, voucher, { reason: 'voucher_expired', at: voucher.expiresAt });
     }
   }
 }

@@ -84,3 +84,10 @@ const end = statement((db, { id, status, usedAt, amountUsed, purchaseId, cancelR
 export async function saveVoucherEnd(tx, id, ending) {
   if ((await end.run(tx, { id, ...ending })) !== 1) throw new Error('A voucher was ended twice.');
 }
+
+export const saveVoucherActive = (tx, id) =>
+  tx
+    .updateTable('vouchers')
+    .set({ status: 'active', usedAt: null, amountUsed: null, purchaseId: null })
+    .where('id', '=', id)
+    .execute();

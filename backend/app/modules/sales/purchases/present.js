@@ -1,5 +1,7 @@
+import { presentEarning } from '#modules/programme';
 import { toInstant } from '#platform/http/responses';
 import { toDecimal } from '#shared/money';
+import { linesWithEarnings } from '../till/pricing.js';
 
 const presentLine = (line) => ({
   productId: line.productId,
@@ -8,6 +10,14 @@ const presentLine = (line) => ({
   qty: line.qty,
   unitPrice: toDecimal(line.unitPrice),
   requiresPrescription: line.requiresPrescription,
+  ...(line.discount > 0 && { discount: toDecimal(line.discount) }),
+});
+
+const presentLineWithEarning = (line, sale) => ({
+  ...presentLine(line),
+  discount: toDecimal(line.discount),
+  paid: toDecimal(line.paid),
+  earning: presentEarning(line, sale),
 });
 
 export const presentFigures = (sale) => ({
@@ -32,11 +42,18 @@ export const presentSale = (sale) => ({
   ...presentFigures(sale),
 });
 
+export function presentSaleWithoutBuyer(sale) {
+  const { memberId, voucherIds, ...shown } = presentSale(sale);
+  return shown;
+}
+
 export const presentReturnFigures = (record) => ({
   refund: toDecimal(record.refund),
   pointsReversed: record.pointsReversed,
   cashbackReversed: toDecimal(record.cashbackReversed),
   cashbackRestored: toDecimal(record.cashbackRestored),
+  cashbackShortfall: toDecimal(record.cashbackShortfall),
+  withheld: toDecimal(record.withheld),
 });
 
 const UNNAMED = { productId: null, sku: null, name: 'Prescription item' };
@@ -46,7 +63,10 @@ const linesForMember = ({ lines, byTaxIdAlone }) =>
   lines.map((line) => (byTaxIdAlone && line.requiresPrescription ? { ...line, ...UNNAMED } : line));
 
 export const presentPurchase = (sale) => ({
-  ...presentSale({ ...sale, lines: linesForMember(sale) }),
+  ...presentSale(sale),
+  items: linesWithEarnings({ ...sale, lines: linesForMember(sale) }).map((line) =>
+    presentLineWithEarning(line, sale),
+  ),
   unitName: sale.unitName,
   returned: ['part', 'whole'][sale.whole] ?? 'none',
 });

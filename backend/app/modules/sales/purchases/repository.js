@@ -1,55 +1,65 @@
 import { sql } from 'kysely';
-import {
-  ignoreConflicts,
-  insertInto,
-  newestFirst,
-  totalOfColumn,
-} from '#platform/database/query-helpers';
+import { insertRows } from '#platform/database/many-rows';
+import { newestFirst, totalOfColumn } from '#platform/database/query-helpers';
 import { statement } from '#platform/database/statement';
 
 // A receipt's lines are only ever read whole, so they are one column, without their field names.
-const packLine = ({ sku, name, qty, unitPrice, requiresPrescription, productId }) => [
-  sku,
-  name,
-  qty,
-  unitPrice,
-  Number(requiresPrescription),
-  productId,
-];
+// A line's terms are stored only where they differ from these.
+const plainTerms = ({ cashbackBasisPoints }) => ({
+  discount: 0,
+  scannedAs: null,
+  outsideRewards: false,
+  cashbackPays: true,
+  pointsMultiplier: 1,
+  cashbackBasisPoints,
+  campaign: null,
+});
 
-const unpackLine = ([sku, name, qty, unitPrice, prescription, productId]) => ({
+function packLine(line, plain) {
+  const { sku, name, qty, unitPrice, requiresPrescription, productId } = line;
+  const packed = [sku, name, qty, unitPrice, Number(requiresPrescription), productId];
+  for (const term in plain) {
+    if (line[term] !== plain[term]) (packed[6] ??= {})[term] = line[term];
+  }
+  return packed;
+}
+
+const unpackLine = ([sku, name, qty, unitPrice, prescription, productId, terms], plain) => ({
   sku,
   name,
   qty,
   unitPrice,
   requiresPrescription: prescription === 1,
   productId,
+  ...plain,
+  ...terms,
 });
 
 const fromRow = (row) =>
   row && {
     ...row,
-    lines: JSON.parse(row.lines).map(unpackLine),
+    lines: JSON.parse(row.lines).map((line) => unpackLine(line, plainTerms(row))),
     voucherIds: JSON.parse(row.voucherIds),
   };
 
-const insert = insertInto(
-  'purchases',
-  [
-    ...['id', 'memberId', 'unitId', 'receiptId', 'soldAt', 'lines', 'voucherIds', 'byTaxIdAlone'],
-    ...['subtotal', 'discount', 'discountLost', 'cashbackUsed', 'total'],
-    ...['pointsEarned', 'cashbackEarned', 'pointsPerHundredUnits', 'cashbackBasisPoints'],
-    ...['basketDigest', 'buyerDigest'],
-  ],
-  ignoreConflicts,
-);
+const toRow = (sale) => ({
+  ...sale,
+  lines: JSON.stringify(sale.lines.map((line) => packLine(line, plainTerms(sale)))),
+  voucherIds: JSON.stringify(sale.voucherIds),
+});
 
-/** Returns false when the unit already has that receipt. */
-export async function insertPurchase(tx, purchase) {
-  const lines = JSON.stringify(purchase.lines.map(packLine));
-  const voucherIds = JSON.stringify(purchase.voucherIds);
-  return (await insert.run(tx, { ...purchase, lines, voucherIds })) === 1;
-}
+const insert = insertRows('purchases', [
+  ...['id', 'memberId', 'unitId', 'receiptId', 'soldAt', 'lines', 'voucherIds', 'byTaxIdAlone'],
+  ...['subtotal', 'discount', 'discountLost', 'cashbackUsed', 'total'],
+  ...['pointsEarned', 'cashbackEarned', 'pointsPerHundredUnits', 'cashbackBasisPoints'],
+  ...['basketDigest', 'buyerDigest', 'tillKeyId', 'addedBy', 'receivedAt'],
+]);
+
+/** Their receipts must be locked. */
+export const insertPurchases = (tx, sales) => insert(tx, sales.map(toRow));
+
+export const markVoided = (tx, id, voidedAt) =>
+  tx.updateTable('purchases').set({ voidedAt }).where('id', '=', id).execute();
 
 const byReceipt = statement((db, { unitId, receiptId }) =>
   db
@@ -62,9 +72,23 @@ const byReceipt = statement((db, { unitId, receiptId }) =>
 export const findReceipt = async (connection, unitId, receiptId) =>
   fromRow(await byReceipt.first(connection, { unitId, receiptId }));
 
+/** A voided sale keeps its row, for its ledger entries, but counts as no purchase. */
+const standing = (db) => db.selectFrom('purchases').where('voidedAt', 'is', null);
+
+const ofUnit = (connection, unitId) => standing(connection).where('unitId', '=', unitId);
+
+export const listSalesOfUnit = async (connection, unitId, page) =>
+  (await newestFirst(ofUnit(connection, unitId).selectAll(), ['soldAt', 'id'], page)).map(fromRow);
+
+export const totalSalesOfUnit = (connection, unitId, { start, end }) =>
+  ofUnit(connection, unitId)
+    .select((eb) => [eb.fn.countAll().as('sales'), totalOfColumn('total').as('total')])
+    .where('soldAt', '>=', start)
+    .where('soldAt', '<', end)
+    .executeTakeFirst();
+
 const ofMember = (db, memberId) =>
-  db
-    .selectFrom('purchases')
+  standing(db)
     .innerJoin('units', 'units.id', 'purchases.unitId')
     .select('units.name as unitName')
     .where('memberId', '=', memberId);
@@ -95,8 +119,7 @@ export const findLatestEarning = statement((db, { memberId }) =>
 ).first;
 
 export const listCashbackEarnedSince = statement((db, { memberId, since }) =>
-  db
-    .selectFrom('purchases')
+  standing(db)
     .select((eb) => {
       const reversed = returnsOf(eb).select(totalOfColumn('cashbackReversed').as('reversed'));
       return ['soldAt', eb('cashbackEarned', '-', reversed).as('earned')];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { voucherResponse } from '#modules/loyalty';
+import { earningResponse } from '#modules/programme';
 import { pageQuery } from '#platform/http/paging';
 import { decimalResponse, instantResponse } from '#platform/http/responses';
 import { id, month } from '#shared/schemas/fields';
@@ -7,7 +8,7 @@ import { id, month } from '#shared/schemas/fields';
 export const purchasesQuery = pageQuery(z.tuple([z.int(), id])).extend({ month: month.optional() });
 
 export const figuresResponse = z.object({
-  subtotal: decimalResponse,
+  subtotal: decimalResponse.describe("After the lines' own discounts"),
   discount: decimalResponse.describe('What the points voucher took off'),
   discountLost: decimalResponse.describe('What a fixed voucher was worth beyond that'),
   cashbackUsed: decimalResponse,
@@ -16,22 +17,23 @@ export const figuresResponse = z.object({
   cashbackEarned: decimalResponse,
 });
 
+const lineResponse = z.object({
+  productId: z.string().nullable(),
+  sku: z.string().nullable(),
+  name: z.string(),
+  qty: z.int(),
+  unitPrice: decimalResponse,
+  discount: decimalResponse.optional().describe("The till's own discount off the whole line"),
+  requiresPrescription: z.boolean(),
+});
+
 export const saleResponse = figuresResponse.extend({
   id: z.string(),
   memberId: z.string(),
   unitId: z.string(),
   receiptId: z.string(),
   date: instantResponse,
-  items: z.array(
-    z.object({
-      productId: z.string().nullable(),
-      sku: z.string().nullable(),
-      name: z.string(),
-      qty: z.int(),
-      unitPrice: decimalResponse,
-      requiresPrescription: z.boolean(),
-    }),
-  ),
+  items: z.array(lineResponse),
   voucherIds: z.array(z.string()),
 });
 
@@ -40,9 +42,17 @@ export const returnResponse = z.object({
   pointsReversed: z.int(),
   cashbackReversed: decimalResponse.describe('Cashback earned that was taken back'),
   cashbackRestored: decimalResponse.describe('Cashback spent that went back to the balance'),
+  cashbackShortfall: decimalResponse.describe('Cashback taken back that had already been spent'),
+  withheld: decimalResponse.describe('The part of the shortfall that was kept out of the refund'),
 });
 
 export const purchaseResponse = saleResponse.extend({
+  items: z.array(
+    lineResponse.required().extend({
+      paid: decimalResponse.describe('What was left to pay for the line, after vouchers'),
+      earning: earningResponse.describe("The line's share of what the sale earned, as sold"),
+    }),
+  ),
   unitName: z.string(),
   returned: z.enum(['none', 'part', 'whole']),
 });

@@ -1,6 +1,7 @@
-import { findSaleFactsBySkus } from '#modules/catalogue';
+import { findProductsByCodes } from '#modules/catalogue';
 import { findVouchersByCodes } from '#modules/loyalty';
 import { isMemberNumber } from '#modules/members';
+import { readProgrammeHistory, rulesAt, termsOf } from '#modules/programme';
 import { sum } from '#platform/arithmetic';
 import { ApiError, conflict, notFound } from '#platform/errors';
 import { toDecimal } from '#shared/money';
@@ -10,24 +11,27 @@ import { problemInBasket } from './voucher-problems.js';
 
 // The steps that a quote and a purchase share, so that they cannot disagree.
 
-/** The member named, or else the first voucher's owner. `getAccount` finds or locks the row. */
-export async function findBuyer(connection, { member, voucherCodes }, getAccount) {
-  if (member?.memberNumber) return getAccount(connection, member.memberNumber, 'memberNumber');
-  if (member) return getAccount(connection, member.taxId, 'taxIdKey');
+/** The `{column, value}` that finds the member named, or else the first voucher's owner. */
+export async function buyerKeyOf(connection, { member, voucherCodes }) {
+  if (member?.memberNumber) return { column: 'memberNumber', value: member.memberNumber };
+  if (member?.taxId) return { column: 'taxIdKey', value: member.taxId };
+  if (member) return { column: 'id', value: member.id };
   const [voucher] = await findVouchersByCodes(connection, voucherCodes.slice(0, 1));
-  return voucher && getAccount(connection, voucher.memberId);
+  return { column: 'id', value: voucher?.memberId ?? '' };
+}
+
+function describeUnknown({ memberNumber, taxId }) {
+  if (!memberNumber) return taxId ? 'No member has that tax ID.' : 'There is no such member.';
+  // A card from an earlier scheme has no check digit, so a wrong one proves nothing.
+  return isMemberNumber(memberNumber)
+    ? 'No member has that card number.'
+    : 'No member has that card number. It may be mistyped: scan the card, or type it again.';
 }
 
 /** Refuses a basket for which no buyer was found. */
 export async function throwUnknownBuyer(connection, { member, voucherCodes }) {
   if (!member) await requireVouchers(connection, voucherCodes);
-  let message = 'No member has that tax ID.';
-  if (member?.memberNumber) {
-    message = isMemberNumber(member.memberNumber)
-      ? 'No member has that card number.'
-      : 'That card number was mistyped. Scan the card, or type it again.';
-  }
-  throw notFound(message, 'unknown_member');
+  throw notFound(describeUnknown(member ?? {}), 'unknown_member');
 }
 
 export function checkSaleSize({ maxSaleCents }, items) {
@@ -36,31 +40,50 @@ export function checkSaleSize({ maxSaleCents }, items) {
   throw new ApiError(400, 'sale_too_large', message);
 }
 
-async function toLines(connection, items) {
-  const skus = items.map(({ sku }) => sku);
-  const products = await findSaleFactsBySkus(connection, skus);
-  return items.map(({ sku, name, qty, unitPrice, requiresPrescription }) => {
-    const product = products.get(sku);
-    return {
-      productId: product?.id ?? null,
-      sku,
-      name: name || (product?.name ?? sku),
-      qty,
-      unitPrice,
-      requiresPrescription: Boolean(product ? product.requiresPrescription : requiresPrescription),
-    };
-  });
+/** What `assessBasket` needs of the catalogue and the programme, read once for all `baskets`. */
+export async function readSaleFacts(connection, club, baskets) {
+  const codes = baskets.flatMap(({ items }) => items.map(({ sku }) => sku));
+  return {
+    products: await findProductsByCodes(connection, codes),
+    history: await readProgrammeHistory(connection, club),
+  };
 }
 
-/** Returns `{ lines, figures, uses }`, or refuses the whole basket over any one voucher. */
-export async function assessBasket(connection, club, { till, basket, memberId, now }) {
-  const lines = await toLines(connection, basket.items);
+function toLine(item, product, rules) {
+  const requiresPrescription = Boolean((product ?? item).requiresPrescription);
+  const terms = termsOf(rules, {
+    id: product?.id,
+    category: product?.category ?? '',
+    rewards: item.rewards !== false && product?.rewards !== 0,
+    requiresPrescription,
+  });
+  return {
+    productId: product?.id ?? null,
+    sku: product?.sku ?? item.sku,
+    scannedAs: product && product.sku !== item.sku ? item.sku : null,
+    name: item.name || (product?.name ?? item.sku),
+    qty: item.qty,
+    unitPrice: item.unitPrice,
+    discount: item.discount,
+    requiresPrescription,
+    ...terms,
+  };
+}
+
+/** When a sale's terms are judged: at its own date, unless it spends vouchers. */
+export const judgedAt = ({ date, voucherCodes }, now) =>
+  voucherCodes.length > 0 ? now : (date ?? now);
+
+/** Returns `{ lines, figures, uses, programme }`, or refuses the whole basket over any one voucher. */
+export async function assessBasket(connection, club, { till, basket, memberId, now }, facts) {
+  const rules = rulesAt(facts.history, till.unitId, judgedAt(basket, now));
+  const lines = basket.items.map((item) => toLine(item, facts.products.get(item.sku), rules));
   const vouchers = await requireVouchers(connection, basket.voucherCodes);
-  const { figures, uses } = priceBasket(lines, vouchers, club.settings);
+  const { figures, uses } = priceBasket(lines, vouchers, rules.programme);
   if (vouchers.length > 0) {
     const tillContext = await tillContextOf(connection, club, till, now);
     const problem = problemInBasket({ memberId, lines, vouchers, uses }, tillContext);
     if (problem) throw conflict(problem.code, problem.message);
   }
-  return { lines, figures, uses };
+  return { lines, figures, uses, programme: rules.programme };
 }

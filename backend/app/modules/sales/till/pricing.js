@@ -1,15 +1,38 @@
-import { BASIS_POINTS, shareOf, sum } from '#platform/arithmetic';
+import { earningsOn } from '#modules/programme';
+import { BASIS_POINTS, shareOf, spread, sum } from '#platform/arithmetic';
 
-export const lineAmount = (line) => line.qty * line.unitPrice;
+// A line is the till's `{qty, unitPrice, discount}`, with the programme's terms for its goods.
 
-/** What a points voucher sees of a line: nothing, if it is on prescription. */
-export const discountableAmount = (line) => (line.requiresPrescription ? 0 : lineAmount(line));
+export const lineAmount = (line) => line.qty * line.unitPrice - line.discount;
 
-export function earningsOn(total, { pointsPerHundredUnits, cashbackBasisPoints }) {
-  return {
-    pointsEarned: shareOf(shareOf(total, 1, 100), pointsPerHundredUnits, 100),
-    cashbackEarned: shareOf(total, cashbackBasisPoints, BASIS_POINTS),
-  };
+/** What a points voucher sees of a line: nothing, if it is on prescription or outside rewards. */
+export const discountableAmount = (line) =>
+  line.requiresPrescription || line.outsideRewards ? 0 : lineAmount(line);
+
+/** What cashback could pay of each line, once each has its share of the voucher's discount. */
+const payableByCashback = (lines, discounts) =>
+  lines.map((line, index) => (line.cashbackPays ? lineAmount(line) - discounts[index] : 0));
+
+/** Each line's share of the voucher's discount and of the cashback used, and what is left to pay. */
+export function spreadOverLines({ lines, discount, cashbackUsed }) {
+  const discounts = spread(discount, lines.map(discountableAmount));
+  const cashback = spread(cashbackUsed, payableByCashback(lines, discounts));
+  const paid = lines.map((line, index) => lineAmount(line) - discounts[index] - cashback[index]);
+  return { discounts, cashback, paid };
+}
+
+/** The sale's lines, each with what was `paid` for it and its share of what the sale earned. */
+export function linesWithEarnings(sale) {
+  const { paid } = spreadOverLines(sale);
+  const weights = (figure) => sale.lines.map((line, index) => paid[index] * line[figure]);
+  const points = spread(sale.pointsEarned, weights('pointsMultiplier'));
+  const cashback = spread(sale.cashbackEarned, weights('cashbackBasisPoints'));
+  return sale.lines.map((line, index) => ({
+    ...line,
+    paid: paid[index],
+    pointsEarned: points[index],
+    cashbackEarned: cashback[index],
+  }));
 }
 
 function discountBy(voucher, lines) {
@@ -28,28 +51,29 @@ const byExpiry = (a, b) => a.expiresAt - b.expiresAt || (a.id < b.id ? -1 : 1);
  * Prices a basket in cents: the points voucher first, then cashback by earliest expiry.
  * `uses` says what each voucher gave, in the order applied.
  */
-export function priceBasket(lines, vouchers, rates) {
+export function priceBasket(lines, vouchers, programme) {
   const subtotal = sum(lines, lineAmount);
   const pointsVoucher = vouchers.find(({ source }) => source === 'points');
   const { discount, discountLost } = discountBy(pointsVoucher, lines);
   const uses = pointsVoucher ? [{ voucher: pointsVoucher, amount: discount }] : [];
 
-  let total = subtotal - discount;
+  const payable = sum(payableByCashback(lines, spread(discount, lines.map(discountableAmount))));
+  let cashbackUsed = 0;
   for (const voucher of vouchers.filter(({ source }) => source === 'cashback').sort(byExpiry)) {
-    const amount = Math.min(voucher.value, total);
+    const amount = Math.min(voucher.value, payable - cashbackUsed);
     uses.push({ voucher, amount });
-    total -= amount;
+    cashbackUsed += amount;
   }
 
-  const cashbackUsed = subtotal - discount - total;
-  const { pointsEarned, cashbackEarned } = earningsOn(total, rates);
+  const { paid } = spreadOverLines({ lines, discount, cashbackUsed });
+  const { pointsEarned, cashbackEarned } = earningsOn(lines, paid, programme);
   return {
     figures: {
       subtotal,
       discount,
       discountLost,
       cashbackUsed,
-      total,
+      total: sum(paid),
       pointsEarned,
       cashbackEarned,
     },

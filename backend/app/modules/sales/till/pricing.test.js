@@ -1,13 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { spread, sum } from '#platform/arithmetic';
-import { earningsOn, priceBasket } from './pricing.js';
+import { linesWithEarnings, priceBasket } from './pricing.js';
 import { keptQuantities, pickLines, priceReturn } from './return-rules.js';
 
-const RATES = { pointsPerHundredUnits: 100, cashbackBasisPoints: 300 };
+const RATES = { pointsPerHundredUnits: 100 };
 const SEEDED = { seed: 4, numRuns: 2000 };
 
-const line = (unitPrice, qty = 1, more = {}) => ({ sku: 'A', unitPrice, qty, ...more });
+const PLAIN = { discount: 0, cashbackPays: true, pointsMultiplier: 1, cashbackBasisPoints: 300 };
+const EARNS_NOTHING = { pointsMultiplier: 0, cashbackBasisPoints: 0 };
+
+const line = (unitPrice, qty = 1, more = {}) => ({ sku: 'A', unitPrice, qty, ...PLAIN, ...more });
 const points = (kind, value) => ({ id: 'p', source: 'points', kind, value });
 const cashback = (value, expiresAt = 0) => ({ id: 'c', source: 'cashback', value, expiresAt });
 const sell = (lines, vouchers = []) => ({
@@ -17,17 +20,27 @@ const sell = (lines, vouchers = []) => ({
 });
 
 const cents = fc.oneof(fc.nat(5), fc.nat(20_000));
+const anyLine = fc
+  .record({
+    sku: fc.constantFrom('A', 'B', 'C'),
+    qty: fc.integer({ min: 1, max: 7 }),
+    unitPrice: cents,
+    off: fc.oneof(fc.constant(0), cents),
+    terms: fc.constantFrom(
+      {},
+      { pointsMultiplier: 3, cashbackBasisPoints: 1250 },
+      { requiresPrescription: true },
+      { requiresPrescription: true, cashbackPays: false },
+      { requiresPrescription: true, ...EARNS_NOTHING },
+      { outsideRewards: true, cashbackPays: false, ...EARNS_NOTHING },
+    ),
+  })
+  .map(({ sku, qty, unitPrice, off, terms }) =>
+    line(unitPrice, qty, { sku, discount: Math.min(off, qty * unitPrice), ...terms }),
+  );
 const anySale = fc
   .tuple(
-    fc.array(
-      fc.record({
-        sku: fc.constantFrom('A', 'B', 'C'),
-        qty: fc.integer({ min: 1, max: 7 }),
-        unitPrice: cents,
-        requiresPrescription: fc.boolean(),
-      }),
-      { minLength: 1, maxLength: 5 },
-    ),
+    fc.array(anyLine, { minLength: 1, maxLength: 5 }),
     fc.array(fc.tuple(fc.constantFrom('percent', 'fixed'), fc.nat(10_000)), { maxLength: 1 }),
     fc.array(fc.oneof(cents, fc.constant(1_000_000)), { maxLength: 2 }),
   )
@@ -45,11 +58,12 @@ describe('pricing', () => {
     [99, 0, 2],
     [33, 0, 0],
   ])('%i cents earn %i points and %i cents', (total, pointsEarned, cashbackEarned) => {
-    expect(earningsOn(total, RATES)).toEqual({ pointsEarned, cashbackEarned });
+    expect(sell([line(total)])).toMatchObject({ pointsEarned, cashbackEarned });
   });
 
   it('counts whole units before it applies the rate of points', () => {
-    expect(earningsOn(1099, { pointsPerHundredUnits: 200, cashbackBasisPoints: 250 })).toEqual({
+    const lines = [line(1099, 1, { cashbackBasisPoints: 250 })];
+    expect(priceBasket(lines, [], { pointsPerHundredUnits: 200 }).figures).toMatchObject({
       pointsEarned: 20,
       cashbackEarned: 27,
     });
@@ -72,6 +86,10 @@ describe('pricing', () => {
       fc.property(anySale, (sale) => {
         expect(sale.discount + sale.cashbackUsed + sale.total).toBe(sale.subtotal);
         expect(Math.min(sale.discount, sale.cashbackUsed, sale.total)).toBeGreaterThanOrEqual(0);
+        const lines = linesWithEarnings(sale);
+        expect(sum(lines, ({ paid }) => paid)).toBe(sale.total);
+        expect(sum(lines, ({ pointsEarned }) => pointsEarned)).toBe(sale.pointsEarned);
+        expect(sum(lines, ({ cashbackEarned }) => cashbackEarned)).toBe(sale.cashbackEarned);
       }),
       SEEDED,
     );

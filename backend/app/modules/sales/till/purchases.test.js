@@ -157,10 +157,7 @@ describeOnEachDatabase(
     it('apply to a sale, and stay with it for its returns', async () => {
       const sale = await shop.sell([item('10.99', 2)]);
       expect(sale).toMatchObject({ pointsEarned: 42, cashbackEarned: '0.54' });
-      Object.assign(standIn.club.settings, {
-        pointsPerHundredUnits: 900,
-        cashbackBasisPoints: 900,
-      });
+      await standIn.admin.patch('/admin/programme', { pointsPerUnit: 9, cashbackPercent: 9 });
       await shop.takeBack(sale, 1);
       expect(await shop.balances()).toEqual([20, '0.27', '0.27']);
     });

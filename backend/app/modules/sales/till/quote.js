@@ -1,16 +1,17 @@
-import { findLoyaltyAccount } from '#modules/members';
-import { assessBasket, checkSaleSize, findBuyer, throwUnknownBuyer } from './basket.js';
+import { assessBasket, checkSaleSize, readSaleFacts } from './basket.js';
+import { firstNameOf, requireBuyer } from './check-member.js';
+import { requireOpenUnit } from './closed-units.js';
 import { limitCodeGuesses } from './find-vouchers.js';
 
 async function price(club, till, basket) {
   const connection = club.db.read;
+  await requireOpenUnit(club, till);
   checkSaleSize(club.settings, basket.items);
-  const buyer =
-    (await findBuyer(connection, basket, findLoyaltyAccount)) ??
-    (await throwUnknownBuyer(connection, basket));
+  const buyer = await requireBuyer(connection, basket);
   const sale = { till, basket, memberId: buyer.id, now: club.clock.now() };
-  const { figures } = await assessBasket(connection, club, sale);
-  return { figures, firstName: buyer.name.split(/\s/)[0] };
+  const facts = await readSaleFacts(connection, club, [basket]);
+  const { figures } = await assessBasket(connection, club, sale, facts);
+  return { figures, firstName: firstNameOf(buyer) };
 }
 
 export const quote = (club, till, basket) =>

@@ -1,104 +1,93 @@
-import { redeemVoucher, withWallets } from '#modules/loyalty';
-import { lockLoyaltyAccount } from '#modules/members';
+import { redeemVoucher, withManyWallets } from '#modules/loyalty';
+import { lockFreeLoyaltyAccounts } from '#modules/members';
+import { findUnit, NO_SUCH_UNIT } from '#modules/units';
 import { DAY_MS } from '#platform/calendar';
-import { newId } from '#platform/database/ids';
-import { digestOf } from '#platform/digest';
-import { conflict, invalidField } from '#platform/errors';
-import { MOST_DAYS_BACK } from '#shared/late-sales';
-import { findReceipt, insertPurchase } from '../purchases/repository.js';
-import { assessBasket, checkSaleSize, findBuyer, throwUnknownBuyer } from './basket.js';
+import { batchedWrite, LOCKED } from '#platform/database/batched-write';
+import { ApiError, invalidField } from '#platform/errors';
+import { lockFreeReceipts, readReceiptStates } from '../purchases/receipt-repository.js';
+import { findReceipt, insertPurchases } from '../purchases/repository.js';
+import { buyerKeyOf, readSaleFacts } from './basket.js';
 import { limitCodeGuesses } from './find-vouchers.js';
+import { prepareSale } from './prepare-sale.js';
 
-const MAX_MINUTES_AHEAD = 5;
+// Sales that arrive together are read in one go, priced in memory, and written with one statement for
+// each table. A job is `{till, request, admin?}`.
 
-// Made from the values as read, so that a retry may order its fields or write its numbers otherwise.
-const digestsOf = ({ items, voucherCodes, date, member }) => ({
-  basketDigest: digestOf([
-    items.map((item) => [
-      item.sku,
-      item.name || '',
-      item.qty,
-      item.unitPrice,
-      Boolean(item.requiresPrescription),
-    ]),
-    voucherCodes.toSorted(),
-    date,
-  ]),
-  buyerDigest: digestOf([member?.memberNumber, member?.taxId]),
-});
+const DAYS_TO_CATCH_UP = 3;
 
-const receiptTaken = () =>
-  conflict('receipt_id_reused', 'This unit already has a different sale with that receipt number.');
-
-/** The stored sale, if this request repeats one. */
-async function findReplayed(connection, till, request) {
-  const sale = await findReceipt(connection, till.unitId, request.receiptId);
-  if (!sale) return null;
-  const { basketDigest, buyerDigest } = digestsOf(request);
-  // The buyer's digest was erased with their account, if it is null.
-  const sameBuyer = sale.buyerDigest === null || sale.buyerDigest === buyerDigest;
-  if (sale.basketDigest !== basketDigest || !sameBuyer) throw receiptTaken();
-  return sale;
+/** Whether each job is the first of the batch to show its vouchers. A later one must see them used. */
+function firstToShowVouchers(jobs) {
+  const shown = new Set();
+  return jobs.map(({ request: { voucherCodes } }) => {
+    const isFirst = !voucherCodes.some((code) => shown.has(code));
+    for (const code of voucherCodes) shown.add(code);
+    return isFirst;
+  });
 }
 
-function checkDate(soldAt, now) {
-  if (soldAt < now - MOST_DAYS_BACK * DAY_MS) {
-    throw invalidField('date', `A sale can be sent at most ${MOST_DAYS_BACK} days late.`);
-  }
-  if (soldAt > now + MAX_MINUTES_AHEAD * 60_000) {
-    throw invalidField('date', "This sale is dated in the future. Check the till's clock.");
-  }
+function keepIfRefusal(error) {
+  if (error instanceof ApiError) return error;
+  throw error;
 }
 
-async function sell(wallets, club, till, request) {
-  const { tx, account, now } = wallets;
-  const pricing = { till, basket: request, memberId: account.id, now };
-  const { lines, figures, uses } = await assessBasket(tx, club, pricing);
-  const sale = {
-    id: newId(),
-    memberId: account.id,
-    unitId: till.unitId,
-    receiptId: request.receiptId,
-    soldAt: request.date ?? now,
-    lines,
-    voucherIds: uses.map(({ voucher }) => voucher.id),
-    pointsPerHundredUnits: club.settings.pointsPerHundredUnits,
-    cashbackBasisPoints: club.settings.cashbackBasisPoints,
-    byTaxIdAlone: Number(uses.length === 0 && !request.member.memberNumber),
-    ...figures,
-    ...digestsOf(request),
-  };
-  // Only another member's sale can have come between, since this member is locked.
-  if (!(await insertPurchase(tx, sale))) throw receiptTaken();
-
+async function enterInWallets(wallets, { sale, uses }) {
   for (const use of uses) await redeemVoucher(wallets, use, sale.id);
   // A late sale's entries fall in the sale's own month, and none is ever dated ahead.
-  const cause = { reason: 'purchase', purchaseId: sale.id, at: Math.min(sale.soldAt, now) };
-  await wallets.addPoints(sale.pointsEarned, cause, sale.soldAt);
-  await wallets.moveCashback(sale.cashbackEarned, cause);
-  return sale;
+  const cause = { reason: 'purchase', purchaseId: sale.id, at: Math.min(sale.soldAt, wallets.now) };
+  wallets.addPoints(sale.pointsEarned, cause, sale.soldAt);
+  wallets.moveCashback(sale.cashbackEarned, cause);
 }
 
-const record = (club, till, request) =>
-  club.db.write(async (tx) => {
-    // The lock comes first, so that a retry which overtakes the original waits and then sees it.
-    const buyer = await findBuyer(tx, request, lockLoyaltyAccount);
-    const replayed = await findReplayed(tx, till, request);
-    if (replayed) return replayed;
+async function recordSales(tx, club, jobs) {
+  const requests = jobs.map(({ request }) => request);
+  const receiptKeys = jobs.map(({ till, request }) => [till.unitId, request.receiptId]);
+  const buyerKeys = [];
+  for (const request of requests) buyerKeys.push(await buyerKeyOf(tx, request));
 
-    const now = club.clock.now();
-    checkDate(request.date ?? now, now);
-    checkSaleSize(club.settings, request.items);
-    if (!buyer) await throwUnknownBuyer(tx, request);
-    return withWallets(tx, club, buyer, (wallets) => sell(wallets, club, till, request));
+  // The locks come first, so that a retry or a void which overtook a sale is seen.
+  const holdsReceipt = await lockFreeReceipts(tx, receiptKeys);
+  const buyers = await lockFreeLoyaltyAccounts(tx, buyerKeys);
+  const receipts = await readReceiptStates(tx, receiptKeys);
+  const facts = await readSaleFacts(tx, club, requests);
+  const holdsVouchers = firstToShowVouchers(jobs);
+  const now = club.clock.now();
+
+  const outcomes = [];
+  for (const [at, job] of jobs.entries()) {
+    const known = { receipt: receipts[at], buyer: buyers[at], buyerKey: buyerKeys[at], facts, now };
+    const isFree = holdsReceipt[at] && holdsVouchers[at];
+    outcomes.push(isFree ? await prepareSale(tx, club, job, known).catch(keepIfRefusal) : LOCKED);
+  }
+
+  const added = outcomes.filter(({ buyer }) => buyer);
+  await insertPurchases(
+    tx,
+    added.map(({ sale }) => sale),
+  );
+  await withManyWallets(tx, club, now, async (open) => {
+    for (const prepared of added) await enterInWallets(await open(prepared.buyer), prepared);
   });
+  return outcomes;
+}
+
+const record = batchedWrite(recordSales);
 
 /** Records a sale once, however often it is sent. Returns the sale as stored. */
 export async function recordPurchase(club, till, request) {
-  if (request.voucherCodes.length === 0) return record(club, till, request);
+  const work = async () => (await record(club, { till, request })).sale;
+  // After a restore, tills send again the sales whose vouchers the backup did not have.
+  const isCatchingUp = club.clock.now() < club.settings.restoredAt + DAYS_TO_CATCH_UP * DAY_MS;
+  if (request.voucherCodes.length === 0 || isCatchingUp) return work();
   // Not even the limit on wrong codes comes before a replay. It too is answered by a write, so that
   // the first sale is on disk by then.
-  const replayed = await findReplayed(club.db.read, till, request);
-  const work = () => record(club, till, request);
-  return replayed ? work() : limitCodeGuesses(club, till, work);
+  const isKnown = await findReceipt(club.db.read, till.unitId, request.receiptId);
+  return isKnown ? work() : limitCodeGuesses(club, till, work);
+}
+
+/** A sale at which the member showed no card, added by staff. Returns `{sale, isNew}`. */
+export async function addMissedReceipt(club, admin, memberId, { unitId, ...receipt }) {
+  if (!(await findUnit(club.db.read, unitId))) throw invalidField('unitId', NO_SUCH_UNIT);
+  const request = { ...receipt, member: { id: memberId }, voucherCodes: [] };
+  const { sale, buyer } = await record(club, { till: { unitId }, request, admin });
+  return { sale, isNew: Boolean(buyer) };
 }

@@ -15,6 +15,8 @@ describeOnEachDatabase('a return', (standIn) => {
       pointsReversed: 100,
       cashbackReversed: '3.00',
       cashbackRestored: '0.00',
+      cashbackShortfall: '0.00',
+      withheld: '0.00',
     });
     expect(await shop.balances()).toEqual([900, '27.00', '27.00']);
     expect((await shop.entries())[0]).toMatchObject({ kind: 'adjustment', reason: 'return' });
@@ -124,6 +126,8 @@ describeOnEachDatabase('a return', (standIn) => {
       pointsReversed: 0,
       cashbackReversed: '0.00',
       cashbackRestored: '0.00',
+      cashbackShortfall: '3.00',
+      withheld: '0.00',
     });
     expect((await standIn.admin.get('/admin/write-offs')).items).toMatchObject([
       { cause: 'return_after_deletion', points: 100, cashback: '3.00', receiptId: sale.receiptId },

@@ -1,11 +1,14 @@
 import { forTill } from '#platform/http/access';
 import { presentFigures, presentReturnFigures, presentSale } from '../purchases/present.js';
 import { returnResponse, saleResponse } from '../purchases/schemas.js';
+import { checkMember } from './check-member.js';
 import { checkVoucher } from './check-voucher.js';
-import { presentVoucherCheck } from './present.js';
+import { listDay } from './list-day.js';
+import { presentMemberCheck, presentVoucherCheck } from './present.js';
 import { quote } from './quote.js';
 import { recordPurchase } from './record-purchase.js';
 import { recordReturn } from './record-return.js';
+import { recordVoid } from './record-void.js';
 import * as schemas from './schemas.js';
 
 export function tillRoutes(api, club) {
@@ -17,6 +20,16 @@ export function tillRoutes(api, club) {
       response: { 200: schemas.voucherCheckResponse },
     }),
     async ({ till, body }) => presentVoucherCheck(await checkVoucher(club, till, body.code)),
+  );
+
+  api.post(
+    '/till/member-checks',
+    forTill({
+      summary: 'Look a member up. Changes nothing.',
+      body: schemas.memberCheck,
+      response: { 200: schemas.memberCheckResponse },
+    }),
+    async ({ till, body }) => presentMemberCheck(await checkMember(club, till, body.member)),
   );
 
   api.post(
@@ -43,6 +56,30 @@ export function tillRoutes(api, club) {
       const sale = await recordPurchase(club, till, body);
       reply.code(201);
       return presentSale(sale);
+    },
+  );
+
+  api.get(
+    '/till/purchases',
+    forTill({
+      summary: "This unit's sales on one day, newest first, for cashing up",
+      querystring: schemas.dayQuery,
+      response: { 200: schemas.dayResponse },
+    }),
+    ({ till, query }) => listDay(club, till, query),
+  );
+
+  api.post(
+    '/till/voids',
+    forTill({
+      summary: 'Undo a sale that was never paid, whether or not it has arrived. Safe to repeat.',
+      body: schemas.voidRequest,
+      response: { 201: schemas.voidResponse },
+    }),
+    async ({ till, body }, reply) => {
+      const { activeCodes } = await recordVoid(club, till, body.receiptId);
+      reply.code(201);
+      return { activeCodes };
     },
   );
 

@@ -49,7 +49,7 @@ function problemAmong(voucher, earlier, { memberId, lines }) {
   }
   const short = voucher.minPurchase - sum(lines, discountableAmount);
   if (short > 0) {
-    const words = `needs a purchase of ${toDecimal(voucher.minPurchase)}, not counting prescriptions. This one is ${toDecimal(short)} short`;
+    const words = `needs a purchase of ${toDecimal(voucher.minPurchase)}, not counting prescriptions or goods outside rewards. This one is ${toDecimal(short)} short`;
     return problem('voucher_below_minimum', voucher, words);
   }
   return null;

@@ -1,0 +1,31 @@
+import { addToLots } from './lot-repository.js';
+import { insertEntries } from './repository.js';
+
+/** Entries and additions to lots that one transaction has made, and will write together. */
+export class PendingWrites {
+  #tx;
+  #entries = [];
+  #lots = new Map();
+
+  constructor(tx) {
+    this.#tx = tx;
+  }
+
+  addEntry(entry) {
+    this.#entries.push(entry);
+  }
+
+  // One statement cannot add to a lot twice, so its parts are added up here.
+  addToLot(memberId, { number, purchaseId, expiresAt, points }) {
+    const key = `${memberId} ${expiresAt} ${number}`;
+    const total = points + (this.#lots.get(key)?.points ?? 0);
+    this.#lots.set(key, { memberId, number, purchaseId, expiresAt, points: total });
+  }
+
+  async flush() {
+    const lots = [...this.#lots.values()];
+    this.#lots.clear();
+    await insertEntries(this.#tx, this.#entries.splice(0));
+    await addToLots(this.#tx, lots);
+  }
+}

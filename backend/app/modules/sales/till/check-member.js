@@ -1,0 +1,22 @@
+import { applyDueExpiry } from '#modules/loyalty';
+import { findLoyaltyAccount } from '#modules/members';
+import { buyerKeyOf, throwUnknownBuyer } from './basket.js';
+import { requireOpenUnit } from './closed-units.js';
+
+export const firstNameOf = ({ name }) => name.split(/\s/)[0];
+
+export async function requireBuyer(connection, basket) {
+  const { column, value } = await buyerKeyOf(connection, basket);
+  const buyer = await findLoyaltyAccount(connection, value, column);
+  return buyer?.deletedAt === null ? buyer : throwUnknownBuyer(connection, basket);
+}
+
+/** Anyone may know a tax ID, so only a card number shows the balances. */
+export async function checkMember(club, till, member) {
+  await requireOpenUnit(club, till);
+  const buyer = await requireBuyer(club.db.read, { member });
+  return {
+    firstName: firstNameOf(buyer),
+    account: member.memberNumber ? await applyDueExpiry(club, buyer) : null,
+  };
+}

@@ -1,0 +1,83 @@
+import { setImmediate } from 'node:timers/promises';
+import { ApiError } from '#platform/errors';
+import { perClub } from '#platform/per-club';
+import { isDatabaseAway, isDiskFull } from './database.js';
+
+const MAX_BATCH = 64;
+// Enough to keep both this process and the database busy, and far fewer than the pool holds.
+const MAX_BATCHES_AT_ONCE = 3;
+const LONGEST_PAUSE_MS = 50;
+const GIVE_UP_AFTER_MS = 10_000;
+
+/** The outcome of a job that needs what another transaction has locked. */
+export const LOCKED = Symbol('locked');
+
+const stillLocked = () =>
+  new ApiError(503, 'busy', 'Another change to this account is taking long. Send this again.');
+
+function createQueue(club, writeAll) {
+  const waiting = [];
+  let running = 0;
+  let isGathering = false;
+
+  function enqueue(entry) {
+    waiting.push(entry);
+    startBatch();
+  }
+
+  // A locked job waits here, on a timer, so it holds no connection and delays no other job.
+  function settle(entry, outcome) {
+    if (outcome instanceof Error) entry.reject(outcome);
+    else if (outcome !== LOCKED) entry.resolve(outcome);
+    else if (entry.waited >= GIVE_UP_AFTER_MS) entry.reject(stillLocked());
+    else {
+      const pause = Math.min(entry.waited + 1, LONGEST_PAUSE_MS);
+      entry.waited += pause;
+      setTimeout(enqueue, pause, entry);
+    }
+  }
+
+  async function write(takeBatch) {
+    try {
+      const jobsOf = (batch) => batch.map(({ job }) => job);
+      const outcomes = await club.db.write((tx) => writeAll(tx, club, jobsOf(takeBatch())));
+      takeBatch().forEach((entry, index) => settle(entry, outcomes[index]));
+    } catch (error) {
+      const batch = takeBatch();
+      // A fault of one job must not fail the others, so each is tried alone.
+      const tryAlone = batch.length > 1 && !isDatabaseAway(error) && !isDiskFull(error);
+      for (const entry of batch) await (tryAlone ? write(() => [entry]) : entry.reject(error));
+    }
+  }
+
+  /** A batch takes every job that has arrived by the time its transaction begins. */
+  async function startBatch() {
+    if (isGathering || waiting.length === 0 || running === MAX_BATCHES_AT_ONCE) return;
+    isGathering = true;
+    running += 1;
+    let batch;
+    await setImmediate();
+    await write(() => {
+      if (!batch) {
+        batch = waiting.splice(0, MAX_BATCH);
+        isGathering = false;
+        startBatch();
+      }
+      return batch;
+    });
+    running -= 1;
+    startBatch();
+  }
+
+  return (job) => new Promise((resolve, reject) => enqueue({ job, resolve, reject, waited: 0 }));
+}
+
+/**
+ * Turns `writeAll(tx, club, jobs)` into `write(club, job)`: jobs that arrive together share one
+ * transaction and its queries. `writeAll` returns an outcome for each job: its result, an error for
+ * a job that it wrote nothing for, or `LOCKED`. It must skip locks, and never wait for them.
+ */
+export function batchedWrite(writeAll) {
+  const queueOf = perClub((club) => createQueue(club, writeAll));
+  return (club, job) => queueOf(club)(job);
+}
