@@ -2,6 +2,8 @@ import { fieldIn, idIn, ownerIn } from '../index/product-index.js';
 import { FIELD } from '../text/describe-product.js';
 import { KNOWN_DRUG_NAMES } from '../text/known-drugs.js';
 import { WHOLE_PRODUCT } from '../text/owners.js';
+import { isVague } from '../text/word-classes.js';
+import { isEnglish } from '../text/word-forms.js';
 
 // How well a key matches a word. A prefix is 0.
 const STEM = 1;
@@ -9,6 +11,9 @@ const WHOLE = 2;
 const WHOLE_PRODUCT_BIT = 1 << WHOLE_PRODUCT;
 // The words of one reading count for less where they stand apart.
 const SCATTERED = 0.8;
+
+const namesDrug = ({ word }, { ids, medicineUses }) =>
+  KNOWN_DRUG_NAMES.has(word) || (medicineUses[ids.get(word)] > 0 && !isEnglish(word) && !isVague(word));
 
 /** The ingredients that the `words` name. A word that several share, such as a salt, counts last. */
 function ingredientsNamedBy(words) {
@@ -54,7 +59,7 @@ export class TermMatcher {
 
     this.states = terms.map((term) => {
       // "Can be taken with ibuprofen" must not make paracetamol an exact "ibuprofen 500 mg".
-      const notInDescription = hasAmounts && KNOWN_DRUG_NAMES.has(term.token.word);
+      const notInDescription = hasAmounts && namesDrug(term.token, index.vocabulary);
       const ignored =
         (notInDescription << FIELD.description) | (!term.mayBeNegated << FIELD.absent);
       const readings = readingsOf(term).map((reading) => ({

@@ -55,12 +55,10 @@ export class Lexicon {
       if (singularOf(keys[id]) === singular) whole.push(id);
       else if (!isMedicine && !(medicineUses[id] > 0)) stems.push(id);
     }
-    const mayBeJoined = word.length >= MIN_JOINED_LENGTH;
-    if (mayBeJoined) whole.push(ids.get(joinedKey(singular)), ids.get(joinedKey(`${singular}s`)));
-    if (mayBeJoined) whole.push(ids.get(joinedKey(word)));
-    const found = this.#toKeySet(whole, stems, asPrefix ? vocabulary.startingWith(word) : []);
-    if (found.size > 0 || !asPrefix || !mayBeJoined) return found;
-    return this.#toKeySet([], [], vocabulary.startingWith(joinedKey(word)));
+    if (word.length >= MIN_JOINED_LENGTH) {
+      whole.push(...[word, singular, `${singular}s`].map((form) => ids.get(joinedKey(form))));
+    }
+    return this.#toKeySet(whole, stems, asPrefix ? vocabulary.startingWith(word) : []);
   }
 
   /** One word of the catalogue that was typed as two: "tooth paste". */

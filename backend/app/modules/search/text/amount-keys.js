@@ -25,13 +25,14 @@ export const isPackWeight = ({ spelling, per, gap }) =>
   spelling === 'g' && !per && !/[/;+]/.test(gap);
 
 /** Whether an amount in a medicine's text says how much the pack holds. */
-function isPackSize(tokens, at, { followsDose, hasDose }) {
+function isPackSize(tokens, at, { followsDose, hasDose, isDescription }) {
   const [before, token, next] = [tokens[at - 1], tokens[at], tokens[at + 1]];
   if (isDose(token)) return followsDose && isPackWeight(token);
   if (token.scale) return true;
   if (isListed(tokens, at) || PERIODS.test(next?.word)) return false;
   return (
     followsDose ||
+    isDescription ||
     /[,(]/.test(token.gap) ||
     PACK_WORDS.has(next?.word) ||
     ['of', 'x'].includes(before?.word) ||
@@ -40,7 +41,7 @@ function isPackSize(tokens, at, { followsDose, hasDose }) {
   );
 }
 
-/** The index keys of the amount at `tokens[at]`. `context` is `{isMedicine, followsDose, hasDose}`. */
+/** The index keys of the amount at `tokens[at]`. `context` is `{isMedicine, followsDose, hasDose, isDescription}`. */
 export function keysOfAmount(tokens, at, context) {
   const amount = tokens[at];
   const { value, scale, spelling, per } = amount;

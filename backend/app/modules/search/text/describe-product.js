@@ -39,7 +39,7 @@ function otherSpellings({ word, digits, isFiller }, next, field) {
   if (digits) return [word.slice(0, -digits.length), numberKey(Number(digits))];
   if (!next) return [];
   if (!next.word) return !next.scale && word.length <= MAX_CODE_LETTERS ? [word + next.value] : [];
-  if (next.gap === '-') return [word + next.word];
+  if (next.gap === '-' && !next.isFiller) return [word + next.word];
   const joins = next.gap === ' ' && field <= FIELD.name && !isFiller && !isUnspaced(word);
   return joins ? [joinedKey(word + next.word)] : [];
 }
@@ -111,13 +111,13 @@ export function describeProduct(product) {
     name.some(namesDrug) ||
     [...name, ...details].some(isDrugDose);
   const hasDose = name.some(isDose) || ingredient.some(isDose);
-  const context = { isMedicine, hasDose, followsDose: false };
+  const context = { isMedicine, hasDose, followsDose: false, isDescription: false };
 
   const keys = [];
   let next = addKeys(keys, name, 0, fieldInName, context);
   next = addKeys(keys, ingredient, next, () => FIELD.ingredient, context);
   next = addKeys(keys, readText(product.category), next, () => FIELD.category, context);
-  addKeys(keys, details, next, () => FIELD.description, { ...context, followsDose: hasDose });
+  addKeys(keys, details, next, () => FIELD.description, { ...context, followsDose: hasDose, isDescription: true });
   return {
     keys,
     drugCount,
