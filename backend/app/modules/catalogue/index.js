@@ -10,10 +10,6 @@ export {
   productsImporter,
 } from './importer.js';
 export {
-  /** `(club, {q, category?, active?, cursor?, limit})` → up to `limit + 1` rows, by name. */
-  listProducts,
-} from './list-products.js';
-export {
   /** `(row)` → the price, the pictures and whether a prescription is needed. */
   presentOffer,
   /** `(row)` → the product, as `productResponse`. */
@@ -40,6 +36,8 @@ export {
   requireProduct,
 } from './save-product.js';
 export {
+  /** The response schema of a product, with whether it is on sale. */
+  adminProductResponse,
   /** The request schema of a new product. */
   newProduct,
   /** The response schema of a product. */

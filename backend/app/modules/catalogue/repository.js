@@ -73,11 +73,3 @@ export const insertProduct = (tx, columns) =>
 
 export const updateProductRow = (tx, id, columns) =>
   tx.updateTable('products').set(columns).where('id', '=', id).returningAll().executeTakeFirst();
-
-export const listProductSummaries = (connection) =>
-  connection
-    .selectFrom('products')
-    .select(['id', 'number', 'name', 'activeIngredient', 'sku', 'barcode', 'category', 'active'])
-    .orderBy('foldedName')
-    .orderBy('number')
-    .execute();

@@ -1,27 +1,12 @@
 import { createRoute, editRoute } from '#modules/admin-writes';
 import { recordAdded, recordChanged } from '#modules/change-log';
 import { forAdmin } from '#platform/http/access';
-import { idParams, pageResponse, toPage } from '#platform/http/paging';
-import { listProducts } from './list-products.js';
+import { idParams } from '#platform/http/paging';
 import { presentForAdmin } from './present.js';
 import { createProduct, getProduct, updateProduct } from './save-product.js';
-import { adminProductResponse, newProduct, productChanges, productListQuery } from './schemas.js';
+import { adminProductResponse, newProduct, productChanges } from './schemas.js';
 
 export function catalogueRoutes(api, club) {
-  api.get(
-    '/admin/products',
-    forAdmin({
-      roles: ['owner', 'marketing'],
-      summary: 'Search the products, deactivated ones too, by name, ingredient, SKU or barcode',
-      querystring: productListQuery,
-      response: { 200: pageResponse(adminProductResponse) },
-    }),
-    async ({ query }) => {
-      const rows = await listProducts(club, query);
-      return toPage(rows, query.limit, ({ number }) => number, presentForAdmin);
-    },
-  );
-
   api.get(
     '/admin/products/:id',
     forAdmin({

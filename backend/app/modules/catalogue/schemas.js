@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import { pageQuery } from '#platform/http/paging';
 import { decimalResponse } from '#platform/http/responses';
-import { optionalText } from '#shared/schemas/fields';
-import { MAX_SEARCH_LENGTH, productFields } from '#shared/schemas/product';
+import { productFields } from '#shared/schemas/product';
 
 export const productChanges = z.object(productFields).partial();
 
@@ -10,12 +8,6 @@ export const newProduct = productChanges.extend({
   sku: productFields.sku,
   name: productFields.name,
   price: productFields.price,
-});
-
-export const productListQuery = pageQuery(z.int()).extend({
-  q: optionalText(MAX_SEARCH_LENGTH).default(''),
-  category: optionalText(200).optional(),
-  active: z.stringbool().optional(),
 });
 
 export const productResponse = z.object({

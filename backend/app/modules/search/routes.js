@@ -1,14 +1,19 @@
 import { atUnitQuery } from '#modules/stock';
-import { forMember } from '#platform/http/access';
+import { forAdmin, forMember } from '#platform/http/access';
 import { idParams } from '#platform/http/paging';
 import { getProductDetail } from './product-detail.js';
 import {
   categoriesResponse,
   productDetailResponse,
+  productListQuery,
+  productListResponse,
   searchQuery,
   searchResponse,
+  stockListQuery,
+  stockListResponse,
 } from './schemas.js';
 import { listCategories, searchProducts } from './search-products.js';
+import { listProducts, listStockOfUnit } from './staff-search.js';
 import { wordListRoutes } from './word-list/routes.js';
 
 export function searchRoutes(api, club) {
@@ -43,5 +48,27 @@ export function searchRoutes(api, club) {
     }),
     ({ params, query, member }) =>
       getProductDetail(club, params.id, query.unitId || member.homeUnitId),
+  );
+
+  api.get(
+    '/admin/products',
+    forAdmin({
+      roles: ['owner', 'marketing'],
+      summary: 'Search the products as members do, deactivated ones too',
+      querystring: productListQuery,
+      response: { 200: productListResponse },
+    }),
+    ({ query }) => listProducts(club, query),
+  );
+
+  api.get(
+    '/admin/stock',
+    forAdmin({
+      roles: ['owner', 'marketing'],
+      summary: "Search a unit's stock. Products that it never reported are listed as unknown.",
+      querystring: stockListQuery,
+      response: { 200: stockListResponse },
+    }),
+    ({ query }) => listStockOfUnit(club, query),
   );
 }

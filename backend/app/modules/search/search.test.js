@@ -74,6 +74,24 @@ describeOnEachDatabase('search', (club) => {
     expect(await alternativesOf(3)).toEqual([]);
   });
 
+  test('the back-office finds products and stock as members do, and says how', async () => {
+    const { unit } = await openShop(
+      { name: 'Apixol 2.5 mg tablet', quantity: 9 },
+      { name: 'Apixol 5 mg tablet', quantity: 0 },
+      { name: 'Apixol 10 mg tablet', active: false },
+    );
+    const list = (path, query) => club.admin.get(`/admin/${path}?${new URLSearchParams(query)}`);
+    expect((await list('products', { q: 'apixol 5 mg tablets' })).items).toMatchObject([
+      { name: 'Apixol 5 mg tablet', match: 'exact' },
+    ]);
+    expect((await list('products', { q: 'apixol 10' })).items).toMatchObject([{ active: false }]);
+    expect((await list('products', { q: 'apixol 10', active: true })).items).toEqual([]);
+    expect(await list('stock', { q: 'apixol 7 mg', unitId: unit.id })).toMatchObject({
+      items: [{ level: 'in_stock', match: 'other_strength' }, { level: 'out' }],
+      missingStrength: '7 mg',
+    });
+  });
+
   test('a drug that is filtered out is never replaced by one that is not', async () => {
     const { names } = await openShop(
       { name: 'Tolmarin 5 mg', category: 'Heart', quantity: 0 },

@@ -10,6 +10,8 @@ export const MAX_SHOWN_EARLY = 1000;
 
 const START = { score: Infinity, after: null, early: [] };
 
+const never = () => false;
+
 function cursorAfter({ numbers }, page, cursor) {
   const { score } = page.at(-1);
   const from = score === cursor.score ? cursor : START;
@@ -36,7 +38,15 @@ export function byPopularity({ unitsSold, nameLengths, places }, { isBrowsing })
  * tells whether the unit has a product.
  */
 export function selectPage(index, { slots, scores }, options) {
-  const { compare, accepts, isLater, isHeld, inStock, limit, cursor = START } = options;
+  const {
+    compare,
+    accepts,
+    isLater = never,
+    isHeld = never,
+    inStock,
+    limit,
+    cursor = START,
+  } = options;
   const { numbers } = index;
   const walkedTo = index.slotsByNumber.get(cursor.after);
   const shown = new Set(cursor.early);

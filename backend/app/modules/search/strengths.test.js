@@ -81,7 +81,11 @@ describe.each([
 test('the weight of a tube is no strength, and other goods have none', () => {
   expect(matchOf('Ibuprofen 5% gel, 50 g', 'ibuprofen 50')).toBe('other_strength');
   expect(matchOf('Ibuprofen 5% gel, 50 g', 'ibuprofen 50 g')).toBe('exact');
-  const withoutDose = { name: 'Captea', activeIngredient: 'Captopril', description: 'de 30 comprimés' };
+  const withoutDose = {
+    name: 'Captea',
+    activeIngredient: 'Captopril',
+    description: 'de 30 comprimés',
+  };
   expect(matchOf(withoutDose, 'captopril 30')).toBe('other_strength');
   expect(matchOf('Plasters, 40 pack', 'plasters 40')).toBe('exact');
   expect(matchOf('Nappies size 3', 'nappies size 4')).toBe('related');

@@ -1,6 +1,4 @@
-import { listProducts } from '#modules/catalogue';
 import { unitNotFound } from '#modules/units';
-import { toPage } from '#platform/http/paging';
 import { newestBy, toAvailability, trustedSince } from './levels.js';
 import { findShelf, listRowsAcrossUnits, listRowsOfProducts } from './repository.js';
 
@@ -27,15 +25,4 @@ export async function stockAtEveryUnit({ db, clock, settings }, product) {
     unitId,
     ...toAvailability(record.level ? record : undefined, since),
   }));
-}
-
-export async function listStockOfUnit(club, query) {
-  const { unitId, limit } = query;
-  const products = await listProducts(club, { ...query, active: true });
-  const availabilityOf = await availabilityAt(club, unitId, products);
-  const toLine = (product) => {
-    const { id: productId, sku, name } = product;
-    return { productId, sku, name, unitId, ...availabilityOf(product) };
-  };
-  return toPage(products, limit, ({ number }) => number, toLine);
 }

@@ -1,14 +1,5 @@
 import { forAdmin, forTill } from '#platform/http/access';
-import { pageResponse } from '#platform/http/paging';
-import { listStockOfUnit } from './read-stock.js';
-import {
-  adminStockUpdate,
-  MAX_STOCK_ITEMS,
-  stockLineResponse,
-  stockListQuery,
-  stockUpdate,
-  stockUpdateResponse,
-} from './schemas.js';
+import { adminStockUpdate, MAX_STOCK_ITEMS, stockUpdate, stockUpdateResponse } from './schemas.js';
 import { updateStock } from './update-stock.js';
 
 const bodyLimit = MAX_STOCK_ITEMS * 256;
@@ -52,16 +43,5 @@ export function stockRoutes(api, club) {
       { bodyLimit },
     ),
     ({ body }) => updateStock(club, body.unitId, body.items),
-  );
-
-  api.get(
-    '/admin/stock',
-    forAdmin({
-      roles: ['owner', 'marketing'],
-      summary: "Search a unit's stock. Products that it never reported are listed as unknown.",
-      querystring: stockListQuery,
-      response: { 200: pageResponse(stockLineResponse) },
-    }),
-    ({ query }) => listStockOfUnit(club, query),
   );
 }

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { productResponse } from '#modules/catalogue';
-import { pageQuery } from '#platform/http/paging';
 import { instantResponse } from '#platform/http/responses';
 import { id, instant, optionalText, text } from '#shared/schemas/fields';
-import { MAX_SEARCH_LENGTH } from '#shared/schemas/product';
 import { LEVELS, NO_LEVEL } from './levels.js';
 
 export const MAX_STOCK_ITEMS = 10_000;
@@ -23,11 +21,6 @@ export const stockUpdate = z.object({
 
 export const adminStockUpdate = stockUpdate.extend({ unitId: id });
 
-export const stockListQuery = pageQuery(z.int()).extend({
-  unitId: id,
-  q: optionalText(MAX_SEARCH_LENGTH).default(''),
-});
-
 export const stockUpdateResponse = z.object({
   updated: z.int().describe('Products whose level was taken. An older update is not counted.'),
   unknownSkus: z.array(z.string()),
@@ -36,13 +29,6 @@ export const stockUpdateResponse = z.object({
 export const availabilityResponse = z.object({
   level: z.enum([...LEVELS, 'unknown']),
   updatedAt: instantResponse.nullable(),
-});
-
-export const stockLineResponse = availabilityResponse.extend({
-  productId: z.string(),
-  sku: z.string(),
-  name: z.string(),
-  unitId: z.string(),
 });
 
 /** An empty `unitId` counts as none. */

@@ -13,7 +13,8 @@ const WHOLE_PRODUCT_BIT = 1 << WHOLE_PRODUCT;
 const SCATTERED = 0.8;
 
 const namesDrug = ({ word }, { ids, medicineUses }) =>
-  KNOWN_DRUG_NAMES.has(word) || (medicineUses[ids.get(word)] > 0 && !isEnglish(word) && !isVague(word));
+  KNOWN_DRUG_NAMES.has(word) ||
+  (medicineUses[ids.get(word)] > 0 && !isEnglish(word) && !isVague(word));
 
 /** The ingredients that the `words` name. A word that several share, such as a salt, counts last. */
 function ingredientsNamedBy(words) {

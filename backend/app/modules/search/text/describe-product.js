@@ -117,7 +117,11 @@ export function describeProduct(product) {
   let next = addKeys(keys, name, 0, fieldInName, context);
   next = addKeys(keys, ingredient, next, () => FIELD.ingredient, context);
   next = addKeys(keys, readText(product.category), next, () => FIELD.category, context);
-  addKeys(keys, details, next, () => FIELD.description, { ...context, followsDose: hasDose, isDescription: true });
+  addKeys(keys, details, next, () => FIELD.description, {
+    ...context,
+    followsDose: hasDose,
+    isDescription: true,
+  });
   return {
     keys,
     drugCount,

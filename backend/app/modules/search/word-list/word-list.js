@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { numberKey } from '#modules/catalogue';
 import { Vocabulary } from '../index/vocabulary.js';
 import { letterKey } from '../text/describe-product.js';
-import { SUBSTANCE_NAMES } from '../text/known-drugs.js';
+import { namesOfSubstance, SUBSTANCE_NAMES } from '../text/known-drugs.js';
 import { absenceKey, findNegations } from '../text/negation.js';
 import { readText } from '../text/read-text.js';
 import { singularOf } from '../text/word-forms.js';
@@ -51,6 +51,8 @@ function toTarget(text) {
   return { text, keys };
 }
 
+const withOtherNames = (text) => [...new Set([text, ...namesOfSubstance(text.toLowerCase())])];
+
 /** Phrases and what they stand for: the built-in ones, and a club's `entries`. */
 export class WordList {
   /** The phrases' words, into which a misspelt word may be corrected. */
@@ -61,7 +63,8 @@ export class WordList {
 
   constructor(entries) {
     for (const { kind, phrases, searchFor } of [...BUILT_IN_ENTRIES, ...entries]) {
-      const targets = searchFor.map(toTarget).filter(({ keys }) => keys.length > 0);
+      const texts = kind === 'other name' ? searchFor : searchFor.flatMap(withOtherNames);
+      const targets = texts.map(toTarget).filter(({ keys }) => keys.length > 0);
       for (const phrase of phrases) this.#add(wordsOf(readText(phrase)), { kind, targets });
     }
     this.vocabulary.sort();
