@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import { deleteEndedMessages } from '#modules/campaigns';
 import { expireAllDue } from '#modules/loyalty';
 import { deleteLapsedResetCodes } from '#modules/members';
+import { prepareReports } from '#modules/reports';
 import { deleteFinishedWatches } from '#modules/stock-watches';
 import { readValues, saveValue } from '#platform/club-values-repository';
 import { deleteOldAttempts } from '#platform/rate-limits/repository';
@@ -20,6 +21,7 @@ async function runSteps(club, night, signal) {
   });
   await expireAllDue(club, signal);
   await deleteEndedMessages(club, signal);
+  await prepareReports(club, signal);
   if (signal?.aborted) return false;
   await club.db.write((tx) => saveValue(tx, 'lastNight', night));
   club.log.info({ night }, 'The nightly job is done');

@@ -5,7 +5,7 @@ import { presentLiabilities, presentWriteOff } from './present.js';
 
 export async function getLiabilities(club) {
   await expireAllDue(club);
-  return presentLiabilities(await club.db.snapshot(totalLiabilities));
+  return presentLiabilities(await club.db.longRead(totalLiabilities));
 }
 
 export async function getWriteOffs({ db }, page) {

@@ -5,8 +5,9 @@ import { toDecimal } from '#shared/money';
 import { adjustBalance } from './adjust-balance.js';
 import { getLiabilities, getWriteOffs } from './liabilities.js';
 import { presentBalances } from './present.js';
-import { readLedger, readLedgerOf } from './read-ledger.js';
+import { readLedger } from './read-ledger.js';
 import * as schemas from './schemas.js';
+import { readStatement } from './statement.js';
 
 // The typed reason may name the member, so it stays in the ledger.
 const adjustmentChange = {
@@ -38,8 +39,9 @@ export function ledgerRoutes(api, club) {
       summary: "A member's ledger, newest first",
       params: idParams,
       ...ledger,
+      response: { 200: pageResponse(schemas.statementLineResponse) },
     }),
-    ({ params, query }) => readLedgerOf(club, params.id, query),
+    ({ params, query }) => readStatement(club, params.id, query),
   );
 
   api.post(

@@ -58,6 +58,12 @@ export const entryResponse = z.object({
   createdAt: instantResponse,
 });
 
+export const statementLineResponse = entryResponse.extend({
+  balance: entryResponse.shape.amount.describe("The wallet's balance after this entry"),
+  receiptId: z.string().nullable(),
+  voided: z.boolean().describe('Whether the sale of that receipt was voided'),
+});
+
 export const balancesResponse = z.object({
   revision: z.int(),
   pointsBalance: z.int(),

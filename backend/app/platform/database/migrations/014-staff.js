@@ -9,6 +9,7 @@ export async function up(db) {
     .addColumn('role', 'text', (column) => column.notNull().defaultTo('owner'))
     .execute();
   await db.schema.alterTable('adminChanges').addColumn('before', 'text').execute();
+  await createIndex(db, 'adminChanges', ['recordId']);
   await createTable(
     db,
     'idempotentRequests',
@@ -23,4 +24,8 @@ export async function up(db) {
     createdAt: 'integer not null',
   });
   await createIndex(db, 'helpdeskAdjustments', ['adminId', 'createdAt']);
+  await createTable(db, 'storedReports', {
+    name: 'text primary key',
+    report: 'text not null',
+  });
 }

@@ -1,15 +1,23 @@
 import { toCents, toDecimal } from '@pharmacy-club/shared/money';
 import { useQuery } from '@tanstack/react-query';
-import { Link } from 'react-router';
-import { FigureCards } from '../components/FigureCards.jsx';
-import { QueryView } from '../components/QueryView.jsx';
-import { Notice } from '../components/Notice.jsx';
-import { Heading, Page } from '../components/Page.jsx';
-import { RecordList } from '../components/RecordList.jsx';
-import { choice, instant, money, wholeNumber } from '../fields/plain-types.jsx';
-import { useClub } from '../hooks/useClub.js';
-import { callApi, getQueryOptions } from '../services/api.js';
-import { formatCount, formatMoney } from '../services/formats.js';
+import { lazy, Suspense } from 'react';
+import { FigureCards } from '../../components/FigureCards.jsx';
+import { QueryView } from '../../components/QueryView.jsx';
+import { RefreshButton } from '../../components/RefreshButton.jsx';
+import { Heading, Page } from '../../components/Page.jsx';
+import { RecordList } from '../../components/RecordList.jsx';
+import { choice, instant, money, wholeNumber } from '../../fields/plain-types.jsx';
+import { useAdmin } from '../../hooks/useAdmin.js';
+import { useClub } from '../../hooks/useClub.js';
+import { useReport } from '../../hooks/useReport.js';
+import { callApi } from '../../services/api.js';
+import { formatCount, formatInstant, formatMoney } from '../../services/formats.js';
+import { SetUpGuide } from './SetUpGuide.jsx';
+
+// Chart.js is loaded only by those who see this page.
+const Trends = lazy(() => import('./Trends.jsx'));
+
+const REFRESH_EVERY_MS = 5 * 60_000;
 
 const WRITE_OFF_FIELDS = [
   { name: 'createdAt', label: 'When', type: instant },
@@ -31,20 +39,7 @@ async function readFigures() {
   return Object.assign({}, ...(await Promise.all(parts)));
 }
 
-function FirstSteps() {
-  const units = useQuery(getQueryOptions('/admin/units', { limit: 1 })).data;
-  return (
-    units?.items.length === 0 && (
-      <Notice tone="amber">
-        The club has no unit yet, so members have none to choose.{' '}
-        <Link to="/units/new">Add a unit</Link> or <Link to="/import">import a file</Link>, then
-        give each till <Link to="/till-keys">a key</Link>.
-      </Notice>
-    )
-  );
-}
-
-function ClubFigures({ figures }) {
+function ClubFigures({ figures, children }) {
   const club = useClub();
   const amount = (value) => formatMoney(value, club);
   const owed = [
@@ -79,6 +74,7 @@ function ClubFigures({ figures }) {
   return (
     <>
       <FigureCards figures={owed} />
+      {children}
       <Heading>Debts from returns</Heading>
       <FigureCards figures={debts} quiet />
     </>
@@ -86,16 +82,42 @@ function ClubFigures({ figures }) {
 }
 
 export function OverviewPage() {
+  const club = useClub();
+  const { role } = useAdmin();
   // The sums read every member, so they are not repeated on each return to the window.
-  const query = useQuery({
-    queryKey: ['figures'],
-    queryFn: readFigures,
-    refetchOnWindowFocus: false,
-  });
+  const timing = { refetchOnWindowFocus: false, refetchInterval: REFRESH_EVERY_MS };
+  const query = useQuery({ queryKey: ['figures'], queryFn: readFigures, ...timing });
+  const trends = useReport('/admin/reports/trends', timing);
+  const refresh = (
+    <RefreshButton
+      busy={query.isFetching || trends.query.isFetching}
+      onClick={() => Promise.all([query.refetch(), trends.refresh()])}
+    />
+  );
   return (
-    <Page title="Overview" about="The club as it stands now.">
-      <FirstSteps />
-      <QueryView query={query}>{(figures) => <ClubFigures figures={figures} />}</QueryView>
+    <Page
+      title="Overview"
+      about={query.data && `The club as of ${formatInstant(query.data.asOf, club)}.`}
+      actions={refresh}
+    >
+      <QueryView query={query}>
+        {(figures) => (
+          <>
+            {role === 'owner' && <SetUpGuide done={figures.setUp} />}
+            <ClubFigures figures={figures}>
+              {figures.setUp.members && (
+                <QueryView query={trends.query}>
+                  {(report) => (
+                    <Suspense>
+                      <Trends {...report} />
+                    </Suspense>
+                  )}
+                </QueryView>
+              )}
+            </ClubFigures>
+          </>
+        )}
+      </QueryView>
       <Heading>Debts written off</Heading>
       <RecordList
         label="Debts written off"

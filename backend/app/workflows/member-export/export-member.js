@@ -1,0 +1,36 @@
+import { getVouchers, readLedger } from '#modules/loyalty';
+import { getPurchase, getPurchases } from '#modules/sales';
+import { listWatchesOf } from '#modules/stock-watches';
+import { toInstant } from '#platform/http/responses';
+import { toDecimal } from '#shared/money';
+import { loadProfile } from '#workflows/account';
+import { listFavourites, listMessages, listStaffActions } from './repository.js';
+
+// Far beyond what anyone buys in a lifetime, so one page is the whole list.
+const EVERYTHING = { limit: 1_000_000 };
+
+const withInstant = (name) => (row) => ({ ...row, [name]: toInstant(row[name]) });
+
+export async function exportMember(club, member) {
+  const { read } = club.db;
+  const purchases = [];
+  for (const { id } of (await getPurchases(club, member, EVERYTHING)).items) {
+    purchases.push(await getPurchase(club, member, id));
+  }
+  return {
+    exportedAt: toInstant(club.clock.now()),
+    currency: club.settings.currency,
+    member: await loadProfile(club, member),
+    consent: member.termsVersion
+      ? { termsVersion: member.termsVersion, acceptedAt: toInstant(member.termsAcceptedAt) }
+      : null,
+    cashbackEarnedInEarlierScheme: toDecimal(member.cashbackEarnedCarried),
+    purchases,
+    ledger: (await readLedger(club, member, EVERYTHING)).items,
+    vouchers: (await getVouchers(club, member, EVERYTHING)).items,
+    favourites: (await listFavourites(read, member.id)).map(withInstant('createdAt')),
+    stockWatches: await listWatchesOf(read, member.id),
+    messages: (await listMessages(read, member.id)).map(withInstant('sentAt')),
+    staffActions: (await listStaffActions(read, member.id)).map(withInstant('createdAt')),
+  };
+}

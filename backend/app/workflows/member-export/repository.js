@@ -1,0 +1,32 @@
+export const listFavourites = (connection, memberId) =>
+  connection
+    .selectFrom('favourites')
+    .innerJoin('products', 'products.id', 'favourites.productId')
+    .select(['products.sku', 'products.name', 'favourites.createdAt'])
+    .where('memberId', '=', memberId)
+    .orderBy('favourites.createdAt')
+    .execute();
+
+export const listMessages = (connection, memberId) =>
+  connection
+    .selectFrom('campaigns')
+    .select(['title', 'sentAt'])
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('inbox')
+          .select('memberId')
+          .whereRef('campaignId', '=', 'campaigns.id')
+          .where('memberId', '=', memberId),
+      ),
+    )
+    .orderBy('id')
+    .execute();
+
+export const listStaffActions = (connection, memberId) =>
+  connection
+    .selectFrom('adminChanges')
+    .select(['action', 'createdAt'])
+    .where('recordId', '=', memberId)
+    .orderBy('id')
+    .execute();
