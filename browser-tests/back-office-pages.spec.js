@@ -14,6 +14,7 @@ const OTHERS = [
   'till',
   'settings',
   'staff',
+  'month-end',
 ];
 
 test.use({ clubOptions: { demo: true } });

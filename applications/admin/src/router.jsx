@@ -3,10 +3,11 @@ import { SignInGate } from './layouts/SignInGate.jsx';
 import { AccountPage } from './pages/AccountPage.jsx';
 import { ChangesPage } from './pages/ChangesPage.jsx';
 import { ImportPage } from './pages/ImportPage.jsx';
-import { MemberPage } from './pages/MemberPage.jsx';
+import { MemberPage } from './pages/member/MemberPage.jsx';
 import { MembersPage } from './pages/MembersPage.jsx';
 import { CrashPage, NoSuchPage } from './pages/ErrorPages.jsx';
-import { OverviewPage } from './pages/OverviewPage.jsx';
+import { MonthEndPage } from './pages/MonthEndPage.jsx';
+import { OverviewPage } from './pages/overview/OverviewPage.jsx';
 import { EditRecordPage, NewRecordPage } from './pages/RecordPage.jsx';
 import { ResourcePage } from './pages/ResourcePage.jsx';
 import { SettingsPage } from './pages/SettingsPage.jsx';
@@ -32,6 +33,7 @@ const pages = [
   ...RESOURCES.map(routesOf),
   { path: 'members', Component: MembersPage },
   { path: 'members/:id', Component: MemberPage },
+  { path: 'month-end', Component: MonthEndPage },
   { path: 'stock', Component: StockPage },
   { path: 'import', Component: ImportPage },
   { path: 'till-keys', Component: TillKeysPage },

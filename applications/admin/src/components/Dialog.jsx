@@ -52,10 +52,11 @@ export function ConfirmDialog({
 }
 
 /** A button that asks for confirmation, then runs `mutation`. An error shows in the dialog. */
-export function ConfirmButton({ label, title, danger, size, mutation, children }) {
+export function ConfirmButton({ label, danger, size, mutation, onOpen, children, ...dialog }) {
   const [confirming, setConfirming] = useState(false);
   const close = () => setConfirming(false);
   function open() {
+    onOpen?.();
     mutation.reset();
     setConfirming(true);
   }
@@ -66,7 +67,7 @@ export function ConfirmButton({ label, title, danger, size, mutation, children }
       </Button>
       {confirming && (
         <ConfirmDialog
-          title={title}
+          {...dialog}
           confirmLabel={label}
           danger={danger}
           busy={mutation.isPending}

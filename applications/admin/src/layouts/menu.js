@@ -1,6 +1,7 @@
 import {
   faBoxesStacked,
   faBullhorn,
+  faCalendarCheck,
   faCashRegister,
   faClockRotateLeft,
   faFileImport,
@@ -20,6 +21,7 @@ import {
 export const MENU = [
   [
     { to: '/', label: 'Overview', icon: faGaugeHigh, roles: ['owner', 'finance'] },
+    { to: '/month-end', label: 'Month end', icon: faCalendarCheck, roles: ['owner', 'finance'] },
     { to: '/members', label: 'Members', icon: faUsers, roles: ['owner', 'helpdesk'] },
     { to: '/till', label: 'Demo till', icon: faCashRegister, roles: ['owner'], demoOnly: true },
   ],

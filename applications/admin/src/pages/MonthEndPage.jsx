@@ -83,8 +83,8 @@ function Report({ report, path }) {
     <>
       {report.provisional ? (
         <Notice tone="amber">
-          <strong>Provisional</strong>, as of {formatInstant(report.asOf, club)}. Tills can send late
-          sales until {formatInstant(report.finalAt, club)}.
+          <strong>Provisional</strong>, as of {formatInstant(report.asOf, club)}. Tills can send
+          late sales until {formatInstant(report.finalAt, club)}.
         </Notice>
       ) : (
         <Notice tone="green">
@@ -132,7 +132,11 @@ export function MonthEndPage() {
     </>
   );
   return (
-    <Page title="Month end" about={`Months follow the club's time zone, ${timeZone}.`} actions={actions}>
+    <Page
+      title="Month end"
+      about={`Months follow the club's time zone, ${timeZone}.`}
+      actions={actions}
+    >
       <QueryView query={query}>{(report) => <Report report={report} path={path} />}</QueryView>
     </Page>
   );

@@ -18,3 +18,9 @@ export const formatInstant = (instant, { timeZone }) =>
 
 export const formatCalendarDate = (date) =>
   DateTime.fromISO(date).toLocaleString(DateTime.DATE_MED);
+
+/** `2027-01` gives "January 2027", or "Jan" when `short`. */
+export const formatMonth = (month, short) =>
+  DateTime.fromISO(month).toLocaleString(
+    short ? { month: 'short' } : { month: 'long', year: 'numeric' },
+  );

@@ -101,3 +101,8 @@
   background: var(--white);
   border: 1px solid var(--line);
 }
+
+.chart {
+  position: relative;
+  height: 15rem;
+}

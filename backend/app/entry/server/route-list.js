@@ -8,6 +8,7 @@ import { imageRoutes } from '#modules/images';
 import { ledgerRoutes, voucherRoutes } from '#modules/loyalty';
 import { partnerRoutes } from '#modules/partners';
 import { programmeRoutes } from '#modules/programme';
+import { reportRoutes } from '#modules/reports';
 import { missedReceiptRoutes, purchaseRoutes, tillRoutes } from '#modules/sales';
 import { searchRoutes } from '#modules/search';
 import { stockRoutes } from '#modules/stock';
@@ -20,7 +21,9 @@ import { adminOverviewRoutes } from '#workflows/admin-overview';
 import { unitChangeRoutes } from '#workflows/close-unit';
 import { clubRoutes } from '#workflows/club-details';
 import { inboxRoutes } from '#workflows/inbox';
+import { helpdeskRoutes } from '#workflows/helpdesk';
 import { liveRoutes } from '#workflows/live-updates';
+import { memberExportRoutes } from '#workflows/member-export';
 import { walletOverviewRoutes } from '#workflows/wallet-overview';
 import { importRoutes } from './import-routes.js';
 
@@ -36,15 +39,18 @@ export const ROUTE_GROUPS = [
   clubRoutes,
   clubSettingsRoutes,
   favouriteRoutes,
+  helpdeskRoutes,
   imageRoutes,
   importRoutes,
   inboxRoutes,
   ledgerRoutes,
   liveRoutes,
+  memberExportRoutes,
   missedReceiptRoutes,
   partnerRoutes,
   programmeRoutes,
   purchaseRoutes,
+  reportRoutes,
   searchRoutes,
   staffRoutes,
   stockRoutes,

@@ -19,6 +19,10 @@ export {
   presentBalances,
 } from './ledger/present.js';
 export {
+  /** `(club, member, {month?, wallet?, cursor?, limit})` → a page of `entryResponse`. */
+  readLedger,
+} from './ledger/read-ledger.js';
+export {
   /** The ledger reasons that move the total of cashback earned. */
   EARNING_REASONS,
 } from './ledger/reasons.js';
@@ -35,6 +39,8 @@ export {
 export {
   /** The response schema of a member's balances. */
   balancesResponse,
+  /** The response schema of a ledger entry. */
+  entryResponse,
 } from './ledger/schemas.js';
 export {
   /** The event, with `{memberId, revision}`, of a change to balances or vouchers. */
@@ -71,6 +77,10 @@ export {
   takeBackChange,
 } from './vouchers/end-voucher.js';
 export {
+  /** `(club, member, {status?, cursor?, limit})` → a page of `voucherResponse`. */
+  getVouchers,
+} from './vouchers/get-vouchers.js';
+export {
   /** `(voucher)` → the voucher, as `voucherResponse`. */
   presentVoucher,
 } from './vouchers/present.js';
@@ -90,6 +100,10 @@ export {
   /** The response schema of a voucher. */
   voucherResponse,
 } from './vouchers/schemas.js';
+export {
+  /** `(club, memberId, voucherIds)` → `{cancelled}`, how many of them were active and are refunded. */
+  cancelVouchersForMember,
+} from './vouchers/staff-vouchers.js';
 export {
   /** `(club, fields)` → the stored voucher type. */
   addVoucherType,

@@ -5,7 +5,11 @@ import { toInstant } from '#platform/http/responses';
 import { MOST_DAYS_BACK } from '#shared/late-sales';
 import { presentUnitTotals, presentWallets } from './present.js';
 import {
-  totalHeldBefore, totalLedgerBefore, totalMovements, totalRefundsByUnit, totalSalesByUnit,
+  totalHeldBefore,
+  totalLedgerBefore,
+  totalMovements,
+  totalRefundsByUnit,
+  totalSalesByUnit,
 } from './repository.js';
 
 // A sale that arrives at the last moment can still be voided for an hour.

@@ -26,7 +26,11 @@ const tablesOf = (report, { currency, timeZone }) => ({
     ['Time zone', timeZone],
     [],
     ['Movement', 'Points', 'Cashback'],
-    ...balanceLines(report).map((line) => [line.label, Number(line.points ?? 0), money(line.cashback)]),
+    ...balanceLines(report).map((line) => [
+      line.label,
+      Number(line.points ?? 0),
+      money(line.cashback),
+    ]),
   ],
   Units: [
     Object.keys(UNIT_COLUMNS),

@@ -31,7 +31,11 @@ function renew(club, { name, compute }) {
     await club.db.write((tx) => saveStoredReport(tx, name, report));
     return report;
   }
-  if (!renewals.has(name)) renewals.set(name, computeAndStore().finally(() => renewals.delete(name)));
+  if (!renewals.has(name))
+    renewals.set(
+      name,
+      computeAndStore().finally(() => renewals.delete(name)),
+    );
   return renewals.get(name);
 }
 

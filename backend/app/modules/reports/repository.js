@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import { totalOf, totalOfColumn } from '#platform/database/query-helpers';
 
-const within = (column, { start, end }) => (eb) => eb(column, '>=', start).and(column, '<', end);
+const within =
+  (column, { start, end }) =>
+  (eb) =>
+    eb(column, '>=', start).and(column, '<', end);
 
 const totalWhere = (condition, value) => totalOf(sql`case when ${condition} then ${value} end`);
 
@@ -101,7 +104,9 @@ export const countMembersByMonth = (connection, months) =>
     .executeTakeFirst();
 
 export const hasMoreMembersThan = async (connection, count) =>
-  Boolean(await connection.selectFrom('members').select('id').limit(1).offset(count).executeTakeFirst());
+  Boolean(
+    await connection.selectFrom('members').select('id').limit(1).offset(count).executeTakeFirst(),
+  );
 
 export async function findStoredReport(connection, name) {
   const row = await connection

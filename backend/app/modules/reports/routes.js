@@ -19,7 +19,10 @@ export function reportRoutes(api, club) {
       const report = await getMonthReport(club, params.month, query);
       if (query.format === 'json') return report;
       const { name, type, content } = await toReportFile(report, query.format, club.settings);
-      return reply.header('content-disposition', `attachment; filename="${name}"`).type(type).send(content);
+      return reply
+        .header('content-disposition', `attachment; filename="${name}"`)
+        .type(type)
+        .send(content);
     },
   );
 

@@ -4,7 +4,11 @@ import { instantResponse } from '#platform/http/responses';
 import { getAdminOverview } from './overview.js';
 
 const overviewResponse = z.object({
-asOf: instantResponse, members: z.int(), optedIn: z.int(), setUp: z.record(z.string(), z.boolean()).describe('Which steps of setting up are done') });
+  asOf: instantResponse,
+  members: z.int(),
+  optedIn: z.int(),
+  setUp: z.record(z.string(), z.boolean()).describe('Which steps of setting up are done'),
+});
 
 export function adminOverviewRoutes(api, club) {
   api.get(

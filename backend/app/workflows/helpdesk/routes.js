@@ -6,7 +6,11 @@ import { forAdmin } from '#platform/http/access';
 import { idParams, pageResponse } from '#platform/http/paging';
 import { id } from '#shared/schemas/fields';
 import { exportResponse } from '#workflows/member-export';
-import { exportMemberForStaff, getActiveVouchersForStaff, getPurchaseForStaff } from './read-member.js';
+import {
+  exportMemberForStaff,
+  getActiveVouchersForStaff,
+  getPurchaseForStaff,
+} from './read-member.js';
 
 const aboutMember = { roles: ['owner', 'helpdesk'], params: idParams };
 

@@ -28,7 +28,12 @@ function ResetCode({ member, path }) {
     );
   }
   return (
-    <ConfirmButton label="Issue reset code" title="Issue a password reset code?" size="sm" mutation={issue}>
+    <ConfirmButton
+      label="Issue reset code"
+      title="Issue a password reset code?"
+      size="sm"
+      mutation={issue}
+    >
       Whoever has the code can take over this account. Check the person's identity first.
     </ConfirmButton>
   );
@@ -88,7 +93,13 @@ function ChangeEmail({ member, path }) {
 function ReleaseTaxId({ member, path }) {
   const release = useApiMutation(() => callApi('DELETE', `${path}/tax-id`), 'Tax ID released');
   return (
-    <ConfirmButton label="Release tax ID" title="Release this tax ID?" size="sm" danger mutation={release}>
+    <ConfirmButton
+      label="Release tax ID"
+      title="Release this tax ID?"
+      size="sm"
+      danger
+      mutation={release}
+    >
       Do this when {member.taxId} belongs to someone else, who can then register with it. This
       member keeps their card and balances.
     </ConfirmButton>
@@ -101,7 +112,12 @@ function ExportData({ path }) {
     saveFile(new Blob([json], { type: 'application/json' }), 'member-data.json');
   }, 'Data exported');
   return (
-    <ConfirmButton label="Export data" title="Export this member's data?" size="sm" mutation={download}>
+    <ConfirmButton
+      label="Export data"
+      title="Export this member's data?"
+      size="sm"
+      mutation={download}
+    >
       Give the file to the member only. It leaves out voucher codes and the names of prescription
       items, which the member's own export in Profile has.
     </ConfirmButton>
@@ -120,7 +136,13 @@ function DeleteAccount({ member, path }) {
     },
   });
   return (
-    <ConfirmButton label="Delete account" title={`Delete ${member.name}'s account?`} size="sm" danger mutation={remove}>
+    <ConfirmButton
+      label="Delete account"
+      title={`Delete ${member.name}'s account?`}
+      size="sm"
+      danger
+      mutation={remove}
+    >
       They lose {formatCount(member.pointsBalance)} points,{' '}
       {formatMoney(member.cashbackBalance, club)} of cashback and every voucher, and their personal
       data is erased. This cannot be undone.

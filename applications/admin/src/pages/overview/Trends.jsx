@@ -51,7 +51,11 @@ function MonthlyChart({ title, series, months }) {
   return (
     <Panel title={title}>
       <div className="chart">
-        <Bar data={data} options={options} aria-label={`${title}. The figures are in the table below.`} />
+        <Bar
+          data={data}
+          options={options}
+          aria-label={`${title}. The figures are in the table below.`}
+        />
       </div>
     </Panel>
   );

@@ -3,7 +3,6 @@ import { newId } from '#platform/database/ids';
 import { newestFirst, totalOf, totalOfColumn } from '#platform/database/query-helpers';
 import { isActive } from '../vouchers/repository.js';
 
-
 export async function recordWriteOff(tx, writeOff) {
   if (writeOff.points === 0 && writeOff.cashback === 0) return;
   await tx

@@ -12,7 +12,10 @@ async function withBalancesAndReceipts(connection, entries) {
   if (entries.length === 0) return [];
   const totals = await totalUpToEntry(connection, entries[0]);
   const balances = Object.fromEntries(totals.map(({ wallet, balance }) => [wallet, balance]));
-  const receipts = await findReceipts(connection, entries.flatMap(({ purchaseId }) => purchaseId ?? []));
+  const receipts = await findReceipts(
+    connection,
+    entries.flatMap(({ purchaseId }) => purchaseId ?? []),
+  );
   return entries.map((entry) => {
     const balance = balances[entry.wallet];
     balances[entry.wallet] -= entry.amount;
@@ -32,7 +35,10 @@ export async function readStatement(club, memberId, { month, ...query }) {
   await applyDueExpiry(club, requireOpenAccount(await findLoyaltyAccount(club.db.read, memberId)));
   const period = monthPeriod(month, club.settings.timeZone);
   const lines = await club.db.snapshot(async (connection) =>
-    withBalancesAndReceipts(connection, await listEntries(connection, memberId, { ...query, period })),
+    withBalancesAndReceipts(
+      connection,
+      await listEntries(connection, memberId, { ...query, period }),
+    ),
   );
   return toPage(lines, query.limit, ({ createdAt, number }) => [createdAt, number], presentLine);
 }
