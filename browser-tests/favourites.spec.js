@@ -34,13 +34,39 @@ test('acceptance 9: a bookmarked product is listed, and removing it shows the em
   await expect(add(page)).toBeVisible();
 });
 
-test('a removal can be undone', async ({ page, member, openApp }) => {
-  await member.put(`/me/favourites/${product.id}`);
-  await openApp('/favourites', { member });
-  await remove(page).click();
-  await page.getByText('Tap to undo.').click();
-  await expect.poll(async () => (await member.get('/me/favourites')).items).toHaveLength(1);
-  await expectCards(page, [/Paracetamol/]);
+test.describe('with a finger', () => {
+  test.use({ fingerTaps: true });
+
+  test('a double tap removes one product, which keeps its place and can be put back', async ({
+    page,
+    club,
+    member,
+    openApp,
+  }) => {
+    const withdrawn = await club.addProduct({ name: 'Calma 5 mg tablets' });
+    const saved = async () => (await member.get('/me/favourites')).items;
+    for (const { id } of [withdrawn, await club.addProduct({ name: 'Zinc' }), product]) {
+      await member.put(`/me/favourites/${id}`);
+    }
+    await club.admin.patch(`/admin/products/${withdrawn.id}`, { active: false });
+    await openApp('/favourites', { member });
+    await remove(page).dblclick();
+    await expectCards(page, [
+      /Paracetamol.*Removed Undo/,
+      /Zinc[^R]*$/,
+      /No longer sold Calma[^$]*$/,
+    ]);
+    expect(await saved()).toMatchObject([{ name: 'Zinc' }]);
+    await expectAccessible(page);
+    await screenshot(page, 'favourites-removed');
+
+    await page.getByRole('button', { name: /^Undo: put back Paracetamol/ }).click();
+    await expect.poll(saved).toHaveLength(2);
+    await expectCards(page, [/Paracetamol[^R]*$/, /Zinc/, /Calma/]);
+
+    await cards(page).getByText('No longer sold').click();
+    await expect(page.getByText('Calma 5 mg tablets is no longer sold')).toBeVisible();
+  });
 });
 
 test('offline, the saved list shows with its age, and a change is refused', async ({
@@ -58,6 +84,7 @@ test('offline, the saved list shows with its age, and a change is refused', asyn
   await remove(page).click();
   await expect(page.getByText(/You're offline/)).toBeVisible();
   await expect(remove(page)).toBeVisible();
+  await expect(page.getByText('Removed')).toBeHidden();
   await screenshot(page, 'favourites-offline');
 
   await cards(page).getByText('$2.50').click();

@@ -47,8 +47,10 @@ test('the detail lists the home unit, then the nearest that have it, with ages',
   await expectAccessible(page);
   await screenshot(page, 'product');
 
-  await page.getByRole('button', { name: 'Out of stock or unknown (1)' }).click();
+  await page.getByRole('button', { name: 'Show the remaining units (1)' }).click();
   await expect(stockCards(page).last()).toHaveText(/Out of stock.*Quayside/);
+  await stockCards(page).getByText('Hilltop').click();
+  await expect(page).toHaveURL(/\/units\//);
 });
 
 test('when the home unit is out, the nearest unit that has it leads', async ({
@@ -61,21 +63,50 @@ test('when the home unit is out, the nearest unit that has it leads', async ({
 }) => {
   await setStock(club, unit, product, 'out');
   await openApp(`/product/${product.id}`, { member });
-  await expect(page.getByText('Out of stock at Harbour')).toBeVisible();
-  await expect(stockCards(page)).toHaveText([/Market/, /Out of stock.*Harbour/, /Hilltop/]);
+  await expect(page.getByText('Out of stock')).toHaveText(['Out of stock at Harbour']);
+  await expect(stockCards(page)).toHaveText([/Market/, /Hilltop/]);
   await expectAccessible(page);
   await screenshot(page, 'product-elsewhere');
 
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 51.59, longitude: -2.6 });
   await page.reload();
-  await expect(stockCards(page)).toHaveText([/Hilltop0\.7\smi/, /Harbour/, /Market/]);
+  await expect(stockCards(page)).toHaveText([/Hilltop0\.7\smi/, /Market/]);
+});
+
+test('an alternative on the shelf comes before other units, and stock is refreshed while open', async ({
+  page,
+  club,
+  unit,
+  member,
+  openApp,
+}) => {
+  const addBrand = (name) => club.addProduct({ name, activeIngredient: 'Loratadine' });
+  const brand = await addBrand('Clarom 10 mg tablets, 14 pack');
+  await setStock(club, unit, await addBrand('Loratadine 10 mg tablets, 30 pack'), 'low');
+  await setStock(club, unit, brand, 'out');
+  await setStock(club, await club.addUnit({ name: 'Parkside' }), brand, 'in_stock');
+  await page.clock.install();
+  await openApp(`/product/${brand.id}`, { member });
+  await expect(page.getByTestId(/^(alternative|unit-stock)$/)).toHaveText([
+    /Loratadine.*30 pack.*\$2\.50.*Low stock/,
+    /In stock.*Parkside/,
+  ]);
+  await page.getByRole('button', { name: "Tell me when it's back" }).click();
+  await expect(page.getByText("we'll tell you")).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'product-alternative');
+
+  await setStock(club, unit, brand, 'in_stock');
+  await page.clock.fastForward(20_000);
+  await expect(stockCards(page)).toHaveText([/In stock.*Harbour/, /Parkside/]);
+  await expect(page.getByTestId('alternative')).toBeHidden();
 });
 
 test('a product that was withdrawn says so', async ({ page, club, member, openApp }) => {
   await club.admin.patch(`/admin/products/${product.id}`, { active: false });
   await openApp(`/product/${product.id}`, { member });
-  await expect(page.getByText('This product is no longer listed')).toBeVisible();
+  await expect(page.getByText('This product is no longer sold')).toBeVisible();
   await page.getByRole('button', { name: 'Search products' }).click();
   await expect(page).toHaveURL(/\/search$/);
 });
@@ -91,8 +122,20 @@ test('a brand leads to the other products with its ingredient', async ({
   await searchBox(page).fill('moxal');
   await cards(page).getByText('Moxal').click();
   await page.getByRole('button', { name: 'Search by this ingredient' }).click();
-  await expect(searchBox(page)).toHaveValue('Amoxicillin');
+  await expect(searchBox(page)).toHaveValue('AMOXICILLIN');
   await expectCards(page, [/Amoxicillin/, /Amoxicillin/, /Moxal/]);
+
+  const strain = (n) =>
+    `VIRUS DE LA GRIPPE A/VICTORIA/257${n}/2019 (H1N1)PDM09 - SOUCHE ANALOGUE 5%`;
+  const activeIngredient = [1, 2, 3, 4].map(strain).join('; ');
+  await club.addProduct({ name: 'Grippex, suspension injectable', activeIngredient });
+  await searchBox(page).fill('grippex');
+  await cards(page).getByText('Grippex').click();
+  const searched = page.waitForResponse(/q=VIRUS/);
+  await page.getByRole('button', { name: 'Search by this ingredient' }).click();
+  expect((await (await searched).json()).items).toHaveLength(1);
+  await expect(searchBox(page)).toHaveValue(activeIngredient);
+  await expectCards(page, [/Grippex/]);
 });
 
 test('each photo can be brought to the front', async ({ page, club, member, openApp }) => {

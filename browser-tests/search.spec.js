@@ -28,7 +28,7 @@ test('typing shows ranked cards with price, prescription and stock at the home u
 
   await searchBox(page).pressSequentially('amox');
   await expectCards(page, [
-    /In stock Amoxicillin 500 mg Capsule .*Prescription required \$8\.40/,
+    /In stock Amoxicillin 500 mg Capsule 21 capsules .*Prescription required \$8\.40/,
     /Out of stock Amoxicillin 250 mg/,
   ]);
   await expect(page.getByText('Stock at Harbour')).toBeVisible();
@@ -55,7 +55,7 @@ test('a corrected spelling and a missing strength are stated, on each card too',
 }) => {
   await searchBox(page).fill('amoxicilin');
   await expect(page.getByText('Showing results for amoxicillin')).toBeVisible();
-  await expectCards(page, [/Similar spelling/, /Similar spelling/]);
+  await expectCards(page, [/Close match/, /Close match/]);
 
   await searchBox(page).fill('amoxicillin 50 mg');
   await expect(page.getByText('No 50 mg. Other strengths:')).toBeVisible();
@@ -65,9 +65,43 @@ test('a corrected spelling and a missing strength are stated, on each card too',
   await screenshot(page, 'search-other-strength');
 });
 
+test('related results, guesses and complaints each say what they are', async ({ page, club }) => {
+  await searchBox(page).fill('zorblat ibuprofen gel');
+  await expect(page.getByText('No match for “zorblat”')).toBeVisible();
+  await expectCards(page, [/Related Ibuprofen/]);
+  await screenshot(page, 'search-related');
+
+  await club.addProduct({ name: 'Detrol 2 mg tablets', requiresPrescription: true });
+  await searchBox(page).fill('detrul');
+  await expect(page.getByRole('heading', { name: 'Did you mean' })).toBeVisible();
+  await expectCards(page, []);
+  await expectAccessible(page);
+  await screenshot(page, 'search-did-you-mean');
+  await button(page, 'detrol').click();
+  await expectCards(page, [/^[^a-z]*Stock unknown Detrol/]);
+
+  await searchBox(page).fill('headache');
+  await expect(page.getByText('Ask the pharmacist')).toBeVisible();
+  await expect(cards(page).filter({ hasText: 'Paracetamol' })).toContainText('Related');
+  await screenshot(page, 'search-complaint');
+
+  await searchBox(page).fill('chest pain');
+  await expect(page.getByText('Get medical help now')).toBeVisible();
+  await expectCards(page, []);
+  await expect(page.getByText('No products found')).toBeHidden();
+  await screenshot(page, 'search-doctor');
+});
+
 test('with no products found, clearing the filters keeps what was typed', async ({ page }) => {
   await button(page, 'In stock at my unit').click();
-  await searchBox(page).fill('ibuprofen');
+  for (const [text, known] of [
+    ['qqqzzz', 'Nothing for “qqqzzz”. Check the spelling'],
+    ['amoxicillin 250 mg', 'is out of stock at Harbour'],
+    ['ibuprofen', "We don't know whether Harbour has"],
+  ]) {
+    await searchBox(page).fill(text);
+    await expect(page.getByText(known)).toBeVisible();
+  }
   await expect(page.getByText('No products found')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'search-empty');
@@ -145,7 +179,7 @@ test('with 3 s of latency the last results stay, marked, and a late answer never
   await expectCards(page, [/Ibuprofen/]);
 });
 
-test('scrolling reaches the last page, past a failure, and a new search starts at the top', async ({
+test('scrolling reaches the last page, past a failure; Back keeps the place, and a new search does not', async ({
   page,
   club,
   unit,
@@ -166,7 +200,17 @@ test('scrolling reaches the last page, past a failure, and a new search starts a
     }).toPass({ timeout: 30_000 });
   await scrollTo(button(page, 'Try again'));
   await button(page, 'Try again').click();
-  await scrollTo(cards(page).filter({ hasText: 'Stock unknown' }));
+  const last = cards(page).filter({ hasText: 'Stock unknown' });
+  await scrollTo(last);
+
+  await last.getByText('$2.50').hover();
+  const place = await last.boundingBox();
+  await last.getByText('$2.50').click();
+  await expect(page.getByText('At your unit')).toBeVisible();
+  const refreshed = page.waitForResponse(/cursor=/);
+  await button(page, 'Back').click();
+  await refreshed;
+  await expect.poll(() => last.boundingBox()).toEqual(place);
 
   await searchBox(page).fill('zinc tablets');
   await expect(page.getByText('Stock at Harbour')).toBeInViewport();
