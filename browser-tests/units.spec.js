@@ -148,7 +148,12 @@ test('search ignores accents, and "Open now" follows the clock', async ({
   await addChain(club);
   await page.clock.install({ time: '2026-12-15T20:40:00Z' });
   await openApp('/', { member: await club.addMember() });
-  await expectListed(page, [/Open until 02:00/, /Hours not listed/, /Closed/, /Closes in 20 min/]);
+  await expectListed(page, [
+    /Open until 2:00\sAM/,
+    /Hours not listed/,
+    /Closed/,
+    /Closes in 20 min/,
+  ]);
 
   await page.getByLabel('Search units').fill('sao');
   await expectListed(page, [/São Paulo/]);

@@ -1,17 +1,17 @@
 import { DAY_NAMES } from '@pharmacy-club/shared/hours/calendar';
-import { DAY_TEXT_HINT, describeSpans, parseDayText } from '@pharmacy-club/shared/hours/day-text';
+import { DAY_TEXT_HINT, parseDayText, toDayText } from '@pharmacy-club/shared/hours/day-text';
+import { daySpans } from '@pharmacy-club/shared/schemas/unit';
 import { Button, Col, Form, Row } from 'react-bootstrap';
 import { FieldParseError } from './form-values.js';
 
 const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
-const toText = (spans) => describeSpans(spans).join(', ');
-
-const dayText = (hours, day) => toText(hours.filter((span) => span.day === day));
+const dayText = (hours, day) => toDayText(hours.filter((span) => span.day === day));
 
 function toSpans(typed, dayName) {
-  const spans = parseDayText(typed);
-  if (!spans) throw new FieldParseError(`The hours for ${dayName} cannot be read.`);
+  const { spans, problem = daySpans.safeParse(spans).error?.issues[0].message } =
+    parseDayText(typed);
+  if (problem) throw new FieldParseError(`The hours for ${dayName} cannot be read. ${problem}`);
   return spans;
 }
 
@@ -102,10 +102,10 @@ function SpecialDatesInput({ value: dates, onChange, ref }) {
 export const specialDates = {
   grouped: true,
   Input: SpecialDatesInput,
-  show: (dates) => dates.map(({ date, spans }) => `${date} ${toText(spans)}`).join('; '),
+  show: (dates) => dates.map(({ date, spans }) => `${date} ${toDayText(spans)}`).join('; '),
   hint: () => "On a holiday or another special date, these hours replace the week's.",
   toForm: (dates = []) =>
-    dates.map(({ date, spans, note }) => ({ date, hours: toText(spans), note })),
+    dates.map(({ date, spans, note }) => ({ date, hours: toDayText(spans), note })),
   toApi: (dates) =>
     dates.map(({ date, hours, note }) => ({
       date,

@@ -23,6 +23,7 @@ export function ResourcePage({ resource }) {
   );
   return (
     <Page title={title} about={about} actions={actions}>
+      {resource.ListExtra && <resource.ListExtra />}
       <RecordList
         label={title}
         path={`/admin/${path}`}

@@ -1,7 +1,7 @@
 import { campaigns } from './campaigns.jsx';
 import { partners } from './partners.js';
 import { products } from './products.jsx';
-import { units } from './units.js';
+import { units } from './units.jsx';
 import { voucherTypes } from './voucher-types.js';
 
 /**

@@ -6,7 +6,8 @@ import { lockSignedIn } from './sign-in.js';
 export async function chooseHomeUnit(club, member, unitId) {
   const unit = await getUnit(club, unitId);
   if (!unit) throw notFound(NO_SUCH_UNIT);
-  if (!unit.active) throw conflict('unit_closed', `${unit.name} has closed. Choose another unit.`);
+  if (!unit.active)
+    throw conflict('unit_closed', `${unit.displayName} has closed. Choose another unit.`);
   return club.db.write(async (tx) => {
     await lockSignedIn(tx, member);
     return updateMember(tx, member.id, { homeUnitId: unit.id });

@@ -4,7 +4,7 @@ const watchesOf = (connection, memberId) =>
     .innerJoin('products', 'products.id', 'stockWatches.productId')
     .innerJoin('units', 'units.id', 'stockWatches.unitId')
     .where('memberId', '=', memberId)
-    .select(['units.name as unitName', 'stockWatches.createdAt', 'notifiedAt'])
+    .select(['units.displayName as unitName', 'stockWatches.createdAt', 'notifiedAt'])
     .orderBy('stockWatches.createdAt')
     .orderBy('products.number');
 

@@ -4,7 +4,7 @@ import { gzip } from 'node:zlib';
 import { cachedByRevision } from '#platform/database/revision-cache';
 import { toPage } from '#platform/http/paging';
 import { recordMatcher, toSearchText } from '#platform/record-search';
-import { presentUnit, presentUnitToAdmin } from './present.js';
+import { presentUnit, presentUnitToAdmin, warningsAbout } from './present.js';
 import { listUnits } from './repository.js';
 import { UNITS_REVISION } from './save-units.js';
 
@@ -30,14 +30,16 @@ export const getUnitDirectory = cachedByRevision(UNITS_REVISION, async (club) =>
 const getSearchEntries = cachedByRevision(UNITS_REVISION, async (club) =>
   (await listAlphabetically(club)).map((unit) => ({
     unit,
-    text: toSearchText(unit.name, unit.address, unit.city, unit.code),
+    text: toSearchText(unit.name, unit.address, unit.city, unit.postcode, unit.code),
+    flagged: warningsAbout(unit).length > 0,
   })),
 );
 
-export async function searchUnits(club, { limit, cursor, ...filter }) {
+export async function searchUnits(club, { limit, cursor, flagged, ...filter }) {
   const matches = recordMatcher(filter);
   const found = (await getSearchEntries(club))
     .filter(({ unit, text }) => matches(unit, text))
+    .filter((entry) => flagged === undefined || entry.flagged === flagged)
     .map(({ unit }) => unit)
     .filter((unit) => !cursor || alphabetically(unit, cursor) > 0);
   return toPage(

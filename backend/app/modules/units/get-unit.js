@@ -1,7 +1,7 @@
 import { cachedByRevision } from '#platform/database/revision-cache';
 import { notFound } from '#platform/errors';
 import { presentUnit, presentUnitToAdmin } from './present.js';
-import { findUnit } from './repository.js';
+import { findMostVisitedUnit, findUnit } from './repository.js';
 import { UNITS_REVISION } from './save-units.js';
 
 export const NO_SUCH_UNIT = 'There is no such unit.';
@@ -16,6 +16,10 @@ export async function requireUnit(connection, id) {
 
 export const getUnitForAdmin = async ({ db, settings }, id) =>
   presentUnitToAdmin(await requireUnit(db.read, id), settings);
+
+export const getMostVisitedUnit = async ({ db }, memberId) => ({
+  unitId: (await findMostVisitedUnit(db.read, memberId))?.id ?? null,
+});
 
 export const getUnit = cachedByRevision(UNITS_REVISION, async (club, id) => {
   const unit = await findUnit(club.db.read, id);

@@ -1,15 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { createLineWarning } from '#platform/imports/line-warning';
+import { doubtfulHours } from '#shared/hours/span-checks';
 import { listUnits } from './repository.js';
 import { changeUnits, saveUnits } from './save-units.js';
 import { applyRow, toRow, UNIT_COLUMNS } from './unit-rows.js';
-import { HALF_A_POSITION, isClosing, missingCoordinate } from './unit-rules.js';
+import { isClosing, positionProblem } from './unit-rules.js';
 
 const unitsByCode = async (connection) =>
   new Map((await listUnits(connection)).map((unit) => [unit.code, unit]));
-
-/** `9:00-5:30` runs overnight, though whoever typed it most likely meant 17:30. */
-const looksTwelveHour = ({ open, close }) => open < '12:00' && close >= '03:00' && close < open;
 
 function warnAbout(changes, what) {
   const warning = createLineWarning(what);
@@ -46,8 +44,8 @@ function summarise(rows, changes) {
         'the unit closes, and vouchers tied to it are refunded.',
       ),
       ...warnAbout(
-        changes.filter(({ after }) => after.hours?.some(looksTwelveHour)),
-        'a span opens in the morning and closes the next morning. For half past five in the afternoon, write 17:30.',
+        changes.filter(({ after }) => doubtfulHours(after).length > 0),
+        'the hours run through the night, as a 12-hour clock does when misread. For half past five in the afternoon, write 17:30.',
       ),
     ],
   };
@@ -67,8 +65,11 @@ export const createUnitsImporter = (onClose) => ({
       add(rows) {
         const problems = [];
         for (const row of rows) {
-          const column = missingCoordinate(applyRow(row.values, known.get(row.values.code)));
-          if (column) problems.push({ line: row.line, column, message: HALF_A_POSITION });
+          const { lat, lng, code } = row.values;
+          const placed = lat !== undefined || lng !== undefined;
+          const problem = placed && positionProblem(applyRow(row.values, known.get(code)));
+          if (problem)
+            problems.push({ line: row.line, column: problem.field, message: problem.message });
           else staged.push(row);
         }
         return problems;

@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { runImport } from '#platform/imports/run-import';
+import { openingState } from '#shared/hours/opening-state';
 import { describeOnEachDatabase } from '#testing/each-database';
 import { runCommand } from '#testing/processes';
 import { unitsImporter } from '#workflows/close-unit';
@@ -53,20 +54,50 @@ describeOnEachDatabase('importing units', (club) => {
     expect(await unitCoded(unit.code)).toEqual({
       ...unit,
       name: 'New name',
+      displayName: 'New name',
       phone: '',
       hours: unit.hours.slice(1),
     });
     expect(await importLines(...lines)).toMatchObject({ added: 0, changed: 0, unchanged: 1 });
   });
 
-  test('refuses half a position, and warns of hours that look like a 12-hour clock', async () => {
-    const report = await importLines(
-      `${BASIC},lat,lng,monday`,
-      'H1,A,1 Way,Leeds,53.8,,',
-      'H2,B,2 Way,Leeds,,,9:00-5:30',
+  test('reads postcodes, services, a shared PM, and 23:59 as midnight', async () => {
+    await importLines(
+      `${BASIC},postcode,services,monday,tuesday`,
+      'PM1,A,1 Way,Leeds,LS1 4AP,"Parking | Flu jabs, Parking","9:00 AM – 1:00 PM, 2:00 – 6:00 PM",',
+      'MID1,B,2 Way,Leeds,,,00:00-23:59,00:00-23:59',
     );
-    expect(report.problems).toMatchObject([{ line: 2, column: 'lng' }]);
-    expect(report.warnings).toEqual([expect.stringMatching(/^Line 3: .*17:30/)]);
+    expect(await unitCoded('PM1')).toMatchObject({
+      postcode: 'LS1 4AP',
+      services: ['Parking', 'Flu jabs'],
+      hours: [
+        { day: 1, open: '09:00', close: '13:00' },
+        { day: 1, open: '14:00', close: '18:00' },
+      ],
+    });
+    const lateOnMonday = Date.parse('2027-01-04T23:30:00Z');
+    expect(openingState(await unitCoded('MID1'), lateOnMonday).label).toBe('Open 24 hours');
+  });
+
+  test.each([
+    ['53.8,,', 'lng', 'both'],
+    ['0,0,', 'lat', '0,0'],
+    ['-2.39,53.57,', 'lat', 'open sea. Are lat and lng swapped?'],
+    ['-87.63,41.88,', 'lat', 'Antarctica'],
+    [
+      ',,"9:00-1:00, 2:00-6:00"',
+      'monday',
+      '"09:00–13:00, 14:00–18:00" or "09:00–01:00, 02:00–06:00"',
+    ],
+    [',,"09:00-14:00,13:00-18:00"', 'monday', 'overlap'],
+  ])('%s makes a bad row', async (cells, column, cause) => {
+    const { problems } = await importLines(`${BASIC},lat,lng,monday`, `BAD,A,1 Way,Leeds,${cells}`);
+    expect(problems).toMatchObject([{ line: 2, column, message: expect.stringContaining(cause) }]);
+  });
+
+  test('warns of a day shift that is written as running overnight', async () => {
+    const { warnings } = await importLines(`${BASIC},monday`, 'H2,B,2 Way,Leeds,09:00-05:30');
+    expect(warnings).toEqual([expect.stringMatching(/^Line 2: .*17:30/)]);
   });
 
   test.each([

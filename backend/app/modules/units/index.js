@@ -35,6 +35,10 @@ export {
   unitRoutes,
 } from './routes.js';
 export {
+  /** The event that follows any change to units. */
+  UNITS_CHANGED,
+} from './save-units.js';
+export {
   /** The response schema of a unit in the back-office. */
   adminUnitResponse,
   /** The request schema of an edit to a unit. */

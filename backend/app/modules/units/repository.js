@@ -1,3 +1,4 @@
+import { updateRows } from '#platform/database/many-rows';
 import { statement } from '#platform/database/statement';
 
 const ROWS_PER_INSERT = 500;
@@ -7,6 +8,7 @@ const fromRow = (row) =>
     ...row,
     hours: JSON.parse(row.hours),
     specialHours: JSON.parse(row.specialHours),
+    services: JSON.parse(row.services),
     active: Boolean(row.active),
   };
 
@@ -14,6 +16,7 @@ const toRow = (unit) => ({
   ...unit,
   hours: unit.hours && JSON.stringify(unit.hours),
   specialHours: JSON.stringify(unit.specialHours),
+  services: JSON.stringify(unit.services),
   active: Number(unit.active),
 });
 
@@ -31,6 +34,26 @@ export const findUnitByCode = async (connection, code) =>
 /** Every unit, closed ones too. */
 export const listUnits = async (connection) =>
   (await connection.selectFrom('units').selectAll().execute()).map(fromRow);
+
+export const listNamesAndAddresses = (connection) =>
+  connection.selectFrom('units').select(['id', 'name', 'displayName', 'address', 'city']).execute();
+
+export const updateDisplayNames = updateRows('units', ['displayName']);
+
+/** The open unit with most of a member's purchases. Of equals, the one with the latest. */
+export const findMostVisitedUnit = (connection, memberId) =>
+  connection
+    .selectFrom('purchases')
+    .innerJoin('units', 'units.id', 'purchases.unitId')
+    .select('units.id')
+    .where('purchases.memberId', '=', memberId)
+    .where('purchases.voidedAt', 'is', null)
+    .where('units.active', '=', 1)
+    .groupBy('units.id')
+    .orderBy((eb) => eb.fn.countAll(), 'desc')
+    .orderBy((eb) => eb.fn.max('purchases.soldAt'), 'desc')
+    .limit(1)
+    .executeTakeFirst();
 
 /** Inserts whole units, or replaces those whose id is known. */
 export async function upsertUnits(tx, units) {

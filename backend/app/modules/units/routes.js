@@ -5,9 +5,15 @@ import { idParams, pageResponse } from '#platform/http/paging';
 import { noContent } from '#platform/http/responses';
 import { createUnit } from './create-unit.js';
 import { getUnitDirectory, searchUnits } from './directory.js';
-import { getUnitForAdmin } from './get-unit.js';
+import { getMostVisitedUnit, getUnitForAdmin } from './get-unit.js';
 import { presentUnitToAdmin } from './present.js';
-import { adminUnitResponse, newUnit, unitResponse, unitSearch } from './schemas.js';
+import {
+  adminUnitResponse,
+  mostVisitedResponse,
+  newUnit,
+  unitResponse,
+  unitSearch,
+} from './schemas.js';
 
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/;
 
@@ -29,10 +35,19 @@ export function unitRoutes(api, club) {
   );
 
   api.get(
+    '/me/most-visited-unit',
+    forMember({
+      summary: 'The open unit where the member has bought most often',
+      response: { 200: mostVisitedResponse },
+    }),
+    ({ member }) => getMostVisitedUnit(club, member.id),
+  );
+
+  api.get(
     '/admin/units',
     forAdmin({
       roles: ['owner', 'marketing', 'helpdesk'],
-      summary: 'Search the units, closed ones too, by name, address, city or code',
+      summary: 'Search the units, closed ones too, by name, address, city, postcode or code',
       querystring: unitSearch,
       response: { 200: pageResponse(adminUnitResponse) },
     }),

@@ -78,6 +78,9 @@ describeOnEachDatabase('units', (club) => {
     [{ name: ' ' }, 'name'],
     [{ lat: 91 }, 'lat'],
     [{ lng: null }, 'lng'],
+    [{ lat: 0, lng: 0 }, 'lat'],
+    [{ services: ['Parking, free'] }, 'services.0'],
+    [{ hours: Array(2).fill({ day: 1, open: '09:00', close: '17:00' }) }, 'hours'],
     [{ timeZone: 'BST' }, 'timeZone'],
     [{ timeZone: 'Europe/Atlantis' }, 'timeZone'],
     [{ hours: [{ day: 7, open: '09:00', close: '17:00' }] }, 'hours.0.day'],
@@ -89,6 +92,55 @@ describeOnEachDatabase('units', (club) => {
     const { status, body } = await change(await club.addUnit(), fields);
     expect(status).toBe(400);
     expect(Object.keys(body.error.fields)).toContain(field);
+  });
+
+  test('a name gains its street while it is shared, wherever the member reads it', async () => {
+    const first = await club.addUnit({ name: 'Asda', address: '5 Moss Bank Way' });
+    const member = await club.addMember({ unit: first });
+    await (await club.addTill(first)).sell(member, '10.00');
+    const namesRead = async () => [
+      (await member.get('/me')).homeUnit.displayName,
+      (await member.get('/me/purchases')).items[0].unitName,
+    ];
+    const second = await club.addUnit({ name: 'Asda', address: '1 Mill Lane' });
+    expect(second).toMatchObject({ name: 'Asda', displayName: 'Asda, Mill Lane' });
+    expect(await namesRead()).toEqual(Array(2).fill('Asda, Moss Bank Way'));
+    await change(second, { name: 'Mill' });
+    expect(await namesRead()).toEqual(['Asda', 'Asda']);
+  });
+
+  test('the most visited unit is the open one with most purchases', async () => {
+    const [usual, other] = [await club.addUnit(), await club.addUnit()];
+    const member = await club.addMember();
+    const mostVisited = async () => (await member.get('/me/most-visited-unit')).unitId;
+    expect(await mostVisited()).toBeNull();
+    for (const unit of [usual, usual, other]) await (await club.addTill(unit)).sell(member, '5.00');
+    expect(await mostVisited()).toBe(usual.id);
+    await change(usual, { active: false });
+    expect(await mostVisited()).toBe(other.id);
+  });
+
+  test('what was stored before the checks stays, and is flagged until it is mended', async () => {
+    const unit = await club.addUnit({ city: 'Flagton' });
+    await club.addUnit({ city: 'Flagton', hours: [{ day: 5, open: '19:00', close: '02:00' }] });
+    const hours = [
+      { day: 1, open: '09:00', close: '05:30' },
+      { day: 2, open: '02:00', close: '18:00' },
+      { day: 3, open: '00:00', close: '23:59' },
+    ];
+    const stored = { hours: JSON.stringify(hours), lat: 0, lng: 0 };
+    await club.club.db.write((tx) =>
+      tx.updateTable('units').set(stored).where('id', '=', unit.id).execute(),
+    );
+    const flagged = async () => (await club.admin.get('/admin/units?q=flagton&flagged=true')).items;
+
+    await change(unit, { phone: '123' });
+    const warnings = [/^Monday/, /^Tuesday/, /^Wednesday/, /^0,0/].map((each) =>
+      expect.stringMatching(each),
+    );
+    expect(await flagged()).toMatchObject([{ id: unit.id, hours, warnings }]);
+    await change(unit, { hours: unit.hours, lat: null, lng: null });
+    expect(await flagged()).toEqual([]);
   });
 
   test('a code belongs to one unit, even when two ask for it together', async () => {

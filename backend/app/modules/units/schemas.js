@@ -9,7 +9,7 @@ export const newUnit = unitChanges.required({ name: true, address: true, city: t
 
 export const unitSearch = pageQuery(
   z.object({ name: z.string(), city: z.string(), id: z.string() }),
-).extend(recordFilter);
+).extend({ ...recordFilter, flagged: z.stringbool('Give true or false.').optional() });
 
 const span = z.object({ open: z.string(), close: z.string() });
 
@@ -17,11 +17,14 @@ export const unitResponse = z.object({
   id: z.string(),
   code: z.string(),
   name: z.string(),
+  displayName: z.string().describe('The name, with its street or town if other units share it.'),
   address: z.string(),
   city: z.string(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   phone: z.string(),
+  postcode: z.string(),
+  services: z.array(z.string()),
   timeZone: z.string(),
   hours: z
     .array(span.extend({ day: z.int() }))
@@ -35,4 +38,7 @@ export const unitResponse = z.object({
 
 export const adminUnitResponse = unitResponse.extend({
   statedTimeZone: z.string().nullable().describe('Null while `timeZone` is the default.'),
+  warnings: z.array(z.string()).describe('Hours that look misread, or an impossible position.'),
 });
+
+export const mostVisitedResponse = z.object({ unitId: z.string().nullable() });

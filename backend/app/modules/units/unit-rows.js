@@ -1,13 +1,20 @@
+import { z } from 'zod';
 import * as cells from '#platform/imports/cells';
 import { DAY_NAMES } from '#shared/hours/calendar';
-import { DAY_TEXT_HINT, describeSpans, parseDayText } from '#shared/hours/day-text';
-import { daySpans, unitFields } from '#shared/schemas/unit';
+import { parseDayText, toDayText } from '#shared/hours/day-text';
+import { daySpans, splitServices, unitFields } from '#shared/schemas/unit';
 import { blankUnit } from './unit-rules.js';
 
 /** Indexed by a span's `day`. */
 const DAY_COLUMNS = DAY_NAMES.map((name) => name.toLowerCase());
 
-const dayCell = cells.readBy(parseDayText, DAY_TEXT_HINT).pipe(daySpans);
+const dayCell = z
+  .transform((cell, { issues }) => {
+    const { spans, problem } = parseDayText(cell);
+    if (problem) issues.push({ code: 'custom', message: problem, input: cell });
+    return spans;
+  })
+  .pipe(daySpans);
 
 /** A cell that was typed over several lines, as addresses often are, becomes one line. */
 const oneLine = (schema, joiner = ' ') =>
@@ -23,6 +30,8 @@ export const UNIT_COLUMNS = {
   lat: cells.decimal.pipe(unitFields.lat),
   lng: cells.decimal.pipe(unitFields.lng),
   phone: unitFields.phone,
+  postcode: unitFields.postcode,
+  services: z.transform(splitServices).pipe(unitFields.services),
   timeZone: unitFields.timeZone,
   active: cells.yesNo,
   ...Object.fromEntries(DAY_COLUMNS.map((column) => [column, dayCell])),
@@ -43,7 +52,10 @@ function hoursFrom(values, current) {
 
 /** The unit as a row leaves it. An absent column changes nothing, and an empty cell clears its field. */
 export function applyRow(values, unit = blankUnit()) {
-  const { code, name, address, city, lat, lng, phone, timeZone, active } = { ...unit, ...values };
+  const { code, name, address, city, lat, lng, phone, postcode, services, timeZone, active } = {
+    ...unit,
+    ...values,
+  };
   return {
     ...unit,
     code,
@@ -54,6 +66,8 @@ export function applyRow(values, unit = blankUnit()) {
     lng,
     timeZone,
     phone: phone ?? '',
+    postcode: postcode ?? '',
+    services: services ?? [],
     active: active ?? unit.active,
     hours: hoursFrom(values, unit.hours),
   };
@@ -64,7 +78,7 @@ export function toRow(unit) {
   const valueOf = (column) => {
     const day = DAY_COLUMNS.indexOf(column);
     if (day < 0) return unit[column];
-    return unit.hours && describeSpans(unit.hours.filter((span) => span.day === day)).join(', ');
+    return unit.hours && toDayText(unit.hours.filter((span) => span.day === day));
   };
   return Object.fromEntries(Object.keys(UNIT_COLUMNS).map((column) => [column, valueOf(column)]));
 }

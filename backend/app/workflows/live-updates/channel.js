@@ -1,6 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import { applyDueExpiry, WALLETS_CHANGED } from '#modules/loyalty';
 import { findMemberByToken, SIGN_INS_ENDED } from '#modules/members';
+import { getUnit, UNITS_CHANGED } from '#modules/units';
 import { EVENTS_MISSED } from '#platform/database/events';
 import { perClub } from '#platform/per-club';
 
@@ -8,8 +10,9 @@ export const CLOSE = { signedOut: 4401, silent: 4408, tooMany: 4429, tryAgain: 1
 
 const MAX_APPS_PER_MEMBER = 10;
 const HEARTBEAT = JSON.stringify({ type: 'heartbeat' });
+const HOME_UNIT_CHANGED = JSON.stringify({ type: 'home_unit_changed' });
 
-/** The apps connected to this server. It tells each the newest revision of its member, no more. */
+/** The apps connected to this server. Each hears when its member or home unit changes, no more. */
 export class LiveChannel {
   #club;
   #appsByMember = new Map();
@@ -22,7 +25,9 @@ export class LiveChannel {
     club.events.on(SIGN_INS_ENDED, ({ memberId }) => {
       for (const app of this.#appsOf(memberId)) this.#recheck(app);
     });
-    club.events.on(EVENTS_MISSED, () => this.#forEachApp((app) => this.#recheck(app)));
+    for (const topic of [UNITS_CHANGED, EVENTS_MISSED]) {
+      club.events.on(topic, () => this.#forEachApp((app) => this.#recheck(app)));
+    }
   }
 
   async join(socket, token) {
@@ -82,13 +87,23 @@ export class LiveChannel {
     if (app.ready) app.socket.send(JSON.stringify({ type: 'changed', revision }));
   }
 
+  async #checkHomeUnit(app, { homeUnitId }) {
+    const unit = homeUnitId && (await getUnit(this.#club, homeUnitId));
+    if (app.ready && !isDeepStrictEqual(unit, app.homeUnit)) app.socket.send(HOME_UNIT_CHANGED);
+    app.homeUnit = unit;
+  }
+
   /** Reads the member afresh. Returns whether the sign-in still stands. */
   async #recheck(app) {
     try {
       const member = await findMemberByToken(this.#club, app.token);
-      if (member) this.#notify(app, (await applyDueExpiry(this.#club, member)).revision);
-      else app.socket.close(CLOSE.signedOut);
-      return Boolean(member);
+      if (!member) {
+        app.socket.close(CLOSE.signedOut);
+        return false;
+      }
+      this.#notify(app, (await applyDueExpiry(this.#club, member)).revision);
+      await this.#checkHomeUnit(app, member);
+      return true;
     } catch (err) {
       this.#club.log.warn({ err }, 'Could not check a live connection');
       app.socket.close(CLOSE.tryAgain);

@@ -37,6 +37,16 @@ describeOnEachDatabase('the live channel', (standIn) => {
     await expectNews(theirs, other);
   });
 
+  it('tells of a change to the home unit, and only those whose home it is', async () => {
+    const unit = await standIn.addUnit();
+    const local = await standIn.addMember({ unit });
+    const [theirs, elsewhere] = [await openApp(local), await openApp()];
+    await standIn.admin.patch(`/admin/units/${unit.id}`, { active: false });
+    expect(await theirs.next()).toEqual({ type: 'home_unit_changed' });
+    await shop.sell([item('1.00')]);
+    await expectNews(elsewhere);
+  });
+
   it('says nothing of a sale that was refused', async () => {
     const app = await openApp();
     await shop.trySale([item('1.00')], [{ code: 'NOSUCHCODE' }]);

@@ -14,6 +14,7 @@ import { zoneClock } from './zone-clock.js';
 const CLOSING_SOON_MINUTES = 60;
 /** Until then, "Open until 02:00" is understood as tonight. */
 const END_OF_NIGHT = minutesOf('06:00');
+const LONGEST_BREAK_MINUTES = 4 * 60;
 const UNKNOWN = { status: 'unknown', label: 'Hours not listed' };
 
 /** A day's spans as `{start, end}` on the zone's wall clock. */
@@ -54,22 +55,29 @@ function nextOpening(unit, clock) {
   return null;
 }
 
-function whileOpen(unit, clock) {
+/** When the doors open again, if `closing` only starts a break in today's hours. */
+function endOfBreak(unit, clock, closing) {
+  const starts = periodsOn(unit, clock.today).map(({ start }) => start);
+  return starts.find((start) => start > closing && start - closing <= LONGEST_BREAK_MINUTES);
+}
+
+function whileOpen(unit, clock, shown) {
   const closing = nextClosing(unit, clock);
   if (closing === null) return { status: 'open', label: 'Open 24 hours' };
   const minutesLeft = clock.minutesUntil(closing);
-  if (minutesLeft < CLOSING_SOON_MINUTES) {
-    return { status: 'closing', label: `Closes in ${minutesLeft} min` };
-  }
+  const status = minutesLeft < CLOSING_SOON_MINUTES ? 'closing' : 'open';
+  const reopening = endOfBreak(unit, clock, closing);
+  if (reopening) return { status, label: `Closes ${shown(closing)}, reopens ${shown(reopening)}` };
+  if (status === 'closing') return { status, label: `Closes in ${minutesLeft} min` };
   const pastMidnight = closing - (clock.today + 1) * MINUTES_PER_DAY;
-  const time = pastMidnight === 0 ? 'midnight' : timeOf(closing);
+  const time = pastMidnight === 0 ? 'midnight' : shown(closing);
   return {
     status: 'open',
     label: `Open until ${time}${pastMidnight > END_OF_NIGHT ? ' tomorrow' : ''}`,
   };
 }
 
-function whileClosed(unit, clock) {
+function whileClosed(unit, clock, shown) {
   const opening = nextOpening(unit, clock);
   if (opening === null) return { status: 'closed', label: 'Closed' };
   const dayNumber = Math.floor(opening / MINUTES_PER_DAY);
@@ -77,7 +85,7 @@ function whileClosed(unit, clock) {
   let day = shortDate(dateOf(dayNumber));
   if (daysAhead === 0) day = 'today';
   else if (daysAhead < 7) day = DAY_NAMES[weekdayOf(dayNumber)];
-  return { status: 'closed', label: `Opens ${day} ${timeOf(opening)}` };
+  return { status: 'closed', label: `Opens ${day} ${shown(opening)}` };
 }
 
 /** Whether a unit is known to be open at the instant `now`. Quick enough to filter a whole chain. */
@@ -89,10 +97,19 @@ export function isOpen(unit, now) {
 /**
  * What to tell a member at the instant `now`, by the unit's own clock.
  * `status` is `open`, `closing` (open, for less than an hour), `closed` or `unknown`.
+ * `formatTime` writes a time such as "13:00" in the reader's way.
  */
-export function openingState(unit, now) {
+export function openingState(unit, now, formatTime = String) {
   const clock = zoneClock(unit.timeZone, now);
   if (!clock) return UNKNOWN;
-  if (periodAround(unit, clock.wall)) return whileOpen(unit, clock);
-  return spansOn(unit, clock.today) ? whileClosed(unit, clock) : UNKNOWN;
+  const shown = (wall) => formatTime(timeOf(wall));
+  if (periodAround(unit, clock.wall)) return whileOpen(unit, clock, shown);
+  return spansOn(unit, clock.today) ? whileClosed(unit, clock, shown) : UNKNOWN;
+}
+
+/** While a span that began yesterday is still running, the time at which it ends. */
+export function lastNightsClosing(unit, now) {
+  const clock = zoneClock(unit.timeZone, now);
+  const period = clock && periodsOn(unit, clock.today - 1).find(({ end }) => end > clock.wall);
+  return period ? timeOf(period.end) : null;
 }

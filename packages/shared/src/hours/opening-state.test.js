@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { describe, expect, test } from 'vitest';
 import { timeOf } from './calendar.js';
-import { isOpen, openingState } from './opening-state.js';
+import { isOpen, lastNightsClosing, openingState } from './opening-state.js';
 import { comingDays } from './schedule.js';
 
 const MINUTE = 60_000;
@@ -20,9 +20,10 @@ describe('what a member is told', () => {
 
   test.each([
     [lunchBreak, '2027-01-04T08:29:59Z', 'Opens today 08:30'],
-    [lunchBreak, '2027-01-04T08:30:00Z', 'Open until 13:00'],
-    [lunchBreak, '2027-01-04T12:40:00Z', 'Closes in 20 min'],
-    [lunchBreak, '2027-01-04T12:59:59Z', 'Closes in 1 min'],
+    [lunchBreak, '2027-01-04T08:30:00Z', 'Closes 13:00, reopens 14:00'],
+    [lunchBreak, '2027-01-04T12:40:00Z', 'Closes 13:00, reopens 14:00'],
+    [lunchBreak, '2027-01-04T20:40:00Z', 'Closes in 20 min'],
+    [lunchBreak, '2027-01-04T20:59:59Z', 'Closes in 1 min'],
     [lunchBreak, '2027-01-04T13:00:00Z', 'Opens today 14:00'],
     [lunchBreak, '2027-01-04T15:00:00Z', 'Open until 21:00'],
     [lunchBreak, '2027-01-08T21:00:00Z', 'Opens Monday 08:30'],
@@ -44,6 +45,12 @@ describe('what a member is told', () => {
     [null, '2027-01-04T12:00:00Z', 'Hours not listed'],
   ])('case %#', (hours, instant, label) => {
     expect(labelAt(unitWith(hours), instant)).toBe(label);
+  });
+
+  test("last night's hours count for today only while they run", () => {
+    const closingAt = (instant) => lastNightsClosing(unitWith(mondayNight), Date.parse(instant));
+    const instants = ['2027-01-04T23:00:00Z', '2027-01-05T01:00:00Z', '2027-01-05T02:00:00Z'];
+    expect(instants.map(closingAt)).toEqual([null, '02:00', null]);
   });
 
   test("follows the unit's zone: Los Angeles is open at 17:24 in London in December", () => {
@@ -159,8 +166,8 @@ describe('for any week, zone and moment', () => {
   test('"Closes in N min" is open for N real minutes', () => {
     let seen = 0;
     const property = fc.property(anyCase, ({ unit, now }) => {
-      const { status, label } = openingState(unit, now);
-      if (status !== 'closing') return;
+      const { label } = openingState(unit, now);
+      if (!label.startsWith('Closes in')) return;
       seen += 1;
       const closing = now + Number(label.match(/\d+/)[0]) * MINUTE;
       expect(expectedOpen(unit, closing - MINUTE)).toBe(true);

@@ -1,5 +1,7 @@
-import { dateOf, dayNumberOf, weekdayOf } from './calendar.js';
+import { dateOf, dayNumberOf, minutesOf, spanMinutes, weekdayOf } from './calendar.js';
 import { zoneClock } from './zone-clock.js';
+
+const LATE = minutesOf('21:00');
 
 const specialOn = (unit, dayNumber) =>
   unit.specialHours?.find(({ date }) => dayNumberOf(date) === dayNumber);
@@ -11,6 +13,12 @@ export function spansOn(unit, dayNumber) {
     specialOn(unit, dayNumber)?.spans ?? unit.hours?.filter(({ day }) => day === weekday) ?? null
   );
 }
+
+export const opensOnSundays = ({ hours }) => Boolean(hours?.some(({ day }) => day === 0));
+
+/** Open until 21:00 or later, on at least one day of the usual week. */
+export const opensLate = ({ hours }) =>
+  Boolean(hours?.some((span) => minutesOf(span.open) + spanMinutes(span) >= LATE));
 
 /** Seven days from the unit's own today, and the special dates that come after them. */
 export function comingDays(unit, now) {

@@ -1,3 +1,4 @@
+import { displayNameOf } from '@features/units/unit-text';
 import { openUnitPage } from '@features/units/unit-links';
 import { Badge, Button, Row, RowGroup, Section } from '@shared/components';
 import { useMember } from '@shared/session/member';
@@ -29,7 +30,7 @@ export function ParticipatingUnits({ campaign: { unitIds, units } }) {
         {ordered.slice(0, shown).map((unit) => (
           <Row
             key={unit.id}
-            title={unit.name}
+            title={displayNameOf(unit)}
             subtitle={`${unit.address}, ${unit.city}`}
             right={isHome(unit) && <Badge label="Yours" tone="green" className="self-center" />}
             onPress={() => openUnitPage(unit)}

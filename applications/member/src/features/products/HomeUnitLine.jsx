@@ -1,3 +1,4 @@
+import { displayNameOf } from '@features/units/unit-text';
 import { Icon, Text } from '@shared/components';
 import { useMember } from '@shared/session/member';
 import { View } from 'react-native';
@@ -12,7 +13,7 @@ export function HomeUnitLine() {
       <Text variant="small" tone="muted" className="flex-1">
         Stock at{' '}
         <Text variant="small" weight="semibold" tone="ink">
-          {unit.name}
+          {displayNameOf(unit)}
         </Text>
       </Text>
     </View>

@@ -1,3 +1,4 @@
+import { displayNameOf } from '@features/units/unit-text';
 import { expiresSoon } from '@features/auth/session-expiry';
 import { Row, RowGroup, Screen, Section } from '@shared/components';
 import { useNow } from '@shared/hooks/useNow';
@@ -35,7 +36,7 @@ export function ProfileScreen() {
             to="/choose-unit"
             icon="storefront-outline"
             title="Home unit"
-            subtitle={member.homeUnit?.active ? member.homeUnit.name : 'Not chosen'}
+            subtitle={member.homeUnit?.active ? displayNameOf(member.homeUnit) : 'Not chosen'}
           />
           <LinkRow to="/profile/details" icon="account-edit-outline" title="Personal details" />
           <LinkRow to="/profile/password" icon="lock-outline" title="Change password" />

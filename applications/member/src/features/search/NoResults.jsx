@@ -4,7 +4,7 @@ import { useMember } from '@shared/session/member';
 import { describeNoResults } from './result-text';
 
 export function NoResults({ response, onClear }) {
-  const unitName = useMember()?.homeUnit?.name ?? 'your unit';
+  const unitName = useMember()?.homeUnit?.displayName ?? 'your unit';
   if (response.advice === 'doctor') {
     return (
       <EmptyState

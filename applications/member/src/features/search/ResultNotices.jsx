@@ -1,3 +1,4 @@
+import { displayNameOf } from '@features/units/unit-text';
 import { callUnit, phoneUrl } from '@features/units/unit-links';
 import { Notice } from '@shared/components';
 import { useMember } from '@shared/session/member';
@@ -8,7 +9,7 @@ import { describeRelated } from './result-text';
 /** A button's props, if the unit has a number. */
 const callPharmacist = (unit) =>
   unit && phoneUrl(unit)
-    ? { label: `Call ${unit.name}`, icon: 'phone-outline', onPress: () => callUnit(unit) }
+    ? { label: `Call ${displayNameOf(unit)}`, icon: 'phone-outline', onPress: () => callUnit(unit) }
     : undefined;
 
 /** Says plainly, above the results, in what way they are not what was typed. */

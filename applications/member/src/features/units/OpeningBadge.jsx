@@ -1,6 +1,7 @@
 import { openingState } from '@pharmacy-club/shared/hours/opening-state';
 import { Badge } from '@shared/components';
 import { useCurrentMinute } from '@shared/hooks/useNow';
+import { formatTimeOfDay } from '@shared/utils/format';
 
 const LOOKS = {
   open: { tone: 'green', icon: 'clock-outline' },
@@ -11,7 +12,7 @@ const LOOKS = {
 
 /** `{status, label, tone, icon}` for a unit, kept current. */
 export function useOpeningState(unit) {
-  const state = openingState(unit, useCurrentMinute());
+  const state = openingState(unit, useCurrentMinute(), formatTimeOfDay);
   return { ...state, ...LOOKS[state.status] };
 }
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Button } from '@shared/components';
 import { callUnit, openInMaps, phoneUrl } from './unit-links';
+import { displayNameOf } from './unit-text';
 
 /** Call, where the unit has a number, and open in the maps app. */
 export function UnitActions({ unit }) {
@@ -12,7 +13,7 @@ export function UnitActions({ unit }) {
           variant="outlined"
           icon="phone-outline"
           label="Call"
-          aria-label={`Call ${unit.name}`}
+          aria-label={`Call ${displayNameOf(unit)}`}
           onPress={() => callUnit(unit)}
         />
       )}
@@ -21,7 +22,7 @@ export function UnitActions({ unit }) {
         variant="outlined"
         icon="map-marker-outline"
         label="Open in maps"
-        aria-label={`Open in maps: ${unit.name}`}
+        aria-label={`Open in maps: ${displayNameOf(unit)}`}
         onPress={() => openInMaps(unit)}
       />
     </View>

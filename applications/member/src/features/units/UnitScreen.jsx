@@ -8,6 +8,7 @@ import {
   StaleDataNotice,
   QueryView,
   Screen,
+  Section,
   Text,
 } from '@shared/components';
 import { useMember } from '@shared/session/member';
@@ -35,6 +36,15 @@ function UnitDetails({ unit, isHome }) {
         {unit.phone !== '' && <Text selectable>{unit.phone}</Text>}
         <UnitActions unit={unit} />
       </Card>
+      {unit.services?.length > 0 && (
+        <Section title="Services">
+          <View className="flex-row flex-wrap gap-2">
+            {unit.services.map((service) => (
+              <Badge key={service} large icon="check" label={service} />
+            ))}
+          </View>
+        </Section>
+      )}
       <WeekHours unit={unit} />
     </>
   );

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { fullAddress } from '@pharmacy-club/shared/units/address';
 import { Icon, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
-import { fullAddress } from './unit-text';
 
 function UnitIcon({ isHome }) {
   if (useLargeText()) return null;

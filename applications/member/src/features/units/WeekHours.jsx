@@ -1,13 +1,21 @@
 import { View } from 'react-native';
 import { DAY_NAMES, MS_PER_MINUTE, shortDate } from '@pharmacy-club/shared/hours/calendar';
-import { describeSpans } from '@pharmacy-club/shared/hours/day-text';
+import { lastNightsClosing } from '@pharmacy-club/shared/hours/opening-state';
 import { comingDays } from '@pharmacy-club/shared/hours/schedule';
 import { zoneClock } from '@pharmacy-club/shared/hours/zone-clock';
 import { Card, Section, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { useCurrentMinute } from '@shared/hooks/useNow';
+import { formatTimeOfDay } from '@shared/utils/format';
+import { formatSpans } from './unit-text';
 
-function Day({ title, day: { spans, special }, isToday }) {
+/** After midnight, today's hours begin with what is left of last night's. */
+function linesOf(spans, openUntil) {
+  if (!openUntil) return spans ? formatSpans(spans) : ['Not listed'];
+  return [`Until ${formatTimeOfDay(openUntil)}`, ...(spans?.length ? formatSpans(spans) : [])];
+}
+
+function Day({ title, day: { spans, special }, isToday, openUntil }) {
   const stacked = useLargeText();
   const weight = isToday ? 'semibold' : 'regular';
   const tone = isToday ? 'ink' : 'text';
@@ -19,10 +27,10 @@ function Day({ title, day: { spans, special }, isToday }) {
         </Text>
         <Text
           weight={weight}
-          tone={spans?.length ? tone : 'muted'}
+          tone={spans?.length || openUntil ? tone : 'muted'}
           className={stacked ? '' : 'text-right'}
         >
-          {spans ? describeSpans(spans).join('\n') : 'Not listed'}
+          {linesOf(spans, openUntil).join('\n')}
         </Text>
       </View>
       {special && (
@@ -61,6 +69,7 @@ export function WeekHours({ unit }) {
                   key={day.date}
                   day={day}
                   isToday={ahead === 0}
+                  openUntil={ahead === 0 && lastNightsClosing(unit, now)}
                   title={ahead === 0 ? 'Today' : DAY_NAMES[day.day]}
                 />
               ))}

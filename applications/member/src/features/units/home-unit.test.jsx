@@ -1,14 +1,4 @@
-import {
-  arriveAt,
-  club,
-  currentPath,
-  fillIn,
-  goOffline,
-  leaveApp,
-  openApp,
-  returnToApp,
-  tap,
-} from '@testing/app';
+import { arriveAt, club, currentPath, fillIn, goOffline, openApp, tap } from '@testing/app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -42,7 +32,8 @@ test('someone who quit before choosing comes back to it, and one tap leads to Ho
   await arriveAt('/choose-unit');
   await openApp('/');
   await fillIn('Search units', 'BRÍSTOL');
-  await expectListed(['Wharf']);
+  await expectListed(['Wharf', 'Abbey', 'Barrow']);
+  expect(screen.getByRole('heading', { name: /^Other units/ })).toBeOnTheScreen();
   await tap('Wharf');
   await arriveAt('/');
   expect((await member.get('/me')).homeUnitId).toBe(units.wharf.id);
@@ -82,20 +73,23 @@ test('a failure puts the old unit back and says so', async () => {
   await expectOnHome('Abbey');
 });
 
-test('a dropped reply is not taken for a failure', async () => {
-  await openChooserFromHome();
+test('a dropped reply is not taken for a failure, and the toast undoes the change', async () => {
+  const member = await openChooserFromHome();
   await club.setFaults({ method: 'PUT', dropReply: true, times: 1 });
   await tap('Wharf');
   await screen.findByText('Wharf is now your home unit.');
   await expectOnHome('Wharf');
+  await tap('Undo');
+  await screen.findByText('Abbey is your home unit again.');
+  await expectOnHome('Abbey');
+  expect((await member.get('/me')).homeUnitId).toBe(units.abbey.id);
 });
 
-test('a home unit that closes prompts a new choice', async () => {
+test('an open Home learns that its unit has closed, and prompts a new choice', async () => {
   await openApp('/', { member: await club.addMember({ unit: units.abbey }) });
   await expectOnHome('Abbey');
-  await leaveApp();
+  await screen.findByText('Up to date');
   await club.admin.patch(`/admin/units/${units.abbey.id}`, { active: false });
-  await returnToApp();
   await arriveAt('/choose-unit');
   await screen.findByText('Abbey has closed');
   await expectListed(['Barrow', 'Wharf']);
@@ -171,7 +165,7 @@ test("a unit's page has the week, a call, the maps app, and sets it as home", as
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   const member = await club.addMember({ unit: units.abbey });
   await openApp(`/units/${units.wharf.id}`, { member });
-  expect(await screen.findAllByText('08:00–21:00')).toHaveLength(7);
+  expect(await screen.findAllByText(/^8:00\sAM–9:00\sPM$/)).toHaveLength(7);
 
   await tap('Call Wharf');
   expect(openURL).toHaveBeenLastCalledWith('tel:01174960000');

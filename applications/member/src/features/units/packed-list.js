@@ -1,6 +1,7 @@
 // A chain's list as plain JSON passes what Android's AsyncStorage takes: about 2 MB a value, and
 // 6 MB in all. So it is cut into parts, field names are left out, and a repeated week is kept once.
-const PLAIN_FIELDS = ['id', 'code', 'name', 'address', 'city', 'lat', 'lng', 'phone'];
+// Fields are only ever added at the end, so that an earlier version's list still opens.
+const PLAIN_FIELDS = ['id', 'code', 'name', 'address', 'city', 'lat', 'lng', 'phone', 'postcode'];
 const UNITS_PER_PART = 1000;
 
 const packHours = (hours) => hours?.map(({ day, open, close }) => `${day}${open}${close}`) ?? null;
@@ -12,9 +13,15 @@ const unpackHours = (spans) =>
 function packPart(units, etag) {
   const schedules = new Map();
   const rows = units.map((unit) => {
-    const schedule = JSON.stringify([unit.timeZone, packHours(unit.hours), unit.specialHours]);
+    const schedule = JSON.stringify([
+      unit.timeZone,
+      packHours(unit.hours),
+      unit.specialHours,
+      unit.services,
+    ]);
     if (!schedules.has(schedule)) schedules.set(schedule, schedules.size);
-    return [schedules.get(schedule), ...PLAIN_FIELDS.map((field) => unit[field])];
+    const afterName = unit.displayName.slice(unit.name.length);
+    return [schedules.get(schedule), ...PLAIN_FIELDS.map((field) => unit[field]), afterName];
   });
   return JSON.stringify({
     etag,
@@ -26,14 +33,17 @@ function packPart(units, etag) {
 function unpackPart(text, etag) {
   const part = JSON.parse(text);
   if (part.etag !== etag) throw new Error('The part belongs to another version of the list.');
-  const schedules = part.schedules.map(([timeZone, hours, specialHours]) => ({
+  const schedules = part.schedules.map(([timeZone, hours, specialHours, services = []]) => ({
     timeZone,
     hours: unpackHours(hours),
     specialHours,
+    services,
   }));
   return part.rows.map((row) => {
     const unit = { ...schedules[row[0]], active: true };
     PLAIN_FIELDS.forEach((field, index) => (unit[field] = row[index + 1]));
+    unit.postcode ??= '';
+    unit.displayName = unit.name + (row[PLAIN_FIELDS.length + 1] ?? '');
     return unit;
   });
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import released from '@shared/storage/testing/saved-by-1.0.0.json';
 import { loadList, saveCheckedAt, saveList } from './saved-list';
 
 const MEGABYTE = 1024 * 1024;
@@ -7,6 +8,9 @@ const unitNumbered = (number) => ({
   id: `0198c5f2-7a10-7000-8000-${String(number).padStart(12, '0')}`,
   code: `F${number}`,
   name: `Farmácia São João ${number}`,
+  displayName: `Farmácia São João ${number}${number % 3 ? '' : ', Newmarket'}`,
+  postcode: 'CB8 8EQ',
+  services: number % 2 ? [] : ['Parking'],
   address: `Unit ${number}, The Old Market Shopping Centre, Newmarket, CB8 8EQ`,
   city: 'Newmarket',
   lat: number % 7 ? 52.244797 : null,
@@ -46,6 +50,13 @@ test('a list that would crowd out the balance is not kept, nor is the one that i
   await saveList(listOf(25_000, 'b'));
   await saveCheckedAt(2);
   expect(await loadList()).toBeNull();
+});
+
+test('a list from 1.0.0 opens, and is then fetched whole for the fields that it lacks', async () => {
+  await AsyncStorage.multiSet(Object.entries(released.storage));
+  const { units, etag } = await loadList();
+  expect(units[0]).toMatchObject({ name: 'Harbour', displayName: 'Harbour', services: [] });
+  expect(etag).toBeNull();
 });
 
 test('parts of two versions are never mixed', async () => {

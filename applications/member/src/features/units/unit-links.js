@@ -1,9 +1,9 @@
 import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
+import { fullAddress } from '@pharmacy-club/shared/units/address';
 import { displayToast } from '@shared/utils/toast';
 import { hasPosition } from './distance';
-import { fullAddress } from './unit-text';
 
 // Android reads brackets as the ends of a pin's label.
 const encode = (text) => encodeURIComponent(text).replace(/\(/g, '%28').replace(/\)/g, '%29');

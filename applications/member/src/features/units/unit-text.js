@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
-import { formatDecimal } from '@shared/utils/format';
+import { describeSpans } from '@pharmacy-club/shared/hours/day-text';
+import { formatDecimal, formatTimeOfDay } from '@shared/utils/format';
 
 const METRES_PER_MILE = 1609.344;
 const MILE_REGIONS = ['US', 'GB', 'LR', 'MM'];
@@ -22,11 +23,9 @@ export function formatDistance(metres, options) {
   return written(amount < 10 ? Math.max(1, Math.round(amount * 10)) / 10 : Math.round(amount));
 }
 
-/** Many chains' addresses already hold the city, as a part of their own. */
-export function fullAddress({ address, city }) {
-  const parts = address
-    .toLowerCase()
-    .split(',')
-    .map((part) => part.trim());
-  return parts.includes(city.toLowerCase()) ? address : `${address}, ${city}`;
-}
+/** For a unit that is named without its address. One that an earlier version saved has only a name. */
+export const displayNameOf = (unit) => unit.displayName ?? unit.name;
+
+/** A day's spans on the phone's own 12- or 24-hour clock, one string each. */
+export const formatSpans = (spans) =>
+  describeSpans(spans, ({ open, close }) => `${formatTimeOfDay(open)}–${formatTimeOfDay(close)}`);

@@ -1,12 +1,17 @@
-import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import {
+  MutationObserver,
+  onlineManager,
+  useMutationState,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { api } from '@shared/api/client';
 import { errorMessage } from '@shared/api/errors';
-import { useOnline } from '@shared/hooks/useOnline';
 import { memberKey, refreshMember, storeMember, useMember } from '@shared/session/member';
 import { useSession } from '@shared/session/store';
 import { displayToast } from '@shared/utils/toast';
+import { displayNameOf } from './unit-text';
 import { unitsKey } from './useUnits';
 
 const mutationKey = ['home-unit'];
@@ -39,24 +44,41 @@ const homeUnitMutation = (queryClient) => ({
   onMutate: ({ unit, optimistic }) => ({
     stopOptimistic: optimistic ? applyOptimistically(queryClient, unit) : null,
   }),
-  onSuccess(member, { unit }, { stopOptimistic }) {
+  onSuccess(member, { unit, previous, undoing }, { stopOptimistic }) {
     stopOptimistic?.();
     if (!isCurrent(queryClient)) return;
     storeMember(member);
-    displayToast(`${unit.name} is now your home unit.`);
+    const name = displayNameOf(unit);
+    if (undoing) return displayToast(`${name} is your home unit again.`);
+    const undo = () => saveHomeUnit(queryClient, { unit: previous, previous: unit, undoing: true });
+    displayToast(`${name} is now your home unit.`, {
+      action: previous && { label: 'Undo', onPress: undo },
+    });
   },
   onError(error, { previous }, { stopOptimistic }) {
     stopOptimistic?.();
     if (!isCurrent(queryClient)) return;
     if (previous) showAsHome(queryClient, previous);
     const title = previous
-      ? `Your home unit is still ${previous.name}`
+      ? `Your home unit is still ${displayNameOf(previous)}`
       : 'Your choice was not saved';
     displayToast(errorMessage(error), { tone: 'red', title });
     refreshMember();
     if (error.kind === 'rejected') queryClient.invalidateQueries({ queryKey: unitsKey });
   },
 });
+
+/** It belongs to no screen, since a toast can undo a choice after its screen has gone. */
+function saveHomeUnit(queryClient, change) {
+  if (queryClient.isMutating({ mutationKey })) return;
+  const optimistic = onlineManager.isOnline() && change.previous !== null;
+  const mutation = new MutationObserver(queryClient, homeUnitMutation(queryClient));
+  // `onError` has shown the failure.
+  mutation
+    .mutate({ ...change, optimistic })
+    .catch(() => {})
+    .finally(() => mutation.reset());
+}
 
 /**
  * `choose(unit)` makes it the home unit; `savingId` names the unit being saved, on any screen.
@@ -65,10 +87,8 @@ const homeUnitMutation = (queryClient) => ({
  */
 export function useSetHomeUnit({ thenGoHome = false } = {}) {
   const queryClient = useQueryClient();
-  const online = useOnline();
   const homeUnit = useMember()?.homeUnit;
   const previous = homeUnit?.active ? homeUnit : null;
-  const { mutate } = useMutation(homeUnitMutation(queryClient));
   const [savingId = null] = useMutationState({
     filters: { mutationKey, status: 'pending' },
     select: ({ state }) => state.variables.unit.id,
@@ -83,10 +103,9 @@ export function useSetHomeUnit({ thenGoHome = false } = {}) {
     (unit) => {
       if (queryClient.isMutating({ mutationKey })) return;
       if (thenGoHome || !previous) setLeaveWith(unit.id);
-      if (unit.id !== previous?.id)
-        mutate({ unit, previous, optimistic: online && previous !== null });
+      if (unit.id !== previous?.id) saveHomeUnit(queryClient, { unit, previous });
     },
-    [mutate, online, previous, queryClient, thenGoHome],
+    [previous, queryClient, thenGoHome],
   );
   const homeUnitId = previous?.id ?? null;
   return useMemo(() => ({ choose, savingId, homeUnitId }), [choose, savingId, homeUnitId]);

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { http } from '@shared/api/client';
+import { api, http } from '@shared/api/client';
 import { loadList, saveCheckedAt, saveList } from './saved-list';
 
 export const unitsKey = ['units'];
@@ -15,7 +15,7 @@ async function restoreFromDisk(client) {
 async function fetchList({ client }) {
   const known = client.getQueryData(unitsKey) ?? (await restoreFromDisk(client));
   const { status, data, headers } = await http.get('/units', {
-    headers: known ? { 'If-None-Match': known.etag } : {},
+    headers: known?.etag ? { 'If-None-Match': known.etag } : {},
     validateStatus: (code) => code === 200 || code === NOT_MODIFIED,
   });
   const checkedAt = Date.now();
@@ -38,3 +38,10 @@ export const useUnits = () =>
     structuralSharing: false,
     gcTime: Infinity,
   });
+
+/** The id of the unit where the member has bought most often, if any. */
+export const useMostVisitedUnitId = () =>
+  useQuery({
+    queryKey: ['most-visited-unit'],
+    queryFn: ({ signal }) => api.get('/me/most-visited-unit', { signal }),
+  }).data?.unitId;

@@ -11,8 +11,9 @@ const MAX_RETRY_MS = 30_000;
 /**
  * Keeps a connection to the server's live channel, and returns a function that closes it.
  * `onRevision` gets the wallet's latest revision with every message, and null on a disconnection.
+ * `onHomeUnitChanged` is also called after a gap in the connection, when that news may have been missed.
  */
-export function openLiveChannel({ url, token, onRevision, onUnauthorized }) {
+export function openLiveChannel({ url, token, onRevision, onHomeUnitChanged, onUnauthorized }) {
   // Spreads the retries out, so that a restarted server is not met by every phone at once.
   const jitter = (1 + Math.random()) / 2;
   const socket = new ReconnectingWebSocket(url, null, {
@@ -41,7 +42,10 @@ export function openLiveChannel({ url, token, onRevision, onUnauthorized }) {
   };
   socket.onmessage = ({ data }) => {
     expectMessageWithin(MAX_SILENCE_MS);
-    revision = JSON.parse(data).revision ?? revision;
+    const message = JSON.parse(data);
+    const reconnected = message.type === 'ready' && revision !== null;
+    if (reconnected || message.type === 'home_unit_changed') onHomeUnitChanged?.();
+    revision = message.revision ?? revision;
     onRevision(revision);
   };
   socket.onclose = ({ code }) => {

@@ -1,5 +1,7 @@
+import { unitsKey } from '@features/units/useUnits';
 import { socketUrl } from '@shared/api/address';
 import { useOnline } from '@shared/hooks/useOnline';
+import { refreshMember } from '@shared/session/member';
 import { useSession } from '@shared/session/store';
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
@@ -27,6 +29,10 @@ export function useLiveChannel() {
       onRevision(revision) {
         useLiveRevision.setState(revision, true);
         if (revision !== null) catchUp(queryClient, revision);
+      },
+      onHomeUnitChanged() {
+        refreshMember();
+        queryClient.invalidateQueries({ queryKey: unitsKey });
       },
       // The call's own 401 leads to Sign in, as it does anywhere else.
       onUnauthorized: () => refreshWallet(queryClient),

@@ -17,12 +17,13 @@ async function fetchMember({ client, signal }) {
   return known?.revision === before?.revision ? response : newerOf(known, response);
 }
 
-export function useMemberQuery() {
+export function useMemberQuery(options) {
   return useQuery({
     queryKey: memberKey,
     queryFn: fetchMember,
     enabled: useSignedIn(),
     meta: { persist: true },
+    ...options,
   });
 }
 

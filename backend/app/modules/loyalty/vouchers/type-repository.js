@@ -5,7 +5,7 @@ const types = (connection) =>
     .selectFrom('voucherTypes')
     .leftJoin('units', 'units.id', 'voucherTypes.unitId')
     .selectAll('voucherTypes')
-    .select(['units.name as unitName', 'units.active as unitActive']);
+    .select(['units.displayName as unitName', 'units.active as unitActive']);
 
 export const findVoucherType = (connection, id) =>
   types(connection).where('voucherTypes.id', '=', id).executeTakeFirst();

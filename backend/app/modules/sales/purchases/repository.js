@@ -90,7 +90,7 @@ export const totalSalesOfUnit = (connection, unitId, { start, end }) =>
 const ofMember = (db, memberId) =>
   standing(db)
     .innerJoin('units', 'units.id', 'purchases.unitId')
-    .select('units.name as unitName')
+    .select('units.displayName as unitName')
     .where('memberId', '=', memberId);
 
 const returnsOf = (eb) => eb.selectFrom('returns').whereRef('purchaseId', '=', 'purchases.id');

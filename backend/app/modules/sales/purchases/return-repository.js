@@ -14,7 +14,7 @@ const ofPurchase = statement((db, { purchaseId }) =>
     .selectFrom('returns')
     .innerJoin('units', 'units.id', 'returns.unitId')
     .selectAll('returns')
-    .select('units.name as unitName')
+    .select('units.displayName as unitName')
     .where('purchaseId', '=', purchaseId)
     .orderBy('createdAt')
     .orderBy('returns.id'),

@@ -1,3 +1,4 @@
+import { displayNameOf } from '@features/units/unit-text';
 import { Button, Card, Icon, Section, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useState } from 'react';
@@ -42,7 +43,7 @@ export function Alternatives({ products, unit }) {
   if (products.length === 0) return null;
   const shown = showAll ? products : products.slice(0, SHOWN_FIRST);
   return (
-    <Section title={`${unit.name} has an alternative`}>
+    <Section title={`${displayNameOf(unit)} has an alternative`}>
       <Text variant="small" tone="muted" className="-mt-1">
         The same active ingredients, strength and form. Ask the pharmacist if you have an allergy.
       </Text>

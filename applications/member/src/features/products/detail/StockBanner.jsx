@@ -1,3 +1,4 @@
+import { displayNameOf } from '@features/units/unit-text';
 import { Icon, Text } from '@shared/components';
 import { toneTints } from '@shared/theme/tones';
 import { View } from 'react-native';
@@ -15,7 +16,7 @@ export function StockBanner({ stock, unit }) {
       <View className="max-w-full flex-row items-center gap-1.5">
         <Icon name={icon} size={20} tone={tone} />
         <Text weight="semibold" tone={tone} className="shrink">
-          {unit ? `${label} at ${unit.name}` : label}
+          {unit ? `${label} at ${displayNameOf(unit)}` : label}
         </Text>
       </View>
       <StockAge stock={stock} />

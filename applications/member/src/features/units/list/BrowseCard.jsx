@@ -1,7 +1,9 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge, Button, Card, Pressable } from '@shared/components';
 import { OpeningBadge } from '../OpeningBadge';
 import { openInMaps, openUnitPage } from '../unit-links';
+import { displayNameOf } from '../unit-text';
 import { UnitSummary } from '../UnitSummary';
 
 function Action({ unit, label, onPress, ...props }) {
@@ -10,7 +12,7 @@ function Action({ unit, label, onPress, ...props }) {
       compact
       variant="text"
       label={label}
-      aria-label={`${label}: ${unit.name}`}
+      aria-label={`${label}: ${displayNameOf(unit)}`}
       onPress={() => onPress(unit)}
       {...props}
     />
@@ -18,7 +20,14 @@ function Action({ unit, label, onPress, ...props }) {
 }
 
 /** The card opens its unit's page, and has the two commonest actions at its foot. */
-export function BrowseCard({ unit, distance, isHome, isSaving, disabled, choose }) {
+export const BrowseCard = memo(function Browse({
+  unit,
+  distance,
+  isHome,
+  isSaving,
+  disabled,
+  choose,
+}) {
   return (
     <Card padded={false} className="mb-3">
       <Pressable
@@ -47,4 +56,4 @@ export function BrowseCard({ unit, distance, isHome, isSaving, disabled, choose 
       </View>
     </Card>
   );
-}
+});

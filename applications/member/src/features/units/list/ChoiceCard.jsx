@@ -1,7 +1,9 @@
+import { memo } from 'react';
 import { View } from 'react-native';
-import { Card, Icon, Pressable, Text } from '@shared/components';
+import { Badge, Card, Icon, Pressable, Text } from '@shared/components';
 import { OpeningBadge } from '../OpeningBadge';
 import { openUnitPage } from '../unit-links';
+import { displayNameOf } from '../unit-text';
 import { UnitSummary } from '../UnitSummary';
 
 function Pill({ isHome, isSaving }) {
@@ -16,7 +18,15 @@ function Pill({ isHome, isSaving }) {
 }
 
 /** The whole card chooses its unit. The button in its corner opens the unit's page instead. */
-export function ChoiceCard({ unit, distance, isHome, isSaving, disabled, choose }) {
+export const ChoiceCard = memo(function Choice({
+  unit,
+  distance,
+  isHome,
+  isMostVisited,
+  isSaving,
+  disabled,
+  choose,
+}) {
   const waiting = disabled && !isSaving;
   return (
     <Card padded={false} className="mb-3">
@@ -28,6 +38,7 @@ export function ChoiceCard({ unit, distance, isHome, isSaving, disabled, choose 
         className={`gap-3 p-4 active:opacity-70 ${waiting ? 'opacity-50' : 'opacity-100'}`}
       >
         <UnitSummary unit={unit} distance={distance} isHome={isHome} className="pr-7" />
+        {isMostVisited && <Badge large icon="receipt-text-outline" label="You shop here most" />}
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <OpeningBadge unit={unit} className="my-auto" />
           <Pill isHome={isHome} isSaving={isSaving} />
@@ -35,7 +46,7 @@ export function ChoiceCard({ unit, distance, isHome, isSaving, disabled, choose 
       </Pressable>
       <Pressable
         role="button"
-        aria-label={`Hours and details of ${unit.name}`}
+        aria-label={`Hours and details of ${displayNameOf(unit)}`}
         onPress={() => openUnitPage(unit)}
         className="absolute right-1 top-1 h-11 w-11 items-center justify-center rounded-full active:bg-sky-ink/10"
       >
@@ -43,4 +54,4 @@ export function ChoiceCard({ unit, distance, isHome, isSaving, disabled, choose 
       </Pressable>
     </Card>
   );
-}
+});

@@ -1,9 +1,10 @@
 import { EmptyState, ErrorState, SkeletonList } from '@shared/components';
-import { useFinder } from './UnitFinder';
+import { useFinder, useSearchText } from './UnitFinder';
 
 /** Says why the list is empty. */
 export function EmptyUnitList() {
-  const { query, text, onlyOpen, clearFilters } = useFinder();
+  const { query, filters } = useFinder();
+  const { setText } = useSearchText();
   if (query.isPending) return <SkeletonList />;
   if (!query.data) return <ErrorState error={query.error} onRetry={query.refetch} />;
   if (query.data.length === 0) {
@@ -16,17 +17,21 @@ export function EmptyUnitList() {
       />
     );
   }
-  const title = onlyOpen && !text.trim() ? 'No unit is listed as open now' : 'No units found';
+  const labels = filters.chosen.map(({ label }) => `“${label}”`).join(' and ');
+  function showAll() {
+    setText('');
+    filters.clear();
+  }
   return (
     <EmptyState
       icon="store-search-outline"
-      title={title}
+      title="No units found"
       message={
-        onlyOpen
-          ? 'Units that are closed, or list no hours, are left out.'
-          : 'Check the spelling, or try a city nearby.'
+        labels
+          ? `Only units that are listed as ${labels} are shown.`
+          : 'Check the spelling, or try a postcode or a town nearby.'
       }
-      action={{ label: 'Show all units', onPress: clearFilters }}
+      action={{ label: 'Show all units', onPress: showAll }}
     />
   );
 }

@@ -1,66 +1,79 @@
-import { memo, useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Button, List, StaleDataNotice } from '@shared/components';
+import { Button, List, StaleDataNotice, Text } from '@shared/components';
 import { usePullToRefresh } from '@shared/hooks/usePullToRefresh';
 import { formatDistance } from '../unit-text';
 import { EmptyUnitList } from './EmptyUnitList';
 import { useFinder } from './UnitFinder';
 import { UnitListHeader } from './UnitListHeader';
 
+const PAGE_SIZE = 30;
 const CONTENT = { paddingHorizontal: 16, paddingTop: 16, paddingBottom: 12 };
 // Keyed by position, the cards stay in reading order when a search or a location reorders them.
 const keyOf = (_, index) => String(index);
+const typeOf = ({ heading }) => (heading ? 'heading' : 'unit');
 
-/** Memoised, so that a keystroke leaves the list alone until its deferred results are ready. */
-const UnitRows = memo(function UnitRows({ rows, approximate, intro, Card, choice, ...list }) {
-  const { homeUnitId, savingId, choose } = choice;
-  return (
-    <List
-      data={rows}
-      keyExtractor={keyOf}
-      renderItem={({ item: { unit, metres } }) => (
-        <Card
-          unit={unit}
-          distance={formatDistance(metres, { approximate })}
-          isHome={unit.id === homeUnitId}
-          isSaving={unit.id === savingId}
-          disabled={savingId !== null}
-          choose={choose}
-        />
-      )}
-      contentContainerStyle={CONTENT}
-      ListHeaderComponent={<UnitListHeader intro={intro} />}
-      ListEmptyComponent={EmptyUnitList}
-      {...list}
-    />
-  );
-});
+/** FlashList lays out every row that it is given, so a new result starts with its first page. */
+function usePagedRows(rows) {
+  const [count, setCount] = useState(PAGE_SIZE);
+  return {
+    data: useMemo(() => rows.slice(0, count), [rows, count]),
+    showMore: () => setCount(Math.max(PAGE_SIZE, Math.min(rows.length, 2 * count))),
+    showFirstPage: useCallback(() => setCount(PAGE_SIZE), []),
+  };
+}
 
 /** The finder's units under `intro`, each drawn by `Card`. */
-export function UnitList({ intro, Card, choice }) {
+export function UnitList({ intro, Card, choice, mostVisitedId }) {
   const { query, rows, location, activity, text, searchFocused, typing, reorderPending } =
     useFinder();
   const pull = usePullToRefresh(query.refetch);
+  const { data, showMore, showFirstPage } = usePagedRows(rows);
   const list = useRef(null);
-  const scrollToTop = useCallback(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [],
-  );
+  const scrollToTop = useCallback(() => {
+    showFirstPage();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [showFirstPage]);
   useLayoutEffect(() => {
     if (searchFocused) scrollToTop();
   }, [searchFocused, scrollToTop]);
-  useLayoutEffect(() => void scrollToTop(), [text, scrollToTop]);
+  useLayoutEffect(scrollToTop, [text, scrollToTop]);
+
+  const approximate = location.position?.approximate;
+  const renderRow = useCallback(
+    ({ item: { heading, unit, metres } }) =>
+      heading ? (
+        <Text role="heading" weight="semibold" tone="ink" className="pb-2 pt-1">
+          {heading}
+        </Text>
+      ) : (
+        <Card
+          unit={unit}
+          distance={formatDistance(metres, { approximate })}
+          isHome={unit.id === choice.homeUnitId}
+          isMostVisited={unit.id === mostVisitedId}
+          isSaving={unit.id === choice.savingId}
+          disabled={choice.savingId !== null}
+          choose={choice.choose}
+        />
+      ),
+    [approximate, choice, mostVisitedId],
+  );
 
   return (
     <>
       <View className="flex-1" {...activity.touchHandlers}>
-        <UnitRows
+        <List
           ref={list}
-          rows={rows}
-          approximate={location.position?.approximate}
-          intro={intro}
-          Card={Card}
-          choice={choice}
+          data={data}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          renderItem={renderRow}
+          onEndReached={showMore}
+          onEndReachedThreshold={2}
+          contentContainerStyle={CONTENT}
+          ListHeaderComponent={<UnitListHeader intro={intro} />}
+          ListEmptyComponent={EmptyUnitList}
           {...pull}
           {...activity.scrollHandlers}
         />

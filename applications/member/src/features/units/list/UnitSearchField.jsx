@@ -1,12 +1,13 @@
 import { SearchField } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
-import { useFinder } from './UnitFinder';
+import { useFinder, useSearchText } from './UnitFinder';
 
 const MAX_QUERY_LENGTH = 200;
 
 export function UnitSearchField() {
-  const { text, setText, setSearchFocused } = useFinder();
-  const placeholder = useLargeText() ? 'Name or place' : 'Name, city or address';
+  const { text, setText } = useSearchText();
+  const { setSearchFocused } = useFinder();
+  const placeholder = useLargeText() ? 'Name or place' : 'Name, street, town or postcode';
   return (
     <SearchField
       label="Search units"

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
 import { useMember } from '@shared/session/member';
 import { hasPosition, nearestFirst } from '../distance';
-import { useFinder, useMatchingRows } from '../list/UnitFinder';
+import { matchingRows } from '../list/find-units';
+import { useFinder } from '../list/UnitFinder';
 import { regionAround } from './region';
 import { UnitsMap } from './UnitsMap';
 
@@ -46,7 +47,11 @@ export function MapPanel() {
   const finder = useFinder();
   const { position } = finder.location;
   const settled = useDebouncedValue(finder.text, TYPING_PAUSE_MS);
-  const rows = useMatchingRows(finder, settled);
+  const { candidates, search } = finder;
+  const rows = useMemo(
+    () => matchingRows(candidates, search.find(settled)),
+    [candidates, search, settled],
+  );
   const searching = settled.trim() !== '';
   const framed = useDeferredValue(
     useMemo(() => ({ rows, position, searching }), [rows, position, searching]),

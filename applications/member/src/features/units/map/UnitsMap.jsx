@@ -3,8 +3,8 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { palette } from '@pharmacy-club/shared/palette';
+import { fullAddress } from '@pharmacy-club/shared/units/address';
 import { openUnitPage } from '../unit-links';
-import { fullAddress } from '../unit-text';
 import { unitsToDraw } from './region';
 import { UnitsPlot } from './UnitsPlot';
 

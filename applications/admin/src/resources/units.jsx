@@ -1,7 +1,11 @@
-import { unitFields } from '@pharmacy-club/shared/schemas/unit';
+import { splitServices, unitFields } from '@pharmacy-club/shared/schemas/unit';
 import { z } from 'zod';
+import { Pill } from '../components/Pill.jsx';
+import { FlaggedUnits, UnitWarnings } from '../components/UnitWarnings.jsx';
 import { specialDates, weekHours } from '../fields/hours.jsx';
 import { decimal, text, textOrNull } from '../fields/plain-types.jsx';
+
+const serviceList = { ...text, toForm: (names = []) => names.join(', '), toApi: splitServices };
 
 export const units = {
   path: 'units',
@@ -17,6 +21,9 @@ export const units = {
     effect:
       'It leaves the app. Members who have it as their home unit are asked to choose again, and vouchers tied to it are cancelled and refunded.',
   },
+  Extra: UnitWarnings,
+  ListExtra: FlaggedUnits,
+  activeStatus: ({ warnings }) => (warnings.length > 0 ? <Pill tone="amber">Check</Pill> : null),
   schema: z.object(unitFields).partial(),
   fields: [
     { name: 'name', label: 'Name', type: text, width: 8, column: 1 },
@@ -30,9 +37,10 @@ export const units = {
     },
     { name: 'address', label: 'Address', type: text, width: 8, column: 3 },
     { name: 'city', label: 'City', type: text, width: 4, column: 4 },
-    { name: 'phone', label: 'Phone', type: text, optional: true, width: 4 },
-    { name: 'lat', label: 'Latitude', type: decimal, optional: true, width: 4 },
-    { name: 'lng', label: 'Longitude', type: decimal, optional: true, width: 4 },
+    { name: 'postcode', label: 'Postcode', type: text, optional: true, width: 3 },
+    { name: 'phone', label: 'Phone', type: text, optional: true, width: 3 },
+    { name: 'lat', label: 'Latitude', type: decimal, optional: true, width: 3 },
+    { name: 'lng', label: 'Longitude', type: decimal, optional: true, width: 3 },
     {
       name: 'timeZone',
       label: 'Time zone',
@@ -40,6 +48,13 @@ export const units = {
       optional: true,
       hint: "Such as Europe/London. Left empty, it follows the coordinates, or else the club's.",
       toForm: (unit) => unit.statedTimeZone ?? '',
+    },
+    {
+      name: 'services',
+      label: 'Services',
+      type: serviceList,
+      optional: true,
+      hint: 'Between commas, such as Vaccinations, Parking. Members filter by these words.',
     },
     { name: 'hours', label: 'Opening hours', type: weekHours, optional: true },
     { name: 'specialHours', label: 'Special dates', type: specialDates, optional: true },
