@@ -9,6 +9,8 @@ export {
   expireAllDue,
   /** `(connection, memberId, zone)` → `{points, expiresAt}`, or null. */
   findNextExpiry,
+  /** `(club, member, work)` → the result of `work(connection)`, at one moment after due expiry. */
+  readAfterExpiry,
 } from './ledger/expiry.js';
 export {
   /** `(tx, {cause, points, cashback, receiptId?, createdAt})`: stores a debt that is lost. */
@@ -23,14 +25,8 @@ export {
   readLedger,
 } from './ledger/read-ledger.js';
 export {
-  /** The ledger reasons that move the total of cashback earned. */
-  EARNING_REASONS,
-} from './ledger/reasons.js';
-export {
   /** `(connection, sale)` → the number of points that have expired from the sale's lot. */
   countExpiredPoints,
-  /** `(connection, {memberId})` → `[{reason, amount}]`, in cents. */
-  totalCashbackByReason,
 } from './ledger/repository.js';
 export {
   /** `(api, club)`: adds the ledger routes. */
@@ -80,6 +76,10 @@ export {
   /** `(club, member, {status?, cursor?, limit})` → a page of `voucherResponse`. */
   getVouchers,
 } from './vouchers/get-vouchers.js';
+export {
+  /** `(connection, vouchers, now)` → one member's vouchers, each with its `pointsRefund`. */
+  withPointsRefunds,
+} from './vouchers/points-refunds.js';
 export {
   /** `(voucher)` → the voucher, as `voucherResponse`. */
   presentVoucher,

@@ -1,5 +1,5 @@
 export {
-  /** `(club, member, id)` → the purchase, as `purchaseDetailResponse`, or throws 404. */
+  /** `(club, member, id)` → the purchase, as `purchaseResponse`, or throws 404. */
   getPurchase,
   /** `(club, member, {month?, cursor?, limit})` → a page of the member's purchases. */
   getPurchases,
@@ -18,7 +18,7 @@ export {
 } from './purchases/routes.js';
 export {
   /** The response schema of a purchase, with its vouchers and returns. */
-  purchaseDetailResponse,
+  purchaseResponse,
 } from './purchases/schemas.js';
 export {
   /** `(club, tx, unitIds)`: notes when those units closed, which limits what their tills may send. */

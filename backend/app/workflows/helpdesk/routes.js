@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { keepFields } from '#modules/change-log';
 import { cancelVouchersForMember, voucherResponse } from '#modules/loyalty';
-import { purchaseDetailResponse } from '#modules/sales';
+import { purchaseResponse } from '#modules/sales';
 import { forAdmin } from '#platform/http/access';
 import { idParams, pageResponse } from '#platform/http/paging';
 import { id } from '#shared/schemas/fields';
@@ -21,7 +21,7 @@ export function helpdeskRoutes(api, club) {
       ...aboutMember,
       summary: "A member's receipt, with its prescription lines unnamed",
       params: idParams.extend({ purchaseId: id }),
-      response: { 200: purchaseDetailResponse },
+      response: { 200: purchaseResponse },
     }),
     ({ params }) => getPurchaseForStaff(club, params.id, params.purchaseId),
   );

@@ -1,5 +1,5 @@
 import { getVouchers, readLedger } from '#modules/loyalty';
-import { getPurchase, getPurchases } from '#modules/sales';
+import { getPurchases } from '#modules/sales';
 import { listWatchesOf } from '#modules/stock-watches';
 import { toInstant } from '#platform/http/responses';
 import { toDecimal } from '#shared/money';
@@ -13,10 +13,6 @@ const withInstant = (name) => (row) => ({ ...row, [name]: toInstant(row[name]) }
 
 export async function exportMember(club, member) {
   const { read } = club.db;
-  const purchases = [];
-  for (const { id } of (await getPurchases(club, member, EVERYTHING)).items) {
-    purchases.push(await getPurchase(club, member, id));
-  }
   return {
     exportedAt: toInstant(club.clock.now()),
     currency: club.settings.currency,
@@ -25,7 +21,7 @@ export async function exportMember(club, member) {
       ? { termsVersion: member.termsVersion, acceptedAt: toInstant(member.termsAcceptedAt) }
       : null,
     cashbackEarnedInEarlierScheme: toDecimal(member.cashbackEarnedCarried),
-    purchases,
+    purchases: (await getPurchases(club, member, EVERYTHING)).items,
     ledger: (await readLedger(club, member, EVERYTHING)).items,
     vouchers: (await getVouchers(club, member, EVERYTHING)).items,
     favourites: (await listFavourites(read, member.id)).map(withInstant('createdAt')),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { entryResponse, voucherResponse } from '#modules/loyalty';
 import { memberResponse } from '#modules/members';
-import { purchaseDetailResponse } from '#modules/sales';
+import { purchaseResponse } from '#modules/sales';
 import { decimalResponse, instantResponse } from '#platform/http/responses';
 
 const savedProduct = z.looseObject({
@@ -16,7 +16,7 @@ export const exportResponse = z.object({
   member: memberResponse,
   consent: z.object({ termsVersion: z.int(), acceptedAt: instantResponse }).nullable(),
   cashbackEarnedInEarlierScheme: decimalResponse,
-  purchases: z.array(purchaseDetailResponse),
+  purchases: z.array(purchaseResponse),
   ledger: z.array(entryResponse),
   vouchers: z.array(voucherResponse.partial({ code: true })),
   favourites: z.array(savedProduct),

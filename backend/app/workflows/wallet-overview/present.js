@@ -1,5 +1,4 @@
 import { presentBalances, presentVoucher } from '#modules/loyalty';
-import { sum } from '#platform/arithmetic';
 import { toInstant } from '#platform/http/responses';
 import { toDecimal } from '#shared/money';
 
@@ -11,27 +10,47 @@ const presentEarning = (sale) => ({
   cashback: toDecimal(sale.cashbackEarned),
 });
 
-export const presentOverview = ({
-  account,
-  vouchers,
-  cashbackHeld,
-  latestEarning,
-  nextExpiry,
-}) => ({
-  ...presentBalances(account),
-  cashbackHeld: toDecimal(cashbackHeld),
-  pointsHeld: sum(vouchers, ({ pointsCost }) => pointsCost),
-  latestEarning: latestEarning ? presentEarning(latestEarning) : null,
-  nextExpiry: nextExpiry && { ...nextExpiry, expiresAt: toInstant(nextExpiry.expiresAt) },
-  activeVouchers: vouchers.map(presentVoucher),
+const presentChange = ({ date, movements }) => ({
+  date: toInstant(date),
+  movements: movements.map((movement) => ({ ...movement, cashback: toDecimal(movement.cashback) })),
 });
 
-export const presentCashbackSummary = ({ account, adjusted, spent, cashbackHeld, months }) => ({
+export const presentOverview = ({
+  account,
+  held,
+  latestChange,
+  latestEarning,
+  nextExpiry,
+  activeVouchers,
+  revokedVouchers,
+}) => ({
+  ...presentBalances(account),
+  cashbackHeld: toDecimal(held.cashback),
+  pointsHeld: held.points,
+  latestChange: latestChange && presentChange(latestChange),
+  latestEarning: latestEarning ? presentEarning(latestEarning) : null,
+  nextExpiry: nextExpiry && { ...nextExpiry, expiresAt: toInstant(nextExpiry.expiresAt) },
+  activeVouchers: activeVouchers.map(presentVoucher),
+  revokedVouchers: revokedVouchers.map(presentVoucher),
+});
+
+export const presentCashbackSummary = ({
+  account,
+  held,
+  breakdown: { cashback, points },
+  months,
+}) => ({
   revision: account.revision,
   earned: toDecimal(account.cashbackEarnedTotal),
-  adjusted: toDecimal(adjusted),
-  spent: toDecimal(spent),
-  held: toDecimal(cashbackHeld),
+  adjusted: toDecimal(cashback.adjusted + cashback.withheld),
+  spent: toDecimal(0 - cashback.spent - cashback.spentEarlier),
+  held: toDecimal(held.cashback),
   balance: toDecimal(account.cashbackBalance),
   months: months.map(({ month, earned }) => ({ month, earned: toDecimal(earned) })),
+  breakdown: {
+    cashback: Object.fromEntries(
+      Object.entries(cashback).map(([line, cents]) => [line, toDecimal(cents)]),
+    ),
+    points,
+  },
 });

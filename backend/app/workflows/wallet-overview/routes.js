@@ -7,7 +7,7 @@ export function walletOverviewRoutes(api, club) {
   api.get(
     '/me/wallet',
     forMember({
-      summary: 'Balances, the latest earning, the next expiry and active vouchers, at one moment',
+      summary: 'Balances, the latest change, the next expiry and vouchers, at one moment',
       response: { 200: overviewResponse },
     }),
     async ({ member }) => presentOverview(await readOverview(club, member)),
@@ -16,7 +16,7 @@ export function walletOverviewRoutes(api, club) {
   api.get(
     '/me/cashback-summary',
     forMember({
-      summary: 'How the cashback balance came about, and the last twelve months of earnings',
+      summary: 'How the balances came about, and the last twelve months of earnings',
       response: { 200: cashbackSummaryResponse },
     }),
     async ({ member }) => presentCashbackSummary(await readCashbackSummary(club, member)),

@@ -14,7 +14,8 @@ export const presentEntry = (entry) => ({
   amount: formatAmount(entry.wallet, entry.amount),
   description: describeEntry(entry),
   note: entry.note,
-  purchaseId: entry.purchaseId,
+  // A voided sale is no purchase, and cannot be opened.
+  purchaseId: entry.voidedAt ? null : entry.purchaseId,
   voucherId: entry.voucherId,
   createdAt: toInstant(entry.createdAt),
 });

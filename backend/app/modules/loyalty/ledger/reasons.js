@@ -4,7 +4,8 @@ const voucher = ({ wallet, voucherTitle }) =>
 
 /** Every reason for which a balance can move, and how the member reads it. */
 const WORDS = {
-  purchase: (entry) => `Earned ${at(entry)}`,
+  purchase: (entry) =>
+    `Earned ${at(entry)}${entry.addedBy ? ', on a receipt that staff added' : ''}`,
   voucher_created: (entry) => `${voucher(entry)} created`,
   voucher_cancelled: (entry) => `${voucher(entry)} cancelled and refunded`,
   voucher_expired: () => 'Cashback voucher expired, so its money came back',

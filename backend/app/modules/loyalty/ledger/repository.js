@@ -1,6 +1,5 @@
 import { insertRows } from '#platform/database/many-rows';
 import { newestFirst, totalOfColumn } from '#platform/database/query-helpers';
-import { statement } from '#platform/database/statement';
 
 export const insertEntries = insertRows('ledgerEntries', [
   'memberId',
@@ -32,20 +31,12 @@ export const listEntries = (connection, memberId, { wallet, ...page }) =>
       .leftJoin('vouchers', 'vouchers.id', 'entry.voucherId')
       .selectAll('entry')
       .select(['units.name as unitName', 'vouchers.title as voucherTitle'])
+      .select(['purchases.voidedAt', 'purchases.addedBy'])
       .where('entry.memberId', '=', memberId)
       .$if(Boolean(wallet), (query) => query.where('entry.wallet', '=', wallet)),
     ['entry.createdAt', 'entry.number'],
     page,
   );
-
-export const totalCashbackByReason = statement((db, { memberId }) =>
-  db
-    .selectFrom('ledgerEntries')
-    .select(['reason', totalOfColumn('amount').as('amount')])
-    .where('memberId', '=', memberId)
-    .where('wallet', '=', 'cashback')
-    .groupBy('reason'),
-).all;
 
 /** How many points have expired from the lot of a sale. */
 export async function countExpiredPoints(connection, { id, memberId, soldAt }) {

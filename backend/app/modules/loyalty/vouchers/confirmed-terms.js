@@ -8,7 +8,7 @@ function describeTerms({ kind, value, validityDays, minPurchase, unitName }, set
     `${kind === 'percent' ? `${value / 100}%` : formatMoney(value, settings)} off`,
     `valid for ${validityDays} ${validityDays === 1 ? 'day' : 'days'}`,
     minPurchase > 0 ? `on ${formatMoney(minPurchase, settings)} or more` : 'with no minimum',
-    unitName ? `only at ${unitName}` : 'at any of our pharmacies',
+    unitName ? `only at ${unitName}` : 'at any of our units',
   ].join(', ');
 }
 

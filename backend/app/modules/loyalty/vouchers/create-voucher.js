@@ -19,6 +19,7 @@ const asCreated = (voucher) => ({
   usedAtUnitName: null,
   amountUsed: null,
   purchaseId: null,
+  voidedAt: null,
   cancelReason: null,
   pointsRefund: expectedRefund(voucher, { pointsBalance: 0, now: voucher.createdAt }),
 });

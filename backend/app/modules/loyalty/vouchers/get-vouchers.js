@@ -1,6 +1,6 @@
 import { notFound } from '#platform/errors';
 import { toPage } from '#platform/http/paging';
-import { applyDueExpiry } from '../ledger/expiry.js';
+import { readAfterExpiry } from '../ledger/expiry.js';
 import { withPointsRefunds } from './points-refunds.js';
 import { presentVoucher } from './present.js';
 import { findVoucher, listVouchers } from './repository.js';
@@ -11,11 +11,10 @@ export async function requireOwnVoucher(connection, member, id) {
   return voucher;
 }
 
-async function readVouchers(club, member, find) {
-  const account = await applyDueExpiry(club, member);
-  const { read } = club.db;
-  return withPointsRefunds(read, account, await find(read), club.clock.now());
-}
+const readVouchers = (club, member, find) =>
+  readAfterExpiry(club, member, async (connection) =>
+    withPointsRefunds(connection, await find(connection), club.clock.now()),
+  );
 
 export async function getVoucher(club, member, id) {
   const [voucher] = await readVouchers(club, member, async (connection) => [

@@ -1,3 +1,4 @@
+import { findLoyaltyAccount } from '#modules/members';
 import { sum } from '#platform/arithmetic';
 import { afterDebt } from '../ledger/lots.js';
 import { listPointsRefundsAndExpiries } from './refund-repository.js';
@@ -30,11 +31,16 @@ function recordedRefund(voucher, entries) {
   return refundOf(voucher, expired);
 }
 
-/** Adds to each of a member's vouchers the `pointsRefund` that it would give, or has given. */
-export async function withPointsRefunds(connection, { id, pointsBalance }, vouchers, now) {
-  const ended = vouchers.filter(({ source, status }) => source === 'points' && status !== 'active');
+/** Adds to each of one member's vouchers the `pointsRefund` that it would give, or has given. */
+export async function withPointsRefunds(connection, vouchers, now) {
+  const paidInPoints = vouchers.filter(({ source }) => source === 'points');
+  if (paidInPoints.length === 0) return vouchers;
+  const [{ memberId }] = vouchers;
+  const ended = paidInPoints.filter(({ status }) => status !== 'active');
   const since = Math.min(...ended.map(({ createdAt }) => createdAt));
-  const entries = ended.length > 0 ? await listPointsRefundsAndExpiries(connection, id, since) : [];
+  const entries =
+    ended.length > 0 ? await listPointsRefundsAndExpiries(connection, memberId, since) : [];
+  const { pointsBalance } = await findLoyaltyAccount(connection, memberId);
   return vouchers.map((voucher) => ({
     ...voucher,
     pointsRefund:

@@ -76,6 +76,9 @@ export const voucherResponse = termsResponse.extend({
   usedAt: instantResponse.nullable(),
   usedAtUnitName: z.string().nullable(),
   purchaseId: z.string().nullable(),
+  saleVoided: z
+    .boolean()
+    .describe('Its sale was voided, and it was refunded, not made active again'),
   cancelReason: z.enum(CANCEL_REASONS).nullable(),
   amountUsed: decimalResponse.nullable().describe('Once used: what it took off the purchase'),
   change: decimalResponse.nullable().describe('Once used: cashback that went back to the balance'),

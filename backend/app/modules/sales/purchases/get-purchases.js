@@ -1,24 +1,41 @@
-import { findVouchersByIds } from '#modules/loyalty';
+import { findVouchersByIds, withPointsRefunds } from '#modules/loyalty';
 import { monthPeriod } from '#platform/calendar';
 import { notFound } from '#platform/errors';
 import { toPage } from '#platform/http/paging';
-import { presentPurchase, presentPurchaseDetail } from './present.js';
+import { presentPurchase } from './present.js';
 import { findPurchase, listPurchases } from './repository.js';
 import { listReturns } from './return-repository.js';
 
-export async function getPurchases({ db, settings }, member, { month, ...page }) {
-  const period = monthPeriod(month, settings.timeZone);
-  const sales = await listPurchases(db.read, member.id, { ...page, period });
-  return toPage(sales, page.limit, ({ soldAt, id }) => [soldAt, id], presentPurchase);
+/** A list's items are whole, so that an app's saved list is all that it needs offline. */
+async function withVouchersAndReturns(connection, sales, now) {
+  const used = await findVouchersByIds(
+    connection,
+    sales.flatMap(({ voucherIds }) => voucherIds),
+  );
+  const vouchers = await withPointsRefunds(connection, used, now);
+  const purchases = [];
+  for (const sale of sales) {
+    purchases.push({
+      ...sale,
+      vouchers: sale.voucherIds.map((id) => vouchers.find((voucher) => voucher.id === id)),
+      returns: sale.whole === null ? [] : await listReturns(connection, sale.id),
+    });
+  }
+  return purchases;
 }
 
-export const getPurchase = ({ db }, member, id) =>
+export const getPurchases = ({ db, settings, clock }, member, { month, ...page }) =>
+  db.snapshot(async (connection) => {
+    const period = monthPeriod(month, settings.timeZone);
+    const sales = await listPurchases(connection, member.id, { ...page, period });
+    const purchases = await withVouchersAndReturns(connection, sales, clock.now());
+    return toPage(purchases, page.limit, ({ soldAt, id }) => [soldAt, id], presentPurchase);
+  });
+
+export const getPurchase = ({ db, clock }, member, id) =>
   db.snapshot(async (connection) => {
     const sale = await findPurchase(connection, member.id, id);
     if (!sale) throw notFound('There is no such purchase.');
-    return presentPurchaseDetail({
-      sale,
-      vouchers: await findVouchersByIds(connection, sale.voucherIds),
-      returns: await listReturns(connection, sale.id),
-    });
+    const [purchase] = await withVouchersAndReturns(connection, [sale], clock.now());
+    return presentPurchase(purchase);
   });

@@ -1,4 +1,6 @@
+import { presentVoucher } from '#modules/loyalty';
 import { presentEarning } from '#modules/programme';
+import { sum } from '#platform/arithmetic';
 import { toInstant } from '#platform/http/responses';
 import { toDecimal } from '#shared/money';
 import { linesWithEarnings } from '../till/pricing.js';
@@ -62,36 +64,46 @@ const UNNAMED = { productId: null, sku: null, name: 'Prescription item' };
 const linesForMember = ({ lines, byTaxIdAlone }) =>
   lines.map((line) => (byTaxIdAlone && line.requiresPrescription ? { ...line, ...UNNAMED } : line));
 
-export const presentPurchase = (sale) => ({
-  ...presentSale(sale),
-  items: linesWithEarnings({ ...sale, lines: linesForMember(sale) }).map((line) =>
-    presentLineWithEarning(line, sale),
-  ),
-  unitName: sale.unitName,
-  returned: ['part', 'whole'][sale.whole] ?? 'none',
+function presentUsedVoucher(voucher) {
+  const { id, title, source, kind, value, pointsCost, ...use } = presentVoucher(voucher);
+  const { amountUsed, change, discountLost, pointsRefund } = use;
+  return {
+    id,
+    title,
+    source,
+    kind,
+    value,
+    pointsCost,
+    amountUsed,
+    change,
+    discountLost,
+    pointsRefund,
+  };
+}
+
+const presentReturn = (record, lines) => ({
+  id: record.id,
+  date: toInstant(record.createdAt),
+  unitName: record.unitName,
+  items: record.lines.map(({ line, qty }) => ({ name: lines[line].name, qty })),
+  pointsExpired: record.pointsLapsed,
+  ...presentReturnFigures(record),
 });
 
-export function presentPurchaseDetail({ sale, vouchers, returns }) {
-  const names = linesForMember(sale).map(({ name }) => name);
+/** For its buyer. The sale comes with its `vouchers` and `returns`. */
+export function presentPurchase(sale) {
+  const lines = linesForMember(sale);
+  const returned = (figure) => sum(sale.returns, (record) => record[figure]);
   return {
-    ...presentPurchase(sale),
-    vouchers: sale.voucherIds.map((id) => {
-      const { title, source, kind, value, amountUsed } = vouchers.find((each) => each.id === id);
-      return {
-        id,
-        title,
-        source,
-        kind,
-        value: toDecimal(value),
-        amountUsed: toDecimal(amountUsed),
-      };
-    }),
-    returns: returns.map((record) => ({
-      id: record.id,
-      date: toInstant(record.createdAt),
-      unitName: record.unitName,
-      items: record.lines.map(({ line, qty }) => ({ name: names[line], qty })),
-      ...presentReturnFigures(record),
-    })),
+    ...presentSale(sale),
+    items: linesWithEarnings({ ...sale, lines }).map((line) => presentLineWithEarning(line, sale)),
+    unitName: sale.unitName,
+    addedByStaff: Boolean(sale.addedBy),
+    returned: ['part', 'whole'][sale.whole] ?? 'none',
+    refunded: toDecimal(returned('refund')),
+    pointsKept: sale.pointsEarned - returned('pointsReversed') - returned('pointsLapsed'),
+    cashbackKept: toDecimal(sale.cashbackEarned - returned('cashbackReversed')),
+    vouchers: sale.vouchers.map(presentUsedVoucher),
+    returns: sale.returns.map((record) => presentReturn(record, lines)),
   };
 }

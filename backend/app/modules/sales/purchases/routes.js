@@ -1,7 +1,7 @@
 import { forMember } from '#platform/http/access';
 import { idParams, pageResponse } from '#platform/http/paging';
 import { getPurchase, getPurchases } from './get-purchases.js';
-import { purchaseDetailResponse, purchaseResponse, purchasesQuery } from './schemas.js';
+import { purchaseResponse, purchasesQuery } from './schemas.js';
 
 export function purchaseRoutes(api, club) {
   api.get(
@@ -19,7 +19,7 @@ export function purchaseRoutes(api, club) {
     forMember({
       summary: 'One purchase, with its vouchers and returns',
       params: idParams,
-      response: { 200: purchaseDetailResponse },
+      response: { 200: purchaseResponse },
     }),
     ({ member, params }) => getPurchase(club, member, params.id),
   );

@@ -55,12 +55,14 @@ export const purchaseResponse = saleResponse.extend({
   ),
   unitName: z.string(),
   returned: z.enum(['none', 'part', 'whole']),
-});
-
-export const purchaseDetailResponse = purchaseResponse.extend({
+  refunded: decimalResponse.describe('The money that its returns handed back'),
+  pointsKept: z.int().describe('Earned on the goods that were kept'),
+  cashbackKept: decimalResponse.describe('Earned on the goods that were kept'),
+  addedByStaff: z.boolean().describe('A missed receipt'),
   vouchers: z.array(
     voucherResponse
-      .pick({ id: true, title: true, source: true, kind: true, value: true })
+      .pick({ id: true, title: true, source: true, kind: true, value: true, pointsCost: true })
+      .extend(voucherResponse.pick({ change: true, discountLost: true, pointsRefund: true }).shape)
       .extend({ amountUsed: decimalResponse }),
   ),
   returns: z.array(
@@ -68,6 +70,7 @@ export const purchaseDetailResponse = purchaseResponse.extend({
       id: z.string(),
       date: instantResponse,
       unitName: z.string(),
+      pointsExpired: z.int().describe('Not taken back, because they had already expired'),
       items: z.array(z.object({ name: z.string(), qty: z.int() })),
     }),
   ),
