@@ -1,4 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
+import { addAdmin } from '#modules/admins';
+import { STAFF_ROLES } from '#shared/staff-roles';
 import { dumpClub } from '#testing/dump';
 import { describeOnEachDatabase } from '#testing/each-database';
 import { fillSmallClub } from '#testing/small-club';
@@ -15,6 +17,15 @@ const OPEN_TO_ANYONE = [
   'POST /auth/register',
   'POST /auth/sign-in',
 ];
+
+// What each role may call under /admin, besides its own account. An owner may call everything.
+const OWN_ACCOUNT = /^\w+ \/admin\/(me|password|sign-out)$/;
+const MAY_CALL = {
+  marketing:
+    /^\w+ \/admin\/(units|products|stock|campaigns|partners|voucher-types|search-[\w-]+|empty-searches|images|imports)(\/|$)/,
+  helpdesk: /^(\w+ \/admin\/members|GET \/admin\/units)(\/|$)/,
+  finance: /^GET \/admin\/(overview|liabilities|write-offs|reports)(\/|$)/,
+};
 
 const nameOf = ({ method, path }) => `${method} ${path}`;
 
@@ -98,6 +109,27 @@ describeOnEachDatabase('every route of the OpenAPI document', (t) => {
       }
     }
     expect(await dumpClub(t.club.db)).toEqual(before);
+  });
+
+  test('admits each staff role to its own calls, and refuses it the rest', async () => {
+    const staffRoutes = operations.filter(({ role }) => role === 'admin');
+    // Ids that name nothing, and no body: a call that is admitted then changes nothing.
+    const probe = (operation) => ({
+      params: { ...requestFor(operation).params, id: 'unknown' },
+      query: {},
+    });
+    for (const role of STAFF_ROLES) {
+      const admin = await addAdmin(t.club, `${role}@example.com`, 'a long password', role);
+      const wrong = [];
+      for (const operation of staffRoutes) {
+        const name = nameOf(operation);
+        const allowed = role === 'owner' || OWN_ACCOUNT.test(name) || MAY_CALL[role].test(name);
+        const token = t.club.tokens.issue('admin', admin);
+        const { status } = await send(operation, token, probe(operation));
+        if (status === 401 || (status !== 403) !== allowed) wrong.push(`${name} ${status}`);
+      }
+      expect(wrong, role).toEqual([]);
+    }
   });
 
   test("neither shows nor changes another member's records", async () => {
