@@ -129,6 +129,44 @@ describeOnEachDatabase('the back-office', (t) => {
     expect((await changes())[0]).toMatchObject({ action: 'Added a partner', confirmed: false });
   });
 
+  test('a call that changes nothing leaves no entry', async () => {
+    const unit = await t.addUnit();
+    const key = await t.admin.post('/admin/till-keys', { unitId: unit.id });
+    const member = await t.addMember();
+    const dates = { startsAt: '2000-01-01T00:00Z', endsAt: '2999-01-01T00:00Z' };
+    const campaign = await t.admin.post('/admin/campaigns', { title: 'A', body: 'B', ...dates });
+    for (const call of [
+      () => t.admin.post(`/admin/campaigns/${campaign.id}/send`),
+      () => t.admin.post(`/admin/till-keys/${key.id}/revoke`),
+      () => t.admin.delete(`/admin/members/${member.id}/tax-id`),
+      () => t.admin.put('/admin/terms', { text: 'Be kind.' }),
+      () => t.admin.patch('/admin/settings', { name: 'Quay Club' }),
+      () => importFile('products?fileName=prices.csv', 'sku,name,price\nONCE,Once,1'),
+    ]) {
+      const { length } = await changes();
+      await call();
+      await call();
+      expect(await changes(), String(call)).toHaveLength(length + 1);
+    }
+    expect((await changes())[0].label).toBe('prices.csv');
+  });
+
+  test('stock is recorded by name, as it was stored', async () => {
+    const [unit, { sku }] = [
+      await t.addUnit({ name: 'Hill' }),
+      await t.addProduct({ name: 'Tape' }),
+    ];
+    const set = (item) =>
+      t.admin.put('/admin/stock', { unitId: unit.id, items: [{ sku, ...item }] });
+    await set({ level: 'low' });
+    await set({ quantity: 0, level: 'in_stock' });
+    expect((await changes())[0]).toMatchObject({
+      names: { [unit.id]: 'Hill' },
+      details: { [`Tape (${sku})`]: 'out' },
+      before: { [`Tape (${sku})`]: 'low' },
+    });
+  });
+
   test('an import previews, refuses bad rows, and applies the rest when asked', async () => {
     const file = 'sku;name;price;colour\n007;Gauze;1,50;red\n008;Tape;free;blue\n';
     const found = async () => (await t.admin.get('/admin/products?q=gauze')).items;

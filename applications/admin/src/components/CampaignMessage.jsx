@@ -16,7 +16,7 @@ function Sending({ campaign, audience: { recipients, sentAt } }) {
   if (sentAt)
     return `Sent to ${pluralize(recipients, 'member')} on ${formatInstant(sentAt, club)}.`;
   if (!['running', 'scheduled'].includes(campaign.stage)) {
-    return 'Not sent. Only a campaign that is running, or is still to come, can be sent.';
+    return 'Not sent. Only a campaign that is running, or is still to come, at an open unit can be sent.';
   }
   // A campaign has one sending, which must not be spent on nobody.
   if (recipients === 0) return 'No member has opted in to campaign messages yet.';

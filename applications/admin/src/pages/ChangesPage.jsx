@@ -45,9 +45,11 @@ function detailsOf({ resource, details, before, names, confirmed }, club) {
     const field = KINDS[resource]?.fields?.find((candidate) => candidate.name === name);
     return (
       <div key={name} className="small text-break">
-        <span className="text-body-secondary">{field?.label ?? spelledOut(name)}:</span>{' '}
+        <span className="text-body-secondary">
+          {field?.label ?? (/^\w+$/.test(name) ? spelledOut(name) : name)}:
+        </span>{' '}
         {describeValue(value, field, club, names)}
-        {before && (
+        {before && name in before && (
           <span className="text-body-secondary">
             {' '}
             (was {describeValue(before[name], field, club, names)})

@@ -3,8 +3,8 @@ import { FieldForm } from '../components/FieldForm.jsx';
 import { QueryView } from '../components/QueryView.jsx';
 import { Page, Panel } from '../components/Page.jsx';
 import { longText } from '../fields/plain-types.jsx';
-import { useApiMutation } from '../hooks/useApiMutation.js';
-import { callApi, getQueryOptions } from '../services/api.js';
+import { useRecordSave } from '../hooks/useRecordSave.js';
+import { getQueryOptions } from '../services/api.js';
 
 const FIELDS = [
   {
@@ -18,10 +18,10 @@ const FIELDS = [
 
 export function TermsPage() {
   const query = useQuery({ ...getQueryOptions('/club/terms'), gcTime: 0 });
-  const publish = useApiMutation(
-    (values) => callApi('PUT', '/admin/terms', values),
-    'Terms published',
-  );
+  const publish = useRecordSave('/admin/terms', 'Terms published', {
+    method: 'PUT',
+    readFrom: '/club/terms',
+  });
   return (
     <Page
       title="Terms"
@@ -35,7 +35,7 @@ export function TermsPage() {
               record={terms}
               action="Publish"
               guarded
-              onSubmit={(values) => publish.mutateAsync(values)}
+              onSubmit={(values, changes, expected) => publish(values, values, expected)}
             />
           </Panel>
         )}

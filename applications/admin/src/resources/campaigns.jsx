@@ -10,6 +10,7 @@ const STAGES = {
   scheduled: ['amber', 'Scheduled'],
   running: ['green', 'Running'],
   membersFirst: ['blue', 'Members first'],
+  units_closed: ['grey', 'Units closed'],
   ended: ['grey', 'Ended'],
 };
 

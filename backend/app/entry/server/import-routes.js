@@ -73,7 +73,9 @@ export function importRoutes(api, club) {
         resource: 'imports',
         action: 'Imported a file',
         describe: keepFields('kind', 'added', 'changed', 'invalid'),
-        madeChange: ({ result }) => result.applied,
+        madeChange: ({ result: { applied, kind, added, changed } }) =>
+          // A stock file renews the dates of levels that it does not change.
+          applied && (kind === 'stock' || added + changed > 0),
       },
       querystring: importOptions,
       response: { 200: importResponse },

@@ -36,6 +36,32 @@ describeOnEachDatabase('campaigns', (t) => {
     expect(await find(t.admin, '/admin/campaigns', campaign)).toMatchObject({ stage: 'ended' });
   });
 
+  test('one whose units have all closed is shown nowhere, until one reopens', async () => {
+    const member = await t.addMember();
+    const ids = [(await t.addUnit()).id, (await t.addUnit()).id];
+    const campaign = await addCampaign({ unitIds: ids });
+    const setOpen = (id, active) => t.admin.patch(`/admin/units/${id}`, { active });
+    for (const id of ids) await setOpen(id, false);
+    expect(await find(member, '/campaigns', campaign)).toBeUndefined();
+    expect(await find(t.anyone, '/public/campaigns', campaign)).toBeUndefined();
+    expect((await find(t.admin, '/admin/campaigns', campaign)).stage).toBe('units_closed');
+    expect((await t.admin.call('POST', `/admin/campaigns/${campaign.id}/send`)).status).toBe(409);
+
+    await setOpen(ids[1], true);
+    expect((await find(t.anyone, '/public/campaigns', campaign)).unitIds).toEqual([ids[1]]);
+  });
+
+  test('early access lies within the campaign', async () => {
+    const inDays = (days) => at(t.clock.now() + days * DAY);
+    const { id } = await addCampaign({ earlyAccessUntil: inDays(0.5) });
+    await expect(addCampaign({ earlyAccessUntil: inDays(2) })).rejects.toThrow('earlyAccessUntil');
+    for (const changes of [{ earlyAccessUntil: inDays(-2) }, { endsAt: inDays(0.25) }]) {
+      await expect(t.admin.patch(`/admin/campaigns/${id}`, changes)).rejects.toThrow(
+        'earlyAccessUntil',
+      );
+    }
+  });
+
   test('one that has not started, or is deactivated, is hidden', async () => {
     const member = await t.addMember();
     const later = await addCampaign({ startsAt: at(t.clock.now() + DAY / 2) });

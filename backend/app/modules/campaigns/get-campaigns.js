@@ -6,6 +6,7 @@ import { searchRecords } from '#platform/record-search';
 import { presentCampaign, presentCampaignToAdmin } from './present.js';
 import {
   findCampaign,
+  findClosedUnitIds,
   findLinkedProducts,
   findLinkedUnits,
   findRunningCampaign,
@@ -18,15 +19,17 @@ import { requireCampaign } from './save-campaign.js';
 
 const positionOf = ({ startsAt, id }) => [startsAt, id];
 
-async function withPromotableProducts(club, campaigns) {
+async function withPromotableLinks(club, campaigns) {
   const linkedIds = [...new Set(campaigns.flatMap(({ productIds }) => productIds))];
   const linked = await findLinkedProducts(club.db.read, linkedIds);
   const programme = await readProgramme(club.db.read, club);
   const promotable = new Set(
     linked.filter((product) => mayBePromoted(product, programme)).map(({ id }) => id),
   );
+  const closed = await findClosedUnitIds(club.db.read);
   return campaigns.map((campaign) => ({
     ...campaign,
+    unitIds: campaign.unitIds.filter((id) => !closed.has(id)),
     productIds: campaign.productIds.filter((id) => promotable.has(id)),
   }));
 }
@@ -35,7 +38,7 @@ async function withPromotableProducts(club, campaigns) {
 async function getCampaigns(club, list, page) {
   const { db, clock } = club;
   const now = clock.now();
-  const campaigns = await withPromotableProducts(club, await list(db.read, now, page));
+  const campaigns = await withPromotableLinks(club, await list(db.read, now, page));
   return toPage(campaigns, page.limit, positionOf, (campaign) => presentCampaign(campaign, now));
 }
 
@@ -48,18 +51,19 @@ export async function getCampaign(club, id, homeUnitId) {
   const now = clock.now();
   const found = await findRunningCampaign(db.read, id, now);
   if (!found) throw notFound('This campaign is not running.', 'campaign_not_found');
-  const [campaign] = await withPromotableProducts(club, [found]);
+  const [campaign] = await withPromotableLinks(club, [found]);
   const units = await findLinkedUnits(db.read, campaign.unitIds);
   return {
     ...presentCampaign(campaign, now),
-    units: units.flatMap(({ active, ...unit }) => (active ? unit : [])),
+    units: units.map(({ active, ...unit }) => unit),
     products: await getProducts(club, campaign.productIds, homeUnitId),
   };
 }
 
 export async function getCampaignsForAdmin({ db, clock }, query) {
   const campaigns = searchRecords(await listCampaigns(db.read, query.cursor), 'title', query);
-  const present = (campaign) => presentCampaignToAdmin(campaign, clock.now());
+  const closed = await findClosedUnitIds(db.read);
+  const present = (campaign) => presentCampaignToAdmin(campaign, clock.now(), closed);
   return toPage(campaigns, query.limit, positionOf, present);
 }
 
@@ -67,7 +71,7 @@ export async function withLinkedRecords({ db, clock }, campaign) {
   const units = await findLinkedUnits(db.read, campaign.unitIds);
   const products = await findLinkedProducts(db.read, campaign.productIds);
   return {
-    ...presentCampaignToAdmin(campaign, clock.now()),
+    ...presentCampaignToAdmin(campaign, clock.now(), await findClosedUnitIds(db.read)),
     units: units.map((unit) => ({ ...unit, active: Boolean(unit.active) })),
     products: products.map((product) => ({
       id: product.id,

@@ -16,10 +16,10 @@ export const presentCampaign = (campaign, now) => ({
   cashbackPercent: campaign.cashbackBasisPoints && campaign.cashbackBasisPoints / 100,
 });
 
-export const presentCampaignToAdmin = (campaign, now) => ({
+export const presentCampaignToAdmin = (campaign, now, closedUnitIds) => ({
   ...presentCampaign(campaign, now),
   active: campaign.active,
-  stage: stageOf(campaign, now),
+  stage: stageOf(campaign, now, closedUnitIds),
   sentAt: toInstant(campaign.sentAt),
   sentCount: campaign.sentCount,
 });

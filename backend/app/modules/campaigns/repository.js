@@ -20,8 +20,24 @@ const toRow = (campaign) => ({
 
 const all = (connection) => connection.selectFrom('campaigns');
 
+/** A campaign that names no unit runs at all of them. */
+const atAnOpenUnit = (connection) => (eb) =>
+  eb('unitIds', '=', '[]').or(
+    eb.exists(
+      eb
+        .selectFrom('units')
+        .select('units.id')
+        .where('units.id', 'in', jsonList(connection, eb.ref('campaigns.unitIds'), 'text'))
+        .where('units.active', '=', 1),
+    ),
+  );
+
 export const running = (connection, now) =>
-  all(connection).where('active', '=', 1).where('startsAt', '<=', now).where('endsAt', '>=', now);
+  all(connection)
+    .where('active', '=', 1)
+    .where('startsAt', '<=', now)
+    .where('endsAt', '>=', now)
+    .where(atAnOpenUnit(connection));
 
 const oneOf = async (select, id) =>
   fromRow(await select.selectAll().where('id', '=', id).executeTakeFirst());
@@ -87,3 +103,8 @@ export const findLinkedProducts = (connection, ids) =>
     ['id', 'name', 'requiresPrescription', 'active', 'rewards', 'category'],
     ids,
   );
+
+export async function findClosedUnitIds(connection) {
+  const units = await connection.selectFrom('units').select('id').where('active', '=', 0).execute();
+  return new Set(units.map(({ id }) => id));
+}

@@ -1,10 +1,11 @@
 import { isOutsideRewards } from '#modules/programme';
 
 /** Both ends count: a campaign still runs at the very instant of `endsAt`. */
-export function stageOf({ active, startsAt, endsAt }, now) {
+export function stageOf({ active, startsAt, endsAt, unitIds }, now, closedUnitIds) {
   if (!active) return 'inactive';
-  if (now < startsAt) return 'scheduled';
-  return now > endsAt ? 'ended' : 'running';
+  if (now > endsAt) return 'ended';
+  if (unitIds.length > 0 && unitIds.every((id) => closedUnitIds.has(id))) return 'units_closed';
+  return now < startsAt ? 'scheduled' : 'running';
 }
 
 export const isMembersFirst = ({ earlyAccessUntil }, now) =>

@@ -36,6 +36,17 @@ async function check(tx, { startsAt, endsAt, unitIds, productIds }) {
   }
 }
 
+function checkEarlyAccess({ startsAt, endsAt, earlyAccessUntil: until }) {
+  if (until !== null && (until < startsAt || until > endsAt)) {
+    throw invalidField(
+      'earlyAccessUntil',
+      "Choose a time between the campaign's start and its end.",
+    );
+  }
+}
+
+const DATES = ['startsAt', 'endsAt', 'earlyAccessUntil'];
+
 /** The schema has read the percentage as hundredths. */
 const toStored = ({ cashbackPercent, ...fields }) =>
   cashbackPercent === undefined ? fields : { ...fields, cashbackBasisPoints: cashbackPercent };
@@ -44,6 +55,7 @@ export const createCampaign = (club, fields) =>
   club.db.write(async (tx) => {
     const campaign = { id: newId(), ...BLANK, ...toStored(fields) };
     await check(tx, campaign);
+    checkEarlyAccess(campaign);
     await insertCampaign(tx, campaign);
     await saveBoostOf(tx, campaign, club.clock.now());
     return campaign;
@@ -53,6 +65,8 @@ export const editCampaign = (club, id, changes) =>
   club.db.write(async (tx) => {
     const campaign = { ...requireCampaign(await lockCampaign(tx, id)), ...toStored(changes) };
     await check(tx, campaign);
+    // Version 1.0 stored any time here, which must not keep a campaign from being deactivated.
+    if (DATES.some((name) => name in changes)) checkEarlyAccess(campaign);
     await updateCampaign(tx, campaign);
     await saveBoostOf(tx, campaign, club.clock.now());
     return campaign;

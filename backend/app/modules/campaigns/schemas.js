@@ -33,7 +33,7 @@ export const campaignDetailResponse = campaignResponse.extend({
 
 export const adminCampaignResponse = campaignResponse.extend({
   active: z.boolean(),
-  stage: z.enum(['scheduled', 'running', 'ended', 'inactive']),
+  stage: z.enum(['scheduled', 'running', 'ended', 'inactive', 'units_closed']),
   sentAt: instantResponse.nullable(),
   sentCount: z.int(),
 });

@@ -1,7 +1,7 @@
 import { conflict } from '#platform/errors';
 import { toInstant } from '#platform/http/responses';
 import { countOptedIn, insertMessages } from './inbox-repository.js';
-import { findCampaign, lockCampaign, updateCampaign } from './repository.js';
+import { findCampaign, findClosedUnitIds, lockCampaign, updateCampaign } from './repository.js';
 import { stageOf } from './rules.js';
 import { requireCampaign } from './save-campaign.js';
 
@@ -9,6 +9,7 @@ const MEMBERS_AT_ONCE = 5000;
 
 const WHY_NOT = {
   inactive: 'This campaign is deactivated, so its message cannot be sent.',
+  units_closed: "This campaign's units have closed, so its message cannot be sent.",
   ended: 'This campaign has ended, so its message cannot be sent.',
 };
 
@@ -24,7 +25,7 @@ export async function previewSending({ db }, id) {
 async function sendBatch(tx, id, { now, limit }) {
   const campaign = requireCampaign(await lockCampaign(tx, id));
   if (campaign.sentAt !== null) return { ...campaign, wasSent: true };
-  const stage = stageOf(campaign, now);
+  const stage = stageOf(campaign, now, await findClosedUnitIds(tx));
   if (WHY_NOT[stage]) throw conflict(`campaign_${stage}`, WHY_NOT[stage]);
 
   const afterId = campaign.sentUpTo ?? '';

@@ -1,20 +1,20 @@
 import { forAdmin, forTill } from '#platform/http/access';
 import { adminStockUpdate, MAX_STOCK_ITEMS, stockUpdate, stockUpdateResponse } from './schemas.js';
+import { setStock } from './set-stock.js';
 import { updateStock } from './update-stock.js';
 
 const bodyLimit = MAX_STOCK_ITEMS * 256;
 
-const MAX_ITEMS_LOGGED = 20;
-
-const describeStockChange = ({ body, result }) => ({
-  recordId: body.unitId,
-  details: {
-    updated: result.updated,
-    items: body.items
-      .slice(0, MAX_ITEMS_LOGGED)
-      .map(({ sku, level, quantity }) => `${sku}: ${level ?? quantity}`),
-  },
-});
+const stockChange = {
+  resource: 'stock',
+  action: 'Set stock',
+  madeChange: ({ result }) => result.updated > 0,
+  describe: ({ body, result, before: levels }) => ({
+    recordId: body.unitId,
+    details: { ...levels.after, updated: result.updated },
+    before: levels.before,
+  }),
+};
 
 export function stockRoutes(api, club) {
   api.put(
@@ -36,12 +36,16 @@ export function stockRoutes(api, club) {
       {
         roles: ['owner', 'marketing'],
         summary: "Set a unit's stock, as its till would",
-        change: { resource: 'stock', action: 'Set stock', describe: describeStockChange },
+        change: stockChange,
         body: adminStockUpdate,
         response: { 200: stockUpdateResponse },
       },
       { bodyLimit },
     ),
-    ({ body }) => updateStock(club, body.unitId, body.items),
+    async (request) => {
+      const { outcome, ...levels } = await setStock(club, request.body.unitId, request.body.items);
+      request.recordBefore = levels;
+      return outcome;
+    },
   );
 }

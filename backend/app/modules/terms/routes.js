@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { editRoute } from '#modules/admin-writes';
 import { keepFields } from '#modules/change-log';
-import { forAdmin, forAnyone } from '#platform/http/access';
+import { forAnyone } from '#platform/http/access';
 import { text } from '#shared/schemas/fields';
 import { getTerms, replaceTerms } from './terms.js';
 
@@ -15,13 +16,21 @@ export function termsRoutes(api, club) {
 
   api.put(
     '/admin/terms',
-    forAdmin({
-      roles: ['owner'],
-      summary: 'Replace the terms of membership',
-      change: { resource: 'terms', action: 'Replaced the terms', describe: keepFields('version') },
-      body: z.object({ text: text(100_000, 'Write the terms.') }),
-      response: { 200: termsResponse },
-    }),
-    ({ body }) => replaceTerms(club, body.text),
+    editRoute(
+      club,
+      {
+        roles: ['owner'],
+        summary: 'Replace the terms of membership',
+        change: {
+          resource: 'terms',
+          action: 'Replaced the terms',
+          describe: keepFields('version'),
+          madeChange: ({ before, result }) => before.version !== result.version,
+        },
+        body: z.object({ text: text(100_000, 'Write the terms.') }),
+        response: termsResponse,
+      },
+      { read: getTerms, save: (joined, { body }) => replaceTerms(joined, body.text) },
+    ),
   );
 }

@@ -45,7 +45,7 @@ export const revokeTillKey = (club, idOrKey) =>
     if (!record) throw notFound('There is no such till key.');
     await saveRevocation(tx, record.id, club.clock.now());
     await incrementRevision(tx, REVOCATIONS);
-    return findKey(tx, record.id);
+    return { ...(await findKey(tx, record.id)), wasRevoked: record.revokedAt !== null };
   });
 
 export async function getTillKeys({ db }, query) {

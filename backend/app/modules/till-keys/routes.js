@@ -39,10 +39,19 @@ export function tillKeyRoutes(api, club) {
     forAdmin({
       roles: ['owner'],
       summary: 'Revoke a till key',
-      change: { resource: 'till-keys', action: 'Revoked a till key', describe: describeKey },
+      change: {
+        resource: 'till-keys',
+        action: 'Revoked a till key',
+        describe: describeKey,
+        madeChange: ({ before }) => !before.wasRevoked,
+      },
       params: idParams,
       response: { 200: tillKeyResponse },
     }),
-    async ({ params }) => presentTillKey(await revokeTillKey(club, params.id)),
+    async (request) => {
+      const { wasRevoked, ...key } = await revokeTillKey(club, request.params.id);
+      request.recordBefore = { wasRevoked };
+      return presentTillKey(key);
+    },
   );
 }
