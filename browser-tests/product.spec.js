@@ -38,6 +38,7 @@ test('the detail lists the home unit, then the nearest that have it, with ages',
   await expect(page.getByText(/\d\s(mi|km)\b/)).toHaveCount(0);
   for (const text of [
     '$8.40',
+    'Earns $0.25 cashback and 8 points',
     'Prescription required',
     'Active ingredient',
     'Box of 21 capsules.',
@@ -49,6 +50,11 @@ test('the detail lists the home unit, then the nearest that have it, with ages',
 
   await page.getByRole('button', { name: 'Show the remaining units (1)' }).click();
   await expect(stockCards(page).last()).toHaveText(/Out of stock.*Quayside/);
+
+  await club.admin.patch(`/admin/products/${product.id}`, { rewards: false });
+  await page.reload();
+  await expect(page.getByText('Outside rewards')).toBeVisible();
+  await expect(page.getByText('Earns $')).toBeHidden();
   await stockCards(page).getByText('Hilltop').click();
   await expect(page).toHaveURL(/\/units\//);
 });

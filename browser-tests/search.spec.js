@@ -28,7 +28,7 @@ test('typing shows ranked cards with price, prescription and stock at the home u
 
   await searchBox(page).pressSequentially('amox');
   await expectCards(page, [
-    /In stock Amoxicillin 500 mg Capsule 21 capsules .*Prescription required \$8\.40/,
+    /In stock Amoxicillin 500 mg 21 capsules .*Prescription required \$8\.40/,
     /Out of stock Amoxicillin 250 mg/,
   ]);
   await expect(page.getByText('Stock at Harbour')).toBeVisible();
@@ -67,7 +67,7 @@ test('a corrected spelling and a missing strength are stated, on each card too',
 
 test('related results, guesses and complaints each say what they are', async ({ page, club }) => {
   await searchBox(page).fill('zorblat ibuprofen gel');
-  await expect(page.getByText('No match for “zorblat”')).toBeVisible();
+  await expect(page.getByText('Left out of the search: “zorblat”')).toBeVisible();
   await expectCards(page, [/Related Ibuprofen/]);
   await screenshot(page, 'search-related');
 
@@ -96,8 +96,8 @@ test('with no products found, clearing the filters keeps what was typed', async 
   await button(page, 'In stock at my unit').click();
   for (const [text, known] of [
     ['qqqzzz', 'Nothing for “qqqzzz”. Check the spelling'],
-    ['amoxicillin 250 mg', 'is out of stock at Harbour'],
-    ['ibuprofen', "We don't know whether Harbour has"],
+    ['amoxicillin 250 mg', 'Harbour is out of it'],
+    ['ibuprofen', "we don't know whether Harbour has"],
   ]) {
     await searchBox(page).fill(text);
     await expect(page.getByText(known)).toBeVisible();

@@ -1,7 +1,7 @@
 import { Text } from '@shared/components';
 import { View } from 'react-native';
 
-import { packSizeBeside, splitName } from './product-name';
+import { packSizeBeside, repeatsForm, splitName } from './product-name';
 
 // A word this long would break in the middle on half of a small phone.
 const LONG_WORD = /[^\s/-]{15}/;
@@ -32,7 +32,7 @@ export function ProductName({ product, large = false }) {
           {breakable(strength)}
         </Text>
       ) : null}
-      {form ? (
+      {form && !repeatsForm(packSize, form) ? (
         <Text variant={large ? 'body' : 'small'} tone="muted">
           {breakable(form)}
         </Text>

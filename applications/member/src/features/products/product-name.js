@@ -69,6 +69,10 @@ export function packSizeBeside({ name, packSize }) {
   return ` ${formatProductText(name)}`.toLowerCase().includes(` ${size.toLowerCase()}`) ? '' : size;
 }
 
+/** Whether a pack size such as "14 tablets" makes a line that reads "Tablet" needless. */
+export const repeatsForm = (packSize, form) =>
+  [form, `${form}s`].some((word) => packSize.toLowerCase().endsWith(` ${word.toLowerCase()}`));
+
 /**
  * Packs of one medicine can share a name and a size. Returns, by product id, the part of each one's
  * description that sets it apart from the others.

@@ -1,3 +1,5 @@
+import { pluralize } from '@shared/utils/format';
+
 const quoted = (words) => words.map((word) => `“${word}”`).join(', ');
 
 /** The notices above the results scroll away, so every card that is not exact says so itself. */
@@ -13,26 +15,25 @@ export function describeRelated({ search, leftOut = [] }) {
     return { title: `Related to “${search.text}”`, message: 'No product has these exact words.' };
   }
   return {
-    title: `No match for ${quoted(leftOut)}`,
-    message: 'These products match the rest of your search. Check that they suit you.',
+    title: `Left out of the search: ${quoted(leftOut)}`,
+    message: 'Nothing matches all of it. These match the rest, so check that they suit you.',
   };
 }
 
-function describeStockOf({ items, nextCursor }, unitName) {
-  const unknown = items.filter(({ availability }) => availability.level === 'unknown').length;
-  if (nextCursor || (unknown > 0 && unknown < items.length)) {
-    return `Nothing that matches is known to be in stock at ${unitName}.`;
-  }
-  if (unknown > 0) return `We don't know whether ${unitName} has what matches. It may be in stock.`;
-  return `What matches is out of stock at ${unitName}.`;
+function describeHiddenStock({ items, nextCursor }, unitName) {
+  const allAre = (level) => !nextCursor && items.every((item) => item.availability.level === level);
+  const found = `We found ${nextCursor ? 'products' : pluralize(items.length, 'product')}`;
+  const them = items.length === 1 && !nextCursor ? 'it' : 'them';
+  let stock = `none is known to be in stock at ${unitName}`;
+  if (allAre('out')) stock = `${unitName} is out of ${them}`;
+  if (allAre('unknown')) stock = `we don't know whether ${unitName} has ${them}`;
+  return `${found}, but ${stock}. Clear the filters to see ${them}.`;
 }
 
 /** Why a search shows no product. It says no more than `hiddenBy` shows to be true. */
 export function describeNoResults({ search: { text, category }, hiddenBy }, unitName) {
-  if (hiddenBy?.filter === 'inStock') {
-    return `${describeStockOf(hiddenBy, unitName)} Clear the filters to see it.`;
-  }
+  if (hiddenBy?.filter === 'inStock') return describeHiddenStock(hiddenBy, unitName);
   if (!text) return category ? `Nothing is sold in ${category}.` : 'Nothing is on sale yet.';
-  if (hiddenBy) return `Nothing for “${text}” in ${category}, but there is in another category.`;
+  if (hiddenBy) return `Nothing for “${text}” in ${category}. Other categories have results.`;
   return `Nothing for “${text}”. Check the spelling, try the active ingredient, or ask your pharmacist.`;
 }

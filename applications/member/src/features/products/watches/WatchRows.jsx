@@ -10,12 +10,17 @@ function WatchRow({ watch: { product, unit, back } }) {
   const setWatch = useSetWatch(product);
   const name = formatProductText(product.name);
   const state = back
-    ? { icon: 'check-circle', tone: 'green', title: `Back in stock at ${unit.name}` }
-    : { icon: 'bell-ring-outline', title: `Waiting at ${unit.name}` };
+    ? {
+        icon: 'check-circle',
+        tone: 'green',
+        subtitle: name,
+        title: `Back in stock at ${unit.name}`,
+      }
+    : { icon: 'bell-ring-outline', title: name, subtitle: `Waiting at ${unit.name}` };
   return (
     <View className="flex-row items-center pr-1">
       <View className="flex-1">
-        <Row {...state} subtitle={name} right={<View />} onPress={() => openProduct(product)} />
+        <Row {...state} right={<View />} onPress={() => openProduct(product)} />
       </View>
       <IconButton
         icon="close"

@@ -45,6 +45,7 @@ function asOnIos(type, text) {
   return { type, data: type === 'ean13' ? text.replace(/^0/, '') : text };
 }
 
+/** `data` is ML Kit's text for display. The worst is assumed of it: that separators are dropped. */
 const asOnAndroid = (type, text) => ({ type, raw: text, data: text.replaceAll('\u001d', '') });
 
 /** Holds a code before the camera, which reports it in several frames as the hand moves. */
