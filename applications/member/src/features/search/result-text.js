@@ -22,12 +22,12 @@ export function describeRelated({ search, leftOut = [] }) {
 
 function describeHiddenStock({ items, nextCursor }, unitName) {
   const allAre = (level) => !nextCursor && items.every((item) => item.availability.level === level);
-  const found = `We found ${nextCursor ? 'products' : pluralize(items.length, 'product')}`;
+  const hidden = nextCursor ? 'some products' : pluralize(items.length, 'product');
   const them = items.length === 1 && !nextCursor ? 'it' : 'them';
   let stock = `none is known to be in stock at ${unitName}`;
   if (allAre('out')) stock = `${unitName} is out of ${them}`;
   if (allAre('unknown')) stock = `we don't know whether ${unitName} has ${them}`;
-  return `${found}, but ${stock}. Clear the filters to see ${them}.`;
+  return `The stock filter hides ${hidden}: ${stock}.`;
 }
 
 /** Why a search shows no product. It says no more than `hiddenBy` shows to be true. */

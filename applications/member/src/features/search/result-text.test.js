@@ -6,16 +6,10 @@ const search = { text: 'zinc', category: 'Skin', inStock: true };
 test.each([
   [undefined, /^Nothing for “zinc”\. Check the spelling/],
   [{ filter: 'category', items: at('in_stock') }, /in Skin\. Other categories have results/],
-  [{ filter: 'inStock', items: at('out', 'out') }, /2 products, but Harbour is out of them/],
-  [
-    { filter: 'inStock', items: at('unknown') },
-    /1 product, but we don't know whether Harbour has it/,
-  ],
-  [{ filter: 'inStock', items: at('out', 'unknown') }, /2 products, but none is known to be/],
-  [
-    { filter: 'inStock', items: at('out'), nextCursor: 'more' },
-    /found products, but none is known/,
-  ],
+  [{ filter: 'inStock', items: at('out', 'out') }, /2 products: Harbour is out of them/],
+  [{ filter: 'inStock', items: at('unknown') }, /1 product: we don't know whether Harbour has it/],
+  [{ filter: 'inStock', items: at('out', 'unknown') }, /2 products: none is known to be/],
+  [{ filter: 'inStock', items: at('out'), nextCursor: 'more' }, /some products: none is known/],
 ])('no results, hidden by %j', (hiddenBy, expected) => {
   expect(describeNoResults({ search, hiddenBy }, 'Harbour')).toMatch(expected);
 });
