@@ -68,6 +68,46 @@ describeOnEachDatabase('the catalogue', (club) => {
     expect(await stored('00071')).toMatchObject([{ category: '', requiresPrescription: true }]);
   });
 
+  test("a web shop's export becomes plain text, with guarded codes and each picture", async () => {
+    const { warnings } = await importRows([
+      'sku,name,price,description,imageUrls,POM',
+      `'0004004,Wash &amp; go,$3.00,<p>Gentle <b>wash</b></p>,"https://a.example/1,http://a.example/2",POM`,
+    ]);
+    expect(await stored('0004004')).toMatchObject([
+      {
+        sku: '0004004',
+        name: 'Wash & go',
+        description: 'Gentle wash',
+        imageUrls: ['https://a.example/1', 'http://a.example/2'],
+        requiresPrescription: true,
+      },
+    ]);
+    expect(warnings).toEqual([expect.stringMatching(/^Line 2: .*http:\/\//)]);
+  });
+
+  test('a price in another currency is a bad row, and new goods without a prescription are remarked on', async () => {
+    expect(await importRows(['sku,name,price', 'X1,Cream,12.50 EUR', 'X2,Cream,1'])).toMatchObject({
+      problems: [{ line: 2, column: 'price', message: expect.stringContaining('USD') }],
+      warnings: [expect.stringContaining('None of the new products needs a prescription')],
+    });
+  });
+
+  test('a preview lists each field that would change, and counts what would be cleared', async () => {
+    const { sku, name } = await club.addProduct({ imageUrls: ['https://a.example/1'] });
+    const lines = ['sku,name,price,imageUrls,active', `${sku},${name},3,,`];
+    expect(await importRows(lines, { dryRun: true })).toMatchObject({
+      cleared: 1,
+      fieldChanges: [
+        { field: 'price', changed: 1, cleared: 0 },
+        { field: 'imageUrls', changed: 0, cleared: 1 },
+      ],
+      changes: [
+        { record: sku, field: 'imageUrls', before: 'https://a.example/1', after: '' },
+        { record: sku, field: 'price', before: '2.50', after: '3.00' },
+      ],
+    });
+  });
+
   test('a long file with one bad row changes nothing, and with none reaches search', async () => {
     const member = await club.addMember();
     const rows = Array.from({ length: 4500 }, (_, at) => `BULK${at},Pumice ${at},1.00`);

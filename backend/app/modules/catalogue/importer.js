@@ -1,50 +1,32 @@
 import { newId } from '#platform/database/ids';
-import * as cells from '#platform/imports/cells';
+import { createLineWarning } from '#platform/imports/line-warning';
 import { ABANDONED_AFTER_MS, writeAndPause } from '#platform/imports/short-writes';
-import { productFields } from '#shared/schemas/product';
-import { findProductsBySkus, startCatalogueChange, toColumns } from './repository.js';
+import { columnsOf, PRODUCT_ALIASES, productColumns, toRow } from './product-rows.js';
+import { findProductsBySkus, startCatalogueChange } from './repository.js';
 import { dropSomeStaged, stageProducts, swapInProducts } from './staging-repository.js';
 
-const PRODUCT_COLUMNS = {
-  ...productFields,
-  sku: cells.code,
-  price: cells.money,
-  barcode: cells.code,
-  requiresPrescription: cells.yesNo,
-  rewards: cells.yesNo,
-  imageUrls: cells.list.pipe(productFields.imageUrls),
-  active: cells.yesNo,
-};
-
-// An empty cell clears text, but says nothing about a yes or no: a blank never lifts a prescription.
-const WHEN_EMPTY = {
-  category: '',
-  description: '',
-  barcode: '',
-  activeIngredient: '',
-  imageUrls: [],
-};
-
-function columnsOf(values) {
-  const fields = {};
-  for (const name in values) fields[name] = values[name] ?? WHEN_EMPTY[name];
-  return toColumns(fields);
-}
+const NO_PRESCRIPTIONS =
+  'None of the new products needs a prescription. If some do, match a column to requiresPrescription, or vouchers will discount them.';
+const PLAIN_HTTP =
+  "a picture's address starts with http://, which phones do not show. Use https://.";
 
 const differs = (columns, stored) =>
-  Object.keys(columns).some((name) => columns[name] != null && columns[name] !== stored[name]);
+  Object.keys(columns).some((name) => columns[name] !== stored[name]);
 
 export const productsImporter = {
   kind: 'products',
   maxRows: 500_000,
-  columns: () => PRODUCT_COLUMNS,
+  columns: productColumns,
+  aliases: PRODUCT_ALIASES,
   required: ['sku', 'name', 'price'],
   uniqueBy: 'sku',
 
-  begin({ db, clock }, { dryRun }) {
+  begin({ db, clock }, { dryRun, changeList }) {
     const importId = newId();
     const stagedAt = clock.now();
     const counts = { added: 0, changed: 0, unchanged: 0 };
+    const plainHttp = createLineWarning(PLAIN_HTTP);
+    let addsPrescription = false;
     return {
       async add(rows) {
         const known = await findProductsBySkus(
@@ -55,12 +37,16 @@ export const productsImporter = {
         for (const { line, values } of rows) {
           const columns = columnsOf(values);
           const stored = known.get(values.sku);
+          if (values.imageUrls?.some((address) => address.startsWith('http:'))) plainHttp.add(line);
           if (stored && !differs(columns, stored)) {
             counts.unchanged += 1;
-          } else {
-            counts[stored ? 'changed' : 'added'] += 1;
-            changes.push({ ...columns, importId, line, stagedAt, id: newId() });
+            continue;
           }
+          if (stored)
+            changeList.compare(values.sku, toRow(stored), toRow({ ...stored, ...columns }));
+          else addsPrescription ||= values.requiresPrescription;
+          counts[stored ? 'changed' : 'added'] += 1;
+          changes.push({ ...columns, importId, line, stagedAt, id: newId() });
         }
         if (!dryRun && changes.length > 0) await db.write((tx) => stageProducts(tx, changes));
       },
@@ -71,7 +57,11 @@ export const productsImporter = {
             swapInProducts(tx, importId, await startCatalogueChange(tx)),
           );
         }
-        return counts;
+        const noPrescriptions = counts.added > 0 && !addsPrescription;
+        return {
+          ...counts,
+          warnings: [...(noPrescriptions ? [NO_PRESCRIPTIONS] : []), ...plainHttp.toList()],
+        };
       },
 
       async close() {

@@ -17,6 +17,13 @@ export {
   recordWriteOff,
 } from './ledger/liabilities-repository.js';
 export {
+  /**
+   * `(tx, club, [{member, opening: {points, pointsExpireAt?, cashback, cashbackEarnedTotal}}])`:
+   * adds imported members, and enters their opening balances.
+   */
+  openAccounts,
+} from './ledger/open-accounts.js';
+export {
   /** `(account)` → its balances, as `balancesResponse`. */
   presentBalances,
 } from './ledger/present.js';

@@ -33,6 +33,10 @@ export {
   chooseHomeUnit,
 } from './choose-home-unit.js';
 export {
+  /** `(row)` → whether the member has a password. An imported one has none at first. */
+  isClaimed,
+} from './consent.js';
+export {
   /** `(club, member, edits, {address, token})` → the member's row. A new e-mail ends every other token. */
   editProfile,
 } from './edit-profile.js';
@@ -56,6 +60,20 @@ export {
   /** `(club, id)` → the member's row, once every token and reset code has ended. */
   signOutEverywhere,
 } from './help-member.js';
+export {
+  /** `(connection, emails)` → a map of members' rows by e-mail address. */
+  findMembersByEmails,
+  /** `(connection, numbers)` → a map of members' rows by card number. */
+  findMembersByNumbers,
+  /** `(connection, keys)` → a map of members' rows by compacted tax ID. */
+  findMembersByTaxIdKeys,
+  /** `(connection, numbers)` → the set of those that were replaced, or whose account was deleted. */
+  findRetiredNumbers,
+  /** `(tx, rows)`: adds imported members, with their balances. Only the loyalty module calls it. */
+  insertUnclaimedMembers,
+  /** `(tx, numbers)` → a map of members' rows by card number, locked until commit. */
+  lockMembersByNumbers,
+} from './import-repository.js';
 export {
   /** `(text)` → whether it is twelve digits with the right check digit. */
   isMemberNumber,
@@ -108,3 +126,7 @@ export {
   /** `(club, member, token)`: ends that one token. */
   signOut,
 } from './sign-in.js';
+export {
+  /** `(tx, id, columns)`: changes the details of a locked member who has not claimed the account. */
+  updateUnclaimedMember,
+} from './update-unclaimed.js';

@@ -1,5 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { findNumbersBySkus } from '#modules/catalogue';
+import { findProductsByCodes } from '#modules/catalogue';
 import { listUnits } from '#modules/units';
 import * as cells from '#platform/imports/cells';
 import { instantCell } from '#platform/imports/date-cells';
@@ -91,7 +91,7 @@ async function begin(club, { modifiedAt, changeList }) {
   async function learnSkus(rows) {
     const unseen = rows.map(({ values }) => values.sku).filter((sku) => !numbers.has(sku));
     if (unseen.length === 0) return;
-    for (const [code, { number, sku }] of await findNumbersBySkus(db.read, unseen)) {
+    for (const [code, { number, sku }] of await findProductsByCodes(db.read, unseen)) {
       numbers.set(code, number);
       skus.set(number, sku);
     }

@@ -220,6 +220,18 @@ describeOnEachDatabase('stock', (club) => {
     expect(await level()).toBe('out');
   });
 
+  test('a barcode stands for its product, with or without leading zeros', async () => {
+    const { unit, product, report, level } = await openShop();
+    await club.admin.patch(`/admin/products/${product.id}`, { barcode: '012345678905' });
+    expect(await report({ sku: '0012345678905', quantity: 3 }, { quantity: 3 })).toEqual({
+      updated: 1,
+      unknownSkus: [],
+    });
+    expect(await level()).toBe('in_stock');
+    await importRows(['unit,sku,quantity', `${unit.code},00012345678905,0`]);
+    expect(await level()).toBe('out');
+  });
+
   const storedRows = (unit) =>
     club.club.db.read
       .selectFrom('stock')

@@ -1,4 +1,4 @@
-import { findNumbersBySkus } from '#modules/catalogue';
+import { findProductsByCodes } from '#modules/catalogue';
 import { invalidField } from '#platform/errors';
 import { markShelfForReload } from './batch-repository.js';
 import { IN_THE_FUTURE, momentOf, newestBy } from './levels.js';
@@ -24,7 +24,7 @@ export async function updateStock({ db, clock, settings }, unitId, items) {
   await requireShelf(db.read, unitId);
 
   const skus = [...new Set(items.map(({ sku }) => sku))];
-  const known = await findNumbersBySkus(db.read, skus);
+  const known = await findProductsByCodes(db.read, skus);
   const reports = items
     .map((item, index) => ({
       ...item,

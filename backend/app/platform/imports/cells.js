@@ -67,8 +67,7 @@ export const wholeNumber = readBy((cell) => {
 
 const CURRENCY = /^(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})|(?:\p{Sc}|[A-Z]{3})$/u;
 
-/** Returns cents, whatever currency the cell names. */
-export const money = readBy((cell) => {
+const cents = readBy((cell) => {
   const parts = numberParts(cell.replace(CURRENCY, '').trim());
   if (!parts || parts.sign === '-') return null;
   return toCents(`${parts.whole}.${significant(parts.fraction) || '0'}`);
@@ -87,7 +86,7 @@ function marksOf(currency) {
 }
 
 /** Returns cents. An amount may name its currency, which must be this one. */
-export function moneyIn(currency) {
+export function money(currency) {
   const marks = marksOf(currency);
   return z
     .string()
@@ -95,7 +94,7 @@ export function moneyIn(currency) {
       (cell) => !/\d/.test(cell) || marks.includes(CURRENCY.exec(cell)?.[0] ?? currency),
       `This amount is in another currency. The club's is ${currency}.`,
     )
-    .pipe(money);
+    .pipe(cents);
 }
 
 const YES_NO = new Map(

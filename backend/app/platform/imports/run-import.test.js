@@ -17,7 +17,7 @@ async function read(file, options, run = runImport) {
     columns: () => ({
       sku: cells.code,
       fullName: optionalText(50),
-      price: cells.money,
+      price: cells.money('EUR'),
       seenAt: instantCell({ timeZone: 'Europe/Paris' }),
     }),
     required: ['sku', 'fullName'],

@@ -1,16 +1,10 @@
-import { createTable } from '../tables.js';
+import { addColumns, createTable } from '../tables.js';
 
 export async function up(db) {
   // The part of the total earned that came from an earlier scheme, and so is in no ledger entry.
-  await db.schema
-    .alterTable('members')
-    .addColumn('cashbackEarnedCarried', db.engine === 'sqlite' ? 'integer' : 'bigint', (column) =>
-      column.notNull().defaultTo(0),
-    )
-    .execute();
-  for (const table of ['members', 'admins']) {
-    await db.schema.alterTable(table).addColumn('tokenExceptions', 'text').execute();
-  }
+  await addColumns(db, 'members', { cashbackEarnedCarried: 'integer not null default 0' });
+  for (const table of ['members', 'admins'])
+    await addColumns(db, table, { tokenExceptions: 'text' });
   await createTable(db, 'retiredMemberNumbers', { digest: 'text' }, { key: ['digest'] });
 
   // A members file between being read and being written. A batch's records are JSON.

@@ -1,0 +1,8 @@
+export {
+  /** `(club, isStopped)`: completes the imports that were cut short after their file was accepted. */
+  resumeMemberImports,
+} from './apply-staged.js';
+export {
+  /** The importer of members files, for `runImport`. */
+  membersImporter,
+} from './importer.js';
