@@ -30,7 +30,7 @@ export const listEntries = (connection, memberId, { wallet, ...page }) =>
       .leftJoin('units', 'units.id', 'purchases.unitId')
       .leftJoin('vouchers', 'vouchers.id', 'entry.voucherId')
       .selectAll('entry')
-      .select(['units.name as unitName', 'vouchers.title as voucherTitle'])
+      .select(['units.displayName as unitName', 'vouchers.title as voucherTitle'])
       .select(['purchases.voidedAt', 'purchases.addedBy'])
       .where('entry.memberId', '=', memberId)
       .$if(Boolean(wallet), (query) => query.where('entry.wallet', '=', wallet)),

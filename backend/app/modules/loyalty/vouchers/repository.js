@@ -15,7 +15,11 @@ const vouchers = (db) =>
     .leftJoin('purchases', 'purchases.id', 'vouchers.purchaseId')
     .leftJoin('units as seller', 'seller.id', 'purchases.unitId')
     .selectAll('vouchers')
-    .select(['units.name as unitName', 'seller.name as usedAtUnitName', 'purchases.voidedAt']);
+    .select([
+      'units.displayName as unitName',
+      'seller.displayName as usedAtUnitName',
+      'purchases.voidedAt',
+    ]);
 
 const ofMember = (db, memberId) => vouchers(db).where('vouchers.memberId', '=', memberId);
 
