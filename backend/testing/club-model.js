@@ -17,7 +17,22 @@ function shares(amount, weights) {
   return weights.map((_, index) => upTo(index + 1) - upTo(index));
 }
 
-const earnings = (paid) => ({ points: floor(paid / 100), cashback: floor((paid * 3) / 100) });
+/** Each of `lines` has the `times` and the `percent` at which it was sold. */
+function earnings({ lines, pointsPerUnit }, paid) {
+  const total = (rate) => add(lines.map((line, index) => paid[index] * line[rate]));
+  return {
+    points: floor(floor(total('times') / 100) * pointsPerUnit),
+    cashback: floor(total('percent') / 100),
+  };
+}
+
+const SPECIFIED = {
+  pointsPerUnit: 1,
+  cashbackPercent: 3,
+  prescriptionsEarn: true,
+  cashbackPaysPrescriptions: true,
+  excludedCategories: [],
+};
 
 export class MemberModel {
   points = [];
@@ -26,6 +41,7 @@ export class MemberModel {
   earned = 0;
   vouchers = [];
   sales = [];
+  changes = [];
   lotCount = 0;
   /** The rare paths that a run has taken, so that a test can insist on them. */
   seen = new Set();
@@ -76,63 +92,149 @@ export class MemberModel {
     return voucher;
   }
 
-  sell(lines, vouchers, soldAt) {
+  /** The programme, and each campaign by its name, as they were last changed by `instant`. */
+  rulesAt(instant) {
+    const rules = { programme: SPECIFIED };
+    for (const { at, name, state } of this.changes) if (at <= instant) rules[name] = state;
+    const { programme, ...campaigns } = rules;
+    const running = Object.values(campaigns).filter(
+      ({ active, ends }) => active && instant <= ends,
+    );
+    return { programme, running };
+  }
+
+  change(name, state) {
+    this.changes.push({ at: this.now, name, state });
+  }
+
+  withTerms(line, { programme, running }) {
+    const { sku, prescription } = line;
+    const outside = line.noRewards || programme.excludedCategories.includes(line.category);
+    const earns = !outside && (programme.prescriptionsEarn || !prescription);
+    const boosts = running.filter(({ skus }) => !prescription && (!skus[0] || skus.includes(sku)));
+    const times = max(1, ...boosts.map((boost) => boost.times));
+    const percent = max(programme.cashbackPercent, ...boosts.map((boost) => boost.percent));
+    if (outside) this.seen.add('outside rewards');
+    if (earns && times > 1) this.seen.add('boosted');
+    return {
+      ...line,
+      kept: line.qty,
+      discountable: !outside && !prescription,
+      payable: !outside && (programme.cashbackPaysPrescriptions || !prescription),
+      times: earns ? times : 0,
+      percent: earns ? percent : 0,
+    };
+  }
+
+  /** A line is `{sku, qty, price, off, prescription, noRewards, category}`. */
+  sell(scanned, vouchers, soldAt) {
     const [offer, second] = vouchers.filter(({ points }) => points);
     if (second || vouchers.some(({ status }) => status !== 'active')) return null;
-    const amounts = lines.map(({ qty, price }) => qty * price);
-    const eligible = amounts.map((amount, index) => (lines[index].prescription ? 0 : amount));
+    const rules = this.rulesAt(vouchers.length > 0 ? this.now : soldAt);
+    if (rules.programme !== this.rulesAt(this.now).programme) this.seen.add('earlier programme');
+    const lines = scanned.map((line) => this.withTerms(line, rules));
+    const amounts = lines.map(({ qty, price, off }) => qty * price - off);
+    const eligible = amounts.map((amount, index) => (lines[index].discountable ? amount : 0));
     let discount = 0;
     if (offer) {
       const base = add(eligible);
       discount = offer.percent ? floor((base * offer.percent) / 100) : min(base, offer.value);
       if (discount === 0 || base < offer.minimum) return null;
     }
-    let paid = add(amounts) - discount;
-    let change = 0;
-    for (const voucher of this.vouchers.filter((each) => vouchers.includes(each) && !each.points)) {
-      if (paid === 0) return null;
-      change = max(0, voucher.value - paid);
-      paid = max(0, paid - voucher.value);
-    }
-
     const discounts = shares(discount, eligible);
     const nets = amounts.map((amount, index) => amount - discounts[index]);
-    const covered = shares(add(nets) - paid, nets);
-    const sale = { offer, paid, net: add(nets), expired: 0 };
+    const payable = nets.map((net, index) => (lines[index].payable ? net : 0));
+    const used = new Map(offer && [[offer, 0]]);
+    for (const voucher of this.vouchers.filter((each) => vouchers.includes(each) && !each.points)) {
+      const left = add(payable) - add([...used.values()]);
+      if (left === 0) return null;
+      used.set(voucher, min(voucher.value, left));
+    }
+
+    const covered = shares(add([...used.values()]), payable);
+    const toPay = nets.map((net, index) => net - covered[index]);
+    const { pointsPerUnit } = rules.programme;
+    const sale = { offer, used, pointsPerUnit, paid: add(toPay), net: add(nets), expired: 0 };
     sale.lines = lines.map((line, index) => ({
       ...line,
-      kept: line.qty,
       discount: discounts[index],
       covered: covered[index],
     }));
-    const { points, cashback } = earnings(paid);
-    for (const voucher of vouchers) voucher.status = 'used';
-    this.cashback += change + cashback;
+    Object.assign(sale, { arrived: this.now, earned: earnings(sale, toPay) });
+    const { points, cashback } = sale.earned;
+    for (const [voucher, amount] of used) {
+      voucher.status = 'used';
+      if (!voucher.points) this.cashback += voucher.value - amount;
+    }
+    this.cashback += cashback;
     this.earned += cashback;
     this.credit(Array(points).fill({ sale, until: aYearAfter(soldAt), lot: (this.lotCount += 1) }));
     this.sales.push(sale);
     return sale;
   }
 
-  /** `item` is `{ sku, qty }`, or nothing for all that is left. */
-  takeBack(sale, item) {
-    const lines = sale.lines.filter(({ sku }) => !item || sku === item.sku);
+  /** `item` is `{ sku, qty, line? }`, or nothing for all that is left. */
+  takeBack(sale, item, withhold) {
+    const isMeant = ({ sku }, index) => sku === item.sku && (item.line ?? index + 1) === index + 1;
+    const lines = item ? sale.lines.filter(isMeant) : sale.lines;
     const left = add(lines.map(({ kept }) => kept));
-    if (left < (item?.qty ?? 1)) return null;
+    if (sale.activeAgain || left < (item?.qty ?? 1)) return null;
     for (let n = item?.qty ?? left; n > 0; n -= 1) lines.findLast(({ kept }) => kept > 0).kept -= 1;
 
-    const held = (field) =>
-      add(sale.lines.map((line) => floor((line[field] * line.kept) / line.qty)));
-    const net = add(sale.lines.map(({ kept, price }) => kept * price)) - held('discount');
-    const paid = min(sale.paid, net - held('covered'));
+    const held = (line, field) => floor((line[field] * line.kept) / line.qty);
+    const nets = sale.lines.map(
+      (line) => line.kept * line.price - held(line, 'off') - held(line, 'discount'),
+    );
+    const covered = sale.lines.map((line) => held(line, 'covered'));
+    const net = min(sale.net, add(nets));
+    const paid = min(sale.paid, max(0, net - add(covered)));
+    const toPay = nets.map((each, index) => each - covered[index]);
+    const { points, cashback } = earnings(sale, shares(paid, toPay));
     const refund = sale.paid - paid;
-    const restored = sale.net - net - refund;
-    const pointsOwed = earnings(sale.paid).points - earnings(paid).points;
-    const cashbackOwed = earnings(sale.paid).cashback - earnings(paid).cashback;
-    Object.assign(sale, { paid, net });
+    const undoing = {
+      restored: sale.net - net - refund,
+      offer: sale.lines.every(({ kept }) => kept === 0) ? sale.offer : null,
+      pointsOwed: max(0, sale.earned.points - points),
+      cashbackOwed: max(0, sale.earned.cashback - cashback),
+    };
+    Object.assign(sale, { paid, net, returned: true });
+    const undone = this.undo(sale, undoing, withhold ? refund : 0);
+    return { ...undone, refund: refund - undone.withheld };
+  }
 
+  /** Returns the vouchers that are active again, or nothing when it is too late. */
+  void(sale) {
+    if (sale.activeAgain) return sale.activeAgain;
+    if (sale.returned || this.now > sale.arrived + DAY / 24) return null;
+    const again = [];
+    let restored = 0;
+    for (const [voucher, amount] of sale.used) {
+      const change = voucher.points ? 0 : voucher.value - amount;
+      const fits = !this.deleted && this.active.length + again.length < 5;
+      if (fits && voucher.until > this.now && change <= max(0, this.cashback)) {
+        this.cashback -= change;
+        again.push(voucher);
+        this.seen.add('voucher active again');
+      } else restored += amount;
+    }
+    const offer = again.includes(sale.offer) ? null : sale.offer;
+    const { points: pointsOwed, cashback: cashbackOwed } = sale.earned;
+    this.undo(sale, { restored, offer, pointsOwed, cashbackOwed }, 0);
+    for (const voucher of again) voucher.status = 'active';
+    return (sale.activeAgain = again);
+  }
+
+  undo(sale, undoing, mayWithhold) {
+    const { restored, offer, pointsOwed, cashbackOwed } = undoing;
+    sale.earned = {
+      points: sale.earned.points - pointsOwed,
+      cashback: sale.earned.cashback - cashbackOwed,
+    };
+    if (this.deleted) return this.writeOff(sale, undoing, mayWithhold);
+
+    const debtBefore = max(0, -this.cashback);
     this.cashback += restored;
-    if (sale.offer && sale.lines.every(({ kept }) => kept === 0)) this.credit(sale.offer.points);
+    if (offer) this.credit(offer.points);
     for (const voucher of this.active.toReversed()) {
       const short = voucher.points
         ? pointsOwed - sale.expired > max(0, this.pointsBalance)
@@ -140,15 +242,39 @@ export class MemberModel {
       if (short && this.cancel(voucher)) this.seen.add('voucher cancelled by a return');
     }
 
-    const pointsTaken = max(0, pointsOwed - sale.expired);
-    if (pointsTaken < pointsOwed) this.seen.add('expired points counted');
-    sale.expired -= pointsOwed - pointsTaken;
+    const pointsTaken = this.lessExpired(sale, pointsOwed);
     for (let n = pointsTaken; n > 0; n -= 1) {
       const own = this.points.findIndex((point) => point.sale === sale);
       if (this.points.splice(max(0, own), 1).length === 0) this.pointsDebt += 1;
     }
     this.cashback -= cashbackOwed;
     this.earned -= cashbackOwed;
-    return { refund, restored, pointsTaken, cashbackOwed };
+    const shortfall = max(0, -this.cashback - debtBefore);
+    const withheld = min(shortfall, mayWithhold);
+    if (withheld > 0) this.seen.add('withheld');
+    this.cashback += withheld;
+    return { restored, pointsTaken, cashbackTaken: cashbackOwed, shortfall, withheld };
+  }
+
+  lessExpired(sale, pointsOwed) {
+    const counted = min(pointsOwed, sale.expired);
+    if (counted > 0) this.seen.add('expired points counted');
+    sale.expired -= counted;
+    return pointsOwed - counted;
+  }
+
+  deleteAccount() {
+    for (const voucher of this.active.toReversed()) this.cancel(voucher);
+    this.writtenOff = { points: this.pointsDebt, cashback: max(0, -this.cashback) };
+    Object.assign(this, { deleted: true, points: [], pointsDebt: 0, cashback: 0 });
+  }
+
+  writeOff(sale, { restored, offer, pointsOwed, cashbackOwed }, mayWithhold) {
+    const shortfall = max(0, cashbackOwed - restored);
+    const withheld = min(shortfall, mayWithhold);
+    this.writtenOff.points += max(0, this.lessExpired(sale, pointsOwed) - (offer?.cost ?? 0));
+    this.writtenOff.cashback += shortfall - withheld;
+    if (shortfall > withheld) this.seen.add('written off');
+    return { restored: 0, pointsTaken: 0, cashbackTaken: 0, shortfall, withheld };
   }
 }

@@ -55,7 +55,8 @@ async function recordSales(tx, club, jobs) {
   const outcomes = [];
   for (const [at, job] of jobs.entries()) {
     const known = { receipt: receipts[at], buyer: buyers[at], buyerKey: buyerKeys[at], facts, now };
-    const isFree = holdsReceipt[at] && holdsVouchers[at];
+    // A replay writes nothing, so it waits for no lock.
+    const isFree = receipts[at].isRecorded || (holdsReceipt[at] && holdsVouchers[at]);
     outcomes.push(isFree ? await prepareSale(tx, club, job, known).catch(keepIfRefusal) : LOCKED);
   }
 

@@ -38,10 +38,11 @@ async function linesToReturn(tx, sale, earlier, items) {
   const wanted = items && (await withProductIds(tx, items));
   const { lines, short } = pickLines(sale, keptQuantities(sale, earlier), wanted);
   if (short) {
+    const left = short.left === 0 ? 'none' : `only ${short.left}`;
     const place = short.line ? `Line ${short.line} of this receipt` : 'This receipt';
     throw conflict(
       'more_than_bought',
-      `${place} has ${short.left} of ${short.sku} left to return.`,
+      `${place} has ${left} of item ${short.sku} left to return.`,
     );
   }
   if (lines.length === 0) {

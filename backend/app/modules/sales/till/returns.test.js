@@ -138,4 +138,41 @@ describeOnEachDatabase('a return', (standIn) => {
       cashbackWrittenOff: '3.00',
     });
   });
+
+  const withholding = async (...what) =>
+    (await post({ ...shop.returning(...what), withholdShortfall: true })).body;
+  const spendCashback = async (amount) =>
+    shop.sell([item(amount)], [await shop.useCashback(amount)]);
+
+  it('of 200.00 whose 6.00 is spent refunds 194.00 when it withholds the shortfall', async () => {
+    const sale = await shop.sell([item('200.00')]);
+    await spendCashback('6.00');
+    expect(await withholding(sale)).toMatchObject({
+      refund: '194.00',
+      cashbackReversed: '6.00',
+      cashbackShortfall: '6.00',
+      withheld: '6.00',
+    });
+    expect(await shop.balances()).toEqual([0, '0.00', '0.00']);
+  });
+
+  it('withholds only the shortfall that it causes, and only when asked', async () => {
+    const sale = await shop.sell([item('100.00', 2)]);
+    await spendCashback('5.00');
+    expect(await shop.takeBack(sale, 1)).toMatchObject({
+      refund: '100.00',
+      cashbackShortfall: '2.00',
+      withheld: '0.00',
+    });
+    expect(await withholding(sale)).toMatchObject({ refund: '97.00', withheld: '3.00' });
+    expect(await shop.balances()).toEqual([0, '-2.00', '0.00']);
+  });
+
+  it("nets a deleted buyer's points voucher, and what is withheld, off the write-off", async () => {
+    const sale = await shop.sell([item('1000.00')], [await shop.giftDiscount()]);
+    await shop.deleteAccount();
+    expect(await withholding(sale)).toMatchObject({ refund: '873.00', withheld: '27.00' });
+    const { items } = await standIn.admin.get('/admin/write-offs');
+    expect(items[0]).toMatchObject({ receiptId: sale.receiptId, points: 600, cashback: '0.00' });
+  });
 });
