@@ -38,15 +38,12 @@ async function linesToReturn(tx, sale, earlier, items) {
   const wanted = items && (await withProductIds(tx, items));
   const { lines, short } = pickLines(sale, keptQuantities(sale, earlier), wanted);
   if (short) {
-    const left = short.left === 0 ? 'none' : `only ${short.left}`;
+    const left = short.left || 'none';
     const place = short.line ? `Line ${short.line} of this receipt` : 'This receipt';
-    throw conflict(
-      'more_than_bought',
-      `${place} has ${left} of item ${short.sku} left to return.`,
-    );
+    throw conflict('more_than_bought', `${place} has ${left} of item ${short.sku} left to return.`);
   }
   if (lines.length === 0) {
-    throw conflict('already_returned', 'Everything on this receipt has been returned.');
+    throw conflict('already_returned', 'Everything on this receipt has already been returned.');
   }
   return lines;
 }
