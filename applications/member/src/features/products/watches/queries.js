@@ -1,3 +1,4 @@
+import { displayNameOf } from '@features/units/unit-text';
 import { api } from '@shared/api/client';
 import { errorMessage } from '@shared/api/errors';
 import { displayToast } from '@shared/utils/toast';
@@ -28,7 +29,9 @@ export function useSetWatch(product) {
       await queryClient.cancelQueries({ queryKey: WATCHES_KEY });
       queryClient.setQueryData(WATCHES_KEY, (watches = []) => [
         ...watches.filter((watch) => !isOfProduct(watch)),
-        ...(unit ? [{ product, unit, back: false }] : []),
+        ...(unit
+          ? [{ product, unit: { id: unit.id, name: displayNameOf(unit) }, back: false }]
+          : []),
       ]);
       queryClient.invalidateQueries({ queryKey: WATCHES_KEY });
     },
