@@ -3,11 +3,14 @@ import { request } from 'node:http';
 import { connect } from 'node:net';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { sql } from 'kysely';
+import { runNightlyJob } from '#backend/entry/jobs/nightly';
+import { DAY_MS } from '#platform/calendar';
 import { openDatabase } from '#platform/database/database';
 import { ENGINES } from '#testing/databases';
 import { connectApp } from '#testing/live-app';
 import { runCommand } from '#testing/processes';
 import { keepSelling, purchaseIdsOf, sandboxForTest, serverForTest } from '#testing/scoped';
+import { startStandIn } from '#testing/stand-in';
 import { startProxy } from '#testing/tcp-proxy';
 import { startPostgres } from '../../scripts/postgres.js';
 
@@ -71,10 +74,41 @@ test('a connection that sends nothing does not keep the server from stopping', a
   expect(await server.stop()).toBe(0);
 });
 
+// A limit on file size fails a write as a full disk does, and needs no rights to set.
+const command = ['bash', '-c', 'ulimit -f 2500 && exec "$@"', 'bash', process.execPath];
+
+test('on a full disk a member signs in, and sees expiry that cannot be stored', async () => {
+  const sandbox = await sandboxForTest();
+  const earlier = await startStandIn({ env: sandbox.env });
+  await runNightlyJob(earlier.club);
+  earlier.clock.advance(-400 * DAY_MS);
+  const { email, password, ...buyer } = await earlier.addMember();
+  await (await earlier.addTill(await earlier.addUnit())).sell(buyer, '120.00');
+  await earlier.close();
+
+  const { server, till, member } = await shop(sandbox, { command, env: { RATE_LIMITS: 'on' } });
+  const selling = keepSelling(till, member);
+  await expect.poll(() => server.log(), { timeout: 60_000 }).toMatch(/SQLITE_(FULL|IOERR)/);
+  await selling.stop();
+  // A smaller change can fit where a sale did not.
+  while ((await member.call('PATCH', '/me', { campaignPushOptIn: true })).status === 200);
+
+  const signedIn = await server.anyone.post('/auth/sign-in', { email, password });
+  const reader = server.as(signedIn.token);
+  expect(signedIn.member.pointsBalance).toBe(0);
+  expect(await reader.get('/me/wallet')).toMatchObject({
+    pointsBalance: 0,
+    cashbackBalance: '3.60',
+    nextExpiry: null,
+  });
+  expect((await reader.get('/me/ledger')).items[0]).toMatchObject({
+    kind: 'points_expire',
+    amount: '-120',
+  });
+});
+
 test('a full disk refuses the sale, and keeps every earlier one', async () => {
   const sandbox = await sandboxForTest();
-  // A limit on file size fails a write as a full disk does, and needs no rights to set.
-  const command = ['bash', '-c', 'ulimit -f 2500 && exec "$@"', 'bash', process.execPath];
   const { server, till, member } = await shop(sandbox, { command });
   const selling = keepSelling(till, member);
   await expect.poll(() => server.log(), { timeout: 60_000 }).toMatch(/SQLITE_(FULL|IOERR)/);
