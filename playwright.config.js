@@ -9,6 +9,16 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  projects: [
+    { name: 'sqlite' },
+    // A page's layout does not depend on the database, so one width is enough here.
+    process.env.TEST_DATABASE_URL && {
+      name: 'postgres',
+      testMatch: 'back-office-*',
+      grepInvert: /narrow screen/,
+      use: { engine: 'postgres' },
+    },
+  ].filter(Boolean),
   use: {
     launchOptions: { executablePath: findChromium() },
     viewport: { width: 390, height: 844 },

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { createSandbox } from '#testing/databases';
 import { startStandIn } from '#testing/stand-in';
 import { storeSession } from './addresses.js';
 
@@ -12,11 +13,19 @@ export const test = base.extend({
   /** Options for the stand-in: `test.use({ clubOptions: { demo: true, env: { ... } } })`. */
   clubOptions: [{}, { option: true }],
 
+  /** `sqlite` or `postgres`, as the project in `playwright.config.js` says. */
+  engine: ['sqlite', { option: true }],
+
   /** A club of this test's own. `club.setFaults` adds latency, refusals and dropped replies. */
-  async club({ clubOptions }, provide) {
-    const club = await startStandIn(clubOptions);
+  async club({ clubOptions, engine }, provide) {
+    const sandbox = await createSandbox(engine);
+    const club = await startStandIn({
+      ...clubOptions,
+      env: { ...sandbox.env, ...clubOptions.env },
+    });
     await provide(club);
     await club.close();
+    await sandbox.remove();
   },
 
   baseURL: ({ club }, provide) => provide(club.url),

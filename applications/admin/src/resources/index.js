@@ -2,7 +2,7 @@ import { campaigns } from './campaigns.jsx';
 import { partners } from './partners.js';
 import { products } from './products.jsx';
 import { units } from './units.jsx';
-import { voucherTypes } from './voucher-types.js';
+import { voucherTypes } from './voucher-types.jsx';
 
 /**
  * Each gets a list and a form from its `fields`. Those with a `column` number are in the table, in

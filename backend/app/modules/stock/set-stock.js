@@ -11,11 +11,11 @@ const LEVEL_WORDS = { in_stock: 'in stock', low: 'low', out: 'out' };
 /** An administrator's update. `before` and `after` hold the stored levels of its first products. */
 export async function setStock(club, unitId, items) {
   const { read } = club.db;
-  const shelf = await requireShelf(read, unitId);
   const skus = items.slice(0, MAX_ITEMS_DESCRIBED).map(({ sku }) => sku);
   const products = [...(await findProductsByCodes(read, skus)).values()];
 
   async function readLevels() {
+    const shelf = await requireShelf(read, unitId);
     const rows = await listRowsOfProducts(
       read,
       shelf.number,

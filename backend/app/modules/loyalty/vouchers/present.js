@@ -16,6 +16,7 @@ export const presentVoucherType = (type) => ({
   ...presentTerms(type),
   validityDays: type.validityDays,
   active: type.active === 1,
+  unitClosed: type.unitActive === 0,
 });
 
 /** What a used voucher gave, and what became of the rest of its value. */

@@ -63,6 +63,7 @@ const termsResponse = z.object({
 export const voucherTypeResponse = termsResponse.extend({
   validityDays: z.int(),
   active: z.boolean(),
+  unitClosed: z.boolean().describe('Its unit has closed, so it is not on offer'),
 });
 
 export const voucherResponse = termsResponse.extend({

@@ -116,6 +116,7 @@ describeOnEachDatabase('vouchers', (standIn) => {
     ]);
     expect((await shop.balances())[0]).toBe(300);
     expect(outcome(await create({ typeId: tied.typeId }))).toBe('409 voucher_type_unavailable');
+    expect((await standIn.admin.get(`/admin/voucher-types/${tied.typeId}`)).unitClosed).toBe(true);
   });
 
   it('lists by status, in pages', async () => {

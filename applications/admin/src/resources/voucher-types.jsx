@@ -1,4 +1,5 @@
 import { voucherTypeChanges } from '@pharmacy-club/shared/schemas/voucher-type';
+import { Pill } from '../components/Pill.jsx';
 import { choice, money, text, wholeNumber } from '../fields/plain-types.jsx';
 import { oneOf, UNITS } from '../fields/record-picker.jsx';
 import { formatMoney } from '../services/formats.js';
@@ -12,6 +13,7 @@ export const voucherTypes = {
   deactivation: {
     effect: 'Members can no longer generate it. Vouchers that they hold stay valid.',
   },
+  activeStatus: ({ unitClosed }) => (unitClosed ? <Pill tone="grey">Unit closed</Pill> : null),
   schema: voucherTypeChanges,
   fields: [
     { name: 'title', label: 'Title', type: text, column: 1 },
