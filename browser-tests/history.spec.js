@@ -33,7 +33,7 @@ test('a purchase shows its items, vouchers, earnings and returns', async ({
   await expect(receipt).toContainText(/Discount-\$10\.00Total paid\$90\.00/);
   await expect(receipt).toContainText(/Cashback\$2\.70Points90/);
   await expect(receipt).toContainText(/Refund.*\$36\.00.*taken back\$1\.08Points taken back36/);
-  await expect(button(page, '10% off')).toBeVisible();
+  await expect(button(page, /10% off.*It took \$10\.00 off/)).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'purchase-returned');
 });

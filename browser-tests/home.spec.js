@@ -218,7 +218,7 @@ test('the card and a voucher never opened before both scan after a start with no
   await expectAccessible(page);
   await screenshot(page, 'card');
   await button(page, 'Back').click();
-  await button(page, /\$2\.00/).click();
+  await button(page, '$2.00 ready at the till').click();
   expect(await scanScreen(page)).toBe(voucher.code);
 });
 
@@ -237,7 +237,7 @@ test('tapping the balance shows figures that add up, and cashback by month', asy
   await button(page, /Cashback balance/).click();
 
   await expect(page.getByRole('main')).toContainText(
-    /Earned.*\$12\.00.*Spent.*-\$5\.00.*In active vouchers.*-\$2\.50.*Remaining\$4\.50/,
+    /Total earned.*\$12\.00.*Spent.*-\$5\.00.*In active vouchers.*-\$2\.50.*Remaining\$4\.50/,
   );
   await expect(shown(page, '$12.00')).toHaveCount(2);
   await expectAccessible(page);

@@ -97,7 +97,7 @@ for (const { name, faults, confirm } of NETWORKS) {
         member.post('/me/vouchers', { typeId: type.id }),
       );
       await expect(pointsShown(page)).toHaveText('200');
-      await button(page, /10% off.* left/).click();
+      await button(page, /10%\s*off.* left/).click();
       await button(page, 'Cancel voucher').click();
 
       // No retry is needed after a lost reply: the voucher's new state arrives on reconnecting.
@@ -108,7 +108,7 @@ for (const { name, faults, confirm } of NETWORKS) {
       await button(page, 'Back').click();
       await expect(pointsShown(page)).toHaveText('500');
       await group(page, 'Expired');
-      await expect(button(page, /10% off.*Cancelled/)).toBeVisible();
+      await expect(button(page, /10%\s*off.*Cancelled/)).toBeVisible();
       expect(await vouchersOf(member)).toMatchObject([{ status: 'cancelled' }]);
     });
   });

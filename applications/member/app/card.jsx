@@ -1,1 +1,1 @@
-export { CardScreen as default } from '@features/wallet/CardScreen';
+export { CardScreen as default } from '@features/card/CardScreen';

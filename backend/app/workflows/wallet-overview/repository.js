@@ -23,12 +23,12 @@ export const findPurchasePlaces = statement((db, { purchaseId }) =>
   db
     .selectFrom('purchases')
     .innerJoin('units', 'units.id', 'purchases.unitId')
-    .select(['units.name as unitName', 'addedBy'])
+    .select(['units.displayName as unitName', 'addedBy'])
     .select(
       db
         .selectFrom('returns')
         .innerJoin('units as taker', 'taker.id', 'returns.unitId')
-        .select('taker.name')
+        .select('taker.displayName')
         .where('purchaseId', '=', purchaseId)
         .orderBy('returns.createdAt', 'desc')
         .orderBy('returns.id', 'desc')

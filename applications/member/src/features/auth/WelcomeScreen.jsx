@@ -1,19 +1,18 @@
+import { describeCashbackOffer } from '@features/wallet/programme-text';
 import { palette } from '@pharmacy-club/shared/palette';
 import { Button, Gradient, IconDisc, Text } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
-import { formatDecimal } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RemindersLink } from './RemindersLink';
 import { WelcomeArt } from './WelcomeArt';
 
-const listBenefits = ({ cashbackPercent }) => [
-  {
-    icon: 'cash-refund',
-    text: `${Number(cashbackPercent) > 0 ? `${formatDecimal(cashbackPercent)}% cashback` : 'Benefits'} on every purchase`,
-  },
-  { icon: 'ticket-percent-outline', text: 'Points that become vouchers' },
+const listBenefits = (programme) => [
+  { icon: 'cash-refund', text: describeCashbackOffer(programme) },
+  ...(programme.pointsPerUnit === 0
+    ? []
+    : [{ icon: 'ticket-percent-outline', text: 'Points that become vouchers' }]),
   { icon: 'pill', text: 'Stock checks and dose reminders' },
 ];
 
@@ -34,7 +33,7 @@ export function WelcomeScreen() {
             {club.name}
           </Text>
           <Text tone="ink" className="text-center">
-            Free to join. Every visit pays you back.
+            Free to join. Your shopping pays you back.
           </Text>
         </View>
       </Gradient>

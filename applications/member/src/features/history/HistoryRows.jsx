@@ -1,15 +1,19 @@
 import { SumLine } from '@features/wallet/SumLine';
+import { useClubDates } from '@features/wallet/useClubDates';
 import { Badge, Card, Text } from '@shared/components';
-
 import { useMoney } from '@shared/hooks/useMoney';
-import { formatDay, formatTimestamp, formatPoints } from '@shared/utils/format';
+import { formatPoints } from '@shared/utils/format';
 import { router } from 'expo-router';
+import { describeKept } from './purchase-text';
 
 const RETURNED = { part: 'Partly returned', whole: 'Returned' };
 
 export function ReturnedBadge({ purchase }) {
-  const label = RETURNED[purchase.returned];
-  return label ? <Badge label={label} tone="amber" icon="keyboard-return" /> : null;
+  const money = useMoney();
+  const { returned, refunded } = purchase;
+  if (!RETURNED[returned]) return null;
+  const label = `${RETURNED[returned]}${refunded ? `, ${money(refunded)} refunded` : ''}`;
+  return <Badge label={label} tone="amber" icon="keyboard-return" />;
 }
 
 function HistoryRow({ title, value, tone, href, children }) {
@@ -23,14 +27,15 @@ function HistoryRow({ title, value, tone, href, children }) {
 
 export function PurchaseRow({ item: purchase }) {
   const money = useMoney();
-  const { id, unitName, date, total, cashbackEarned, pointsEarned } = purchase;
+  const dates = useClubDates();
+  const { id, unitName, date, total, returned } = purchase;
   return (
     <HistoryRow title={unitName} value={money(total)} href={`/purchase/${id}`}>
       <Text variant="small" tone="muted">
-        {formatTimestamp(date)}
+        {dates.timestamp(date)}
       </Text>
-      <Text variant="small" weight="medium" tone="green">
-        Earned {money(cashbackEarned)} and {formatPoints(pointsEarned)}
+      <Text variant="small" weight="medium" tone={returned === 'whole' ? 'muted' : 'green'}>
+        {describeKept(purchase, money)}
       </Text>
       <ReturnedBadge purchase={purchase} />
     </HistoryRow>
@@ -39,6 +44,7 @@ export function PurchaseRow({ item: purchase }) {
 
 export function EntryRow({ item: entry }) {
   const money = useMoney();
+  const dates = useClubDates();
   const { wallet, amount, description, note, createdAt, purchaseId, voucherId } = entry;
   const gained = Number(amount) > 0;
   const size = wallet === 'points' ? formatPoints(Number(amount)) : money(amount);
@@ -51,7 +57,7 @@ export function EntryRow({ item: entry }) {
     >
       {note && !description.includes(note) ? <Text variant="small">{note}</Text> : null}
       <Text variant="small" tone="muted">
-        {formatDay(createdAt)}
+        {dates.day(createdAt)}
       </Text>
     </HistoryRow>
   );

@@ -1,9 +1,22 @@
+import { cashbackSummaryQuery } from '@features/wallet/wallet-query';
+import { isZero } from '@features/wallet/wallet-text';
 import { itemsOf } from '@shared/api/lists';
-import { Chip, ChipRow, EmptyState, List, QueryView, Screen, Segments } from '@shared/components';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  List,
+  QueryView,
+  Screen,
+  Segments,
+  Text,
+} from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
+import { useMoney } from '@shared/hooks/useMoney';
 import { usePullToRefresh } from '@shared/hooks/usePullToRefresh';
 import { useMember } from '@shared/session/member';
 import { formatMonth } from '@shared/utils/format';
+import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useHistory } from './history-queries';
@@ -36,6 +49,22 @@ function MonthFilter({ month, onChange }) {
   );
 }
 
+/** The part of the total earned that no purchase in the list accounts for. */
+function CarriedOver() {
+  const money = useMoney();
+  const amount = useQuery(cashbackSummaryQuery).data?.breakdown?.cashback.carriedOver;
+  if (!amount || isZero(amount)) return null;
+  return <Footnote>Your total earned includes {money(amount)} from your earlier card.</Footnote>;
+}
+
+function Footnote({ children }) {
+  return (
+    <Text variant="small" tone="muted" className="p-3 text-center">
+      {children}
+    </Text>
+  );
+}
+
 function HistoryList({ list, month, onClearMonth }) {
   const { Row, icon, nothing } = LISTS[list];
   const query = useHistory(list, month);
@@ -55,6 +84,12 @@ function HistoryList({ list, month, onClearMonth }) {
     />
   );
 
+  const footer = query.incomplete ? (
+    <Footnote>This is what was saved. Connect to see the whole month.</Footnote>
+  ) : (
+    list === 'purchases' && !month && <CarriedOver />
+  );
+
   return (
     <QueryView query={query} inset>
       {(data) => (
@@ -65,6 +100,7 @@ function HistoryList({ list, month, onClearMonth }) {
           contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 8 }}
           paging={query}
           ListEmptyComponent={empty}
+          ListFooterComponent={footer || null}
         />
       )}
     </QueryView>

@@ -1,23 +1,46 @@
+import { describeUse } from '@features/vouchers/voucher-outcome';
 import { SumLine } from '@features/wallet/SumLine';
+import { useClubDates } from '@features/wallet/useClubDates';
 import { asDeduction, isZero } from '@features/wallet/wallet-text';
-import { Card, QueryView, Row, RowGroup, Screen, Section, Text } from '@shared/components';
+import {
+  Badge,
+  Card,
+  EmptyState,
+  QueryView,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+} from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
-import { formatDay, formatTimestamp, formatDecimal } from '@shared/utils/format';
+import { formatDecimal } from '@shared/utils/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { usePurchase } from './history-queries';
 import { ReturnedBadge } from './HistoryRows';
+import { PurchaseEarnings } from './PurchaseEarnings';
+import { PurchaseReturn } from './PurchaseReturn';
+
+function Line({ item: { name, qty, unitPrice, discount = '0.00' } }) {
+  const money = useMoney();
+  return (
+    <>
+      <SumLine
+        label={name}
+        value={qty > 1 ? `${formatDecimal(qty)} × ${money(unitPrice)}` : money(unitPrice)}
+      />
+      {!isZero(discount) && <SumLine label="Reduced by" value={asDeduction(discount, money)} />}
+    </>
+  );
+}
 
 function Receipt({ purchase: { items, subtotal, discount, cashbackUsed, total } }) {
   const money = useMoney();
   return (
     <Card className="gap-3">
-      {items.map(({ name, qty, unitPrice }, line) => (
-        <SumLine
-          key={line}
-          label={name}
-          value={qty > 1 ? `${formatDecimal(qty)} × ${money(unitPrice)}` : money(unitPrice)}
-        />
+      {items.map((item, line) => (
+        <Line key={line} item={item} />
       ))}
       {subtotal !== total && <SumLine label="Subtotal" value={money(subtotal)} total />}
       {!isZero(discount) && <SumLine label="Discount" value={asDeduction(discount, money)} />}
@@ -29,62 +52,39 @@ function Receipt({ purchase: { items, subtotal, discount, cashbackUsed, total } 
   );
 }
 
-function Return({ returned }) {
-  const money = useMoney();
-  const { date, unitName, items, refund, pointsReversed, cashbackReversed, cashbackRestored } =
-    returned;
-  return (
-    <Section title={`Returned on ${formatDay(date)}`}>
-      <Card className="gap-3">
-        {items.map(({ name, qty }, line) => (
-          <SumLine key={line} label={name} value={`× ${formatDecimal(qty)}`} />
-        ))}
-        <SumLine label="Refund" note={`At ${unitName}`} value={money(refund)} total />
-        {!isZero(cashbackRestored) && (
-          <SumLine label="Cashback given back" value={money(cashbackRestored, { signed: true })} />
-        )}
-        <SumLine label="Cashback taken back" value={money(cashbackReversed)} />
-        <SumLine label="Points taken back" value={formatDecimal(pointsReversed)} />
-      </Card>
-    </Section>
-  );
-}
-
 function Purchase({ purchase }) {
   const money = useMoney();
+  const dates = useClubDates();
   const { unitName, date, receiptId, vouchers = [], returns = [] } = purchase;
   return (
     <>
       <View className="gap-1">
         <Text variant="heading">{unitName}</Text>
         <Text variant="small" tone="muted">
-          {formatTimestamp(date)} · Receipt {receiptId}
+          {dates.timestamp(date)} · Receipt {receiptId}
         </Text>
+        {purchase.addedByStaff && <Badge label="Added by our staff" icon="account-check-outline" />}
         <ReturnedBadge purchase={purchase} />
       </View>
       <Receipt purchase={purchase} />
-      <Section title="You earned">
-        <Card className="gap-3">
-          <SumLine label="Cashback" value={money(purchase.cashbackEarned)} tone="green" />
-          <SumLine label="Points" value={formatDecimal(purchase.pointsEarned)} tone="green" />
-        </Card>
-      </Section>
+      <PurchaseEarnings purchase={purchase} />
       {vouchers.length > 0 && (
         <Section title="Vouchers used">
           <RowGroup>
-            {vouchers.map(({ id, title }) => (
+            {vouchers.map((voucher) => (
               <Row
-                key={id}
+                key={voucher.id}
                 icon="ticket-percent-outline"
-                title={title}
-                onPress={() => router.push(`/voucher/${id}`)}
+                title={voucher.title}
+                subtitle={describeUse(voucher, money)}
+                onPress={() => router.push(`/voucher/${voucher.id}`)}
               />
             ))}
           </RowGroup>
         </Section>
       )}
       {returns.map((returned) => (
-        <Return key={returned.id} returned={returned} />
+        <PurchaseReturn key={returned.id} returned={returned} />
       ))}
     </>
   );
@@ -94,7 +94,15 @@ export function PurchaseScreen() {
   const query = usePurchase(useLocalSearchParams().id);
   return (
     <Screen title="Purchase" back="/history" onRefresh={query.refetch}>
-      <QueryView query={query}>{(purchase) => <Purchase purchase={purchase} />}</QueryView>
+      {query.error?.status === 404 && query.data ? (
+        <EmptyState
+          icon="receipt-text-remove-outline"
+          title="This sale was cancelled"
+          message="The till cancelled it, so what it earned was taken back."
+        />
+      ) : (
+        <QueryView query={query}>{(purchase) => <Purchase purchase={purchase} />}</QueryView>
+      )}
     </Screen>
   );
 }

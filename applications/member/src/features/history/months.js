@@ -1,15 +1,11 @@
+import { clubDates } from '@features/wallet/club-dates';
 import { MOST_DAYS_BACK } from '@pharmacy-club/shared/late-sales';
-import { dateOf } from '@pharmacy-club/shared/hours/calendar';
-import { zoneClock } from '@pharmacy-club/shared/hours/zone-clock';
 import dayjs from 'dayjs';
 
 // A till may send a sale this late, so a member's first can be older than their account.
 const BACKDATED_MS = MOST_DAYS_BACK * 24 * 60 * 60_000;
 
-function monthIn(timeZone, instant) {
-  const clock = zoneClock(timeZone, instant) ?? zoneClock('UTC', instant);
-  return dayjs(dateOf(clock.today)).startOf('month');
-}
+const monthIn = (timeZone, instant) => dayjs(clubDates(timeZone).month(instant));
 
 /** Every month that can hold a sale, newest first, by the club's calendar and not the phone's. */
 export function monthsOfMembership(joinedAt, now, timeZone) {

@@ -1,14 +1,16 @@
+import { ReadyAtTill } from '@features/vouchers/ReadyAtTill';
+import { UseCashbackButton } from '@features/vouchers/UseCashbackButton';
 import { ClubPanel } from '@features/wallet/ClubPanel';
 import { Figure, LabelledFigure } from '@features/wallet/Figure';
 import { useLiveRevision } from '@features/wallet/useLiveChannel';
-import { describeEarning } from '@features/wallet/wallet-text';
 import { Button, Icon, Pressable, Skeleton, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
-import { useNow } from '@shared/hooks/useNow';
 import { useOnline } from '@shared/hooks/useOnline';
 import { formatDecimal, formatUpdatedAt } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { Platform, View } from 'react-native';
+import { LatestChange } from './LatestChange';
+import { NextReward } from './NextReward';
 
 // A phone is told of a change by an announcement, which a browser lacks.
 const LIVE_REGION = Platform.select({ web: 'polite' });
@@ -24,19 +26,6 @@ function Age({ query }) {
       {live && <View className="h-2 w-2 rounded-full bg-green-tint" />}
       <Text variant="caption" tone="white">
         {live ? 'Up to date' : formatUpdatedAt(query.dataUpdatedAt)}
-      </Text>
-    </View>
-  );
-}
-
-function LatestEarning({ earning }) {
-  const money = useMoney();
-  const now = useNow();
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <Icon name={earning ? 'trending-up' : 'barcode-scan'} size={16} tone="white" />
-      <Text variant="small" weight="medium" tone="white" className="shrink">
-        {earning ? describeEarning(earning, money, now) : 'Show your card to start earning'}
       </Text>
     </View>
   );
@@ -60,7 +49,7 @@ function Figures({ query }) {
         <Age query={query} />
       </View>
       <Figure testID="cashback-balance">{money(wallet.cashbackBalance)}</Figure>
-      <LatestEarning earning={wallet.latestEarning} />
+      <LatestChange wallet={wallet} />
       <View className="mt-4 flex-row items-center border-t border-white/20 pt-3">
         <View className="flex-1 flex-row flex-wrap gap-x-4 gap-y-2">
           <LabelledFigure label="Total earned" testID="cashback-earned">
@@ -72,6 +61,7 @@ function Figures({ query }) {
         </View>
         <Icon name="chevron-right" tone="white" />
       </View>
+      <NextReward pointsBalance={wallet.pointsBalance} />
     </Pressable>
   );
 }
@@ -115,6 +105,7 @@ export function BalanceCard({ query }) {
     <ClubPanel className="gap-4 rounded-3xl p-5">
       {query.data ? <Figures query={query} /> : <MissingFigures query={query} />}
       <View className="flex-row flex-wrap gap-2">
+        <ReadyAtTill variant="light" compact className="w-full" />
         <Button
           label="My card"
           icon="barcode"
@@ -123,13 +114,7 @@ export function BalanceCard({ query }) {
           className="grow"
           onPress={() => router.push('/card')}
         />
-        <Button
-          label="Use cashback"
-          variant="light"
-          compact
-          className="grow"
-          onPress={() => router.push('/use-cashback')}
-        />
+        <UseCashbackButton variant="light" compact className="grow" />
       </View>
     </ClubPanel>
   );

@@ -1,7 +1,6 @@
 import { HomeCampaigns } from '@features/campaigns/HomeCampaigns';
 import { BackInStock } from '@features/products/watches/BackInStock';
 import { HomeUnitCard } from '@features/units/HomeUnitCard';
-import { BelowZeroNotice } from '@features/wallet/BelowZeroNotice';
 import { useWallet } from '@features/wallet/wallet-query';
 import { StaleDataNotice, Screen, SearchField, Section, Text } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
@@ -12,7 +11,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { BalanceCard } from './BalanceCard';
 import { Shortcuts } from './Shortcuts';
-import { HeldInVouchers, NextExpiry } from './WalletNotes';
+import { HeldInVouchers, NextExpiry, WalletNotices } from './WalletNotes';
 
 function Greeting({ name }) {
   const variant = useLargeText() ? 'body' : 'title';
@@ -51,10 +50,10 @@ export function MemberHomeScreen() {
       <Greeting name={name} />
       <StaleDataNotice query={query} />
       <BalanceCard query={query} />
-      {wallet && <BelowZeroNotice wallet={wallet} />}
+      {wallet && <WalletNotices wallet={wallet} />}
       <Shortcuts />
       <BackInStock />
-      {wallet && <HeldInVouchers wallet={wallet} />}
+      <HeldInVouchers />
       <NextExpiry expiry={wallet?.nextExpiry} />
       <Section title="Your home unit" className="mt-2">
         <HomeUnitCard unit={homeUnit} />

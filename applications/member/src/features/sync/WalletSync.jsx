@@ -1,3 +1,4 @@
+import { useActiveVouchers } from '@features/vouchers/useActiveVouchers';
 import { useVoucherTypes } from '@features/vouchers/voucher-queries';
 import { useMoney } from '@shared/hooks/useMoney';
 import { refreshMember } from '@shared/session/member';
@@ -7,7 +8,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useLiveRevision, useLiveChannel } from '@features/wallet/useLiveChannel';
 import { useOfflinePrefetch } from './useOfflinePrefetch';
-import { refreshWalletDetails, useWallet } from '@features/wallet/wallet-query';
+import { refreshWallet, refreshWalletDetails, useWallet } from '@features/wallet/wallet-query';
 import { describeChange } from '@features/wallet/wallet-text';
 
 // For a network that lets no WebSocket through.
@@ -26,6 +27,12 @@ export function WalletSync() {
   });
   useOfflinePrefetch({ enabled: Boolean(wallet) });
   const last = useRef(wallet);
+
+  // The server expires a voucher when it is next asked, and tells of nothing before then.
+  const hasLapsed = useActiveVouchers().lapsed.length > 0;
+  useEffect(() => {
+    if (hasLapsed) refreshWallet(queryClient);
+  }, [hasLapsed, queryClient]);
 
   useEffect(() => {
     const before = last.current;

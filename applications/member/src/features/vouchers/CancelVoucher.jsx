@@ -7,7 +7,7 @@ import { displayToast } from '@shared/utils/toast';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { voucherKey, voucherPath } from './voucher-queries';
-import { describeRefund } from './voucher-text';
+import { describeExpectedRefund } from './voucher-outcome';
 
 // After a lost reply the retry finds the voucher cancelled, which is what was asked for.
 const ALREADY_ENDED_CODES = ['voucher_used', 'voucher_expired'];
@@ -17,6 +17,10 @@ export function CancelVoucher({ voucher }) {
   const money = useMoney();
   const online = useOnline();
   const [confirming, setConfirming] = useState(false);
+  // Points may have passed their date since this screen was opened.
+  const recheck = useMutation({
+    mutationFn: () => queryClient.refetchQueries({ queryKey: voucherKey(voucher.id) }),
+  });
   const cancel = useMutation({
     mutationFn: () => api.post(`${voucherPath(voucher.id)}/cancel`, {}),
     onSuccess(cancelled) {
@@ -30,6 +34,11 @@ export function CancelVoucher({ voucher }) {
     },
   });
 
+  function open() {
+    setConfirming(true);
+    if (voucher.source === 'points') recheck.mutate();
+  }
+
   function close() {
     setConfirming(false);
     cancel.reset();
@@ -37,12 +46,7 @@ export function CancelVoucher({ voucher }) {
 
   return (
     <>
-      <Button
-        label="Cancel voucher"
-        variant="text"
-        tone="red"
-        onPress={() => setConfirming(true)}
-      />
+      <Button label="Cancel voucher" variant="text" tone="red" onPress={open} />
       <ConfirmDialog
         visible={confirming}
         title="Cancel this voucher?"
@@ -50,15 +54,12 @@ export function CancelVoucher({ voucher }) {
         cancelLabel="Keep it"
         danger
         busy={cancel.isPending}
-        confirmDisabled={!online && cancel.isIdle}
+        confirmDisabled={recheck.isPending || (!online && cancel.isIdle)}
         error={cancel.error}
         onConfirm={cancel.mutate}
         onCancel={close}
       >
-        <Text>
-          Its code stops working, and you get {describeRefund(voucher, money)} back.
-          {voucher.source === 'points' && ' The points keep their original expiry dates.'}
-        </Text>
+        <Text>Its code stops working. {describeExpectedRefund(voucher, money)}</Text>
         {cancel.isIdle && <OfflineNotice>Cancelling needs a connection.</OfflineNotice>}
       </ConfirmDialog>
     </>

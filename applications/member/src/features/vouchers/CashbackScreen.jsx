@@ -1,7 +1,8 @@
 import { BelowZeroNotice } from '@features/wallet/BelowZeroNotice';
 import { ClubPanel } from '@features/wallet/ClubPanel';
 import { Figure } from '@features/wallet/Figure';
-import { SumLine } from '@features/wallet/SumLine';
+import { describeCashbackUse } from '@features/wallet/programme-text';
+import { useProgramme } from '@features/wallet/useProgramme';
 import { useWallet } from '@features/wallet/wallet-query';
 import { isBelowZero } from '@features/wallet/wallet-text';
 import { toCents } from '@pharmacy-club/shared/money';
@@ -15,16 +16,15 @@ import {
   Text,
   TextField,
 } from '@shared/components';
-import { useClub } from '@shared/hooks/useClub';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
-import { pluralize } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { ConfirmVoucher } from './ConfirmVoucher';
+import { ConfirmCashback } from './ConfirmCashback';
+import { ReadyAtTill } from './ReadyAtTill';
 import { VoucherLimitNotice } from './VoucherLimitNotice';
-import { cashbackForm, hasCashbackToUse, isAtVoucherLimit, MIN_CASHBACK } from './voucher-rules';
+import { canUseCashback, cashbackForm, hasCashbackToUse, MIN_CASHBACK } from './voucher-rules';
 
 const ROUND_AMOUNTS = ['5.00', '10.00', '20.00'];
 
@@ -57,26 +57,9 @@ function AmountField({ form, balance }) {
   );
 }
 
-function ConfirmAmount({ amount, onClose }) {
-  const money = useMoney();
-  const days = useClub((club) => club.cashbackVoucherDays);
-  return (
-    <ConfirmVoucher
-      title="Make a cashback voucher?"
-      order={{ cashbackAmount: amount }}
-      confirmLabel={`Use ${money(amount)}`}
-      onClose={onClose}
-      onMade={(voucher) => router.replace(`/voucher/${voucher.id}`)}
-    >
-      <SumLine label="Amount" value={money(amount)} />
-      {days ? <SumLine label="Valid for" value={pluralize(days, 'day')} /> : null}
-      <Text variant="small">If you cancel it or it expires, the money comes back to you.</Text>
-    </ConfirmVoucher>
-  );
-}
-
 function CashbackForm({ wallet }) {
   const money = useMoney();
+  const programme = useProgramme();
   const balance = wallet.cashbackBalance;
   const [confirming, setConfirming] = useState(null);
   const form = useSubmitForm({
@@ -87,7 +70,7 @@ function CashbackForm({ wallet }) {
       setConfirming(amount);
     },
   });
-  const possible = hasCashbackToUse(wallet) && !isAtVoucherLimit(wallet);
+  const possible = canUseCashback(wallet);
   return (
     <Screen
       title="Use cashback"
@@ -99,6 +82,7 @@ function CashbackForm({ wallet }) {
           Available to use
         </Text>
         <Figure>{money(balance)}</Figure>
+        <ReadyAtTill variant="light" compact className="mt-2" />
       </ClubPanel>
       {possible && <AmountField form={form} balance={balance} />}
       <VoucherLimitNotice wallet={wallet} />
@@ -112,10 +96,16 @@ function CashbackForm({ wallet }) {
         </Notice>
       )}
       <Text variant="small" tone="muted">
-        You get a voucher to show at the till. It pays for anything, prescriptions too, and whatever
-        your purchase does not need goes back to your balance.
+        You get a voucher to show at the till, and whatever your purchase does not need goes back to
+        your balance. {describeCashbackUse(programme)}
       </Text>
-      {confirming && <ConfirmAmount amount={confirming} onClose={() => setConfirming(null)} />}
+      {confirming && (
+        <ConfirmCashback
+          amount={confirming}
+          onClose={() => setConfirming(null)}
+          onMade={(voucher) => router.replace(`/voucher/${voucher.id}`)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { refreshWallet, useWallet } from '@features/wallet/wallet-query';
-import { ConfirmDialog, Notice, OfflineNotice } from '@shared/components';
+import { Button, ConfirmDialog, Notice, OfflineNotice } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useOnline } from '@shared/hooks/useOnline';
 import { formatPoints } from '@shared/utils/format';
@@ -24,8 +24,19 @@ function Conflict({ error, before, now }) {
   );
 }
 
-/** One confirmation of `order`, the body of the request. The children state the cost and terms. */
-export function ConfirmVoucher({ title, order, confirmLabel, children, onMade, onClose }) {
+/**
+ * One confirmation of `order`, the body of the request. The children state the cost and terms.
+ * `alternative` is a button that leads elsewhere, until a request has been sent.
+ */
+export function ConfirmVoucher({
+  title,
+  order,
+  confirmLabel,
+  alternative,
+  children,
+  onMade,
+  onClose,
+}) {
   const queryClient = useQueryClient();
   const online = useOnline();
   const { data: wallet } = useWallet();
@@ -87,6 +98,9 @@ export function ConfirmVoucher({ title, order, confirmLabel, children, onMade, o
         />
       ) : (
         children
+      )}
+      {request.isIdle && alternative && (
+        <Button variant="text" compact className="-mx-4 self-start" {...alternative} />
       )}
       {request.isIdle && <OfflineNotice>Making a voucher needs a connection.</OfflineNotice>}
       {unconfirmed && (

@@ -2,6 +2,7 @@ import { itemsOf } from '@shared/api/lists';
 import { Card, ErrorState, LoadMore, Section, Segments, Spinner, Text } from '@shared/components';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useActiveVouchers } from './useActiveVouchers';
 import { endedVouchersQuery, usedVouchersQuery } from './voucher-queries';
 import { VoucherTicket } from './VoucherTicket';
 
@@ -24,27 +25,29 @@ function TicketList({ vouchers, whenEmpty }) {
   );
 }
 
-function PastTicketList({ list, whenEmpty }) {
+function PastTicketList({ list, lapsed = [], whenEmpty }) {
   const query = useInfiniteQuery(list);
   if (!query.data) {
     return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Spinner />;
   }
+  const past = itemsOf(query.data).filter(({ id }) => !lapsed.some((each) => each.id === id));
   return (
     <>
-      <TicketList vouchers={itemsOf(query.data)} whenEmpty={whenEmpty} />
+      <TicketList vouchers={[...lapsed, ...past]} whenEmpty={whenEmpty} />
       <LoadMore query={query} />
     </>
   );
 }
 
-export function MyVouchers({ active }) {
+export function MyVouchers() {
+  const { ready, lapsed } = useActiveVouchers();
   const [group, setGroup] = useState('active');
   return (
     <Section title="My vouchers">
       <Segments label="My vouchers" options={GROUPS} value={group} onChange={setGroup} />
       {group === 'active' && (
         <TicketList
-          vouchers={active}
+          vouchers={ready}
           whenEmpty="No active vouchers. Use cashback or spend points."
         />
       )}
@@ -52,7 +55,11 @@ export function MyVouchers({ active }) {
         <PastTicketList list={usedVouchersQuery} whenEmpty="No used vouchers yet." />
       )}
       {group === 'expired' && (
-        <PastTicketList list={endedVouchersQuery} whenEmpty="No expired or cancelled vouchers." />
+        <PastTicketList
+          list={endedVouchersQuery}
+          lapsed={lapsed}
+          whenEmpty="No expired or cancelled vouchers."
+        />
       )}
     </Section>
   );

@@ -2,7 +2,7 @@ import { Card, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { useMoney } from '@shared/hooks/useMoney';
 import { View } from 'react-native';
-import { describeValue } from './voucher-text';
+import { describeValue, titleAddsMeaning } from './voucher-text';
 
 const NOTCH = 'absolute -right-2 h-4 w-4 rounded-full border border-line bg-page';
 
@@ -26,9 +26,11 @@ export function Ticket({ offer, faded = false, children, ...card }) {
         {!stacked && <View className={`${NOTCH} -bottom-2`} />}
       </View>
       <View className={`gap-0.5 px-4 py-3 ${stacked ? '' : 'flex-1 justify-center'}`}>
-        <Text weight="semibold" tone="ink">
-          {offer.title}
-        </Text>
+        {titleAddsMeaning(offer) && (
+          <Text weight="semibold" tone="ink">
+            {offer.title}
+          </Text>
+        )}
         {children}
       </View>
     </Card>

@@ -1,7 +1,10 @@
 import { ClubPanel } from '@features/wallet/ClubPanel';
 import { Figure } from '@features/wallet/Figure';
+import { describeCashbackUse } from '@features/wallet/programme-text';
 import { ScanPanel } from '@features/wallet/ScanPanel';
 import { SumLine } from '@features/wallet/SumLine';
+import { useClubDates } from '@features/wallet/useClubDates';
+import { useProgramme } from '@features/wallet/useProgramme';
 import { refreshWalletAndDetails } from '@features/wallet/wallet-query';
 import { isZero } from '@features/wallet/wallet-text';
 import { palette } from '@pharmacy-club/shared/palette';
@@ -9,14 +12,21 @@ import { Badge, Button, Card, IconDisc, QueryView, Screen, Text } from '@shared/
 import { useAnnouncement } from '@shared/hooks/useAnnouncement';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useNow } from '@shared/hooks/useNow';
-import { formatTimestamp, formatPoints } from '@shared/utils/format';
+import { formatDay, formatTimestamp, formatPoints } from '@shared/utils/format';
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { CancelVoucher } from './CancelVoucher';
+import { describeEnd } from './voucher-outcome';
 import { useVoucher } from './voucher-queries';
-import { describeEnd, describeTimeLeft, describeValue, endsSoon } from './voucher-text';
+import {
+  describeDiscountTerms,
+  describeTimeLeft,
+  describeValue,
+  endsSoon,
+  titleAddsMeaning,
+} from './voucher-text';
 
 const FADED = [palette.muted, palette.text];
 
@@ -32,14 +42,13 @@ function Countdown({ expiresAt }) {
       large
       icon="timer-outline"
       tone={endsSoon(expiresAt, now) ? 'amber' : 'green'}
-      label={describeTimeLeft(expiresAt, now)}
+      label={`Until ${formatDay(expiresAt)} · ${describeTimeLeft(expiresAt, now)}`}
       className="mt-2"
     />
   );
 }
 
-function Ending({ voucher }) {
-  const { label, explanation, tone, icon } = describeEnd(voucher, useMoney());
+function Ending({ label, explanation, tone, icon }) {
   return (
     <View role="status" className="items-center gap-1 bg-white p-6">
       <IconDisc name={icon} tone={tone} size={64} />
@@ -53,6 +62,7 @@ function Ending({ voucher }) {
 
 function Terms({ voucher }) {
   const money = useMoney();
+  const programme = useProgramme();
   const { status, source, code, minPurchase, unitName, expiresAt, pointsCost } = voucher;
   return (
     <Card className="gap-3">
@@ -67,8 +77,8 @@ function Terms({ voucher }) {
       {status === 'active' && (
         <Text variant="small" tone="muted">
           {source === 'points'
-            ? 'One points voucher for each purchase. It does not apply to prescription items.'
-            : 'Whatever your purchase does not need goes back to your balance.'}
+            ? `One points voucher for each purchase. ${describeDiscountTerms(voucher, programme, money)}`
+            : `Whatever your purchase does not need goes back to your balance. ${describeCashbackUse(programme)}`}
         </Text>
       )}
     </Card>
@@ -77,27 +87,26 @@ function Terms({ voucher }) {
 
 function Voucher({ voucher }) {
   const money = useMoney();
+  const dates = useClubDates();
   const value = describeValue(voucher, money);
   const active = voucher.status === 'active';
-  const ending = active ? null : describeEnd(voucher, money).label;
+  const ending = active ? null : describeEnd(voucher, money, dates);
   const [seenActive] = useState(active);
-  useAnnouncement(seenActive && ending && `Voucher ${ending.toLowerCase()}`);
+  useAnnouncement(seenActive && ending && `Voucher ${ending.label.toLowerCase()}`);
 
   return (
     <>
       <Card padded={false} className="rounded-3xl">
         <ClubPanel colors={active ? undefined : FADED} className="p-5">
           <Text weight="medium" tone="white">
-            {voucher.title}
+            {voucher.source === 'cashback' || titleAddsMeaning(voucher)
+              ? voucher.title
+              : 'Points voucher'}
           </Text>
           <Figure>{voucher.source === 'points' ? `${value} off` : value}</Figure>
           {active && <Countdown expiresAt={voucher.expiresAt} />}
         </ClubPanel>
-        {active ? (
-          <ScanPanel value={voucher.code} label="Voucher code" />
-        ) : (
-          <Ending voucher={voucher} />
-        )}
+        {active ? <ScanPanel value={voucher.code} label="Voucher code" /> : <Ending {...ending} />}
       </Card>
       <Terms voucher={voucher} />
       {active && <CancelVoucher voucher={voucher} />}

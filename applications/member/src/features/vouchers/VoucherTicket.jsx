@@ -1,9 +1,12 @@
+import { useClubDates } from '@features/wallet/useClubDates';
 import { Badge } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useNow } from '@shared/hooks/useNow';
+import { formatDay } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { Ticket, TicketNote } from './Ticket';
-import { describeConditions, describeEnd, describeTimeLeft, endsSoon } from './voucher-text';
+import { describeEnd } from './voucher-outcome';
+import { describeConditions, describeTimeLeft, endsSoon } from './voucher-text';
 
 function ActiveNotes({ voucher }) {
   const money = useMoney();
@@ -13,6 +16,7 @@ function ActiveNotes({ voucher }) {
       {describeConditions(voucher, money).map((condition) => (
         <TicketNote key={condition}>{condition}</TicketNote>
       ))}
+      <TicketNote>Until {formatDay(voucher.expiresAt)}</TicketNote>
       <TicketNote weight="medium" tone={endsSoon(voucher.expiresAt, now) ? 'amber' : 'green'}>
         {describeTimeLeft(voucher.expiresAt, now)}
       </TicketNote>
@@ -21,7 +25,7 @@ function ActiveNotes({ voucher }) {
 }
 
 function EndBadge({ voucher }) {
-  const { label, when, tone } = describeEnd(voucher, useMoney());
+  const { label, when, tone } = describeEnd(voucher, useMoney(), useClubDates());
   return <Badge label={when ? `${label} ${when}` : label} tone={tone} />;
 }
 

@@ -1,4 +1,5 @@
 import { SumLine } from '@features/wallet/SumLine';
+import { useProgramme } from '@features/wallet/useProgramme';
 import { Button, ErrorState, Section, SkeletonList, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { pluralize, formatPoints } from '@shared/utils/format';
@@ -8,14 +9,20 @@ import { View } from 'react-native';
 import { ConfirmVoucher } from './ConfirmVoucher';
 import { Ticket, TicketNote } from './Ticket';
 import { describeShortfall, isAtVoucherLimit } from './voucher-rules';
-import { describeConditions } from './voucher-text';
+import {
+  describeConditions,
+  describeDiscountTerms,
+  describeWorth,
+  titleAddsMeaning,
+} from './voucher-text';
 
 function TypeTicket({ type, wallet, onGenerate }) {
   const money = useMoney();
+  const conditions = describeConditions(type, money);
   const shortfall = describeShortfall(type, wallet);
   return (
     <Ticket offer={type}>
-      {describeConditions(type, money).map((condition) => (
+      {(conditions.length > 0 ? conditions : ['No minimum purchase']).map((condition) => (
         <TicketNote key={condition}>{condition}</TicketNote>
       ))}
       <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-1 gap-y-1">
@@ -41,23 +48,29 @@ function TypeTicket({ type, wallet, onGenerate }) {
 
 function ConfirmType({ type, onClose }) {
   const money = useMoney();
-  const conditions = [...describeConditions(type, money), 'Not for prescription items'];
+  const programme = useProgramme();
+  const { pointsCost, kind, value, validityDays, minPurchase, unitId } = type;
+  const terms = { kind, value, validityDays, minPurchase, unitId };
   return (
     <ConfirmVoucher
       title={`Generate “${type.title}”?`}
-      order={{ typeId: type.id, pointsCost: type.pointsCost }}
-      confirmLabel={`Spend ${formatPoints(type.pointsCost)}`}
+      order={{ typeId: type.id, pointsCost, terms }}
+      confirmLabel={`Spend ${formatPoints(pointsCost)}`}
       onClose={onClose}
       onMade={(voucher) => {
         onClose();
         router.push(`/voucher/${voucher.id}`);
       }}
     >
-      <SumLine label="Cost" value={formatPoints(type.pointsCost)} />
-      <SumLine label="Valid for" value={pluralize(type.validityDays, 'day')} />
+      {titleAddsMeaning(type) && <SumLine label="You get" value={describeWorth(type, money)} />}
+      <SumLine label="Cost" value={formatPoints(pointsCost)} />
+      <SumLine label="Valid for" value={pluralize(validityDays, 'day')} />
       <Text variant="small">
-        {conditions.join('. ')}. Cancel it in time and the points come back. If it expires unused,
-        the points are lost.
+        {describeConditions(type, money).map((condition) => `${condition}. `)}
+        {describeDiscountTerms(type, programme, money)}
+      </Text>
+      <Text variant="small">
+        Cancel it in time and the points come back. If it expires unused, the points are lost.
       </Text>
     </ConfirmVoucher>
   );

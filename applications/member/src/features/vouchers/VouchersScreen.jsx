@@ -11,6 +11,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { VoucherLimitNotice } from './VoucherLimitNotice';
 import { MyVouchers } from './MyVouchers';
+import { RevokedVouchersNotice } from './RevokedVouchersNotice';
 import { useVoucherTypes } from './voucher-queries';
 import { VoucherTypes } from './VoucherTypes';
 
@@ -52,7 +53,8 @@ export function VouchersScreen() {
           <>
             <Balances wallet={wallet} />
             <BelowZeroNotice wallet={wallet} />
-            <MyVouchers active={wallet.activeVouchers} />
+            <RevokedVouchersNotice wallet={wallet} />
+            <MyVouchers />
             <VoucherLimitNotice wallet={wallet} />
             <VoucherTypes query={types} wallet={wallet} />
           </>

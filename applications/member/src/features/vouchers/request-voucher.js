@@ -13,7 +13,8 @@ const isDefiniteRejection = (error) => error.status === 400 || error.status === 
  * until the outcome is known, so asking again after a lost reply or a restart never costs twice.
  */
 export async function requestVoucher(order, { isRetry }) {
-  const slot = `voucher-request:${JSON.stringify(order)}`;
+  // If the terms changed after a lost reply, the voucher that was made is still the one to open.
+  const slot = `voucher-request:${JSON.stringify({ ...order, terms: undefined })}`;
   const earlierKey = await memberStorage.get(slot);
   const key = earlierKey ?? newKey();
   await memberStorage.set(slot, key);

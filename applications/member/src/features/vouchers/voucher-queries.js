@@ -1,4 +1,9 @@
-import { initialDataFromList, useWallet, walletDetailKey } from '@features/wallet/wallet-query';
+import {
+  copiesInLists,
+  useWallet,
+  walletDetailKey,
+  withNewestCopy,
+} from '@features/wallet/wallet-query';
 import { api } from '@shared/api/client';
 import { fetchAll, pagedQuery } from '@shared/api/lists';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
@@ -35,13 +40,16 @@ export function useVoucher(id) {
   const queryClient = useQueryClient();
   const wallet = useWallet();
   const held = wallet.data?.activeVouchers.find((voucher) => voucher.id === id);
-  const query = useQuery({
+  const fetched = useQuery({
     queryKey: voucherKey(id),
     queryFn: ({ signal }) => api.get(voucherPath(id), { signal }),
     meta: { persist: true },
-    ...initialDataFromList(queryClient, PAST_KEY, id),
-    ...(held && { initialData: held, initialDataUpdatedAt: wallet.dataUpdatedAt }),
+    refetchOnMount: 'always',
   });
+  const query = withNewestCopy(fetched, [
+    ...copiesInLists(queryClient, PAST_KEY, id),
+    ...(held ? [{ data: held, dataUpdatedAt: wallet.dataUpdatedAt }] : []),
+  ]);
   // A later wallet without it means that it has ended, though how is not known yet.
   const ended =
     query.isError &&

@@ -14,6 +14,11 @@ export const isAtVoucherLimit = (wallet) => wallet.activeVouchers.length >= MAX_
 export const hasCashbackToUse = (wallet) =>
   toCents(wallet.cashbackBalance) >= MIN_CASHBACK_VOUCHER_CENTS;
 
+export const canUseCashback = (wallet) => hasCashbackToUse(wallet) && !isAtVoucherLimit(wallet);
+
+export const totalValue = (vouchers) =>
+  toDecimal(vouchers.reduce((cents, { value }) => cents + toCents(value), 0));
+
 /** "Need 200 more points", or null when the balance covers the cost. */
 export function describeShortfall(type, wallet) {
   const short = type.pointsCost - wallet.pointsBalance;

@@ -1,11 +1,7 @@
+import { describeDiscountUse } from '@features/wallet/programme-text';
 import { isZero } from '@features/wallet/wallet-text';
-import {
-  pluralize,
-  formatDay,
-  formatTimestamp,
-  formatDecimal,
-  formatPoints,
-} from '@shared/utils/format';
+import { typedToCents, toCents } from '@pharmacy-club/shared/money';
+import { formatDecimal, pluralize } from '@shared/utils/format';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -14,6 +10,19 @@ const DAY = 24 * HOUR;
 /** What a voucher or a type is worth: "10%" or "$5.00". */
 export const describeValue = ({ kind, value }, money) =>
   kind === 'percent' ? `${formatDecimal(Number(value))}%` : money(value);
+
+/** "10% off" or "$5.00 cashback". */
+export const describeWorth = (offer, money) =>
+  `${describeValue(offer, money)} ${offer.source === 'cashback' ? 'cashback' : 'off'}`;
+
+// "$2 off", "2,00 € off", "10% off": a number, and no word but the last.
+const BARE_TITLE = /^[A-Z]{0,3}\W*(\d[\d.,]*)\W*(?:off|discount)?$/i;
+
+/** False for a title that only repeats the worth, which is always shown beside it. */
+export function titleAddsMeaning({ source, title, value }) {
+  const [, number = ''] = BARE_TITLE.exec(title.trim()) ?? [];
+  return source !== 'cashback' && typedToCents(number) !== toCents(value);
+}
 
 /** The two largest units, never rounded up: "29 days 23 hours left". */
 export function describeTimeLeft(expiresAt, now) {
@@ -39,48 +48,9 @@ export const describeConditions = ({ minPurchase, unitName }, money) =>
     unitName && `Only at ${unitName}`,
   ].filter(Boolean);
 
-export const describeRefund = (voucher, money) =>
-  voucher.source === 'cashback' ? money(voucher.value) : formatPoints(voucher.pointsCost);
-
-const CANCELLED_BECAUSE = {
-  member: 'You cancelled it.',
-  unit_closed: 'Its unit has closed.',
-  return: 'Goods that earned it were returned.',
-};
-
-/** For a voucher that is no longer active: its label, the short form for a list, and the story. */
-export function describeEnd(voucher, money) {
-  const refunded = `${describeRefund(voucher, money)} went back to your balance.`;
-  switch (voucher.status) {
-    case 'used':
-      return {
-        label: 'Used',
-        tone: 'green',
-        icon: 'check-circle-outline',
-        when: formatDay(voucher.usedAt),
-        explanation: `At ${voucher.usedAtUnitName}, ${formatTimestamp(voucher.usedAt)}.`,
-      };
-    case 'expired':
-      return {
-        label: 'Expired',
-        tone: 'grey',
-        icon: 'timer-sand-complete',
-        when: formatDay(voucher.expiresAt),
-        explanation: voucher.source === 'cashback' ? refunded : 'It was not used in time.',
-      };
-    case 'cancelled':
-      return {
-        label: 'Cancelled',
-        tone: 'grey',
-        icon: 'close-circle-outline',
-        explanation: [CANCELLED_BECAUSE[voucher.cancelReason], refunded].join(' ').trim(),
-      };
-    default:
-      return {
-        label: 'No longer active',
-        tone: 'grey',
-        icon: 'help-circle-outline',
-        explanation: 'Connect to see what became of it.',
-      };
-  }
+/** What a points voucher applies to, and that a fixed one gives no change. */
+export function describeDiscountTerms({ kind, value, minPurchase }, programme, money) {
+  const mayExceed = kind === 'fixed' && Number(minPurchase) < Number(value);
+  const excess = ` It gives no change: on less than ${money(value)}, the rest is lost.`;
+  return `${describeDiscountUse(programme)}${mayExceed ? excess : ''}`;
 }

@@ -51,7 +51,9 @@ test('acceptance 4: with 100 points, Generate is disabled and says how many are 
 test('acceptance 5: with 3.60, 5.00 is refused and 3,60 leaves 0.00', async () => {
   const { member } = await aShopper({ spent: '120.00' });
   await openApp('/', { member });
+  await expectFigure('cashback-balance', '$3.60');
   await tap('Use cashback');
+  await tap('Choose another amount');
 
   await askForCashback('5.00');
   await screen.findByText('That is more than your balance of $3.60.');
@@ -140,6 +142,40 @@ test('a cost that changed after it was shown is a 409 that takes nothing', async
   expect(await screen.findByText('400 points')).toBeOnTheScreen();
 });
 
+test('terms that changed after they were shown are refused, with the new ones', async () => {
+  const { member } = await aShopper({ spent: '500.00' });
+  const type = await club.addVoucherType({ pointsCost: 300 });
+  await openApp('/vouchers', { member });
+  await tap('Generate 10% off');
+  await club.admin.patch(`/admin/voucher-types/${type.id}`, { value: '5.00', validityDays: 7 });
+
+  await tap('Spend 300 points');
+
+  expect(await screen.findByText(/It is now 5% off, valid for 7 days/)).toBeOnTheScreen();
+  expect(await vouchersOf(member)).toEqual([]);
+});
+
+test('cancelling says beforehand that the points have expired since the screen opened', async () => {
+  const { member, till } = await aShopper();
+  const DAY_MS = 86_400_000;
+  await club.moveClock({ now: Date.now() - 360 * DAY_MS });
+  await till.sell(member, '220.00');
+  await club.moveClock();
+  await till.sell(member, '80.00');
+  const type = await club.addVoucherType({ pointsCost: 300 });
+  const { id } = await member.post('/me/vouchers', { typeId: type.id });
+  await openApp(`/voucher/${id}`, { member });
+  await voucherShown();
+  await club.moveClock({ advanceMs: 10 * DAY_MS });
+
+  await tap('Cancel voucher');
+  await screen.findByText(/80 points will go back to your balance. The other 220 points have/);
+  await tap('Yes, cancel it');
+
+  await screen.findByText(/80 points went back to your balance/);
+  expect((await member.get('/me')).pointsBalance).toBe(80);
+});
+
 test('a 401 while generating leads to Sign in', async () => {
   const { member } = await aShopper({ spent: '120.00' });
   await openApp('/use-cashback', { member });
@@ -167,6 +203,8 @@ test('offline, a saved voucher that the wallet has since lost shows no barcode',
   await openApp(`/voucher/${id}`, { member });
   await voucherShown();
   await openApp('/');
+  // Without its list of used vouchers, the app cannot know how this one ended.
+  await club.setFaults({ path: '/me/vouchers', status: 500 });
   await till.sell(member, '103.60', { voucherCodes: [code] });
   await expectFigure('points-balance', '220');
   await goOffline();

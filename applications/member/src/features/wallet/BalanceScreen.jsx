@@ -1,57 +1,22 @@
-import { Button, Card, QueryView, Screen, Section, Text } from '@shared/components';
-import { useClub } from '@shared/hooks/useClub';
+import { Button, QueryView, Screen, Section, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
-import { formatDecimal } from '@shared/utils/format';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { BelowZeroNotice } from './BelowZeroNotice';
+import { CashbackBreakdown, PointsBreakdown } from './Breakdown';
 import { MonthChart } from './MonthChart';
-import { SumLine } from './SumLine';
+import { describeCashbackUse, describeEarning } from './programme-text';
+import { useProgramme } from './useProgramme';
 import { cashbackSummaryQuery, refreshWalletAndDetails, useWallet } from './wallet-query';
-import { asDeduction, describeExpiry, describeRates, isZero } from './wallet-text';
-
-function CashbackSum({ summary: { earned, adjusted, spent, held, balance } }) {
-  const money = useMoney();
-  return (
-    <Card className="gap-3">
-      <SumLine label="Earned" note="On all your purchases" value={money(earned)} tone="green" />
-      {!isZero(adjusted) && (
-        <SumLine label="Adjusted by the club" value={money(adjusted, { signed: true })} />
-      )}
-      <SumLine label="Spent" note="At the till" value={asDeduction(spent, money)} />
-      {!isZero(held) && (
-        <SumLine
-          label="In active vouchers"
-          note="Comes back if unused"
-          value={asDeduction(held, money)}
-        />
-      )}
-      <SumLine label="Remaining" value={money(balance)} tone="blue" total />
-    </Card>
-  );
-}
-
-function PointsSum({ wallet: { pointsBalance, pointsHeld, nextExpiry } }) {
-  return (
-    <Section title="Points">
-      <Card className="gap-3">
-        <SumLine
-          label="To spend"
-          note={nextExpiry && describeExpiry(nextExpiry)}
-          value={formatDecimal(pointsBalance)}
-          tone="blue"
-        />
-        {pointsHeld > 0 && <SumLine label="In active vouchers" value={formatDecimal(pointsHeld)} />}
-      </Card>
-    </Section>
-  );
-}
+import { describeExpiry } from './wallet-text';
 
 export function BalanceScreen() {
   const queryClient = useQueryClient();
   const { data: wallet } = useWallet();
-  const rates = describeRates(useClub(), useMoney());
+  const money = useMoney();
+  const programme = useProgramme();
   const query = useQuery(cashbackSummaryQuery);
+  const points = query.data?.breakdown?.points;
   return (
     <Screen title="Your balance" onRefresh={() => refreshWalletAndDetails(queryClient)}>
       {wallet && <BelowZeroNotice wallet={wallet} />}
@@ -59,7 +24,7 @@ export function BalanceScreen() {
         {(summary) => (
           <>
             <Section title="Cashback">
-              <CashbackSum summary={summary} />
+              <CashbackBreakdown summary={summary} />
             </Section>
             <Section title="Earned by month">
               <MonthChart months={summary.months} />
@@ -67,9 +32,19 @@ export function BalanceScreen() {
           </>
         )}
       </QueryView>
-      {wallet && <PointsSum wallet={wallet} />}
+      {wallet && (
+        <Section title="Points">
+          <PointsBreakdown
+            amounts={points}
+            balance={points?.balance ?? wallet.pointsBalance}
+            note={wallet.nextExpiry && describeExpiry(wallet.nextExpiry)}
+          />
+        </Section>
+      )}
       <Text variant="small" tone="muted">
-        {rates && `You earn ${rates}, on what you pay after vouchers. `}
+        {`${describeEarning(programme, money)} ${describeCashbackUse(programme)}`.trim()}
+      </Text>
+      <Text variant="small" tone="muted">
         Points last 12 months, and the oldest are spent first. Cashback does not expire.
       </Text>
       <Button

@@ -10,8 +10,9 @@ const WALLETS = [
 export function BelowZeroNotice({ wallet }) {
   return WALLETS.filter(({ balance }) => isBelowZero(wallet[balance])).map(({ title, name }) => (
     <Notice key={name} tone="amber" title={title}>
-      Goods were returned after you had spent the {name} they earned. There is nothing to pay: what
-      you earn next makes it up. Until then, you cannot make new {name} vouchers.
+      A purchase was returned or cancelled after you had spent the {name} it earned. There is
+      nothing to pay: what you earn next makes it up. Until then, you cannot make new {name}{' '}
+      vouchers.
     </Notice>
   ));
 }

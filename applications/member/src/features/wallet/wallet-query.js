@@ -37,16 +37,22 @@ export const refreshWalletDetails = (queryClient) =>
 export const refreshWalletAndDetails = (queryClient) =>
   Promise.all([refreshWallet(queryClient), refreshWalletDetails(queryClient)]);
 
-/** Options that start one record's query from a cached list, so that it opens offline too. */
-export function initialDataFromList(queryClient, listKey, id) {
-  const copies = queryClient
+/** The copies of one record in the cached lists under `listKey`, as `{data, dataUpdatedAt}`. */
+export const copiesInLists = (queryClient, listKey, id) =>
+  queryClient
     .getQueryCache()
     .findAll({ queryKey: listKey })
-    .flatMap(({ state }) =>
-      itemsOf(state.data)
+    .flatMap(({ state: { data, dataUpdatedAt } }) =>
+      itemsOf(data)
         .filter((item) => item.id === id)
-        .map((item) => ({ initialData: item, initialDataUpdatedAt: state.dataUpdatedAt })),
+        .map((item) => ({ data: item, dataUpdatedAt })),
     );
-  const [newest] = copies.sort((a, b) => b.initialDataUpdatedAt - a.initialDataUpdatedAt);
-  return { ...newest, refetchOnMount: 'always' };
+
+/** One record's query, with the newest of its copies: it opens offline, and never lags its list. */
+export function withNewestCopy(query, copies) {
+  const { data, dataUpdatedAt } = copies.reduce(
+    (newest, copy) => (copy.dataUpdatedAt > newest.dataUpdatedAt ? copy : newest),
+    query,
+  );
+  return { ...query, data, dataUpdatedAt };
 }

@@ -1,30 +1,29 @@
 import { formatDay, formatPoints } from '@shared/utils/format';
-import dayjs from 'dayjs';
 
 export const isZero = (amount) => Number(amount) === 0;
 
 export const isBelowZero = (amount) => Number(amount) < 0;
 
-function describeDay(instant, now) {
-  if (dayjs(now).isSame(instant, 'day')) return 'today';
-  if (dayjs(now).subtract(1, 'day').isSame(instant, 'day')) return 'yesterday';
-  return formatDay(instant);
+// What a purchase does to points follows from what it does to cashback, so one figure tells both.
+const FOLLOWS_PURCHASE = ['purchase', 'return', 'void'];
+
+function describeMovement({ reason, label, cashback, points }, money) {
+  const amounts = [
+    !isZero(cashback) && money(cashback, { signed: true }),
+    points !== 0 && `${points > 0 ? '+' : ''}${formatPoints(points)}`,
+  ].filter(Boolean);
+  const shown = FOLLOWS_PURCHASE.includes(reason) ? amounts[0] : amounts.join(' and ');
+  return `${shown}${reason === 'purchase' ? '' : ','} ${label}`;
 }
 
-/** "+$3.60 at Harbour, today". A sale too small for a cent of cashback shows its points. */
-export function describeEarning({ cashback, points, unitName, date }, money, now) {
-  const earned = isZero(cashback) ? `+${formatPoints(points)}` : money(cashback, { signed: true });
-  return `${earned} at ${unitName}, ${describeDay(date, now)}`;
-}
+/** A line for each thing that last moved the balances: "-$1.80, return at Harbour, today". */
+export const describeLatestChange = ({ movements }, money, day) =>
+  movements.map(
+    (movement, index) => `${describeMovement(movement, money)}${index === 0 ? `, ${day}` : ''}`,
+  );
 
 export const describeExpiry = ({ points, expiresAt }) =>
   `${formatPoints(points)} ${points === 1 ? 'expires' : 'expire'} on ${formatDay(expiresAt)}`;
-
-/** "3% cashback and 1 point for every $1.00", or null until the club's rates are known. */
-export const describeRates = ({ cashbackPercent, pointsPerUnit }, money) =>
-  cashbackPercent === undefined
-    ? null
-    : `${Number(cashbackPercent)}% cashback, and ${formatPoints(Number(pointsPerUnit))} for every ${money('1.00')}`;
 
 // After a whole return, the latest earning is an older purchase, which is no news.
 function isNewEarning(before, after) {

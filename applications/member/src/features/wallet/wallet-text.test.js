@@ -1,16 +1,20 @@
-import { asDeduction, describeChange, describeEarning } from './wallet-text';
+import { asDeduction, describeChange, describeLatestChange } from './wallet-text';
 
-const money = (amount, { signed } = {}) => `${signed ? '+' : ''}${amount}`;
+const money = (amount, { signed } = {}) => `${signed && amount > 0 ? '+' : ''}${amount}`;
 const local = (...parts) => new Date(...parts).toISOString();
 const earning = { purchaseId: 'b', unitName: 'Harbour', cashback: '3.60', points: 120 };
 
-test.each([
-  [local(2027, 2, 10, 0, 1), 'today'],
-  [local(2027, 2, 9, 23, 59), 'yesterday'],
-  [local(2027, 2, 8, 23, 59), 'Mar 8, 2027'],
-])('an earning at %s reads "%s" just after midnight on 10 March', (date, day) => {
-  const now = local(2027, 2, 10, 0, 5);
-  expect(describeEarning({ ...earning, date }, money, now)).toBe(`+3.60 at Harbour, ${day}`);
+test('the latest change has a line for each thing that moved a balance', () => {
+  const movements = [
+    { reason: 'purchase', label: 'at Harbour', cashback: '0.00', points: 1 },
+    { reason: 'return', label: 'return at Hillside', cashback: '-3.60', points: -120 },
+    { reason: 'return_cover', label: 'vouchers cancelled', cashback: '12.00', points: 300 },
+  ];
+  expect(describeLatestChange({ movements }, money, 'today')).toEqual([
+    '+1 point at Harbour, today',
+    '-3.60, return at Hillside',
+    '+12.00 and +300 points, vouchers cancelled',
+  ]);
 });
 
 test('an older purchase that a return uncovers is not announced as an earning', () => {

@@ -30,8 +30,10 @@ describe.each(RELEASES)('offline, the data %s', (file) => {
   test.each([
     ['/', ['$10.00', '$15.00', '500', 'Winter care', /Updated at/]],
     ['/card', ['Saved Member']],
-    ['/vouchers', ['10% off', /\$5\.00/]],
-    ['/history', ['$500.00']],
+    ['/vouchers', ['10%', /\$5\.00/]],
+    ['/balance', ['$15.00', '-$5.00', '$10.00', '500']],
+    ['/history', ['$500.00', 'Earned $15.00 and 500 points']],
+    ['/purchase/01a2e9d4-b0c3-74bd-82d0-0a6903e9de47', ['Shop goods', '$15.00']],
     ['/favourites', [/Hand cream/]],
     ['/search', ['ibuprofen']],
     ['/units', ['Hillside']],

@@ -40,9 +40,11 @@ const CLOCK = {
 const formatInstant = (instant, options) =>
   formatter(Intl.DateTimeFormat, options).format(new Date(instant));
 
-export const formatDay = (instant) => formatInstant(instant, DAY);
+/** `zone` is `{timeZone, timeZoneName?}`. Without it, the zone is the phone's. */
+export const formatDay = (instant, zone) => formatInstant(instant, { ...DAY, ...zone });
 const formatClockTime = (instant) => formatInstant(instant, CLOCK);
-export const formatTimestamp = (instant) => formatInstant(instant, { ...DAY, ...CLOCK });
+export const formatTimestamp = (instant, zone) =>
+  formatInstant(instant, { ...DAY, ...CLOCK, ...zone });
 
 export const formatUpdatedAt = (instant) =>
   `Updated at ${dayjs().isSame(instant, 'day') ? formatClockTime(instant) : formatTimestamp(instant)}`;

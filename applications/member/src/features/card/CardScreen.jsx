@@ -1,19 +1,21 @@
+import { ReadyAtTill } from '@features/vouchers/ReadyAtTill';
+import { UseCashbackButton } from '@features/vouchers/UseCashbackButton';
+import { ClubPanel } from '@features/wallet/ClubPanel';
+import { describeEarning } from '@features/wallet/programme-text';
+import { ScanPanel } from '@features/wallet/ScanPanel';
+import { useProgramme } from '@features/wallet/useProgramme';
 import { Card, Notice, Screen, Text } from '@shared/components';
-import { useClub } from '@shared/hooks/useClub';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useMember } from '@shared/session/member';
-import { ClubPanel } from './ClubPanel';
-import { ScanPanel } from './ScanPanel';
-import { describeRates } from './wallet-text';
 
 const inFours = (digits) => digits.replace(/\d{4}(?=\d)/g, '$& ');
 
 export function CardScreen() {
   const { name, memberNumber, taxId } = useMember();
-  const club = useClub();
+  const club = useProgramme();
   const largeText = useLargeText();
-  const rates = describeRates(club, useMoney());
+  const earning = describeEarning(club, useMoney());
   return (
     <Screen title="Member card">
       <Card padded={false} className="rounded-3xl">
@@ -32,8 +34,10 @@ export function CardScreen() {
         </ClubPanel>
         <ScanPanel value={memberNumber} printed={inFours(memberNumber)} label="Member number" />
       </Card>
+      <ReadyAtTill variant="outlined" />
+      <UseCashbackButton withAmount />
       <Notice icon="barcode-scan" title="Show this before you pay">
-        {rates && `You earn ${rates}. `}
+        {earning && `${earning} `}
         The card works without a connection.{taxId && ' No phone? Give your tax ID instead.'}
       </Notice>
     </Screen>
