@@ -38,6 +38,7 @@ export class ProductIndex {
   titleLengths = [];
   nameLengths = [];
   headPositions = [];
+  audiences = [];
   drugCounts = [];
   isMedicine = [];
   needsPrescription = [];
@@ -139,7 +140,7 @@ export class ProductIndex {
 
   #add(row) {
     const slot = this.products.length;
-    const { keys, drugCount, isMedicine, titleLength, nameLength, headPosition } =
+    const { keys, drugCount, isMedicine, titleLength, nameLength, headPosition, audience } =
       describeProduct(row);
     for (const { key, owner, field, position } of keys) {
       const id = this.vocabulary.idOf(key);
@@ -154,6 +155,7 @@ export class ProductIndex {
     this.titleLengths.push(titleLength);
     this.nameLengths.push(nameLength);
     this.headPositions.push(headPosition);
+    this.audiences.push(audience);
     this.drugCounts.push(drugCount);
     this.isMedicine.push(isMedicine);
     this.needsPrescription.push(Boolean(row.requiresPrescription));

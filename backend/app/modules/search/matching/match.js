@@ -2,7 +2,6 @@ import { invalidField } from '#platform/errors';
 import { MAX_SEARCH_LENGTH } from '#shared/schemas/product';
 import { Lexicon } from '../query/lexicon.js';
 import { readQuery } from '../query/parse-query.js';
-import { isEnglish } from '../text/word-forms.js';
 import { matchCode, matchLongIngredient } from './codes.js';
 import { listOffers } from './offers.js';
 import { Search } from './search.js';
@@ -28,18 +27,14 @@ function matchCorrected(search, unknown) {
   return withNotes({ ...result, match }, { searchedFor: result.notes.searchedFor ?? text });
 }
 
-const looksLikeTypo = ({ token, words }) =>
-  !isEnglish(token.word) && words.some((word) => word[0] === token.word[0]);
-
 function matchLoosely(search, mayCorrect) {
   const unknown = search.unknownWords();
   const found =
     unknown.length === 0 ? search.inOtherStrength() : mayCorrect && matchCorrected(search, unknown);
   if (found) return found;
-  const didYouMean = listOffers(search, unknown);
-  if (didYouMean.length === 0) return search.related() ?? NOTHING;
+  const { didYouMean, isLikelyTypo } = listOffers(search, unknown);
   // A typo is better asked about than buried under what the other words find.
-  return withNotes((!unknown.every(looksLikeTypo) && search.related()) || NOTHING, { didYouMean });
+  return withNotes((!isLikelyTypo && search.related()) || NOTHING, { didYouMean });
 }
 
 /** Exact, another name for the substance, a safe correction, another strength, related. */

@@ -1,5 +1,6 @@
 import { compareText } from '../index/sorted.js';
 import { namesOfSubstance } from '../text/known-drugs.js';
+import { isEnglish } from '../text/word-forms.js';
 import { Search } from './search.js';
 
 const MAX_OFFERS = 5;
@@ -8,30 +9,38 @@ const MAX_TRIED = 8;
 const oneForEachSubstance = (words) =>
   words.filter((word) => words.find((other) => namesOfSubstance(word).includes(other)) === word);
 
-function findsEveryWord(search) {
-  const { needsDoctor, terms } = search.query;
-  if (needsDoctor || search.exact() || search.byOtherName() || search.inOtherStrength())
-    return true;
-  return (
-    terms.some(({ phrases }) => phrases.length > 0) && search.related()?.notes.leftOut.length === 0
-  );
+const findsEveryWord = (search) =>
+  search.query.needsDoctor || search.exact() || search.byOtherName() || search.inOtherStrength();
+
+/** Each unknown word's guesses as `[token, word]`, likeliest first. */
+function rankGuesses({ token, words }, { uses, ids }) {
+  const popularity = (word) => uses[ids.get(word)] ?? 0;
+  const keepsStart = (word) => Number(word[0] === token.word[0]);
+  const byLikelihood = (a, b) =>
+    keepsStart(b) - keepsStart(a) || popularity(b) - popularity(a) || compareText(a, b);
+  return oneForEachSubstance(words.toSorted(byLikelihood)).map((word) => [token, word]);
 }
 
-/** Whole queries with a guess at each of the `unknown` words, best first. Each finds something. */
+const keepsFirstLetter = ([token, word]) => !isEnglish(token.word) && word[0] === token.word[0];
+
+/**
+ * Whole queries with guesses at the `unknown` words, as `{didYouMean, isLikelyTypo}`. Each finds
+ * something. If none finds every word, the likeliest is offered where its results use the guess.
+ */
 export function listOffers(search, unknown) {
-  if (unknown.length === 0 || unknown.some(({ words }) => words.length === 0)) return [];
-  const { uses, ids } = search.scope.index.vocabulary;
-  const popularity = (word) => uses[ids.get(word)] ?? 0;
-  const guesses = unknown.map(({ token, words }) => {
-    const keepsStart = (word) => Number(word[0] === token.word[0]);
-    const byLikelihood = (a, b) =>
-      keepsStart(b) - keepsStart(a) || popularity(b) - popularity(a) || compareText(a, b);
-    return oneForEachSubstance(words.toSorted(byLikelihood)).map((word) => [token, word]);
-  });
+  const { scope } = search;
+  const guessed = unknown.filter(({ words }) => words.length > 0);
+  const guesses = guessed.map((one) => rankGuesses(one, scope.index.vocabulary));
   const likeliest = guesses.map(([first]) => first);
   const texts = guesses.flat().map((guess) => search.rewrite(new Map([...likeliest, guess])));
-  return [...new Set(texts)]
-    .slice(0, MAX_TRIED)
-    .filter((text) => findsEveryWord(new Search(search.scope, text)))
-    .slice(0, MAX_OFFERS);
+  const isLikelyTypo = likeliest.every(keepsFirstLetter);
+
+  const tried = guessed.length < unknown.length ? [] : [...new Set(texts)].slice(0, MAX_TRIED);
+  const complete = tried.filter((text) => findsEveryWord(new Search(scope, text)));
+  if (complete.length > 0) return { didYouMean: complete.slice(0, MAX_OFFERS), isLikelyTypo };
+
+  const leftOut =
+    texts.length > 0 && isLikelyTypo && new Search(scope, texts[0]).related()?.notes.leftOut;
+  if (!leftOut || likeliest.some(([, word]) => leftOut.includes(word))) return {};
+  return { didYouMean: [texts[0]], isLikelyTypo: leftOut.length === 0 };
 }

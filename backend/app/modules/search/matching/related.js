@@ -1,9 +1,11 @@
 import { SOURCE, toReading } from '../query/readings.js';
 import { FIELD } from '../text/describe-product.js';
 import { KNOWN_DRUG_NAMES } from '../text/known-drugs.js';
-import { isVague, QUALIFIERS, SALTS } from '../text/word-classes.js';
+import { negatedWithin } from '../text/negation.js';
+import { isVague, SALTS } from '../text/word-classes.js';
 import { isEnglish } from '../text/word-forms.js';
 import { describeBrand } from './brands.js';
+import { createRanking } from './related-ranking.js';
 import { TermMatcher } from './term-matcher.js';
 
 // By field, how much of a term a prefix, a shared stem and a whole word answer.
@@ -16,47 +18,10 @@ const WEIGHTS = [
   [0.3, 0.4, 0.45], // description
   [0, 0, 0], // said to be absent
 ].flat();
-const VAGUE_SHARE = 0.45;
-const NUMBER_SHARE = 0.45;
-const QUALIFIER_SHARE = 0.7;
 const BRAND_SHARE = 0.8;
 const PART_OF_PHRASE_SHARE = 0.8;
-const LAST_WORD_BONUS = 0.25;
-const HEAD_WORD_BONUS = 1;
-const NEIGHBOUR_BONUS = 0.15;
-const HEAD_BONUS = 0.2;
-const POINTS = 40;
-
-/**
- * How much a term counts. Rare words count for more, and so do those that say what a product is:
- * the last of the query's own words, and any that ends many names, as "shampoo" does.
- */
-function importanceOf({ term, readings }, { index }, { isLastWord, isQualifier }) {
-  if (readings.length === 0) return 0;
-  const { uses, headUses } = index.vocabulary;
-  const keySet = readings[0].reading.keySets.reduce((a, b) => (b.size < a.size ? b : a));
-  const rarity = Math.sqrt(Math.log(2 + index.slotsByNumber.size / keySet.size) / 4);
-  if (term.role === 'strength' && term.token.scale) return rarity;
-  if (!term.token.word) return rarity * NUMBER_SHARE;
-  if (term.role === 'absent') return rarity * QUALIFIER_SHARE;
-
-  const sum = (counts) => keySet.whole.reduce((total, id) => total + counts[id], 0);
-  const headShare = sum(headUses) / (sum(uses) + 2);
-  const importance =
-    rarity * (1 + HEAD_WORD_BONUS * headShare + (isLastWord ? LAST_WORD_BONUS : 0));
-  return importance * (term.isVagueAlone ? VAGUE_SHARE : 1) * (isQualifier ? QUALIFIER_SHARE : 1);
-}
-
-function importancesOf(states, scope, tokens) {
-  const qualifier = tokens.findIndex(({ word }, at) => at > 0 && QUALIFIERS.has(word));
-  const isQualifier = ({ term }) => qualifier >= 0 && tokens.indexOf(term.token) > qualifier;
-  const last = states.findLast(
-    (state) => state.term.role === 'word' && !state.term.isVague && !isQualifier(state),
-  );
-  return states.map((state) =>
-    importanceOf(state, scope, { isLastWord: state === last, isQualifier: isQualifier(state) }),
-  );
-}
+// Scores are whole numbers, and products within one point are equal matches.
+const POINTS = 30;
 
 function readTerms(scope, terms, readingsOf) {
   return terms.map((term) => {
@@ -73,7 +38,7 @@ function readTerms(scope, terms, readingsOf) {
     if (longPhrases.some(({ kind }) => kind === 'complaint')) {
       for (const reading of readings) if (!reading.phrase) reading.share = PART_OF_PHRASE_SHARE;
     }
-    const isVagueAlone = isVague(word) && !term.lettered;
+    const isVagueAlone = (isVague(word) && !term.lettered) || Boolean(negatedWithin(word));
     const saysLittle = isVagueAlone && longPhrases.length === 0;
     return {
       ...term,
@@ -116,33 +81,23 @@ export function matchMost(scope, query, readingsOf, accepts) {
 
   const matcher = new TermMatcher(index, terms, ({ readings }) => readings, WEIGHTS);
   const { states } = matcher;
-  const importances = importancesOf(states, scope, query.tokens);
+  const scoreOf = createRanking(index, terms, query.tokens);
   const withoutSalts = states.filter(({ term }) => !SALTS.has(term.token.word));
   const found = [];
   let best = null;
   const sources = states.filter(({ term }) => telling.includes(term));
   matcher.forEachCandidate(sources, isShown, (slot) => {
     matcher.match(slot);
-    let score = 0;
-    let matched = 0;
-    let previous = null;
-    let hasHead = false;
-    states.forEach((state, at) => {
-      if (state.weight === 0) return;
-      matched |= 1 << at;
-      score += state.weight * importances[at];
-      if (state.first === previous?.last + 1 && state.field <= FIELD.name) score += NEIGHBOUR_BONUS;
-      hasHead ||=
-        state.last === index.headPositions[slot] && state.reading.phrase?.kind !== 'complaint';
-      previous = state;
-    });
-    if (hasHead) score += HEAD_BONUS;
-    if (index.drugCounts[slot] > 1) score -= 1 / POINTS;
     const isMedicine = index.isMedicine[slot];
     const counts =
       index.needsPrescription[slot] || (lacksDrug && isMedicine) ? namesProduct : saysEnough;
     const evidence = mayLackDrug && isMedicine ? withoutSalts : states;
     if (!evidence.some(counts) || !accepts(slot)) return;
+    const score = scoreOf(slot, states);
+    const matched = states.reduce(
+      (bits, { weight }, at) => (weight > 0 ? bits | (1 << at) : bits),
+      0,
+    );
     found.push({ slot, score, matched });
     if (!(best?.score >= score)) best = found.at(-1);
   });

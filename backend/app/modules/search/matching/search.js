@@ -109,8 +109,7 @@ export class Search {
     const leftOut = new Set();
     for (const { term, weight, reading } of found.matcher.states) {
       if (weight === 0) {
-        const isStrength = term.role === 'strength' && (index.isMedicine[slot] || term.token.scale);
-        if (isStrength) strengths.push(term.token);
+        if (term.role === 'strength' && index.isMedicine[slot]) strengths.push(term.token);
         else if (isNeeded(term)) leftOut.add(textOf(term.span));
       } else if (reading.source === SOURCE.otherName) {
         reading.phrase.span.forEach((token, at) => renamed.set(token, at > 0 ? '' : reading.text));

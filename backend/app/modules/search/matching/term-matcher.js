@@ -74,6 +74,7 @@ export class TermMatcher {
         readings,
         weight: 0,
         reading: null,
+        readingCount: 0,
         field: 0,
         isWhole: false,
         first: 0,
@@ -164,7 +165,7 @@ export class TermMatcher {
   }
 
   #chooseReading(state, slot) {
-    state.weight = 0;
+    state.weight = state.readingCount = 0;
     for (const { reading, parts } of state.readings) {
       let sum = 0;
       let first = Infinity;
@@ -180,6 +181,8 @@ export class TermMatcher {
         last = Math.max(last, part.position);
         owners |= part.owners;
       }
+      if (sum === 0) continue;
+      state.readingCount += 1;
       const share = reading.share * (last - first < parts.length ? 1 : SCATTERED);
       const weight = (sum / parts.length) * share;
       if (weight <= state.weight) continue;

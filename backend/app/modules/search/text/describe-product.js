@@ -4,7 +4,7 @@ import { KNOWN_DRUG_NAMES } from './known-drugs.js';
 import { absenceKey, findNegations, negatedWithin } from './negation.js';
 import { assignOwners, WHOLE_PRODUCT } from './owners.js';
 import { readText } from './read-text.js';
-import { QUALIFIERS } from './word-classes.js';
+import { audienceOf, QUALIFIERS } from './word-classes.js';
 
 /**
  * Where a key stands in a product. The title is the part of the name before its first number, and
@@ -128,6 +128,7 @@ export function describeProduct(product) {
     isMedicine,
     titleLength: name.slice(firstWord, titleEnd).filter(({ isFiller }) => !isFiller).length,
     nameLength: name.length,
+    audience: audienceOf(name),
     headPosition: headOf(name)?.position ?? 0,
   };
 }

@@ -39,6 +39,9 @@ const VAGUE = setOf(`
   medicine medication med drug remedy treatment relief product supplement formula care health
   best good cheap new need want help buy get stuff generic brand otc over counter
   adult child children kid men women man woman lady girl boy natural organic pure
+  anti non free very really super ultra premium professional quality safe easy fast quick instant
+  use used using make made work works stop prevent reduce remove rid like all only over under up out
+  disposable reusable portable device item gift pack variety assorted support supply supplies
   size large small big bulk value bottle box set kit day daily hour oz ounce fl lb`);
 
 const isAmong = (sets, word) =>
@@ -49,3 +52,23 @@ export const isForm = (word) => word.length === 1 || isAmong([FILLERS, FORMS, PA
 
 /** Whether a word says too little to make a related result by itself. */
 export const isVague = (word) => isForm(word) || isAmong([VAGUE], word);
+
+const PILLS = setOf('tablet caplet capsule softgel gelcap comprime gelule');
+
+/** Shoppers use these words loosely for each other. */
+export const isPill = (word) => isAmong([PILLS], word);
+
+export const AUDIENCE = { children: 1, men: 2, women: 4 };
+
+const AUDIENCE_OF_WORD = new Map(
+  Object.entries({
+    children:
+      'kid kids child children childrens junior toddler toddlers baby babys babies infant infants',
+    men: 'men mens man male',
+    women: 'women womens woman lady ladies female',
+  }).flatMap(([audience, words]) => words.split(' ').map((word) => [word, AUDIENCE[audience]])),
+);
+
+/** Whom some tokens say a product is for, as bits of `AUDIENCE`. */
+export const audienceOf = (tokens) =>
+  tokens.reduce((bits, { word }) => bits | AUDIENCE_OF_WORD.get(word), 0);

@@ -1,0 +1,131 @@
+import { SOURCE } from '../query/readings.js';
+import { FIELD } from '../text/describe-product.js';
+import { AUDIENCE, audienceOf, isForm, isPill, QUALIFIERS } from '../text/word-classes.js';
+
+// How much a term counts for, beside a plain word.
+const VAGUE_SHARE = 0.45;
+const FORM_SHARE = 0.75;
+const AUDIENCE_SHARE = 0.8;
+const NUMBER_SHARE = 0.45;
+const ABSENCE_SHARE = 0.7;
+const QUALIFIER_SHARE = 0.75;
+// For the word that says what kind of product is wanted.
+const KIND_BONUS = 1;
+const LAST_WORD_LEAD = 0.2;
+
+// What a product gains or loses, in the worth of a plain word.
+const CATEGORY_WEIGHT = 0.7;
+const FURTHER_READING_BONUS = 0.035;
+const PENALTY_PER_WORD = 0.012;
+const NEIGHBOUR_BONUS = 0.15;
+const HEAD_BONUS = 0.2;
+const COMBINATION_PENALTY = 0.03;
+const UNASKED_AUDIENCE_PENALTY = 0.2;
+const WRONG_AUDIENCE_PENALTY = 0.7;
+
+const SAMPLE_SIZE = 60;
+
+const rarestOf = ({ keySets }) => keySets.reduce((a, b) => (b.size < a.size ? b : a));
+
+/** The share of each category among a sample of the products that hold a key set. */
+function categoriesOf({ whole, stems, prefixes, size }, { vocabulary, categoryIds, categories }) {
+  const shares = new Array(categories.size).fill(0);
+  const step = Math.ceil(size / SAMPLE_SIZE);
+  let count = 0;
+  for (const id of [...whole, ...stems, ...prefixes]) {
+    const slots = vocabulary.postings[id];
+    for (let at = 0; at < slots.length; at += step, count += 1) shares[categoryIds[slots[at]]] += 1;
+  }
+  // One or two products prove little.
+  return shares.map((share) => share / (count + 1));
+}
+
+/** What the catalogue says of a term: how rare it is, where it is shelved, how often it ends a name. */
+function profileOf({ readings }, index) {
+  if (readings.length === 0) return { rarity: 0, headShare: 0, categories: [] };
+  const { uses, headUses } = index.vocabulary;
+  const reading =
+    readings.find(({ source, phrase }) => phrase?.span.length > 1 || !source) ?? readings[0];
+  const keySet = rarestOf(reading);
+  const { whole } = reading.keySets.at(-1);
+  const sum = (counts) => whole.reduce((total, id) => total + counts[id], 0);
+  return {
+    rarity: Math.sqrt(Math.log(2 + index.slotsByNumber.size / keySet.size) / 4),
+    headShare: sum(headUses) / (sum(uses) + 2),
+    categories: categoriesOf(keySet, index),
+  };
+}
+
+function shareOf({ role, token, isVagueAlone }) {
+  if (role === 'absent') return ABSENCE_SHARE;
+  if (!token.word) return role === 'strength' && token.scale ? 1 : NUMBER_SHARE;
+  if (audienceOf([token])) return AUDIENCE_SHARE;
+  if (!isVagueAlone) return 1;
+  return isForm(token.word) && !isPill(token.word) && token.word.length > 1
+    ? FORM_SHARE
+    : VAGUE_SHARE;
+}
+
+/**
+ * Gives `score(slot, states)`, for a product that has just been matched. A word counts for more
+ * the rarer it is, and the fewer categories it stands in: "unscented" says less than "shampoo".
+ * A product also gains from standing where the query's words do, even those that it lacks.
+ */
+export function createRanking(index, terms, tokens) {
+  const qualifierAt = tokens.findIndex(({ word }, at) => at > 0 && QUALIFIERS.has(word));
+  const isQualifier = ({ token }) => qualifierAt >= 0 && tokens.indexOf(token) > qualifierAt;
+  const profiles = terms.map((term) => profileOf(term, index));
+
+  const mayNameKind = (term) => term.role === 'word' && !term.isVague && !isQualifier(term);
+  const last = terms.findLast(mayNameKind);
+  const kindScores = terms.map((term, at) =>
+    mayNameKind(term) && term.readings.length > 0
+      ? profiles[at].headShare + (term === last ? LAST_WORD_LEAD : 0)
+      : 0,
+  );
+  const bestKindScore = Math.max(...kindScores);
+
+  const categoryBonuses = new Array(index.categories.size).fill(0);
+  const importances = terms.map((term, at) => {
+    const { rarity, headShare, categories } = profiles[at];
+    const focus = categories.reduce((sum, share) => sum + share * share, 0);
+    const kindBonus = kindScores[at] === bestKindScore ? KIND_BONUS * Math.sqrt(bestKindScore) : 0;
+    const importance =
+      rarity *
+      (0.7 + 0.6 * focus) *
+      (1 + headShare / 2 + kindBonus) *
+      shareOf(term) *
+      (isQualifier(term) ? QUALIFIER_SHARE : 1);
+    // A category with a few of a word's products is far likelier than one with none.
+    const evidence = term.token.word || term.token.scale ? CATEGORY_WEIGHT * Math.sqrt(focus) : 0;
+    categories.forEach((share, id) => (categoryBonuses[id] += evidence * Math.sqrt(share)));
+    return importance;
+  });
+
+  const asked = audienceOf(tokens);
+  const opposite =
+    (asked & AUDIENCE.men && AUDIENCE.women) | (asked & AUDIENCE.women && AUDIENCE.men);
+
+  return (slot, states) => {
+    let score =
+      categoryBonuses[index.categoryIds[slot]] - PENALTY_PER_WORD * index.nameLengths[slot];
+    let previous = null;
+    let hasHead = false;
+    for (let at = 0; at < states.length; at += 1) {
+      const state = states[at];
+      if (state.weight === 0) continue;
+      score +=
+        state.weight * importances[at] +
+        FURTHER_READING_BONUS * Math.min(state.readingCount - 1, 2);
+      if (state.first === previous?.last + 1 && state.field <= FIELD.name) score += NEIGHBOUR_BONUS;
+      hasHead ||=
+        state.last === index.headPositions[slot] && state.reading.source !== SOURCE.wordList;
+      previous = state;
+    }
+    const audience = index.audiences[slot];
+    if (audience & ~asked & (AUDIENCE.children | AUDIENCE.men)) score -= UNASKED_AUDIENCE_PENALTY;
+    if (audience & opposite && !(audience & asked)) score -= WRONG_AUDIENCE_PENALTY;
+    if (index.drugCounts[slot] > 1) score -= COMBINATION_PENALTY;
+    return score + (hasHead ? HEAD_BONUS : 0);
+  };
+}
