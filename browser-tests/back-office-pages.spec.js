@@ -2,7 +2,15 @@ import { seedDemo } from '#backend/entry/demo/seed-demo';
 import { expect, expectAccessible, screenshot } from './support/fixtures.js';
 import { test } from './support/office.js';
 
-const WITH_RECORDS = ['members', 'campaigns', 'voucher-types', 'partners', 'units', 'products'];
+const WITH_RECORDS = [
+  'members',
+  'campaigns',
+  'voucher-types',
+  'partners',
+  'units',
+  'products',
+  'search-words',
+];
 const OTHERS = [
   '',
   'stock',

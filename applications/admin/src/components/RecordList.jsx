@@ -2,7 +2,9 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Button, Form } from 'react-bootstrap';
 import { useListState } from '../hooks/useListState.js';
 import { getQueryOptions } from '../services/api.js';
+import { describeMatch } from '../services/match-text.js';
 import { FieldTable } from './FieldTable.jsx';
+import { Notice } from './Notice.jsx';
 import { QueryView } from './QueryView.jsx';
 import { SearchBox } from './SearchBox.jsx';
 
@@ -44,6 +46,7 @@ export function RecordList({ path, params, searchBy, inactive, opens, empty, ...
     ...getQueryOptions(path, { ...params, ...wanted, limit: PAGE_SIZE }),
     placeholderData: keepPreviousData,
   });
+  const matchNote = query.data && describeMatch(query.data);
 
   return (
     <>
@@ -71,6 +74,7 @@ export function RecordList({ path, params, searchBy, inactive, opens, empty, ...
       <QueryView query={query}>
         {({ items, nextCursor }) => (
           <div aria-busy={query.isPlaceholderData}>
+            {matchNote && <Notice tone="amber">{matchNote}</Notice>}
             <FieldTable
               {...table}
               records={items}

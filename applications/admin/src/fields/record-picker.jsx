@@ -4,6 +4,7 @@ import { useState } from 'react';
 import Select from 'react-select';
 import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
 import { getQueryOptions } from '../services/api.js';
+import { describeMatch } from '../services/match-text.js';
 
 const theme = (base) => ({
   ...base,
@@ -38,9 +39,12 @@ export const PRODUCTS = {
     requiresPrescription ? `${name} (prescription)` : name,
 };
 
-const MORE = { id: 'more', label: 'There are more. Type to narrow the list.' };
-
-const optionsOf = ({ items, nextCursor }) => (nextCursor ? [MORE, ...items] : items);
+/** A note comes first and cannot be picked, so Enter never takes a product that is only near. */
+function optionsOf(page) {
+  const note =
+    describeMatch(page) || (page.nextCursor && 'There are more. Type to narrow the list.');
+  return note ? [{ id: 'note', pickerNote: note }, ...page.items] : page.items;
+}
 
 /** Picks active records out of thousands, by searching on the server. Its value is whole records. */
 export function RecordPicker({ source, id, field, ...select }) {
@@ -62,11 +66,11 @@ export function RecordPicker({ source, id, field, ...select }) {
       isClearable={field?.optional}
       // Enter must never pick from the response to an earlier search.
       options={current && found.data ? optionsOf(found.data) : []}
-      isOptionDisabled={(option) => option === MORE}
+      isOptionDisabled={(option) => Boolean(option.pickerNote)}
       isLoading={open && !current}
       filterOption={null}
       getOptionValue={(record) => record.id}
-      getOptionLabel={(option) => (option === MORE ? MORE.label : source.labelOf(option))}
+      getOptionLabel={(option) => option.pickerNote ?? source.labelOf(option)}
       noOptionsMessage={() => found.error?.message ?? 'Nothing matches.'}
       onInputChange={(typed) => setText(typed)}
       onMenuOpen={() => setOpen(true)}

@@ -10,6 +10,7 @@ import {
   faGear,
   faHandshake,
   faKey,
+  faMagnifyingGlass,
   faPills,
   faStore,
   faTicket,
@@ -34,6 +35,12 @@ export const MENU = [
     { to: '/units', label: 'Units', icon: faStore, roles: ['owner', 'marketing'] },
     { to: '/products', label: 'Products', icon: faPills, roles: ['owner', 'marketing'] },
     { to: '/stock', label: 'Stock', icon: faBoxesStacked, roles: ['owner', 'marketing'] },
+    {
+      to: '/search-words',
+      label: 'Search words',
+      icon: faMagnifyingGlass,
+      roles: ['owner', 'marketing'],
+    },
     { to: '/import', label: 'Import', icon: faFileImport, roles: ['owner', 'marketing'] },
   ],
   [

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useNavigate, useParams } from 'react-router';
+import { useLocation, useNavigate, useParams } from 'react-router';
 import { FieldForm } from '../components/FieldForm.jsx';
 import { QueryView } from '../components/QueryView.jsx';
 import { Page, Panel } from '../components/Page.jsx';
@@ -20,6 +20,7 @@ function ResourceForm({ resource: { fields, schema }, ...form }) {
 
 export function NewRecordPage({ resource }) {
   const navigate = useNavigate();
+  const { state } = useLocation();
   const create = useRecordCreate(`/admin/${resource.path}`);
   async function save(values) {
     const { id } = await create(values);
@@ -28,7 +29,7 @@ export function NewRecordPage({ resource }) {
   return (
     <div className="form-width">
       <Page title={`New ${resource.noun}`} parent={resource}>
-        <ResourceForm resource={resource} onSubmit={save} />
+        <ResourceForm resource={resource} record={state?.draft} onSubmit={save} />
       </Page>
     </div>
   );

@@ -4,9 +4,11 @@ import { deleteEndedMessages } from '#modules/campaigns';
 import { expireAllDue } from '#modules/loyalty';
 import { deleteLapsedResetCodes } from '#modules/members';
 import { prepareReports } from '#modules/reports';
+import { deleteOldEmptySearches } from '#modules/search';
 import { deleteFinishedWatches } from '#modules/stock-watches';
 import { readValues, saveValue } from '#platform/club-values-repository';
 import { deleteOldAttempts } from '#platform/rate-limits/repository';
+import { updateSalesRank } from '#workflows/sales-rank';
 
 const NIGHT_HOUR = 3;
 
@@ -22,6 +24,8 @@ async function runSteps(club, night, signal) {
   await expireAllDue(club, signal);
   await deleteEndedMessages(club, signal);
   await prepareReports(club, signal);
+  await updateSalesRank(club, signal);
+  await deleteOldEmptySearches(club);
   if (signal?.aborted) return false;
   await club.db.write((tx) => saveValue(tx, 'lastNight', night));
   club.log.info({ night }, 'The nightly job is done');

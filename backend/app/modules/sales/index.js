@@ -21,6 +21,10 @@ export {
   purchaseResponse,
 } from './purchases/schemas.js';
 export {
+  /** `(club, since, signal?)` → a map from product id to the units sold since that instant. */
+  countUnitsSold,
+} from './purchases/units-sold.js';
+export {
   /** `(club, tx, unitIds)`: notes when those units closed, which limits what their tills may send. */
   recordClosings,
 } from './till/closed-units.js';

@@ -75,6 +75,17 @@ export const findReceipt = async (connection, unitId, receiptId) =>
 /** A voided sale keeps its row, for its ledger entries, but counts as no purchase. */
 const standing = (db) => db.selectFrom('purchases').where('voidedAt', 'is', null);
 
+/** The sales with the highest ids below `before`, which may be undefined. */
+export async function listSalesBefore(connection, before, limit) {
+  const rows = await standing(connection)
+    .selectAll()
+    .$if(before !== undefined, (query) => query.where('id', '<', before))
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map(fromRow);
+}
+
 const ofUnit = (connection, unitId) => standing(connection).where('unitId', '=', unitId);
 
 export const listSalesOfUnit = async (connection, unitId, page) =>
