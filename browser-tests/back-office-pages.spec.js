@@ -20,6 +20,7 @@ const OTHERS = [
   'changes',
   'account',
   'till',
+  'programme',
   'settings',
   'staff',
   'month-end',

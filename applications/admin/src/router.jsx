@@ -8,6 +8,7 @@ import { MembersPage } from './pages/MembersPage.jsx';
 import { CrashPage, NoSuchPage } from './pages/ErrorPages.jsx';
 import { MonthEndPage } from './pages/MonthEndPage.jsx';
 import { OverviewPage } from './pages/overview/OverviewPage.jsx';
+import { ProgrammePage } from './pages/ProgrammePage.jsx';
 import { EditRecordPage, NewRecordPage } from './pages/RecordPage.jsx';
 import { ResourcePage } from './pages/ResourcePage.jsx';
 import { SettingsPage } from './pages/SettingsPage.jsx';
@@ -38,6 +39,7 @@ const pages = [
   { path: 'import', Component: ImportPage },
   { path: 'till-keys', Component: TillKeysPage },
   { path: 'terms', Component: TermsPage },
+  { path: 'programme', Component: ProgrammePage },
   { path: 'settings', Component: SettingsPage },
   { path: 'staff', Component: StaffPage },
   { path: 'changes', Component: ChangesPage },

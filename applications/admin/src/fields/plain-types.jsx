@@ -44,6 +44,8 @@ export const wholeNumber = numberLike(/^\d+$/, 'Enter a whole number, in digits 
 
 export const decimal = numberLike(/^-?\d+([.,]\d+)?$/, 'Enter a number such as -2.59.');
 
+export const rate = numberLike(/^\d+([.,]\d{1,2})?$/, 'Enter a number such as 3 or 2.5.');
+
 /** Drops the club's own currency sign or code. Another currency's stays, and is then refused. */
 export function withoutCurrency(typed, { currency }) {
   const signs = ['code', 'symbol', 'narrowSymbol'].map(

@@ -6,7 +6,7 @@ import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
 import { getQueryOptions } from '../services/api.js';
 import { describeMatch } from '../services/match-text.js';
 
-const theme = (base) => ({
+export const selectTheme = (base) => ({
   ...base,
   borderRadius: 12,
   spacing: { ...base.spacing, controlHeight: 44 },
@@ -60,7 +60,7 @@ export function RecordPicker({ source, id, field, ...select }) {
   return (
     <Select
       inputId={id}
-      theme={theme}
+      theme={selectTheme}
       styles={STYLES}
       placeholder={source.placeholder}
       isClearable={field?.optional}

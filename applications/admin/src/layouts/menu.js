@@ -11,6 +11,7 @@ import {
   faHandshake,
   faKey,
   faMagnifyingGlass,
+  faPercent,
   faPills,
   faStore,
   faTicket,
@@ -27,6 +28,7 @@ export const MENU = [
     { to: '/till', label: 'Demo till', icon: faCashRegister, roles: ['owner'], demoOnly: true },
   ],
   [
+    { to: '/programme', label: 'Programme', icon: faPercent, roles: ['owner'] },
     { to: '/campaigns', label: 'Campaigns', icon: faBullhorn, roles: ['owner', 'marketing'] },
     { to: '/voucher-types', label: 'Voucher types', icon: faTicket, roles: ['owner', 'marketing'] },
     { to: '/partners', label: 'Partners', icon: faHandshake, roles: ['owner', 'marketing'] },

@@ -8,6 +8,7 @@ import { describeValue } from '../fields/describe-value.js';
 import { instant, Options } from '../fields/plain-types.jsx';
 import { useListState } from '../hooks/useListState.js';
 import { RESOURCES } from '../resources/index.js';
+import { PROGRAMME_FIELDS } from '../resources/programme-fields.js';
 import { SETTINGS_FIELDS } from '../resources/settings-fields.js';
 import { ROLE_FIELD } from '../resources/staff-fields.js';
 import { getQueryOptions } from '../services/api.js';
@@ -21,7 +22,7 @@ const KINDS = {
   stock: { title: 'Stock', page: 'units' },
   imports: { title: 'Imports' },
   images: { title: 'Pictures' },
-  programme: { title: 'Programme' },
+  programme: { title: 'Programme', fields: PROGRAMME_FIELDS },
   settings: { title: 'Settings', fields: SETTINGS_FIELDS },
   staff: { title: 'Staff', fields: [ROLE_FIELD] },
   'till-keys': { title: 'Till keys' },

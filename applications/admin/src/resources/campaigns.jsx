@@ -2,7 +2,7 @@ import { campaignChanges } from '@pharmacy-club/shared/schemas/campaign';
 import { CampaignMessage } from '../components/CampaignMessage.jsx';
 import { Pill } from '../components/Pill.jsx';
 import { picture } from '../fields/pictures.jsx';
-import { instant, longText, text } from '../fields/plain-types.jsx';
+import { instant, longText, rate, text, wholeNumber } from '../fields/plain-types.jsx';
 import { PRODUCTS, severalOf, UNITS } from '../fields/record-picker.jsx';
 import { formatCount } from '../services/formats.js';
 
@@ -53,10 +53,26 @@ export const campaigns = {
     {
       name: 'productIds',
       label: 'Products',
-      hint: 'A product that needs a prescription is never shown with a campaign.',
+      hint: 'Left empty, a boost applies to every product. Prescriptions and products outside rewards are never shown or boosted.',
       type: severalOf(PRODUCTS),
       optional: true,
       toForm: (campaign) => campaign.products ?? [],
+    },
+    {
+      name: 'pointsMultiplier',
+      label: 'Points multiplier',
+      hint: '2 gives double points. Campaigns do not stack: the best one counts.',
+      type: wholeNumber,
+      optional: true,
+      width: 6,
+    },
+    {
+      name: 'cashbackPercent',
+      label: 'Cashback %',
+      hint: "Used where it is above the programme's rate.",
+      type: rate,
+      optional: true,
+      width: 6,
     },
     { name: 'imageUrl', label: 'Picture', type: picture, optional: true },
     {

@@ -30,6 +30,12 @@ export const products = {
       column: 5,
       show: (product) => product.requiresPrescription && <Pill tone="red">Required</Pill>,
     },
+    {
+      name: 'rewards',
+      label: 'Takes part in rewards',
+      hint: 'Without this, it earns nothing, takes no voucher and is never promoted. The programme can exclude its whole category too.',
+      type: { ...yesNo, toForm: (rewards) => rewards ?? true },
+    },
     { name: 'description', label: 'Description', type: longText, optional: true },
     { name: 'imageUrls', label: 'Pictures', type: pictures, optional: true },
   ],

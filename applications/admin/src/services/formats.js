@@ -13,6 +13,9 @@ export const formatMoney = (amount, { currency }, options) =>
     ...options,
   }).format(amount);
 
+export const formatEarnings = ({ pointsEarned, cashbackEarned }, club) =>
+  `${pluralize(pointsEarned, 'point')}, ${formatMoney(cashbackEarned, club)}`;
+
 export const formatInstant = (instant, { timeZone }) =>
   DateTime.fromISO(instant, { zone: timeZone }).toLocaleString(DateTime.DATETIME_MED);
 

@@ -2,7 +2,7 @@ import { toPage } from '#platform/http/paging';
 import { earningsOn, rulesAt, termsOf } from './earning.js';
 import { readProgramme, readProgrammeHistory } from './history.js';
 import { presentEarning, presentProgramme, presentVersion } from './present.js';
-import { listVersions } from './repository.js';
+import { listCategories, listVersions } from './repository.js';
 
 export const getProgramme = async (club) =>
   presentProgramme(await readProgramme(club.db.read, club));
@@ -11,6 +11,11 @@ export async function getVersions({ db }, page) {
   const versions = await listVersions(db.read, page);
   return toPage(versions, page.limit, ({ startsAt, number }) => [startsAt, number], presentVersion);
 }
+
+export const getCategories = async ({ db }) => ({
+  items: await db.longRead(listCategories),
+  nextCursor: null,
+});
 
 export async function getProductEarning(club, product, unitId) {
   const rules = rulesAt(await readProgrammeHistory(club.db.read, club), unitId, club.clock.now());

@@ -68,3 +68,12 @@ export async function endBoosts(tx, campaignId, now) {
     .where('endsAt', '>=', now)
     .execute();
 }
+
+export const listCategories = (connection) =>
+  connection
+    .selectFrom('products')
+    .select((eb) => ['category as name', eb.fn.countAll().as('productCount')])
+    .where('category', '<>', '')
+    .groupBy('category')
+    .orderBy('category')
+    .execute();

@@ -4,8 +4,8 @@ import { forAdmin } from '#platform/http/access';
 import { pageResponse } from '#platform/http/paging';
 import { programmeChanges } from '#shared/schemas/programme';
 import { changeProgramme } from './change-programme.js';
-import { getProgramme, getVersions } from './get-programme.js';
-import { programmeResponse, versionResponse, versionsQuery } from './schemas.js';
+import { getCategories, getProgramme, getVersions } from './get-programme.js';
+import { categoryResponse, programmeResponse, versionResponse, versionsQuery } from './schemas.js';
 
 export function programmeRoutes(api, club) {
   api.get(
@@ -45,5 +45,15 @@ export function programmeRoutes(api, club) {
       response: { 200: pageResponse(versionResponse) },
     }),
     ({ query }) => getVersions(club, query),
+  );
+
+  api.get(
+    '/admin/programme/categories',
+    forAdmin({
+      roles: ['owner'],
+      summary: "The catalogue's categories, any of which can be excluded",
+      response: { 200: pageResponse(categoryResponse) },
+    }),
+    () => getCategories(club),
   );
 }

@@ -18,6 +18,8 @@ export const versionResponse = programmeResponse.extend({
   changedBy: z.string().nullable().describe("An e-mail address, or null for a server's settings"),
 });
 
+export const categoryResponse = z.object({ name: z.string(), productCount: z.int() });
+
 export const earningResponse = z.object({
   points: z.int(),
   cashback: decimalResponse,

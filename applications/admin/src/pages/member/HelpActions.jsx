@@ -14,6 +14,7 @@ import { useRecordSave } from '../../hooks/useRecordSave.js';
 import { callApi, saveFile } from '../../services/api.js';
 import { formatCount, formatInstant, formatMoney } from '../../services/formats.js';
 import { displayToast } from '../../services/toast.js';
+import { MissedReceipt } from './MissedReceipt.jsx';
 
 function ResetCode({ member, path }) {
   const club = useClub();
@@ -162,6 +163,9 @@ function Request({ said, children }) {
 export function HelpActions(props) {
   return (
     <Panel title="Help this member">
+      <Request said="I forgot my card">
+        <MissedReceipt {...props} />
+      </Request>
       <Request said="I cannot sign in">
         <ResetCode {...props} />
       </Request>

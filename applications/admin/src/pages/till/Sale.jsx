@@ -6,20 +6,35 @@ import { money, wholeNumber } from '../../fields/plain-types.jsx';
 import { PRODUCTS, RecordPicker } from '../../fields/record-picker.jsx';
 import { Payment } from './Payment.jsx';
 
-export function Sale({ till, onPaid }) {
-  const [items, setItems] = useState([]);
+// Not in the catalogue, so the till itself says that it is outside rewards.
+const GIFT_CARD = { sku: 'GIFT-CARD', name: 'Gift card', price: '25.00', rewards: false };
 
-  function add({ sku, name, price }) {
-    const scanned = items.some((item) => item.sku === sku)
-      ? items
-      : [...items, { sku, name, unitPrice: price, qty: 0 }];
-    setItems(scanned.map((item) => (item.sku === sku ? { ...item, qty: item.qty + 1 } : item)));
-  }
+export function Sale({ onPaid }) {
+  const [items, setItems] = useState([]);
+  const change = (item, changes) =>
+    setItems(items.with(items.indexOf(item), { ...item, ...changes }));
+  const add = ({ sku, name, price, rewards }) =>
+    setItems([...items, { sku, name, rewards, unitPrice: price, qty: 1, discount: '' }]);
 
   const fields = [
     { name: 'name', label: 'Product' },
     { name: 'qty', label: 'Quantity', type: wholeNumber },
     { name: 'unitPrice', label: 'Price', type: money },
+    {
+      label: 'Discount',
+      show: (item) => (
+        <Form.Control
+          size="sm"
+          htmlSize={5}
+          className="w-auto"
+          inputMode="decimal"
+          placeholder="0.00"
+          aria-label={`Discount on ${item.name}`}
+          value={item.discount}
+          onChange={({ target }) => change(item, { discount: target.value })}
+        />
+      ),
+    },
     {
       label: 'Change',
       show: (item) => (
@@ -28,7 +43,7 @@ export function Sale({ till, onPaid }) {
             variant="outline-primary"
             size="sm"
             aria-label={`One more ${item.name}`}
-            onClick={() => add(item)}
+            onClick={() => change(item, { qty: item.qty + 1 })}
           >
             +1
           </Button>
@@ -51,12 +66,20 @@ export function Sale({ till, onPaid }) {
           <div className="mb-3">
             <Form.Label htmlFor="till-product">Add a product</Form.Label>
             <RecordPicker id="till-product" source={PRODUCTS} value={null} onChange={add} />
+            <Button
+              variant="outline-primary"
+              size="sm"
+              className="mt-2"
+              onClick={() => add(GIFT_CARD)}
+            >
+              Add a gift card
+            </Button>
           </div>
           <FieldTable label="Basket" fields={fields} records={items} empty="The basket is empty." />
         </Panel>
       </Col>
       <Col xl={5}>
-        <Payment till={till} items={items} onPaid={onPaid} />
+        <Payment items={items} onPaid={onPaid} />
       </Col>
     </Row>
   );

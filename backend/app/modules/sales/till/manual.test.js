@@ -21,16 +21,17 @@ withCurl("the till manual's calls work when pasted, and answer what it shows", a
   const { key } = await club.addTill(await club.addUnit());
   const member = await club.addMember({ name: 'Demo Member' });
   const env = { PATH: process.env.PATH, CLUB: club.url, KEY: key, CARD: member.memberNumber };
-  const [, preamble, firstSale, ...rest] = blocksOf('sh');
+  const [, preamble, firstSale, memberCheck, ...rest] = blocksOf('sh');
   async function paste(blocks) {
     const { stdout } = await promisify(execFile)('sh', ['-c', preamble + blocks.join('')], { env });
     return stdout.trim().split('\n').map(JSON.parse);
   }
 
-  const [sale] = await paste([firstSale]);
+  const [sale, greeting] = await paste([firstSale, memberCheck]);
   expect(sale).toMatchObject({ pointsEarned: 120, cashbackEarned: '3.60' });
   env.CODE = (await member.post('/me/vouchers', { cashbackAmount: '3.60' })).code;
   const responses = await paste(rest);
   expect(responses.map(({ error }) => error)).toEqual(rest.map(() => undefined));
-  expect(responses).toEqual(expect.arrayContaining(blocksOf('json').map(JSON.parse)));
+  const shown = [...blocksOf('json').map(JSON.parse), { activeCodes: [env.CODE] }];
+  expect([greeting, ...responses]).toEqual(expect.arrayContaining(shown));
 });
