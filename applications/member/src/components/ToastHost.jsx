@@ -1,4 +1,5 @@
 import { Button, IconButton, IconDisc, Pressable, Text } from '@shared/components';
+import { useLargeText } from '@shared/hooks/useLargeText';
 import { announce } from '@shared/utils/announce';
 import { dismissToast, useHeaderHeight, useToastStore } from '@shared/utils/toast';
 import { useEffect } from 'react';
@@ -13,6 +14,7 @@ const GAP = 4;
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const top = Math.max(useHeaderHeight(), useSafeAreaInsets().top) + GAP;
+  const largeText = useLargeText();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -24,6 +26,7 @@ export function ToastHost() {
 
   if (!toast) return null;
   const { onPress, action } = toast;
+  const stacked = largeText && action;
   const dismissAnd = (act) => () => {
     dismissToast();
     act?.();
@@ -31,16 +34,18 @@ export function ToastHost() {
   return (
     <View
       role="status"
-      className="absolute inset-x-4 flex-row items-center rounded-2xl bg-sky-ink pr-1"
+      className={`absolute inset-x-4 rounded-2xl bg-sky-ink pr-1 ${stacked ? 'pb-3' : 'flex-row items-center'}`}
       style={{ top, pointerEvents: onPress || action ? 'auto' : 'none' }}
     >
       <Pressable
         role={onPress && 'button'}
         focusable={Boolean(onPress)}
-        className="flex-1 flex-row items-center gap-3 p-3 active:opacity-70"
+        className={`flex-row items-center gap-3 p-3 active:opacity-70 ${stacked ? '' : 'flex-1'}`}
         onPress={dismissAnd(onPress)}
       >
-        <IconDisc name={ICONS[toast.tone] ?? ICONS.blue} tone={toast.tone} size={36} />
+        {!largeText && (
+          <IconDisc name={ICONS[toast.tone] ?? ICONS.blue} tone={toast.tone} size={36} />
+        )}
         <View className="flex-1">
           {toast.title ? (
             <Text weight="semibold" tone="white">
@@ -57,7 +62,7 @@ export function ToastHost() {
           label={action.label}
           variant="light"
           compact
-          className="mr-2"
+          className={`mr-2 ${stacked ? 'self-end' : ''}`}
           onPress={dismissAnd(action.onPress)}
         />
       )}

@@ -1,16 +1,11 @@
 import { fold } from '../text.js';
 import { streetOf } from './address.js';
-import { formsOf, wordsOf } from './words.js';
-
-const comparable = (text) =>
-  wordsOf(text)
-    .map((word) => formsOf(word)[0])
-    .join(' ');
+import { phraseKey, wordsOf } from './words.js';
 
 function placesOf(unit) {
   const { line, street } = streetOf(unit);
   return [street, unit.city, `${street}, ${unit.city}`, `${line}, ${unit.city}`].map(
-    (text, kind) => ({ text, key: `${kind} ${comparable(text)}` }),
+    (text, kind) => ({ text, key: `${kind} ${phraseKey(wordsOf(text))}` }),
   );
 }
 

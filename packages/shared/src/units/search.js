@@ -1,6 +1,6 @@
 import { closestPostcodes, splitPostcode } from './postcode.js';
 import { namesArea, positionOf, unitOf, WordIndex } from './word-index.js';
-import { isOneEditFrom, wordsOf } from './words.js';
+import { isOneEditFrom, phraseKey, wordsOf } from './words.js';
 
 const SCORES = { match: 1, notInArea: 2, wholeWord: 3, inOrder: 3 };
 const MAX_CORRECTED_WORDS = 12;
@@ -30,7 +30,7 @@ function matchWord(index, typed) {
 }
 
 /** Scores the units that every word matches. Null if there are none. */
-function matchAll(matches) {
+function matchAll(index, matches) {
   const scores = new Uint16Array(matches[0].scores.length);
   const inArea = [];
   let found = false;
@@ -47,7 +47,10 @@ function matchAll(matches) {
     scores[unit] = score;
     if (areaWords === matches.length) inArea.push(unit);
   }
-  return found ? { scores, inArea } : null;
+  // "North" alone is a word of many towns, and names none.
+  const phrase = phraseKey(matches.map(({ typed }) => typed));
+  const isArea = index.towns.has(phrase) || /\d/.test(phrase);
+  return found ? { scores, inArea: isArea ? inArea : [] } : null;
 }
 
 /** Of the words one edit from `typed`, the one that most units have beside the `others`. */
@@ -84,10 +87,10 @@ function correctWords(index, matches) {
 
 function byWords(index, words) {
   const matches = words.map((word) => matchWord(index, word));
-  const exact = matchAll(matches);
+  const exact = matchAll(index, matches);
   if (exact || words.length > MAX_CORRECTED_WORDS) return exact;
   const corrected = correctWords(index, matches);
-  const found = matchAll(corrected);
+  const found = matchAll(index, corrected);
   return found && { ...found, correction: corrected.map(({ typed }) => typed).join(' ') };
 }
 

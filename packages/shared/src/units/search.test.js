@@ -72,8 +72,10 @@ test.each([
 });
 
 test('only a whole town or postcode names an area', () => {
-  const areas = ['bolton', 'BL3', 'bol', 'derby'].map((query) => find(query).inArea);
-  expect(areas).toEqual([[3, 4], [3, 4], [], []]);
+  const areas = ['bolton', 'BL3', 'st albans', 'bol', 'albans', 'derby'].map(
+    (query) => find(query).inArea,
+  );
+  expect(areas).toEqual([[3, 4], [3, 4], [1, 5], [], [], []]);
 });
 
 test('a query without words is no search', () => {

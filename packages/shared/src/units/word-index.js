@@ -1,6 +1,6 @@
 import { splitAddress } from './address.js';
 import { postcodeKey } from './postcode.js';
-import { formsOf, hasStreetType, wordsOf } from './words.js';
+import { formsOf, hasStreetType, phraseKey, wordsOf } from './words.js';
 
 // An entry says where a word stands, in one number: its unit, its place among the unit's words, and
 // whether it names an area (a town or a postcode) and not the unit or its street.
@@ -42,6 +42,8 @@ export class WordIndex {
   postcodes = [];
   /** The words that a typo could be meant for. */
   spellings = [];
+  /** The `phraseKey` of each town and district. */
+  towns = new Set();
   #entries = new Map();
   #wordsFrom = memoise(() => []);
 
@@ -62,6 +64,7 @@ export class WordIndex {
     };
     addText(unit.name, false);
     lines.forEach((line, at) => addText(line, at > 0 && this.#isArea(line)));
+    this.#noteTown(unit.city);
     if (!lines.includes(unit.city)) addText(unit.city, true);
     if (key) this.#listOf(key.replace(' ', '').toLowerCase()).push(entryOf(index, position, true));
     addText(key.includes(' ') ? key : postcode, true);
@@ -79,7 +82,12 @@ export class WordIndex {
   #listsFor = memoise((chunk) =>
     formsIn(chunk).map((forms) => forms.map((form) => this.#listOf(form))),
   );
-  #isArea = memoise((line) => !/\d/.test(line) && !hasStreetType(wordsOf(line)));
+  #noteTown = memoise((town) => this.towns.add(phraseKey(wordsOf(town))));
+  #isArea = memoise((line) => {
+    const isArea = !/\d/.test(line) && !hasStreetType(wordsOf(line));
+    if (isArea) this.#noteTown(line);
+    return isArea;
+  });
 
   #listOf(word) {
     if (!this.#entries.has(word)) {

@@ -8,9 +8,12 @@ const STREET_TYPES = groupsOf(`road rd, street st str, avenue ave av, lane ln, d
 const OTHER_SHORT_FORMS = groupsOf(`saint st, centre center ctr, park pk, mount mt, green grn,
   estate est, building bldg, station stn, market mkt, great gt, suite ste`);
 
+const ALL_FORMS = [...STREET_TYPES, ...OTHER_SHORT_FORMS];
+
+const shortForms = new Map(ALL_FORMS.flatMap((group) => group.map((word) => [word, group[1]])));
 const streetTypes = new Set(STREET_TYPES.flat());
 const otherForms = new Map();
-for (const group of [...STREET_TYPES, ...OTHER_SHORT_FORMS]) {
+for (const group of ALL_FORMS) {
   for (const word of group) otherForms.set(word, [...(otherForms.get(word) ?? []), ...group]);
 }
 
@@ -31,6 +34,9 @@ const UNSPACED_SCRIPT = /[\u0e00-\uffff]/;
 export const formsOf = (word) =>
   otherForms.get(word) ??
   (UNSPACED_SCRIPT.test(word) ? Array.from(word, (_, start) => word.slice(start)) : [word]);
+
+/** Equal for "St.Albans" and "saint albans". */
+export const phraseKey = (words) => words.map((word) => shortForms.get(word) ?? word).join(' ');
 
 /**
  * Whether `typed` is `word` with one letter added, dropped, changed or swapped.

@@ -1,7 +1,7 @@
 import { useActiveVouchers } from '@features/vouchers/useActiveVouchers';
 import { useVoucherTypes } from '@features/vouchers/voucher-queries';
 import { useMoney } from '@shared/hooks/useMoney';
-import { refreshMember } from '@shared/session/member';
+import { refreshMember, useMemberQuery } from '@shared/session/member';
 import { announce } from '@shared/utils/announce';
 import { displayToast } from '@shared/utils/toast';
 import { useQueryClient } from '@tanstack/react-query';
@@ -22,9 +22,10 @@ export function WalletSync() {
   const queryClient = useQueryClient();
   const money = useMoney();
   const connected = useLiveRevision((revision) => revision !== null);
-  const { data: wallet } = useWallet({
-    refetchInterval: connected ? false : POLL_EVERY_MS,
-  });
+  const polling = { refetchInterval: connected ? false : POLL_EVERY_MS };
+  const { data: wallet } = useWallet(polling);
+  // The member holds the home unit, which can close.
+  useMemberQuery(polling);
   useOfflinePrefetch({ enabled: Boolean(wallet) });
   const last = useRef(wallet);
 

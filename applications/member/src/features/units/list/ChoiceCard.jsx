@@ -9,7 +9,9 @@ import { UnitSummary } from '../UnitSummary';
 function Pill({ isHome, isSaving }) {
   const label = isHome ? 'Your unit' : 'Select';
   return (
-    <View className={`rounded-full px-3.5 py-1.5 ${isHome ? 'bg-sky-tint' : 'bg-sky-deep'}`}>
+    <View
+      className={`ml-auto rounded-full px-3.5 py-1.5 ${isHome ? 'bg-sky-tint' : 'bg-sky-deep'}`}
+    >
       <Text variant="small" weight="semibold" tone={isHome ? 'blue' : 'white'}>
         {isSaving ? 'Saving…' : label}
       </Text>
