@@ -17,7 +17,7 @@ test('an owner sets up the club and its staff, and each role meets its limits', 
   await openOffice('/');
   await expect(page.getByRole('listitem').filter({ hasText: 'Done' })).toHaveCount(3);
   await screenshot(page, 'office-set-up');
-  await office.follow('Name the club');
+  await office.follow('Add contact details');
   await office.fill({
     "Club's name": 'Quay Club',
     'Contact phone': '0117 000',

@@ -65,7 +65,8 @@ test('an administrator is added, reset and removed while the server runs', async
   const sandbox = await sandboxForTest();
   const server = await serverForTest(sandbox);
   const email = 'office@example.com';
-  const admin = async (action) => runCommand(sandbox, ['admin', action, email]);
+  const admin = async (action, ...options) =>
+    runCommand(sandbox, ['admin', action, email, ...options]);
   const signIn = async ({ stdout }) => {
     const { token } = await server.anyone.post('/admin/sign-in', {
       email,
@@ -74,10 +75,11 @@ test('an administrator is added, reset and removed while the server runs', async
     return () => server.as(token).call('GET', '/admin/me');
   };
 
-  const added = await admin('add');
+  const added = await admin('add', '--role', 'finance');
   expect(added.stdout).toMatch(/^\w{20}\n$/);
   const firstSignIn = await signIn(added);
   expect((await firstSignIn()).body.email).toBe(email);
+  expect((await firstSignIn()).body.role).toBe('finance');
   expect(await admin('add')).toMatchObject({ code: 1, stdout: '' });
 
   const secondSignIn = await signIn(await admin('reset'));

@@ -22,7 +22,7 @@ export function OfficeLayout() {
       <a href="#page" className="visually-hidden-focusable d-block p-2">
         Skip to the page
       </a>
-      <header className="top-bar sticky-top d-flex align-items-center gap-sm-3 gap-1 px-3">
+      <header className="top-bar sticky-top d-flex align-items-center gap-sm-3 px-sm-3 gap-1 px-2">
         <Button
           variant=""
           className="d-lg-none px-2"

@@ -7,6 +7,8 @@ export {
   publicSettingsResponse,
 } from './schemas.js';
 export {
+  /** `(club, changes)` → the settings, as an owner reads them. */
+  editSettings,
   /** `(club)` → the settings that anyone may read, as `publicSettingsResponse`. */
   getPublicSettings,
   /** `(connection)` → every setting that an owner edits, as it stands now. Money is in cents. */

@@ -1,13 +1,15 @@
 import { FieldForm } from '../../components/FieldForm.jsx';
 import { Panel } from '../../components/Page.jsx';
 import { choice, text, withoutCurrency } from '../../fields/plain-types.jsx';
+import { useClub } from '../../hooks/useClub.js';
 import { useRecordCreate } from '../../hooks/useRecordCreate.js';
 
 // A comma in "1,000" must not make it one point, so only cents may follow one.
 const signedAmount = {
   ...text,
-  toApi: (typed, club) =>
-    withoutCurrency(typed, club)
+  toApi: (typed) =>
+    typed
+      .trim()
       .replace(/^\+/, '')
       .replace(/,(?=\d{1,2}$)/, '.'),
 };
@@ -30,9 +32,15 @@ const FIELDS = [
 ];
 
 export function Adjustment({ path }) {
+  const club = useClub();
   const adjust = useRecordCreate(`${path}/adjustments`, 'Balance adjusted');
   async function save(values) {
-    await adjust(values);
+    // "$5" must not pass for five points.
+    const { wallet, amount } = values;
+    await adjust({
+      ...values,
+      amount: wallet === 'cashback' ? withoutCurrency(amount, club) : amount,
+    });
   }
   return (
     <Panel title="Adjust a balance">

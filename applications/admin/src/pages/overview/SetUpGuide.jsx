@@ -4,7 +4,7 @@ import { Pill } from '../../components/Pill.jsx';
 
 // prettier-ignore
 const STEPS = [
-  { name: 'contact', to: '/settings', label: 'Name the club', why: 'Add its logo, and a way for members to reach you.' },
+  { name: 'contact', to: '/settings', label: 'Add contact details', why: "Set the club's name and logo there too." },
   { name: 'units', to: '/units', label: 'Add units', why: 'Members choose one as their home unit.' },
   { name: 'products', to: '/products', label: 'Add products', why: 'Members search them, and see what is in stock.' },
   { name: 'voucherTypes', to: '/voucher-types', label: 'Add a voucher type', why: 'It is what points buy.' },
