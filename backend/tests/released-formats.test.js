@@ -32,6 +32,8 @@ describe.each(readdirSync(RELEASES))('a club saved by version %s', (version) => 
     }
     expect((await fetch(t.url + saved.pictureUrl)).status).toBe(200);
 
+    expect((await t.admin.get('/admin/me')).role).toBe('owner');
+
     const till = t.as(saved.tillKey);
     expect(await till.post('/till/purchases', saved.sale.request)).toMatchObject(saved.sale.answer);
     expect((await member.get('/me')).pointsBalance).toBe(saved.answers['/me'].pointsBalance);

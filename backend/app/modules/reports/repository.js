@@ -12,26 +12,38 @@ const totalsOf = (columns) => columns.map((column) => totalOfColumn(column).as(c
 
 const EARNED_AND_SPENT = ['pointsEarned', 'cashbackEarned', 'cashbackUsed', 'discount'];
 
+const BY_WALLET = ['points', 'cashback'].map((wallet) =>
+  totalWhere(sql`wallet = ${sql.lit(wallet)}`, sql`amount`).as(wallet),
+);
+
 const salesIn = (connection, period) =>
   connection.selectFrom('purchases').where(within('soldAt', period)).where('voidedAt', 'is', null);
 
 export const totalLedgerBefore = (connection, instant) =>
   connection
     .selectFrom('ledgerEntries')
-    .select([
-      totalWhere(sql`wallet = 'points'`, sql`amount`).as('points'),
-      totalWhere(sql`wallet = 'cashback'`, sql`amount`).as('cashback'),
-    ])
+    .select(BY_WALLET)
     .where('createdAt', '<', instant)
     .executeTakeFirst();
 
-export const totalMovements = (connection, period) =>
-  connection
-    .selectFrom('ledgerEntries')
+export async function totalMovements(connection, period) {
+  const entries = connection.selectFrom('ledgerEntries').where(within('createdAt', period));
+  // Most entries are earnings. They are summed apart, because SQLite sorts every row that it groups.
+  const earned = await entries
+    .select(BY_WALLET)
+    .where('reason', '=', 'purchase')
+    .executeTakeFirst();
+  const others = await entries
     .select(['wallet', 'reason', totalOfColumn('amount').as('amount')])
-    .where(within('createdAt', period))
+    .where('reason', '!=', 'purchase')
     .groupBy(['wallet', 'reason'])
     .execute();
+  const earnings = Object.entries(earned).filter(([, amount]) => amount !== 0);
+  return [
+    ...earnings.map(([wallet, amount]) => ({ wallet, reason: 'purchase', amount })),
+    ...others,
+  ];
+}
 
 /** What the vouchers that were active just before `instant` had cost. */
 export function totalHeldBefore(connection, instant) {
