@@ -4,7 +4,7 @@ import { FieldTable } from './FieldTable.jsx';
 import { Heading } from './Page.jsx';
 
 /** Lets each column of a file be read as one of `fields`. `onChange` gets the fields that change, by title. */
-export function ColumnMatcher({ columns, fields, required, disabled, onChange }) {
+export function ColumnMatcher({ fileName, columns, fields, required, disabled, onChange }) {
   const labels = {
     '': 'Ignore this column',
     ...Object.fromEntries(
@@ -39,8 +39,11 @@ export function ColumnMatcher({ columns, fields, required, disabled, onChange })
   ];
   return (
     <>
-      <Heading>Columns</Heading>
-      <p className="text-body-secondary">Your choices are remembered once the file is imported.</p>
+      <Heading>Columns of {fileName}</Heading>
+      <p className="text-body-secondary">
+        Say what each column holds. The preview follows below once every needed field has a column.
+        Your choices are remembered when you import.
+      </p>
       <FieldTable label="Columns" fields={tableFields} records={columns} />
     </>
   );

@@ -54,7 +54,7 @@ export function ImportReport({ fileName, report, onApply }) {
         <Notice tone="amber">
           {applied ? 'This cleared' : 'Importing would clear'} {pluralize(report.cleared, 'value')},
           because of empty cells.
-          {!applied && ' To keep them, ignore that column.'}
+          {!applied && ' To keep what is there, ignore the column.'}
         </Notice>
       )}
       {ignoredColumns.length > 0 && (

@@ -99,6 +99,7 @@ function FileImport({ kind, format }) {
       {columns.length > 0 && !run.data?.applied && (
         <ColumnMatcher
           {...format}
+          fileName={choices.file.name}
           columns={columns}
           disabled={run.isPending}
           onChange={matchColumns}

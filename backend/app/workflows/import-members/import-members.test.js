@@ -77,6 +77,11 @@ describeOnEachDatabase(
       expect((await signIn(PASSWORD)).status).toBe(200);
       const stored = t.club.db.read.selectFrom('members').selectAll().where('id', '=', member.id);
       expect((await stored.executeTakeFirst()).termsVersion).toBe(1);
+      expect(await t.as(body.token).get('/me/cashback-summary')).toMatchObject({
+        earned: '83.60',
+        spent: '67.50',
+        balance: '16.10',
+      });
       const { items } = await t.as(body.token).get('/me/ledger');
       expect(items.filter(({ reason }) => reason === 'opening_balance')).toMatchObject([
         { kind: 'adjustment', wallet: 'cashback', amount: '12.50' },

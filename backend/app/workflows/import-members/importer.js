@@ -10,7 +10,7 @@ import { changesTo, IDENTITIES, planRecords } from './plan.js';
 import { endStaging, insertBatch, insertImport, touchImport } from './repository.js';
 
 // Few enough that a sale waits only some tens of milliseconds behind them.
-const MEMBERS_PER_WRITE = 500;
+const MEMBERS_PER_WRITE = 200;
 
 const WARNINGS = {
   retired: 'skipped, because the card was replaced or its account deleted.',
@@ -18,8 +18,8 @@ const WARNINGS = {
   balances: 'the member was imported before, so the balances are not entered again.',
   taken: "imported without the e-mail address or tax ID, which became another member's meanwhile.",
 };
-const NO_BALANCES =
-  'The file has no points or cashback column, so new members start with nothing. A later file cannot add balances.';
+const lacksBalance = (wallet) =>
+  `The file has no ${wallet} column, so new members start with none. A later file cannot add balances.`;
 
 const cutShort = (cause) =>
   Object.assign(
@@ -132,11 +132,11 @@ async function begin(club, { columns, dryRun, changeList }) {
 
     async finish({ apply, onProgress }) {
       if (apply) await applyStaged(onProgress);
-      const hasBalances = columns.includes('points') || columns.includes('cashback');
+      const absent = ['points', 'cashback'].filter((wallet) => !columns.includes(wallet));
       return {
         ...counts,
         warnings: [
-          ...(counts.added > 0 && !hasBalances ? [NO_BALANCES] : []),
+          ...(counts.added > 0 ? absent.map(lacksBalance) : []),
           ...Object.values(warnings).flatMap((warning) => warning.toList()),
         ],
       };
