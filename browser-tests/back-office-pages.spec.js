@@ -17,6 +17,7 @@ const OTHERS = [
   'import',
   'till-keys',
   'terms',
+  'privacy',
   'changes',
   'account',
   'till',

@@ -12,6 +12,7 @@ import { ProgrammePage } from './pages/ProgrammePage.jsx';
 import { EditRecordPage, NewRecordPage } from './pages/RecordPage.jsx';
 import { ResourcePage } from './pages/ResourcePage.jsx';
 import { SettingsPage } from './pages/SettingsPage.jsx';
+import { PrivacyPage } from './pages/PrivacyPage.jsx';
 import { StaffPage } from './pages/StaffPage.jsx';
 import { StockPage } from './pages/StockPage.jsx';
 import { TermsPage } from './pages/TermsPage.jsx';
@@ -40,6 +41,7 @@ const pages = [
   { path: 'till-keys', Component: TillKeysPage },
   { path: 'terms', Component: TermsPage },
   { path: 'programme', Component: ProgrammePage },
+  { path: 'privacy', Component: PrivacyPage },
   { path: 'settings', Component: SettingsPage },
   { path: 'staff', Component: StaffPage },
   { path: 'changes', Component: ChangesPage },

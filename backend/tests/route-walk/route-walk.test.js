@@ -8,6 +8,7 @@ import { addressOf, operationsOf, plausibleRequest, spoiledRequests } from './re
 
 const OPEN_TO_ANYONE = [
   'GET /club',
+  'GET /club/privacy',
   'GET /club/terms',
   'GET /images/{id}',
   'GET /public/campaigns',

@@ -10,6 +10,7 @@ import {
   faGear,
   faHandshake,
   faKey,
+  faLock,
   faMagnifyingGlass,
   faPercent,
   faPills,
@@ -50,6 +51,7 @@ export const MENU = [
     { to: '/staff', label: 'Staff', icon: faUserShield, roles: ['owner'] },
     { to: '/till-keys', label: 'Till keys', icon: faKey, roles: ['owner'] },
     { to: '/terms', label: 'Terms', icon: faFileLines, roles: ['owner'] },
+    { to: '/privacy', label: 'Privacy notice', icon: faLock, roles: ['owner'] },
     { to: '/changes', label: 'Changes', icon: faClockRotateLeft, roles: ['owner'] },
   ],
 ];

@@ -26,6 +26,7 @@ const KINDS = {
   settings: { title: 'Settings', fields: SETTINGS_FIELDS },
   staff: { title: 'Staff', fields: [ROLE_FIELD] },
   'till-keys': { title: 'Till keys' },
+  privacy: { title: 'Privacy notice' },
   terms: { title: 'Terms' },
 };
 

@@ -1,4 +1,5 @@
 import Fastify, { LogController } from 'fastify';
+import { privacyPage } from '#modules/privacy';
 import { applyRateSettings } from '#modules/programme';
 import { sendError } from '#platform/http/error-handler';
 import { readBodiesAsJson, validateWithZod } from '#platform/http/read-request';
@@ -35,6 +36,7 @@ export async function buildServer(club, { webBuilds = WEB_BUILDS, prepare } = {}
   serveMetrics(server, club);
   server.get('/health', () => checkHealth(club));
   await server.register(serveApi, { prefix: API_PREFIX, club });
+  await server.register(privacyPage, { club });
   await serveWebBuilds(server, webBuilds);
   await applyRateSettings(club);
   await club.events.listen();

@@ -7,6 +7,7 @@ import { favouriteRoutes } from '#modules/favourites';
 import { imageRoutes } from '#modules/images';
 import { ledgerRoutes, voucherRoutes } from '#modules/loyalty';
 import { partnerRoutes } from '#modules/partners';
+import { privacyRoutes } from '#modules/privacy';
 import { programmeRoutes } from '#modules/programme';
 import { reportRoutes } from '#modules/reports';
 import { missedReceiptRoutes, purchaseRoutes, tillRoutes } from '#modules/sales';
@@ -48,6 +49,7 @@ export const ROUTE_GROUPS = [
   memberExportRoutes,
   missedReceiptRoutes,
   partnerRoutes,
+  privacyRoutes,
   programmeRoutes,
   purchaseRoutes,
   reportRoutes,

@@ -14,7 +14,7 @@ import {
   listPublicCampaigns,
   listRunningCampaigns,
 } from './repository.js';
-import { mayBePromoted } from './rules.js';
+import { mayBePromoted, stageOf } from './rules.js';
 import { requireCampaign } from './save-campaign.js';
 
 const positionOf = ({ startsAt, id }) => [startsAt, id];
@@ -46,11 +46,17 @@ export const getRunningCampaigns = (club, page) => getCampaigns(club, listRunnin
 
 export const getPublicCampaigns = (club, page) => getCampaigns(club, listPublicCampaigns, page);
 
+function notRunning(campaign, now) {
+  const reasons = { scheduled: 'has not started yet', ended: 'has ended' };
+  const reason = reasons[campaign && stageOf(campaign, now)] ?? 'is not running';
+  return notFound(`This campaign ${reason}.`, 'campaign_not_found');
+}
+
 export async function getCampaign(club, id, homeUnitId) {
   const { db, clock } = club;
   const now = clock.now();
   const found = await findRunningCampaign(db.read, id, now);
-  if (!found) throw notFound('This campaign is not running.', 'campaign_not_found');
+  if (!found) throw notRunning(await findCampaign(db.read, id), now);
   const [campaign] = await withPromotableLinks(club, [found]);
   const units = await findLinkedUnits(db.read, campaign.unitIds);
   return {
