@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { expoGoAdvice } from './expo-go.js';
 import { install } from './install.js';
 import { ROOT } from './programs.js';
 
@@ -29,6 +31,8 @@ demo.on('exit', (code) => process.exit(code));
 
 // The demo prints its addresses once it listens, and Expo's QR code should come below them.
 demo.stdout.once('data', (text) => {
+  const app = JSON.parse(readFileSync(path.join(ROOT, 'applications/member/package.json')));
+  console.log(expoGoAdvice(app.dependencies.expo));
   const [url] = /http:\S+:\d+/.exec(text);
   spawn('npx', ['expo', 'start', '--go', '--clear'], {
     cwd: path.join(ROOT, 'applications/member'),

@@ -4,6 +4,12 @@ const name = process.env.CLUB_NAME || 'Pharmacy Club';
 const appId = process.env.APP_ID || 'com.example.pharmacyclub';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL || undefined;
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
+const buildNumber = process.env.BUILD_NUMBER || '1';
+
+// Google Play takes at most 2,100,000,000.
+if (!/^[1-9]\d*$/.test(buildNumber) || Number(buildNumber) > 2_100_000_000) {
+  throw new Error('BUILD_NUMBER must be a whole number from 1 to 2100000000.');
+}
 
 module.exports = {
   name,
@@ -13,9 +19,18 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId, infoPlist: { RCTAsyncStorageExcludeFromBackup: true } },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber,
+    appStoreUrl: process.env.APP_STORE_URL || undefined,
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+    // Lets a reminder through a Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
+    playStoreUrl: `https://play.google.com/store/apps/details?id=${appId}`,
     // A backup would carry the text of scheduled reminders, which names medicines, off the phone.
     allowBackup: false,
     // Without it, Android may deliver a reminder up to an hour late.
@@ -32,6 +47,9 @@ module.exports = {
   web: { output: 'single', favicon: './assets/icon.png', themeColor: palette.sky, lang: 'en' },
   plugins: [
     'expo-router',
+    // Built with the iOS 27 SDK, an app without a scene manifest dies at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    'expo-system-ui',
     // The words are English, so a phone set to Arabic or Hebrew must not mirror them.
     ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
@@ -40,10 +58,12 @@ module.exports = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Your position is used to list the nearest pharmacies. It never leaves this phone.',
+          'Your position is used to list the nearest units, and is not sent to the club. The map’s provider sees which area the map shows.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The library holds motion code whatever its options, and Apple refuses that without a purpose.
+        motionUsagePermission:
+          'Motion data is not used. The component that finds the nearest units is able to read it.',
       },
     ],
     [
