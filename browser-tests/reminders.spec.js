@@ -36,7 +36,7 @@ test('signed out, a reminder is added, paused, edited and deleted, and never sen
   await card.getByText('Metformin').click();
   await button(page, 'Remove time 2').click();
   await button(page, 'Save reminder').click();
-  await expect(card).toContainText(/PausedDaily at 8:00\sAM$/);
+  await expect(card).toContainText(/PausedEvery day at 8:00\sAM$/);
 
   await card.getByText('Metformin').click();
   await field(page, 'Notes').fill('Unsaved');

@@ -3,5 +3,7 @@ module.exports = (api) => {
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
     plugins: ['preval'],
+    // Leaves out the parts of Paper that are not imported.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
   };
 };

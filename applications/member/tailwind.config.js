@@ -26,12 +26,14 @@ module.exports = {
     spacing: mapEntries(defaults.spacing, inPoints),
     borderRadius: mapEntries(defaults.borderRadius, inPoints),
     fontFamily: {
-      regular: 'Poppins_400Regular',
-      medium: 'Poppins_500Medium',
-      semibold: 'Poppins_600SemiBold',
-      bold: 'Poppins_700Bold',
+      regular: ['Poppins_400Regular', 'sans-serif'],
+      medium: ['Poppins_500Medium', 'sans-serif'],
+      semibold: ['Poppins_600SemiBold', 'sans-serif'],
+      bold: ['Poppins_700Bold', 'sans-serif'],
     },
     extend: {
+      keyframes: { 'slide-in': { from: { opacity: 0.2, transform: 'translateY(12px)' } } },
+      animation: { 'slide-in': 'slide-in 450ms ease-out' },
       fontSize: {
         title: ['1.5rem', '2rem'],
         heading: ['1.125rem', '1.625rem'],

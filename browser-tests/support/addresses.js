@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 const ROUTES = path.join(import.meta.dirname, '../../applications/member/app');
-const BEFORE_SIGN_IN = ['/welcome', '/register', '/sign-in', '/forgot-password'];
+const BEFORE_SIGN_IN = ['/welcome', '/register', '/sign-in', '/forgot-password', '/claim-card'];
 
 const LIST_BEHIND = {
   campaigns: '/campaigns',

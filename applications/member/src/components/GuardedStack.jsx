@@ -1,12 +1,15 @@
 import { palette } from '@pharmacy-club/shared/palette';
 import { QueryView, Screen } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
+import { useUpdateRequired } from '@shared/hooks/useUpdateRequired';
 import { useRequiredRoute } from '@shared/session/required-route';
 import { useMemberQuery } from '@shared/session/member';
 import { useSignedIn } from '@shared/session/store';
 import { Stack } from 'expo-router';
 
-const SIGNED_OUT = ['welcome', 'register', 'sign-in', 'forgot-password'];
+const SIGNED_OUT = ['welcome', 'register', 'sign-in', 'forgot-password', 'claim-card'];
+// These stay open in an app that is too old for the rest.
+const AT_THE_TILL = ['card', 'voucher/[id]'];
 const SIGNED_IN = [
   'choose-unit',
   'units/index',
@@ -16,10 +19,8 @@ const SIGNED_IN = [
   'profile/password',
   'profile/sign-in-again',
   'profile/delete',
-  'card',
   'balance',
   'use-cashback',
-  'voucher/[id]',
   'history',
   'purchase/[id]',
 ];
@@ -42,6 +43,7 @@ export function GuardedStack() {
   const signedIn = useSignedIn();
   const member = useMemberQuery();
   const requiredRoute = useRequiredRoute();
+  const outdated = useUpdateRequired();
   const clubName = useClub((club) => club.name);
 
   if (signedIn && !member.data) {
@@ -54,8 +56,10 @@ export function GuardedStack() {
   return (
     <Stack screenOptions={OPTIONS}>
       <Stack.Screen name="(tabs)" />
-      <Stack.Protected guard={!signedIn}>{screens(SIGNED_OUT)}</Stack.Protected>
-      <Stack.Protected guard={signedIn}>{screens(SIGNED_IN)}</Stack.Protected>
+      <Stack.Protected guard={!signedIn && !outdated}>{screens(SIGNED_OUT)}</Stack.Protected>
+      <Stack.Protected guard={outdated}>{screens(['update'])}</Stack.Protected>
+      <Stack.Protected guard={signedIn}>{screens(AT_THE_TILL)}</Stack.Protected>
+      <Stack.Protected guard={signedIn && !outdated}>{screens(SIGNED_IN)}</Stack.Protected>
       <Stack.Protected guard={!requiredRoute}>{screens(WITH_HOME_UNIT)}</Stack.Protected>
     </Stack>
   );

@@ -1,15 +1,13 @@
 import '../../global.css';
 import { restoreClub } from '@shared/hooks/useClub';
 import { restoreSession, useSession } from '@shared/session/store';
-import { fontFiles } from '@shared/theme/fonts';
 import { paperTheme } from '@shared/theme/paper';
+import { useFontsReady } from '@shared/theme/useFontsReady';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { BackgroundWork } from './BackgroundWork';
 import { GuardedStack } from './GuardedStack';
@@ -19,9 +17,9 @@ SplashScreen.preventAutoHideAsync();
 
 /** The splash stays until the first screen can be drawn whole, from disk. */
 function useStarted() {
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const fontsReady = useFontsReady();
   const [restored, setRestored] = useState(false);
-  const started = restored && Boolean(fontsLoaded || fontError);
+  const started = restored && fontsReady;
   useEffect(() => {
     Promise.allSettled([restoreSession(), restoreClub()]).then(() => setRestored(true));
   }, []);
@@ -37,20 +35,18 @@ export function RootLayout() {
   const memberId = useSession((session) => session.memberId);
   if (!started) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <PaperProvider theme={paperTheme}>
-        <StatusBar style="dark" />
-        <View className="flex-1 items-center bg-line">
-          <View className="w-full flex-1 web:max-w-[520px]">
-            {/* The key drops every screen's state along with the account. */}
-            <QueryClientProvider key={memberId} client={queryClient}>
-              <GuardedStack />
-              <BackgroundWork />
-            </QueryClientProvider>
-            <ToastHost />
-          </View>
+    <PaperProvider theme={paperTheme}>
+      <StatusBar style="dark" />
+      <View className="flex-1 items-center bg-line">
+        <View className="w-full flex-1 web:max-w-[520px]">
+          {/* The key drops every screen's state along with the account. */}
+          <QueryClientProvider key={memberId} client={queryClient}>
+            <GuardedStack />
+            <BackgroundWork />
+          </QueryClientProvider>
+          <ToastHost />
         </View>
-      </PaperProvider>
-    </GestureHandlerRootView>
+      </View>
+    </PaperProvider>
   );
 }

@@ -34,6 +34,7 @@ jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   const expoConfig = {
     name: 'Pharmacy Club',
+    version: '1.0.0',
     scheme: 'pharmacy-club',
     extra: { apiUrl: global.standIn.url, hasGoogleMapsKey: false },
   };
@@ -56,6 +57,8 @@ jest.mock(
   'expo-camera/build/ExpoCamera',
   () => require('@features/scanner/testing/fake-camera').NativeView,
 );
+jest.mock('expo-file-system', () => require('./fake-sharing'));
+jest.mock('expo-sharing', () => require('./fake-sharing'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-notifications', () => require('@features/reminders/testing/fake-notifications'));
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -52,10 +52,13 @@ export const birthDate = (now) =>
     )
     .refine((date) => date >= '1900-01-01', 'Enter a year from 1900 on.');
 
-export const taxId = text(40, 'Enter your tax ID.').refine(
-  (value) => compactCode(value) !== '',
-  'Enter the letters and digits of your tax ID.',
-);
+const taxIdCalled = (noun) =>
+  text(40, `Enter your ${noun}.`).refine(
+    (value) => compactCode(value) !== '',
+    `Enter the letters and digits of your ${noun}.`,
+  );
+
+export const taxId = taxIdCalled('tax ID');
 
 const termsVersion = z.int().min(1).optional().describe('The version of the terms that was shown');
 
@@ -64,13 +67,13 @@ const optionalTaxId = z.preprocess(
   taxId.optional(),
 );
 
-export const registration = (now, { taxIdRequired = true } = {}) =>
+export const registration = (now, { taxIdRequired = true, taxIdName = 'tax ID' } = {}) =>
   z.object({
     name,
     email,
     password: newPassword,
     birthDate: birthDate(now),
-    taxId: taxIdRequired ? taxId : optionalTaxId,
+    taxId: taxIdRequired ? taxIdCalled(taxIdName) : optionalTaxId,
     acceptTerms: z.literal(true, 'Accept the terms to join.'),
     termsVersion,
   });

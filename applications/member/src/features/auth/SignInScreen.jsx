@@ -1,40 +1,33 @@
 import { credentials } from '@pharmacy-club/shared/schemas/account';
 import { api } from '@shared/api/client';
-import { Button, FormError, Notice, Screen } from '@shared/components';
+import { Button, FormError, Screen } from '@shared/components';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
 import { signInMember } from '@shared/session/member';
-import { useSession } from '@shared/session/store';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { EmailField, CurrentPasswordField } from './AccountFields';
-import { useResetEmail } from './reset-email';
+import { EndedSessionNotice } from './EndedSessionNotice';
 import { RemindersLink } from './RemindersLink';
+import { continueWithEmail, useTypedEmail } from './typed-email';
 
 export function SignInScreen() {
-  const rejected = useSession((session) => session.endedBy === 'rejected');
   const form = useSubmitForm({
     schema: credentials,
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: useTypedEmail.getState().email, password: '' },
     onSubmit: async (typed) => signInMember(await api.post('/auth/sign-in', typed)),
   });
 
-  function forgetPassword() {
-    useResetEmail.setState({ email: form.getValues('email') });
-    router.push('/forgot-password');
-  }
+  const open = (route) => () => continueWithEmail(route, form.getValues('email'));
 
   return (
     <Screen title="Sign in" back="/welcome">
-      {rejected && (
-        <Notice title="Please sign in again">
-          Your sign-in on this phone has ended. Your reminders carry on.
-        </Notice>
-      )}
+      <EndedSessionNotice />
       <EmailField form={form} next="password" />
       <CurrentPasswordField form={form} last />
       <FormError form={form} />
       <Button label="Sign in" loading={form.submitting} onPress={form.submit} />
-      <Button label="Forgot your password?" variant="text" onPress={forgetPassword} />
+      <Button label="Forgot your password?" variant="text" onPress={open('/forgot-password')} />
+      <Button label="I already have a card" variant="text" onPress={open('/claim-card')} />
       <View className="mt-auto gap-2">
         <Button
           label="New here? Register"

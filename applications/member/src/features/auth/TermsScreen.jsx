@@ -1,12 +1,9 @@
-import { api } from '@shared/api/client';
 import { Card, QueryView, Screen, Text } from '@shared/components';
 import { useQuery } from '@tanstack/react-query';
+import { termsQuery } from './terms-query';
 
 export function TermsScreen() {
-  const terms = useQuery({
-    queryKey: ['terms'],
-    queryFn: ({ signal }) => api.get('/club/terms', { signal }),
-  });
+  const terms = useQuery(termsQuery);
   return (
     <Screen title="Terms">
       <QueryView query={terms}>

@@ -1,4 +1,5 @@
 import { describeCashbackOffer } from '@features/wallet/programme-text';
+import { ClubLogo } from '@features/club/ClubLogo';
 import { palette } from '@pharmacy-club/shared/palette';
 import { Button, Gradient, IconDisc, Text } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
@@ -27,7 +28,7 @@ export function WelcomeScreen() {
         className="grow justify-center gap-3 px-6 pb-10"
         style={{ paddingTop: insets.top + 20 }}
       >
-        <WelcomeArt height={Math.min(Math.max(height - 570, 96), 220)} />
+        <ClubLogo fallback={<WelcomeArt height={Math.min(Math.max(height - 620, 96), 220)} />} />
         <View className="gap-1">
           <Text variant="title" weight="bold" aria-level={1} className="text-center">
             {club.name}
@@ -49,7 +50,16 @@ export function WelcomeScreen() {
         ))}
         <Button label="Register" className="mt-3" onPress={() => router.push('/register')} />
         <Button label="Sign in" variant="outlined" onPress={() => router.push('/sign-in')} />
-        <RemindersLink />
+        <View>
+          <Button
+            label="I already have a card"
+            variant="text"
+            icon="card-account-details-outline"
+            compact
+            onPress={() => router.push('/claim-card')}
+          />
+          <RemindersLink />
+        </View>
       </View>
     </ScrollView>
   );

@@ -1,8 +1,8 @@
 import { Card, Picture, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
-import { formatDay } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { describeEnd } from './campaign-dates';
 import { MembersFirstBadge } from './MembersFirstBadge';
 
 /** `compact` puts a small picture beside the text, where the text leaves room for one. */
@@ -26,7 +26,7 @@ export function CampaignCard({ campaign, compact = false }) {
         </Text>
         {!compact && <Text numberOfLines={2}>{campaign.body}</Text>}
         <Text variant="small" tone="muted">
-          Until {formatDay(campaign.endsAt)}
+          Until {describeEnd(campaign)}
         </Text>
       </View>
     </Card>

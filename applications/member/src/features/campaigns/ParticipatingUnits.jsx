@@ -2,7 +2,7 @@ import { displayNameOf } from '@features/units/unit-text';
 import { openUnitPage } from '@features/units/unit-links';
 import { Badge, Button, Row, RowGroup, Section } from '@shared/components';
 import { useMember } from '@shared/session/member';
-import { formatDecimal } from '@shared/utils/format';
+import { formatDecimal, pluralize } from '@shared/utils/format';
 import { useState } from 'react';
 
 const FIRST_SHOWN = 4;
@@ -20,7 +20,18 @@ export function ParticipatingUnits({ campaign: { unitIds, units } }) {
       </RowGroup>
     );
   }
-  if (!units?.length) return null;
+  // The saved list, which is all there is offline, holds the units' ids but not their names.
+  if (!units?.length) {
+    return (
+      <RowGroup>
+        <Row
+          icon="storefront-outline"
+          title={`Only at ${pluralize(unitIds.length, 'participating unit')}`}
+          subtitle={`Your home unit ${unitIds.includes(homeUnitId) ? 'takes' : 'does not take'} part.`}
+        />
+      </RowGroup>
+    );
+  }
 
   const isHome = (unit) => unit.id === homeUnitId;
   const ordered = [...units].sort((a, b) => isHome(b) - isHome(a));

@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { arriveAt, club, goOffline, openApp, tap } from '@testing/app';
 import { addCampaign, daysFromNow } from './testing/campaigns';
@@ -68,4 +69,33 @@ test('the detail shows early access, units and products, and the products open',
   expect(screen.getByRole('button', { name: /Harbour/ })).toHaveTextContent(/Yours/);
   fireEvent.press(screen.getByText('$4.20'));
   await arriveAt(`/product/${product.id}`);
+});
+
+test("an offer elsewhere shows no home unit's stock, and keeps its restriction offline", async () => {
+  const product = await club.addProduct({ name: 'Hand cream' });
+  await club.admin.post(
+    '/admin/imports/stock',
+    Buffer.from(`unit,sku,level\n${unit.code},${product.sku},out\n`),
+  );
+  const elsewhere = await club.addUnit({ name: 'Hillside' });
+  const here = await addCampaign({ productIds: [product.id] });
+  const there = await addCampaign({ unitIds: [elsewhere.id], productIds: [product.id] });
+
+  await openApp(`/campaigns/${here.id}`, { member });
+  await screen.findByText('Out of stock');
+  expect(screen.getByText('Stock at Harbour')).toBeOnTheScreen();
+  await openApp(`/campaigns/${there.id}`);
+  await screen.findByText('Hand cream');
+  expect(screen.queryByText('Out of stock')).toBeNull();
+
+  await goOffline();
+  await openApp(`/campaigns/${there.id}`);
+  await screen.findByText('Only at 1 participating unit');
+  expect(screen.getByText('Your home unit does not take part.')).toBeOnTheScreen();
+});
+
+test('a link to a campaign that is still to come does not say that it has ended', async () => {
+  const { id } = await addCampaign({ startsAt: daysFromNow(1) });
+  await openApp(`/campaigns/${id}`, { member });
+  expect(await screen.findByText('This campaign has not started yet')).toBeOnTheScreen();
 });

@@ -27,6 +27,9 @@ export function useCampaign(id) {
     queryFn: ({ signal }) => api.get(`/campaigns/${encodeURIComponent(id)}`, { signal }),
   });
   const { data, dataUpdatedAt } = own.data ? own : listed;
-  const ended = own.error?.status === 404 || (data !== undefined && hasEnded(data, now));
-  return { query: { ...own, data, dataUpdatedAt }, ended };
+  const ended = data !== undefined && hasEnded(data, now);
+  // Only the server knows whether one that it will not show is over or still to come.
+  const serverReason = own.error?.status === 404 && own.error.message.replace(/\.$/, '');
+  const notRunning = ended ? 'This campaign has ended' : serverReason;
+  return { query: { ...own, data, dataUpdatedAt }, notRunning };
 }

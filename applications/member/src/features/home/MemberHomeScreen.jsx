@@ -1,5 +1,6 @@
 import { HomeCampaigns } from '@features/campaigns/HomeCampaigns';
 import { BackInStock } from '@features/products/watches/BackInStock';
+import { NextDose } from '@features/reminders/NextDose';
 import { HomeUnitCard } from '@features/units/HomeUnitCard';
 import { useWallet } from '@features/wallet/wallet-query';
 import { StaleDataNotice, Screen, SearchField, Section, Text } from '@shared/components';
@@ -10,6 +11,7 @@ import { useMember } from '@shared/session/member';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { BalanceCard } from './BalanceCard';
+import { givenName } from './given-name';
 import { Shortcuts } from './Shortcuts';
 import { HeldInVouchers, NextExpiry, WalletNotices } from './WalletNotes';
 
@@ -21,7 +23,7 @@ function Greeting({ name }) {
     <Text variant={variant} role="heading" weight="medium" tone="text" numberOfLines={2}>
       Good {partOfDay},{' '}
       <Text variant={variant} role="none" weight="bold" tone="blue">
-        {name.split(/\s/)[0]}
+        {givenName(name)}
       </Text>
     </Text>
   );
@@ -52,6 +54,7 @@ export function MemberHomeScreen() {
       <BalanceCard query={query} />
       {wallet && <WalletNotices wallet={wallet} />}
       <Shortcuts />
+      <NextDose />
       <BackInStock />
       <HeldInVouchers />
       <NextExpiry expiry={wallet?.nextExpiry} />

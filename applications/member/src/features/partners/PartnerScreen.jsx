@@ -1,5 +1,15 @@
-import { Button, Card, EmptyState, QueryView, Screen, Section, Text } from '@shared/components';
+import {
+  Button,
+  Card,
+  ContactLinks,
+  EmptyState,
+  QueryView,
+  Screen,
+  Section,
+  Text,
+} from '@shared/components';
 import { router, useLocalSearchParams } from 'expo-router';
+import { findLinks } from './find-links';
 import { PartnerHeading } from './PartnerHeading';
 import { usePartners } from './queries';
 
@@ -26,6 +36,7 @@ function Details({ partner }) {
           <Text selectable>{partner.instructions}</Text>
         </Section>
       ) : null}
+      <ContactLinks links={findLinks(`${partner.benefit}\n${partner.instructions ?? ''}`)} />
       <Button
         label="Show my card"
         variant="outlined"

@@ -3,6 +3,7 @@ import { describeValue } from '@features/vouchers/voucher-text';
 import { walletDetailKey } from '@features/wallet/wallet-query';
 import { accountDeletion } from '@pharmacy-club/shared/schemas/account';
 import { api } from '@shared/api/client';
+import { isInDoubt } from '@shared/api/errors';
 import {
   Button,
   FormError,
@@ -16,11 +17,12 @@ import {
 } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { holdSession, useSession } from '@shared/session/store';
 import { formatDecimal } from '@shared/utils/format';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { EraseRemindersChoice } from './EraseRemindersChoice';
-import { signOut } from './sign-out';
+import { leaveAccount } from './sign-out';
 
 function Losses({ wallet }) {
   const money = useMoney();
@@ -43,14 +45,25 @@ function Losses({ wallet }) {
   );
 }
 
+/** When a reply was lost, the server's refusal of the token shows that the deletion happened. */
+async function deleteAccount(data) {
+  try {
+    await api.delete('/me', { data });
+  } catch (error) {
+    if (!isInDoubt(error) && useSession.getState().unconfirmed !== 'deletion') throw error;
+    const check = await api.get('/me').catch((failure) => failure);
+    if (check.status !== 401) throw error;
+  }
+}
+
 function Confirmation() {
   const [erasingReminders, setErasingReminders] = useState(false);
   const form = useSubmitForm({
     schema: accountDeletion,
     defaultValues: { password: '' },
     async onSubmit(data) {
-      await api.delete('/me', { data });
-      await signOut({ erasingReminders, message: 'Your account is deleted.' });
+      const leave = () => leaveAccount({ erasingReminders, message: 'Your account is deleted.' });
+      await holdSession(deleteAccount(data).then(leave), 'deletion');
     },
   });
   return (

@@ -1,3 +1,4 @@
+import { readableEmail } from '@pharmacy-club/shared/schemas/account';
 import { Card, Text } from '@shared/components';
 import { formatDay } from '@shared/utils/format';
 import { View } from 'react-native';
@@ -21,7 +22,7 @@ export function MemberSummary({ member }) {
       <Text variant="heading" className="max-w-full text-center">
         {member.name}
       </Text>
-      <Text className="max-w-full text-center">{member.email}</Text>
+      <Text className="max-w-full text-center">{readableEmail(member.email)}</Text>
       <Text variant="small" tone="muted" className="text-center">
         Member since {formatDay(member.createdAt)}
       </Text>

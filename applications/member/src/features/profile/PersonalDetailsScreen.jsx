@@ -3,8 +3,9 @@ import {
   NameField,
   CurrentPasswordField,
   TaxIdField,
+  useTaxIdName,
 } from '@features/auth/AccountFields';
-import { profileChanges } from '@pharmacy-club/shared/schemas/account';
+import { profileChanges, readableEmail } from '@pharmacy-club/shared/schemas/account';
 import { api } from '@shared/api/client';
 import {
   BirthDateField,
@@ -31,7 +32,15 @@ const editsTo = (opened) =>
 
 export function PersonalDetailsScreen() {
   const { name, email, birthDate, taxId } = useMember();
-  const [opened] = useState({ name, email, birthDate, taxId: taxId ?? '', password: '' });
+  const taxIdName = useTaxIdName();
+  // A member who was imported may have neither a birth date nor a tax ID.
+  const [opened] = useState({
+    name,
+    email: readableEmail(email),
+    birthDate: birthDate ?? '',
+    taxId: taxId ?? '',
+    password: '',
+  });
   const form = useSubmitForm({
     schema: editsTo(opened),
     defaultValues: opened,
@@ -50,7 +59,11 @@ export function PersonalDetailsScreen() {
       <EmailField form={form} />
       <TaxIdField form={form} />
       {(dirtyFields.email || dirtyFields.taxId || errors.password) && (
-        <CurrentPasswordField form={form} hint="Needed to change your e-mail or tax ID." last />
+        <CurrentPasswordField
+          form={form}
+          hint={`Needed to change your e-mail or ${taxIdName}.${dirtyFields.email ? ' A new e-mail signs out your other devices.' : ''}`}
+          last
+        />
       )}
       <FormError form={form} />
       <Button label="Save" loading={form.submitting} onPress={form.submit} />

@@ -7,6 +7,7 @@ import { useSession } from '@shared/session/store';
 import { formatDay } from '@shared/utils/format';
 import { router } from 'expo-router';
 import { CampaignMessagesRow } from './CampaignMessagesRow';
+import { ExportRow } from './ExportRow';
 import { MemberSummary } from './MemberSummary';
 import { SignOutRow } from './SignOutRow';
 
@@ -50,7 +51,14 @@ export function ProfileScreen() {
             />
           )}
           <CampaignMessagesRow optedIn={member.campaignPushOptIn} />
+        </RowGroup>
+      </Section>
+      <Section title="Help and privacy">
+        <RowGroup>
+          <LinkRow to="/contact" icon="help-circle-outline" title="Contact us" />
+          <LinkRow to="/privacy-notice" icon="shield-lock-outline" title="Privacy notice" />
           <LinkRow to="/terms" icon="file-document-outline" title="Terms" />
+          <ExportRow />
         </RowGroup>
       </Section>
       <RowGroup>

@@ -13,7 +13,7 @@ export function SignOutRow() {
         visible={confirming}
         title="Sign out?"
         confirmLabel="Yes, sign out"
-        onConfirm={() => signOut({ erasingReminders, message: 'You are signed out.' })}
+        onConfirm={() => signOut({ erasingReminders })}
         onCancel={() => setConfirming(false)}
       >
         <Text>

@@ -11,6 +11,8 @@ import {
   openApp,
   tap,
 } from '@testing/app';
+import { router } from 'expo-router';
+import { sharedFiles } from '@testing/fake-sharing';
 
 let unit;
 let member;
@@ -53,6 +55,7 @@ test('a new e-mail needs the right password', async () => {
 
   await arriveAt('/profile');
   expect((await member.get('/me')).email).toBe('moved@example.com');
+  expect(await screen.findByText('moved@example.com')).toBeOnTheScreen();
 });
 
 test('offline, an edit is refused, kept on the screen and not queued', async () => {
@@ -93,12 +96,13 @@ test.each([
   const reminder = { medicationName: 'Metformin', dose: '', times: ['08:00'], notes: '' };
   await act(() => addReminder({ ...reminder, startDate: '2020-01-01', endDate: null }));
   await tap('Sign out');
-  if (erase) await tap('Also erase my reminders', 'checkbox');
+  if (erase) await tap('Also erase the 1 reminder on this phone', 'checkbox');
   await tap('Yes, sign out');
 
   await arriveAt('/welcome');
   await screen.findByRole('button', { name: erase ? 'Use reminders only' : 'My reminders' });
   expect(notifications.pending()).toHaveLength(pending);
+  await waitFor(async () => expect((await member.call('GET', '/me')).status).toBe(401));
 });
 
 test('deleting the account first shows what is lost, and needs the password', async () => {
@@ -118,4 +122,70 @@ test('deleting the account first shows what is lost, and needs the password', as
   await arriveAt('/welcome');
   expect(await screen.findByText('Your account is deleted.')).toBeOnTheScreen();
   expect((await member.call('GET', '/me')).status).toBe(401);
+});
+
+test('after Back during a slow save, a failure is shown and a success closes nothing', async () => {
+  for (const [fault, outcome] of [
+    [{ status: 500 }, 'That may not have been saved'],
+    [{}, 'Your details are saved.'],
+  ]) {
+    await club.setFaults({ method: 'PATCH', delayMs: 1500, ...fault });
+    await openFromProfile('Personal details');
+    await fillIn('Full name', 'Renamed Member');
+    await tap('Save');
+    await screen.findByRole('button', { name: 'Save', busy: true });
+    await act(async () => router.back());
+    await tap('Terms');
+    await screen.findByText(outcome);
+    expect(currentPath()).toBe('/terms');
+  }
+});
+
+describe('when the reply is lost', () => {
+  async function changePassword() {
+    await openFromProfile('Change password');
+    await fillIn('Current password', member.password);
+    await fillIn('New password', 'a new password');
+    await tap('Save');
+  }
+
+  test('a new password is confirmed by signing in with it', async () => {
+    await club.setFaults({ path: '/me/password', dropReply: true });
+    await changePassword();
+    await screen.findByText('Your password is changed.');
+    await arriveAt('/profile');
+  });
+
+  test('and that fails too, Sign in says which password to use', async () => {
+    await club.setFaults(
+      { path: '/me/password', dropReply: true },
+      { path: '/auth/sign-in', status: 500 },
+    );
+    await changePassword();
+    await screen.findByText('Sign in with your new password');
+  });
+
+  test('a deletion is still reported as done', async () => {
+    await club.setFaults({ method: 'DELETE', dropReply: true });
+    await openFromProfile('Delete account');
+    await fillIn('Password', member.password);
+    await tap('Delete my account');
+    await screen.findByText('Your account is deleted.');
+    await arriveAt('/welcome');
+  });
+});
+
+test('help and privacy: the notice, the contacts, and an export that signing out erases', async () => {
+  await club.admin.patch('/admin/privacy', { text: 'We keep little.' });
+  await club.admin.patch('/admin/settings', { contactEmail: 'help@example.com' });
+  await openFromProfile('Privacy notice');
+  await screen.findByText('We keep little.');
+  await tap('Contact us');
+  await screen.findByRole('link', { name: /help@example.com/ });
+
+  await openFromProfile('Download my data');
+  await waitFor(() => expect(sharedFiles.sent).toEqual([expect.stringContaining(member.email)]));
+  await tap('Sign out');
+  await tap('Yes, sign out');
+  await waitFor(() => expect(sharedFiles.onDisk.size).toBe(0));
 });

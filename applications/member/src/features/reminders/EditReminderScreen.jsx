@@ -38,6 +38,15 @@ function DeleteReminder({ reminder }) {
   );
 }
 
+function EditForm({ reminder }) {
+  const [opened] = useState(reminder);
+  return (
+    <ReminderForm title={TITLE} initial={opened} onSave={(values) => editReminder(opened, values)}>
+      <DeleteReminder reminder={reminder} />
+    </ReminderForm>
+  );
+}
+
 export function EditReminderScreen() {
   const { id } = useLocalSearchParams();
   const { storage, reminders } = useReminders();
@@ -56,9 +65,5 @@ export function EditReminderScreen() {
       </Screen>
     );
   }
-  return (
-    <ReminderForm title={TITLE} initial={reminder} onSave={(values) => editReminder(id, values)}>
-      <DeleteReminder reminder={reminder} />
-    </ReminderForm>
-  );
+  return <EditForm key={id} reminder={reminder} />;
 }

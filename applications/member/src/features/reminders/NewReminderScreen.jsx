@@ -9,6 +9,7 @@ export function NewReminderScreen() {
     medicationName: '',
     dose: '',
     times: [FIRST_TIME],
+    days: null,
     startDate: todayOn(readClock()),
     endDate: null,
     notes: '',

@@ -13,7 +13,7 @@ export function ReminderCard({ reminder, clock }) {
   const { coverage, permission } = useReminders();
   const besideSwitch = useLargeText() ? 'pt-8' : 'pr-14';
   const active = status === 'active';
-  const gap = active ? describeGap(reminder, coverage?.[id], permission) : null;
+  const gap = active ? describeGap(reminder, coverage?.[id], permission, clock) : null;
   const edit = () => router.push(`/reminder/${id}`);
 
   function toggle(on) {
@@ -42,9 +42,7 @@ export function ReminderCard({ reminder, clock }) {
         <Text weight="semibold" tone={active ? 'blue' : 'muted'}>
           {describeNextDose(reminder, clock)}
         </Text>
-        <Text variant="small" tone="muted">
-          {describeCourse(reminder)}
-        </Text>
+        <Text tone={active ? 'text' : 'muted'}>{describeCourse(reminder)}</Text>
         {notes ? (
           <Text variant="small" tone="muted" numberOfLines={3}>
             {notes}

@@ -2,10 +2,13 @@ import { Button, DateField, DiscardGuard, FormError, Screen, TextField } from '@
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
 import { goBack } from '@shared/utils/navigation';
 
+import { DaysField } from './DaysField';
 import { todayOn } from './doses';
 import { readClock } from './phone-clock';
 import { reminderFormSchema } from './reminder-schema';
+import { ScheduleSummary } from './ScheduleSummary';
 import { TimesField } from './TimesField';
+import { useDraft } from './useDraft';
 
 const hasNotEnded = ({ endDate }) => !endDate || endDate >= todayOn(readClock());
 
@@ -23,6 +26,8 @@ export function ReminderForm({ title, initial, onSave, children }) {
     onSubmit: onSave,
     onSuccess: () => goBack('/reminders'),
   });
+  // With `updatedAt` in its name, a draft never returns over a later edit.
+  useDraft(`${initial.id} ${initial.updatedAt}`, form);
 
   return (
     <Screen
@@ -48,6 +53,7 @@ export function ReminderForm({ title, initial, onSave, children }) {
         label="Dose"
         hint="Optional. For example, 1 tablet or 5 mL."
       />
+      <DaysField form={form} />
       <TimesField form={form} />
       <DateField form={form} name="startDate" label="Start date" />
       <DateField
@@ -65,6 +71,7 @@ export function ReminderForm({ title, initial, onSave, children }) {
         hint="Optional. Shown in the notification."
         multiline
       />
+      <ScheduleSummary form={form} />
       {children}
       <DiscardGuard form={form} />
     </Screen>

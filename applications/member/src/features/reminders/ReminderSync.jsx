@@ -1,5 +1,6 @@
+import { useRequiredRoute } from '@shared/session/required-route';
 import { onReturnToApp } from '@shared/utils/app-state';
-import { router, useRootNavigationState } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 
 import { refreshReminders } from './reminder-store';
@@ -7,7 +8,10 @@ import { onReminderTapped, showInForeground } from './system-notifications';
 
 /** Mounted once, whoever is signed in: keeps the system's notifications in step with the list. */
 export function ReminderSync() {
-  const canNavigate = Boolean(useRootNavigationState()?.key);
+  const requiredRoute = useRequiredRoute();
+  // Home is about to give way to Welcome or the like, which would also replace Reminders.
+  const redirecting = usePathname() === '/' && requiredRoute !== null;
+  const inTabs = useSegments()[0] === '(tabs)';
 
   useEffect(() => {
     showInForeground();
@@ -16,12 +20,14 @@ export function ReminderSync() {
   }, []);
 
   useEffect(() => {
-    if (!canNavigate) return undefined;
+    if (redirecting) return undefined;
     return onReminderTapped(() => {
       refreshReminders();
-      router.navigate('/reminders');
+      // From a screen above the tabs, navigating would stack a second set on top of it.
+      if (!inTabs && router.canDismiss()) router.dismissTo('/reminders');
+      else router.navigate('/reminders');
     });
-  }, [canNavigate]);
+  }, [redirecting, inTabs]);
 
   return null;
 }

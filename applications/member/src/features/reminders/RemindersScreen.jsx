@@ -1,12 +1,13 @@
-import { Button, EmptyState, Notice, Screen, SkeletonList } from '@shared/components';
+import { Button, EmptyState, Screen, SkeletonList } from '@shared/components';
 import { useNow } from '@shared/hooks/useNow';
 import { router } from 'expo-router';
 
+import { AndroidSettings } from './AndroidSettings';
 import { DeliveryNotice } from './DeliveryNotice';
+import { byNextDose } from './doses';
 import { readClock } from './phone-clock';
 import { useReminders } from './reminder-store';
 import { ReminderCard } from './ReminderCard';
-import { hasExactAlarmSetting, openExactAlarmSetting } from './system-notifications';
 import { UnreadableReminders } from './UnreadableReminders';
 
 const ADD = { label: 'Add reminder', icon: 'plus', onPress: () => router.push('/reminder/new') };
@@ -26,18 +27,10 @@ function ReminderList({ reminders }) {
   }
   return (
     <>
-      {reminders.map((reminder) => (
+      {byNextDose(reminders, clock).map(({ reminder }) => (
         <ReminderCard key={reminder.id} reminder={reminder} clock={clock} />
       ))}
-      {hasExactAlarmSetting() && (
-        <Notice
-          icon="alarm"
-          title="Get reminders on time"
-          action={{ label: 'Check the setting', onPress: openExactAlarmSetting }}
-        >
-          Unless “Alarms & reminders” is allowed for this app, Android can ring up to an hour late.
-        </Notice>
-      )}
+      <AndroidSettings />
     </>
   );
 }

@@ -26,6 +26,12 @@ if (Platform.OS === 'ios') {
     expect(await firingsUntil('2027-01-06 23:00')).toHaveLength(64);
   });
 } else {
+  test('in Expo Go, which rejects the channel, the prompt shows and the reminder rings', async () => {
+    Object.assign(phone, { inExpoGo: true, permission: 'undetermined' });
+    await addReminder(reminderForm());
+    expect(await firingsUntil('2027-01-06 09:00')).toEqual(['2027-01-06 08:00']);
+  });
+
   test('a channel that the member switched off counts as no permission', async () => {
     await addReminder(reminderForm());
     phone.muteChannels();

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { countDoseDays } from './doses';
+
 export const MAX_TIMES = 8;
 
 const text = (max, what) =>
@@ -14,10 +16,20 @@ const fields = {
     .max(MAX_TIMES, `A reminder can have up to ${MAX_TIMES} times.`)
     .refine((times) => new Set(times).size === times.length, 'Each time must be different.')
     .transform((times) => [...times].sort()),
+  days: z
+    .array(z.int().min(0).max(6))
+    .min(1, 'Choose at least one day.')
+    .transform((days) => (new Set(days).size === 7 ? null : [...new Set(days)].sort()))
+    .nullable()
+    .default(null),
   startDate: z.iso.date('Choose a start date.'),
   endDate: z.iso.date('Choose an end date, or leave it empty.').nullable(),
   notes: text(500, 'notes'),
 };
+
+// A missing date or day has an error of its own.
+const hasADoseDay = ({ days, startDate, endDate }) =>
+  !(days?.length > 0 && endDate >= startDate) || countDoseDays({ days }, startDate, endDate) > 0;
 
 /** What the member fills in. */
 export const reminderFormSchema = z
@@ -25,7 +37,15 @@ export const reminderFormSchema = z
   .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, {
     path: ['endDate'],
     error: 'The end date cannot be before the start date.',
+  })
+  .refine(hasADoseDay, {
+    path: ['endDate'],
+    error: 'None of the chosen days falls between the start and the end date.',
   });
+
+/** Whether two reminders hold the same in every field that the member fills in. */
+export const haveSameFields = (a, b) =>
+  Object.keys(fields).every((name) => JSON.stringify(a[name]) === JSON.stringify(b[name]));
 
 export const storedReminderSchema = z.object({
   id: z.string(),

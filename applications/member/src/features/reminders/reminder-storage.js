@@ -4,10 +4,11 @@ import { z } from 'zod';
 import { storedReminderSchema } from './reminder-schema';
 
 export const STORAGE_KEY = 'reminders';
-const FORMAT_VERSION = 1;
+// Version 1 had no `days`, so its reminders read as daily.
+const FORMAT_VERSION = 2;
 
 const documentSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
+  version: z.literal([1, FORMAT_VERSION]),
   reminders: z.array(storedReminderSchema),
 });
 

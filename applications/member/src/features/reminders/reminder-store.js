@@ -1,3 +1,4 @@
+import { UserFacingError } from '@shared/api/errors';
 import { createSerialQueue } from '@shared/utils/serial-queue';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
@@ -5,7 +6,7 @@ import { create } from 'zustand';
 import { hasEnded } from './doses';
 import { syncNotifications } from './sync-notifications';
 import { readClock } from './phone-clock';
-import { reminderFormSchema } from './reminder-schema';
+import { haveSameFields, reminderFormSchema } from './reminder-schema';
 import { readReminders, writeReminders } from './reminder-storage';
 import { askPermission, dismissDelivered } from './system-notifications';
 
@@ -19,6 +20,9 @@ export const useReminders = create(() => ({
   permission: null,
   coverage: {},
 }));
+
+const CHANGED_MEANWHILE =
+  'This reminder was changed after you opened it, so nothing was saved. Go back and open it again.';
 
 // One change at a time: a save and a return to the app must not interleave.
 const enqueue = createSerialQueue();
@@ -79,12 +83,18 @@ export async function addReminder(form) {
   if (useReminders.getState().permission === 'askable') await allowNotifications();
 }
 
-/** A course that paused itself by ending starts again when it is given more days. */
-export const editReminder = (id, form) =>
-  update(id, (before) => ({
-    ...reminderFormSchema.parse(form),
-    status: hasEnded(before, readClock()) ? 'active' : before.status,
-  }));
+/**
+ * `opened` is the reminder as the form first showed it, which keeps a stale form from bringing an
+ * old dose back. A course that paused itself by ending starts again when it is given more days.
+ */
+export const editReminder = (opened, form) =>
+  update(opened.id, (before) => {
+    if (!haveSameFields(before, opened)) throw new UserFacingError(CHANGED_MEANWHILE);
+    return {
+      ...reminderFormSchema.parse(form),
+      status: hasEnded(before, readClock()) ? 'active' : before.status,
+    };
+  });
 
 export const switchReminder = (id, on) => update(id, () => ({ status: on ? 'active' : 'paused' }));
 

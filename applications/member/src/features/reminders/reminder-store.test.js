@@ -15,6 +15,7 @@ import { phone } from './testing/fake-phone';
 import { firingsUntil, launchApp, reminderForm, setUpPhone } from './testing/phone-scenario';
 
 const state = () => useReminders.getState();
+const reminderWith = (id) => state().reminders.find((one) => one.id === id);
 const coverage = (id) => state().coverage[id];
 
 async function add(fields) {
@@ -33,9 +34,9 @@ test('acceptance 7: a reminder two minutes ahead fires then, and again the next 
     { when: '2027-01-06 07:02', title: 'Amoxicillin', body: '1 capsule\nWith food' },
     { when: '2027-01-07 07:02' },
   ]);
-  const [stored] = await readReminders();
+  const [saved] = await readReminders();
   expect(phone.pending()).toMatchObject([
-    { identifier: stored.notificationIds[0], trigger: { type: 'daily' } },
+    { identifier: saved.notificationIds[0], trigger: { type: 'daily' } },
   ]);
 });
 
@@ -75,7 +76,7 @@ test('a seven-day course is silent on day eight, and the next open pauses it', a
   await launchApp();
   expect(await readReminders()).toMatchObject([{ status: 'paused', notificationIds: [] }]);
 
-  await editReminder(id, reminderForm({ endDate: '2027-01-14' }));
+  await editReminder(reminderWith(id), reminderForm({ endDate: '2027-01-14' }));
   expect(await firingsUntil('2027-01-20 00:00')).toEqual(['2027-01-14 08:00']);
 });
 
@@ -92,7 +93,7 @@ test('a course too long to date repeats daily, and stops on time once its rest f
 
 test('three times, edited to two, then deleted, leave nothing; an orphan goes on open', async () => {
   const id = await add({ times: ['08:00', '14:00', '20:00'] });
-  await editReminder(id, reminderForm({ times: ['21:00', '09:00'] }));
+  await editReminder(reminderWith(id), reminderForm({ times: ['21:00', '09:00'] }));
   expect(await firingsUntil('2027-01-06 23:00')).toEqual(['2027-01-06 09:00', '2027-01-06 21:00']);
 
   await deleteReminder(id);
@@ -179,7 +180,7 @@ test('saves and returns to the app at the same moment lose nothing', async () =>
 
 test.each([
   ['damaged', '{"version":1,"remind'],
-  ['newer', '{"version":2,"reminders":[]}'],
+  ['newer', '{"version":3,"reminders":[]}'],
 ])('%s data is never overwritten, and keeps firing until it is erased', async (_, stored) => {
   await add();
   await AsyncStorage.setItem(STORAGE_KEY, stored);
@@ -193,4 +194,14 @@ test.each([
   await eraseReminders();
   expect(state()).toMatchObject({ storage: 'ready', reminders: [] });
   expect([...phone.pending(), ...phone.shown]).toEqual([]);
+});
+
+test('a form that was opened before another edit cannot bring the old dose back', async () => {
+  const id = await add({ dose: '5 mg' });
+  const opened = reminderWith(id);
+  await editReminder(opened, reminderForm({ dose: '2.5 mg' }));
+  await expect(editReminder(opened, reminderForm({ dose: '5 mg' }))).rejects.toThrow('was changed');
+  expect(await phone.runUntil('2027-01-06 09:00')).toMatchObject([
+    { body: '2.5 mg', interruptionLevel: 'timeSensitive' },
+  ]);
 });

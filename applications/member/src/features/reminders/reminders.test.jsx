@@ -4,19 +4,23 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   arriveAt,
   club,
+  currentPath,
   fillIn,
   goOffline,
   leaveApp,
   notifications,
   openApp,
+  phone,
   returnToApp,
   tap,
 } from '@testing/app';
+import { api } from '@shared/api/client';
+import { router } from 'expo-router';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
 import * as storage from './reminder-storage';
-import { addReminder } from './reminder-store';
+import { addReminder, useReminders } from './reminder-store';
 import { firingsUntil, reminderForm, setUpPhone } from './testing/phone-scenario';
 
 jest.mock('expo-linking', () => ({
@@ -91,7 +95,7 @@ test('a picked day is stored and shown as that day, at either end of it', async 
   await pick('Start date', '2027-03-10T00:00');
   await pick('End date', '2027-03-10T23:59');
   await tap('Save reminder');
-  await screen.findByText(/Next: Mar 10, 2027/);
+  await screen.findByText(/Next: Wednesday, Mar 10, 2027/);
   expect(await storage.readReminders()).toMatchObject([
     { startDate: '2027-03-10', endDate: '2027-03-10' },
   ]);
@@ -112,6 +116,81 @@ test('tapping a notification opens Reminders, from a closed app and from a runni
   await arriveAt('/reminders');
 });
 
+test('signed out, a notification that launches the app opens Reminders', async () => {
+  await addReminder(reminderForm());
+  notifications.tap((await notifications.runUntil('2027-01-06 08:01'))[0]);
+  await openApp('/');
+  await screen.findByText('Amoxicillin');
+  expect(currentPath()).toBe('/reminders');
+});
+
+test('a tap over an open form closes it, and leaves one set of tabs', async () => {
+  const member = await club.addMember({ unit: await club.addUnit() });
+  await addReminder(reminderForm());
+  await openApp('/reminders', { member });
+  await tap(/^Amoxicillin/);
+  await screen.findByText('Edit reminder');
+  const [shown] = await notifications.runUntil('2027-01-06 08:01');
+  await act(async () => notifications.tap(shown));
+
+  await arriveAt('/reminders');
+  expect(router.canDismiss()).toBe(false);
+  expect(screen.queryByText('Edit reminder', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a weekly medicine is said back, listed by its next dose, and shown on Home', async () => {
+  const member = await club.addMember({ unit: await club.addUnit() });
+  await addReminder(reminderForm({ startDate: '2027-02-01' }));
+  await openApp('/reminders', { member });
+  await tap('Add reminder');
+  await fillIn('Medication name', 'Methotrexate');
+  await fillIn('Dose', '4 tablets');
+  expect(screen.getByRole('tab', { name: 'Every day' })).toBeSelected();
+  await tap('Chosen days', 'tab');
+  await tap('Save reminder');
+  await screen.findByText('Choose at least one day.');
+  await tap('Monday', 'checkbox');
+  expect(screen.getByTestId('schedule-summary')).toHaveTextContent(
+    /^Methotrexate, 4 tablets. Once a week, on Mondays at 8:00\sAM, from Jan 6, 2027, with no end/,
+  );
+  await tap('Save reminder');
+
+  await arriveAt('/reminders');
+  const [first, second] = screen.getAllByTestId('reminder');
+  expect(first).toHaveTextContent(/Methotrexate.*Next: Monday, Jan 11.*Once a week, on Mondays/);
+  expect(second).toHaveTextContent(/Amoxicillin.*Every day at 8:00/);
+  await act(async () => router.navigate('/'));
+  expect(await screen.findByTestId('next-dose')).toHaveTextContent(
+    /Next dose: Monday, Jan 11, 2027, 8:00\sAMMethotrexate, 4 tablets$/,
+  );
+});
+
+test("correcting the start date clears the end date's error", async () => {
+  const error = 'The end date cannot be before the start date.';
+  await openApp('/reminder/new');
+  await pick('Start date', '2027-03-10T12:00');
+  await pick('End date', '2027-03-08T12:00');
+  await tap('Save reminder');
+  await screen.findByText(error);
+  await pick('Start date', '2027-03-01T12:00');
+  await waitFor(() => expect(screen.queryByText(error)).toBeNull());
+});
+
+test('a 401 keeps a half-typed reminder on the screen', async () => {
+  const member = await club.addMember({ unit: await club.addUnit() });
+  await openApp('/reminders', { member });
+  await tap('Add reminder');
+  await fillIn('Medication name', 'Warfa');
+  await club.setFaults({ path: '/me', status: 401 });
+  await act(() => api.get('/me').catch(() => {}));
+
+  await waitFor(() => expect(phone.secureStore.size).toBe(0));
+  expect(await screen.findByLabelText('Medication name')).toHaveDisplayValue('Warfa');
+  await tap('Save reminder');
+  await arriveAt('/reminders');
+  await screen.findByText('Warfa');
+});
+
 test('a 401 leaves reminders ringing and within reach', async () => {
   const member = await club.addMember({ unit: await club.addUnit() });
   await addReminder(reminderForm());
@@ -127,6 +206,7 @@ test('a 401 leaves reminders ringing and within reach', async () => {
 test('a save that the disk refuses is shown, and keeps what was typed', async () => {
   await openApp('/reminder/new');
   await fillIn('Medication name', 'Metformin');
+  await waitFor(() => expect(useReminders.getState().storage).toBe('ready'));
   jest.spyOn(storage, 'writeReminders').mockRejectedValueOnce(new Error('Disk full'));
   await tap('Save reminder');
   await screen.findByText(/Something went wrong/);
@@ -144,11 +224,13 @@ test('an unreadable list is erased only after a confirmation', async () => {
 });
 
 if (Platform.OS === 'android') {
-  test('Android 14 is shown the way to its setting for exact alarms', async () => {
+  test('Android 14 is shown the way to both settings that can stop reminders', async () => {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
     await addReminder(reminderForm());
     await openApp('/reminders');
-    await tap('Check the setting');
+    await tap('Open app settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+    await tap('Allow alarms');
     expect(Linking.sendIntent).toHaveBeenCalledWith(
       'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
     );

@@ -17,7 +17,7 @@ function coverageOf({ notifications, unscheduledTimes, renewBy, outlastsCourse }
  * reports, by reminder id, what the system really holds.
  *
  * What is already listed is scheduled again: Android goes on listing alarms that a forced stop
- * removed, and only makes an alarm exact when it is set. Daily ones in flight are left alone,
+ * removed, and only makes an alarm exact when it is set. Repeating ones in flight are left alone,
  * except on a cold start, which is the only sign of a forced stop.
  */
 export async function syncNotifications(reminders, clock, { coldStart }) {
@@ -29,7 +29,7 @@ export async function syncNotifications(reminders, clock, { coldStart }) {
   );
 
   const listed = await system.listPending();
-  const spared = new Set(coldStart ? [] : listed.filter((id) => inFlight.daily.includes(id)));
+  const spared = new Set(coldStart ? [] : listed.filter((id) => inFlight.repeating.includes(id)));
   // Cancelling comes first, to free the places that the new ones need.
   const unwanted = listed.filter((id) => !wanted.has(id) && !inFlight.late.includes(id));
   await Promise.all(unwanted.map(system.cancel));

@@ -16,7 +16,8 @@ async function openChannel() {
     name: 'Medication reminders',
     importance: Notifications.AndroidImportance.HIGH,
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE,
-  });
+    // Expo Go rejects this call. Notifications then use the default channel.
+  }).catch(() => null);
   return channel?.importance !== Notifications.AndroidImportance.NONE;
 }
 
@@ -38,15 +39,22 @@ export async function listPending() {
   return requests.map(({ identifier }) => identifier);
 }
 
-/** Replaces a pending notification that has the same id. */
-export function schedule({ id, title, body, time, at }) {
-  const { DAILY, DATE } = Notifications.SchedulableTriggerInputTypes;
+function triggerFor({ time, weekday, at }) {
+  const { DAILY, DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
   const [hour, minute] = time.split(':').map(Number);
-  const trigger = at === undefined ? { type: DAILY, hour, minute } : { type: DATE, date: at };
+  if (at !== undefined) return { type: DATE, date: at };
+  if (weekday === undefined) return { type: DAILY, hour, minute };
+  // Both systems count Sunday as 1.
+  return { type: WEEKLY, weekday: weekday + 1, hour, minute };
+}
+
+/** Replaces a pending notification that has the same id. */
+export function schedule({ id, title, body, ...when }) {
   return Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { kind: KIND } },
-    trigger: { ...trigger, channelId: CHANNEL_ID },
+    // A Focus on iOS holds back whatever is not time-sensitive.
+    content: { title, body, sound: true, interruptionLevel: 'timeSensitive', data: { kind: KIND } },
+    trigger: { ...triggerFor(when), channelId: CHANNEL_ID },
   });
 }
 

@@ -1,8 +1,8 @@
-import * as Linking from 'expo-linking';
+import { telUrl } from '@pharmacy-club/shared/contact-links';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { fullAddress } from '@pharmacy-club/shared/units/address';
-import { displayToast } from '@shared/utils/toast';
+import { openLink } from '@shared/utils/open-link';
 import { hasPosition } from './distance';
 
 // Android reads brackets as the ends of a pin's label.
@@ -25,19 +25,12 @@ export function mapsUrl(unit, system = Platform.OS) {
   return hasPosition(unit) ? pinned : searched;
 }
 
-/** The first number in the field, without its extension or a bracketed trunk zero. Null if none. */
-export function phoneUrl({ phone }) {
-  const [number] = phone?.replace(/^(\+\d+)\s*\(0\)/, '$1').match(/\+?\(?\d[\d\s().-]+/) ?? [];
-  return number ? `tel:${number.replace(/[^\d+]/g, '')}` : null;
-}
+export const phoneUrl = ({ phone }) => telUrl(phone ?? '');
 
 export const openUnitPage = (unit) => router.push(`/units/${unit.id}`);
 
-const open = (url, failure) =>
-  Linking.openURL(url).catch(() => displayToast(failure, { tone: 'red' }));
-
 export const openInMaps = (unit) =>
-  open(mapsUrl(unit), `No maps app opened. The address is ${fullAddress(unit)}.`);
+  openLink(mapsUrl(unit), `No maps app opened. The address is ${fullAddress(unit)}.`);
 
 export const callUnit = (unit) =>
-  open(phoneUrl(unit), `This device cannot call. The number is ${unit.phone}.`);
+  openLink(phoneUrl(unit), `This device cannot call. The number is ${unit.phone}.`);

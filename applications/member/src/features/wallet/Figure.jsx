@@ -2,16 +2,7 @@ import { Text } from '@shared/components';
 import { useFontScale } from '@shared/hooks/useFontScale';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-
-const SLIDE_IN = {
-  animationName: {
-    from: { opacity: 0.2, transform: [{ translateY: 12 }] },
-    to: { opacity: 1, transform: [{ translateY: 0 }] },
-  },
-  animationDuration: '450ms',
-  animationTimingFunction: 'ease-out',
-};
+import { SlideIn } from './SlideIn';
 
 const WIDEST_PAGE = 520;
 const MARGINS = 96;
@@ -30,13 +21,13 @@ export function Figure({ size = 44, weight = 'bold', testID, children }) {
   const fitting = useFittingSize(size, children);
   const [seen, setSeen] = useState({ value: children, changes: 0 });
   if (seen.value !== children) setSeen({ value: children, changes: seen.changes + 1 });
-  const still = useReducedMotion() || seen.changes === 0;
+  const Entrance = seen.changes === 0 ? View : SlideIn;
   return (
-    <Animated.View key={seen.changes} style={still ? undefined : SLIDE_IN}>
+    <Entrance key={seen.changes}>
       <Text testID={testID} tone="white" weight={weight} allowFontScaling={false} style={fitting}>
         {children}
       </Text>
-    </Animated.View>
+    </Entrance>
   );
 }
 

@@ -4,7 +4,7 @@ import { useMoney } from '@shared/hooks/useMoney';
 import { formatMonth, locale } from '@shared/utils/format';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
+import { BarChart } from './BarChart';
 
 const HEIGHT = 128;
 const GAP = 6;

@@ -1,12 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
 import { endSession, useSession } from '../session/store';
+import { APP_VERSION } from '../utils/app-version';
 import { apiUrl } from './address';
 import { toApiError } from './errors';
 
 /** Returns whole responses. Most callers want `api`, which returns the body. */
 export const http = axios.create({
   baseURL: apiUrl,
+  headers: { 'X-App-Version': APP_VERSION },
   timeout: 15_000,
   transitional: { clarifyTimeoutError: true },
 });

@@ -4,8 +4,11 @@ const MESSAGES = {
   server: 'Something went wrong on our side. Please try again.',
 };
 
+/** An error whose message was written for the member. */
+export class UserFacingError extends Error {}
+
 /** A failed call. `kind` is offline, timeout, server or rejected; `message` is fit to show. */
-class ApiError extends Error {
+class ApiError extends UserFacingError {
   constructor(kind, { status, code, message = MESSAGES[kind], fields } = {}) {
     super(message);
     Object.assign(this, { name: 'ApiError', kind, status, code, fields });
@@ -27,7 +30,7 @@ export function toApiError(failure) {
 
 /** Returns a message for any error. A fault in the app or the phone never shows its technical text. */
 export const errorMessage = (error) =>
-  error instanceof ApiError ? error.message : 'Something went wrong. Please try again.';
+  error instanceof UserFacingError ? error.message : 'Something went wrong. Please try again.';
 
 /** True when no verdict came back, so the server may have done what was asked. */
 export const isInDoubt = (error) => error instanceof ApiError && error.kind !== 'rejected';

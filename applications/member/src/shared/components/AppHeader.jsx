@@ -1,5 +1,6 @@
 import { IconButton } from './Icon';
 import { Text } from './Text';
+import { useUpdateRequired } from '../hooks/useUpdateRequired';
 import { useSignedIn } from '../session/store';
 import { goBack } from '../utils/navigation';
 import { useHeaderHeight } from '../utils/toast';
@@ -10,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 function AccountButton() {
   const signedIn = useSignedIn();
+  if (useUpdateRequired()) return null;
   return (
     <IconButton
       icon={signedIn ? 'account-circle' : 'login'}

@@ -1,22 +1,13 @@
 import { palette } from '@pharmacy-club/shared/palette';
 import { ActivityIndicator, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Card } from './Card';
-
-const FILL = { flex: 1, backgroundColor: palette.line };
-const PULSE = {
-  ...FILL,
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.4 } },
-  animationDuration: '800ms',
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-};
+import { Pulse } from './Pulse';
 
 /** A pulsing block. `className` gives it the size and corners of what it stands for. */
 export function Skeleton({ className = '', style }) {
   return (
     <View aria-hidden className={`overflow-hidden ${className}`} style={style}>
-      <Animated.View style={useReducedMotion() ? FILL : PULSE} />
+      <Pulse />
     </View>
   );
 }

@@ -3,6 +3,8 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
+export { ContactLinks } from './ContactLinks';
+export { Deferred } from './Deferred';
 export { EmptyState, ErrorState } from './EmptyState';
 export { BirthDateField } from './form/BirthDateField';
 export { Checkbox, CheckboxField } from './form/CheckboxField';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../api/client';
-import { beginSession, useSession, useSignedIn } from './store';
+import { beginSession, setUnconfirmed, useSession, useSignedIn } from './store';
 
 export const memberKey = ['member'];
 
@@ -12,7 +12,10 @@ const newerOf = (known, response) => (known?.revision > response.revision ? know
  */
 async function fetchMember({ client, signal }) {
   const before = client.getQueryData(memberKey);
+  const { unconfirmed } = useSession.getState();
   const response = await api.get('/me', { signal });
+  // The token still works, so the change whose reply was lost was not made.
+  if (unconfirmed) await setUnconfirmed(null);
   const known = client.getQueryData(memberKey);
   return known?.revision === before?.revision ? response : newerOf(known, response);
 }

@@ -1,3 +1,4 @@
+import { useUpdateRequired } from '../hooks/useUpdateRequired';
 import { useMember } from './member';
 import { useSession } from './store';
 
@@ -5,6 +6,7 @@ import { useSession } from './store';
 export function useRequiredRoute({ needsHomeUnit = true } = {}) {
   const member = useMember();
   const rejected = useSession((session) => session.endedBy === 'rejected');
+  if (useUpdateRequired()) return '/update';
   if (!member) return rejected ? '/sign-in' : '/welcome';
   return member.homeUnit?.active || !needsHomeUnit ? null : '/choose-unit';
 }

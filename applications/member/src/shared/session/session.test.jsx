@@ -60,7 +60,10 @@ test('signed out, only the way in, the terms and reminders can be opened', async
     if (currentPath() !== '/welcome' || route === '/welcome') open.push(route);
   }
   expect(open.sort()).toEqual([
+    '/claim-card',
+    '/contact',
     '/forgot-password',
+    '/privacy-notice',
     '/register',
     '/reminder/new',
     '/reminder/x',

@@ -86,6 +86,7 @@ const NAMES = [
   'receipt-text-remove-outline',
   'refresh',
   'shield-lock-outline',
+  'sleep',
   'spellcheck',
   'star',
   'star-outline',

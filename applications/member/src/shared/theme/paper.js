@@ -1,11 +1,11 @@
 import { palette } from '@pharmacy-club/shared/palette';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily: 'Poppins_400Regular', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: palette.skyDeep,
     primaryContainer: palette.skyTint,
     secondaryContainer: palette.sky,

@@ -14,6 +14,7 @@ class FakePhone {
   }
 
   reset({ os = 'ios', timeZone = 'UTC', permission = 'granted', promptResult = 'granted' } = {}) {
+    this.inExpoGo = false;
     Object.assign(this, { os, timeZone, permission, promptResult });
     this.alarms = new Map();
     this.channels = new Map();
@@ -33,11 +34,15 @@ class FakePhone {
     return DateTime.fromMillis(Date.now(), { zone: this.timeZone });
   }
 
-  #nextFiring({ type, timestamp, hour, minute }) {
+  #nextFiring({ type, timestamp, weekday, hour, minute }) {
     if (type === 'date') return timestamp > Date.now() ? timestamp : null;
     // Counted from midnight, so that a repeated hour has one reading all day.
     const on = (days) => this.#localNow().startOf('day').plus({ days }).set({ hour, minute });
-    return (on(0) > Date.now() ? on(0) : on(1)).toMillis();
+    // Sunday is 1 in a trigger, and 7 in Luxon.
+    const matches = (day) => type === 'daily' || (day.weekday % 7) + 1 === weekday;
+    let days = 0;
+    while (on(days) <= Date.now() || !matches(on(days))) days += 1;
+    return on(days).toMillis();
   }
 
   schedule(request) {
@@ -67,6 +72,7 @@ class FakePhone {
 
   /** As on Android, an existing channel keeps the importance that the member gave it. */
   setChannel(id, channel) {
+    if (this.inExpoGo) throw new Error('Call to setNotificationChannelAsync has been rejected.');
     if (!this.channels.has(id)) this.channels.set(id, { id, ...channel });
     return this.channels.get(id);
   }
@@ -82,12 +88,12 @@ class FakePhone {
 
   /** Android 13 shows no prompt until the app has a channel. */
   prompt() {
-    const canShow = this.os === 'ios' || this.channels.size > 0;
+    const canShow = this.os === 'ios' || this.inExpoGo || this.channels.size > 0;
     if (this.permission === 'undetermined' && canShow) this.permission = this.promptResult;
     return this.permissionResponse();
   }
 
-  /** iOS matches a daily trigger against the new wall clock. Android's alarms keep their instant. */
+  /** iOS matches a repeating trigger against the new wall clock. Android's alarms keep their instant. */
   travelTo(timeZone) {
     this.timeZone = timeZone;
     if (this.os === 'ios') this.pending().forEach((request) => this.schedule(request));
@@ -125,7 +131,7 @@ class FakePhone {
       jest.setSystemTime(due.at);
       await this.#deliver(due.request);
       this.cancel(due.request.identifier);
-      if (due.request.trigger.type === 'daily') this.schedule(due.request);
+      if (due.request.trigger.type !== 'date') this.schedule(due.request);
     }
     jest.setSystemTime(end);
     return this.shown.slice(shownBefore);

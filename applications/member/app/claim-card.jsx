@@ -1,0 +1,1 @@
+export { ClaimCardScreen as default } from '@features/auth/ClaimCardScreen';

@@ -1,0 +1,1 @@
+export const updateAction = { label: 'Reload the app', onPress: () => window.location.assign('/') };
