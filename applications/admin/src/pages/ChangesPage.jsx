@@ -74,7 +74,10 @@ const FIELDS = [
   { name: 'adminEmail', label: 'Who' },
   { name: 'action', label: 'What' },
   { label: 'Record', show: recordOf },
-  { label: 'Details', show: detailsOf },
+  {
+    label: 'Details',
+    show: (change, club) => <div className="wide-cell">{detailsOf(change, club)}</div>,
+  },
 ];
 
 function Filter({ name, label, all, options }) {

@@ -106,3 +106,7 @@
   position: relative;
   height: 15rem;
 }
+
+.wide-cell {
+  min-width: 16rem;
+}
