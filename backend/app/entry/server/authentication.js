@@ -26,7 +26,7 @@ export function guardRoutes(api, club) {
   for (const caller of Object.keys(CALLERS)) api.decorateRequest(caller, null);
 
   api.addHook('onRoute', (route) => {
-    const { access: caller, roles } = route.config ?? {};
+    const { access: caller, roles, findRow } = route.config ?? {};
     if (caller === 'anyone') return;
     if (!CALLERS[caller])
       throw new Error(`${route.method} ${route.url} does not say who may call it.`);
@@ -41,7 +41,7 @@ export function guardRoutes(api, club) {
 
     async function identify(request) {
       const credential = bearerToken(request);
-      request[caller] = credential && (await CALLERS[caller].find(club, credential));
+      request[caller] = credential && (await CALLERS[caller].find(club, credential, findRow));
       if (!request[caller]) throw await authenticationError(club, caller, credential);
       if (roles) requireRole(request.admin, roles);
     }

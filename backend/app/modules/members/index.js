@@ -115,7 +115,7 @@ export {
 export {
   /** The event, with `{memberId}`, of a member's tokens ceasing to work. */
   SIGN_INS_ENDED,
-  /** `(club, token)` → the member's row, or null. */
+  /** `(club, token, findRow?)` → the member's row, or null. `findRow(db, id)` reads the row. */
   findMemberByToken,
   /**
    * `(tx, member)` → the member's row, locked until commit. Throws 401 if the sign-in has ended.

@@ -18,9 +18,9 @@ export async function signIn(club, { email, password }, address) {
   return account;
 }
 
-export async function findMemberByToken(club, token) {
+export async function findMemberByToken(club, token, findRow = findMemberBatched) {
   const claims = club.tokens.read('member', token);
-  const member = claims && (await findMemberBatched(club.db, claims.sub));
+  const member = claims && (await findRow(club.db, claims.sub));
   return member && isTokenValid(member, claims) ? member : null;
 }
 

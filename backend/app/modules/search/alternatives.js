@@ -1,3 +1,4 @@
+import { requireShelf } from '#modules/stock';
 import { openCatalogue } from './search-products.js';
 import { byPopularity } from './select-page.js';
 import { namesOfSubstance } from './text/known-drugs.js';
@@ -9,7 +10,10 @@ const MAX_ALTERNATIVES = 5;
 export async function findAlternatives(club, product, unitId) {
   const wanted = describeMedicine(product);
   if (!wanted) return [];
-  const { index, isHeld, present } = await openCatalogue(club, unitId);
+  const { index, isHeld, availabilityOf } = await openCatalogue(
+    club,
+    await requireShelf(club.db.read, unitId),
+  );
   const { ids, postings } = index.vocabulary;
   const holding = (word) => namesOfSubstance(word).flatMap((name) => postings[ids.get(name)] ?? []);
   const [candidates] = wanted.ingredientWords.map(holding).sort((a, b) => a.length - b.length);
@@ -19,5 +23,9 @@ export async function findAlternatives(club, product, unitId) {
     .filter((slot) => describeMedicine(index.products[slot].response)?.key === wanted.key)
     .sort(byPopularity(index, { isBrowsing: true }))
     .slice(0, MAX_ALTERNATIVES)
-    .map((slot) => present(slot, 'exact'));
+    .map((slot) => ({
+      ...index.products[slot].response,
+      availability: availabilityOf(slot),
+      match: 'exact',
+    }));
 }

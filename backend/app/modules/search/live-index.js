@@ -5,6 +5,7 @@ import { cachedByRevision } from '#platform/database/revision-cache';
 import { perClub } from '#platform/per-club';
 import { ProductIndex } from './index/product-index.js';
 import { readProductSales, SALES_REVISION } from './sales-rank/repository.js';
+import { MIN_PRODUCTS_TO_WARM_UP, warmUp } from './warm-up.js';
 import { listEntries } from './word-list/entries.js';
 import { WORDS_REVISION } from './word-list/repository.js';
 import { WordList } from './word-list/word-list.js';
@@ -35,6 +36,7 @@ function createLiveIndex(club) {
   let loadedRevision = -1;
   let catchingUp = null;
   let briefWait = null;
+  let isWarm = false;
 
   async function catchUp(revision) {
     const next = current.index.isWasteful ? emptyIndex() : current;
@@ -51,6 +53,9 @@ function createLiveIndex(club) {
     next.index.setSales(sales);
     current = next;
     loadedRevision = revision;
+    if (isWarm || next.index.slotsByName.length < MIN_PRODUCTS_TO_WARM_UP) return;
+    isWarm = true;
+    await warmUp({ index: next.index, wordList });
   }
 
   function startCatchingUp(revision) {

@@ -1,4 +1,4 @@
-import { atUnitQuery } from '#modules/stock';
+import { atUnitQuery, findMemberWithHomeShelf } from '#modules/stock';
 import { forAdmin, forMember } from '#platform/http/access';
 import { idParams } from '#platform/http/paging';
 import { getProductDetail } from './product-detail.js';
@@ -21,12 +21,20 @@ export function searchRoutes(api, club) {
 
   api.get(
     '/products',
-    forMember({
-      summary: 'Search or browse the products on sale, best match first',
-      querystring: searchQuery,
-      response: { 200: searchResponse },
-    }),
-    ({ query, member }) => searchProducts(club, member, query),
+    forMember(
+      {
+        summary: 'Search or browse the products on sale, best match first',
+        querystring: searchQuery,
+        response: { 200: searchResponse },
+      },
+      // One round trip to the database, which is most of a search's time on PostgreSQL.
+      { config: { findRow: findMemberWithHomeShelf } },
+    ),
+    async ({ query, member }, reply) => {
+      const json = await searchProducts(club, member, query);
+      reply.type('application/json; charset=utf-8');
+      return json;
+    },
   );
 
   api.get(

@@ -8,21 +8,16 @@ import { matchProducts } from './matching/match.js';
 import { encodeSearchCursor } from './schemas.js';
 import { byPopularity, selectPage } from './select-page.js';
 
-/** The catalogue and a unit's stock, as current as the database. `unitId` may be null. */
-export async function openCatalogue(club, unitId) {
-  const stored = unitId ? await requireShelf(club.db.read, unitId) : undefined;
-  const catalogue = await searchIndexOf(club).get(stored?.catalogueRevision);
-  const shelf = await shelfCacheOf(club).asOf(stored);
+/** The catalogue and a unit's stock, as current as `storedShelf`, which was just read. */
+export async function openCatalogue(club, storedShelf) {
+  const { index, wordList } = await searchIndexOf(club).get(storedShelf.catalogueRevision);
+  const shelf = await shelfCacheOf(club).asOf(storedShelf);
   const since = trustedSince(club.clock.now(), club.settings);
-  const { products, numbers } = catalogue.index;
   return {
-    ...catalogue,
+    index,
+    wordList,
     isHeld: (number) => shelf.holds(number, since),
-    present: (slot, match) => ({
-      ...products[slot].response,
-      availability: shelf.availabilityOf(numbers[slot], since),
-      match,
-    }),
+    availabilityOf: (slot) => shelf.availabilityOf(index.numbers[slot], since),
   };
 }
 
@@ -32,18 +27,33 @@ export function inCategory({ categories, categoryIds }, category) {
   return (slot) => !category || categoryIds[slot] === id;
 }
 
+/** Joined from each product's ready-made JSON, since writing 20 products takes as long as finding them. */
+function toResponseJson({ index, availabilityOf }, { slots, next }, { match, notes }) {
+  const items = slots.map((slot) => {
+    const product = index.products[slot];
+    product.json ??= JSON.stringify(product.response).slice(0, -1);
+    const { level, updatedAt } = availabilityOf(slot);
+    return `${product.json},"availability":{"level":"${level}","updatedAt":${updatedAt && `"${updatedAt}"`}},"match":"${match}"}`;
+  });
+  const rest = JSON.stringify({ nextCursor: next && encodeSearchCursor(next), ...notes });
+  return `{"items":[${items.join()}],${rest.slice(1)}`;
+}
+
+/** A page as JSON text. `member` is from `findMemberWithHomeShelf`. */
 export async function searchProducts(
   club,
   member,
   { q, unitId, category, inStock, limit, cursor },
 ) {
-  const { index, wordList, isHeld, present } = await openCatalogue(
+  const isElsewhere = unitId && unitId !== member.homeUnitId;
+  const catalogue = await openCatalogue(
     club,
-    unitId || member.homeUnitId,
+    isElsewhere ? await requireShelf(club.db.read, unitId) : member,
   );
-  const matches = matchProducts({ index, wordList }, q);
+  const { index, isHeld } = catalogue;
+  const matches = matchProducts(catalogue, q);
   if (!cursor) emptySearchesOf(club).note(member.id, q, q !== '' && foundNothing(matches));
-  const { slots, next } = selectPage(index, matches, {
+  const page = selectPage(index, matches, {
     compare: byPopularity(index, { isBrowsing: q === '' }),
     accepts: inCategory(index, category),
     isLater: (slot) => index.needsPrescription[slot],
@@ -52,11 +62,7 @@ export async function searchProducts(
     limit,
     cursor,
   });
-  return {
-    items: slots.map((slot) => present(slot, matches.match)),
-    nextCursor: next && encodeSearchCursor(next),
-    ...matches.notes,
-  };
+  return toResponseJson(catalogue, page, matches);
 }
 
 /** The categories that hold a product on sale, largest first. */

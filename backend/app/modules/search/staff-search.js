@@ -1,3 +1,4 @@
+import { requireShelf } from '#modules/stock';
 import { searchIndexOf } from './live-index.js';
 import { matchProducts } from './matching/match.js';
 import { encodeSearchCursor } from './schemas.js';
@@ -34,9 +35,9 @@ export async function listProducts(club, query) {
 
 export async function listStockOfUnit(club, { unitId, ...query }) {
   await searchIndexOf(club).refresh();
-  const catalogue = await openCatalogue(club, unitId);
+  const catalogue = await openCatalogue(club, await requireShelf(club.db.read, unitId));
   return findPage(catalogue, { ...query, active: true }, (slot, match) => {
-    const { id, sku, name, availability } = catalogue.present(slot, match);
-    return { productId: id, sku, name, unitId, ...availability, match };
+    const { id, sku, name } = catalogue.index.products[slot].response;
+    return { productId: id, sku, name, unitId, ...catalogue.availabilityOf(slot), match };
   });
 }

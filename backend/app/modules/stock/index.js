@@ -19,6 +19,10 @@ export {
   stockAtEveryUnit,
 } from './read-stock.js';
 export {
+  /** `(db, memberId)` → in one row, what checks the member's token, and the home unit's shelf. */
+  findMemberWithHomeShelf,
+} from './repository.js';
+export {
   /** `(api, club)`: adds the stock routes. */
   stockRoutes,
 } from './routes.js';

@@ -25,12 +25,27 @@ const shelvesOfUnits = (db) =>
     .leftJoin('shelves', 'shelves.unitId', 'units.id')
     .select(['units.id as unitId', 'shelves.number', 'shelves.revision', 'importedRevision']);
 
-const shelfOfUnit = statement((db, { unitId }) =>
-  shelvesOfUnits(db)
+const withCatalogueRevision = (query) =>
+  query
     .leftJoin('revisions', (join) => join.on('revisions.name', '=', sql.lit(CATALOGUE_REVISION)))
-    .select('revisions.value as catalogueRevision')
-    .where('units.id', '=', unitId),
+    .select('revisions.value as catalogueRevision');
+
+const shelfOfUnit = statement((db, { unitId }) =>
+  shelvesOfUnits(db).$call(withCatalogueRevision).where('units.id', '=', unitId),
 );
+
+const memberWithShelf = statement((db, { id }) =>
+  db
+    .selectFrom('members')
+    .leftJoin('shelves', 'shelves.unitId', 'members.homeUnitId')
+    .select(['members.id', 'homeUnitId', 'tokenVersion', 'tokenExceptions'])
+    .select(['shelves.number', 'shelves.revision', 'importedRevision'])
+    .$call(withCatalogueRevision)
+    .where('members.id', '=', id)
+    .where('members.deletedAt', 'is', null),
+);
+
+export const findMemberWithHomeShelf = (db, id) => memberWithShelf.first(db.read, { id });
 
 /**
  * Undefined for an unknown unit. `number` is null until the unit first reports stock. The

@@ -1,8 +1,13 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { levelIn, momentIn, pack, toAvailability } from './levels.js';
+import { LRUCache } from 'lru-cache';
+import { toInstant } from '#platform/http/responses';
+import { levelIn, momentIn, pack, shownLevel, toAvailability } from './levels.js';
 import { listRowsFrom } from './repository.js';
 
 const ROWS_PER_READ = 2000;
+
+// A unit reports many products at one moment, and writing a date costs more than finding them.
+const writtenInstants = new LRUCache({ max: 10_000, memoMethod: toInstant });
 
 /** One unit's stock in memory: twelve bytes a product, sorted by product number. Never changed. */
 export class Shelf {
@@ -37,7 +42,9 @@ export class Shelf {
   availabilityOf(product, since) {
     const packed = this.packedOf(product);
     if (packed === undefined) return toAvailability(undefined);
-    return toAvailability({ level: levelIn(packed), updatedAt: momentIn(packed) }, since);
+    const updatedAt = momentIn(packed);
+    const level = shownLevel({ level: levelIn(packed), updatedAt }, since);
+    return { level, updatedAt: writtenInstants.get(updatedAt) ?? writtenInstants.memo(updatedAt) };
   }
 
   /** Whether the product is in stock or low, by a report from `since` or later. */

@@ -74,6 +74,7 @@ function readAmount(text, written, start) {
   const per = unit ? perAt(text, unit.end) : null;
   return {
     word: null,
+    digits: '',
     // 001 is a code, and keeps its zeros.
     value: !unit && /^0\d+$/.test(written) ? written : toNumber(written),
     scale: unit?.scale,
@@ -81,6 +82,8 @@ function readAmount(text, written, start) {
     per,
     start,
     end: per?.end ?? unit?.end ?? afterNumber,
+    gap: '',
+    text: '',
   };
 }
 
@@ -90,7 +93,19 @@ function readWord(text, letters, start) {
   const digits = mayBeCode && matchAt(DIGITS_HERE, text, end)?.[0];
   const isCode = digits && !/^[a-z]/i.test(text[end + digits.length] ?? '');
   const tail = isCode ? digits : '';
-  return { word: foldWord(letters) + tail, digits: tail, start, end: end + tail.length };
+  // With an amount's fields too: tokens of one shape are read faster.
+  return {
+    word: foldWord(letters) + tail,
+    digits: tail,
+    value: null,
+    scale: undefined,
+    spelling: undefined,
+    per: null,
+    start,
+    end: end + tail.length,
+    gap: '',
+    text: '',
+  };
 }
 
 /** "5/80 mg" is 5 mg and 80 mg. */

@@ -32,7 +32,7 @@ export class ProductIndex {
   starts = [0];
   /** For each entry, the count of words before it in its product. */
   positions = [];
-  /** Each `{response, active, category}`, or null once it is replaced. */
+  /** Each `{response, json, active, category}`, or null once it is replaced. */
   products = [];
   numbers = [];
   titleLengths = [];
@@ -84,7 +84,10 @@ export class ProductIndex {
   }
 
   publish() {
-    for (const [product, offer] of this.#stagedOffers) Object.assign(product.response, offer);
+    for (const [product, offer] of this.#stagedOffers) {
+      Object.assign(product.response, offer);
+      product.json = null;
+    }
     this.#stagedOffers.clear();
     if (this.#publishedSlots === this.products.length) return;
 
@@ -119,10 +122,9 @@ export class ProductIndex {
   /** The slots, replaced ones too, whose SKU or barcode is `code`. */
   withCode(code) {
     const key = toCodeKey(code);
-    const slots = [key, `barcode ${barcodeKey(key)}`].map(
-      (one) => this.#slotsByCode.get(one) ?? [],
-    );
-    return [...new Set(slots.flat())];
+    const bySku = this.#slotsByCode.get(key) ?? [];
+    const byBarcode = this.#slotsByCode.get(`barcode ${barcodeKey(key)}`) ?? [];
+    return [...new Set([].concat(bySku, byBarcode))];
   }
 
   /** A new price needs no new slot, which makes a whole price list quick to take in. */
@@ -166,6 +168,7 @@ export class ProductIndex {
     this.#sortKeys.push(toSortKey(row.foldedName));
     this.products.push({
       response: presentProduct(row),
+      json: null,
       active: Boolean(row.active),
       isOutdated: false,
       category,

@@ -70,8 +70,9 @@ export class Vocabulary {
 
   startingWith(prefix) {
     const { keys, sorted } = this;
-    const start = lowerBound(sorted, (id) => keys[id] < prefix);
-    const end = lowerBound(sorted, (id) => keys[id].startsWith(prefix), start);
-    return sorted.subarray(start, end);
+    const ids = [];
+    let at = lowerBound(sorted, (id) => keys[id] < prefix);
+    for (; at < sorted.length && keys[sorted[at]].startsWith(prefix); at += 1) ids.push(sorted[at]);
+    return ids;
   }
 }

@@ -22,7 +22,7 @@ export function matchCode(scope, text) {
       notes: {},
     };
   }
-  const parts = text.split(/\s+/);
+  const parts = /\d{4}/.test(text) ? text.split(/\s+/) : [];
   const at = parts.findIndex((part) => /\d{4}/.test(part) && withCode(part).length > 0);
   if (at < 0) return null;
   const slots = withCode(parts[at]);

@@ -1,3 +1,4 @@
+import { rarestKeySet } from '../query/readings.js';
 import { FIELD } from '../text/describe-product.js';
 import { TermMatcher } from './term-matcher.js';
 
@@ -28,7 +29,7 @@ function scoreOf(matcher, slot) {
   for (const state of matcher.states) {
     if (state.weight === 0) continue;
     if (state.term.role === 'meaning') {
-      score += MEANING_BONUS * state.reading.share;
+      score += Math.round(MEANING_BONUS * state.reading.share);
       continue;
     }
     score += state.weight;
@@ -41,14 +42,13 @@ function scoreOf(matcher, slot) {
     }
     previous = state;
   }
-  return Math.round(score);
+  return score;
 }
 
+const isUnmatched = ({ weight }) => weight === 0;
+
 const sizeOf = ({ readings }) =>
-  readings.reduce(
-    (sum, { reading }) => sum + Math.min(...reading.keySets.map(({ size }) => size)),
-    0,
-  );
+  readings.reduce((sum, { reading }) => sum + rarestKeySet(reading).size, 0);
 
 /**
  * The products that match every term that `isRequired`, as `{slots, scores, matcher}`, or null.
@@ -79,13 +79,12 @@ export function matchEvery({ index, isShown }, query, readingsOf, { isRequired, 
   const [whole, others] = [0, 1].map(() => ({ slots: [], scores: [], matcher }));
   // Only the products of the rarest term need a look.
   const rarest = required.reduce((a, b) => (sizeOf(b) < sizeOf(a) ? b : a));
-  matcher.forEachCandidate([rarest], isShown, (slot) => {
+  for (const slot of matcher.newCandidates(rarest, isShown)) {
     matcher.match(slot);
-    for (const { weight } of required) if (weight === 0) return;
-    if (!accepts(slot)) return;
+    if (required.some(isUnmatched) || !accepts(slot)) continue;
     const found = letter && letter.isWhole && letter.field <= FIELD.title ? whole : others;
     found.slots.push(slot);
     found.scores.push(scoreOf(matcher, slot));
-  });
+  }
   return [whole, others].find(({ slots }) => slots.length > 0) ?? null;
 }

@@ -1,6 +1,6 @@
 import { invalidField } from '#platform/errors';
 import { MAX_SEARCH_LENGTH } from '#shared/schemas/product';
-import { Lexicon } from '../query/lexicon.js';
+import { lexiconOf } from '../query/lexicon.js';
 import { readQuery } from '../query/parse-query.js';
 import { matchCode, matchLongIngredient } from './codes.js';
 import { listOffers } from './offers.js';
@@ -51,9 +51,8 @@ function matchInOrder(search, { mayCorrect }) {
  * With `isForStaff`, deactivated products are found too, and no complaint hides a product.
  */
 export function matchProducts({ index, wordList, isForStaff = false }, text) {
-  const { vocabulary } = index;
   const isShown = isForStaff ? index.isCurrent : index.isOnSale;
-  const lexicon = new Lexicon(vocabulary, isForStaff ? vocabulary.allUses : vocabulary.uses);
+  const lexicon = lexiconOf(index, isForStaff);
   const scope = { index, wordList, isForStaff, isShown, lexicon };
   const equally = (slots) => ({ ...NOTHING, slots, scores: new Uint8Array(slots.length) });
   if (text === '') return equally(index.slotsByName.filter((slot) => isShown[slot]));

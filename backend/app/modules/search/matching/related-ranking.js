@@ -1,4 +1,4 @@
-import { SOURCE } from '../query/readings.js';
+import { rarestKeySet, SOURCE } from '../query/readings.js';
 import { FIELD } from '../text/describe-product.js';
 import { AUDIENCE, audienceOf, isForm, isPill, QUALIFIERS } from '../text/word-classes.js';
 
@@ -16,6 +16,7 @@ const LAST_WORD_LEAD = 0.2;
 // What a product gains or loses, in the worth of a plain word.
 const CATEGORY_WEIGHT = 0.7;
 const FURTHER_READING_BONUS = 0.035;
+const MAX_FURTHER_READINGS = 2;
 const PENALTY_PER_WORD = 0.012;
 const NEIGHBOUR_BONUS = 0.15;
 const HEAD_BONUS = 0.2;
@@ -24,8 +25,6 @@ const UNASKED_AUDIENCE_PENALTY = 0.2;
 const WRONG_AUDIENCE_PENALTY = 0.7;
 
 const SAMPLE_SIZE = 60;
-
-const rarestOf = ({ keySets }) => keySets.reduce((a, b) => (b.size < a.size ? b : a));
 
 /** The share of each category among a sample of the products that hold a key set. */
 function categoriesOf({ whole, stems, prefixes, size }, { vocabulary, categoryIds, categories }) {
@@ -46,13 +45,13 @@ function profileOf({ readings }, index) {
   const { uses, headUses } = index.vocabulary;
   const reading =
     readings.find(({ source, phrase }) => phrase?.span.length > 1 || !source) ?? readings[0];
-  const keySet = rarestOf(reading);
+  const keySet = rarestKeySet(reading);
   const { whole } = reading.keySets.at(-1);
   const sum = (counts) => whole.reduce((total, id) => total + counts[id], 0);
   return {
     rarity: Math.sqrt(Math.log(2 + index.slotsByNumber.size / keySet.size) / 4),
     headShare: sum(headUses) / (sum(uses) + 2),
-    categories: categoriesOf(keySet, index),
+    categories: (keySet.categories ??= categoriesOf(keySet, index)),
   };
 }
 
@@ -67,7 +66,8 @@ function shareOf({ role, token, isVagueAlone }) {
 }
 
 /**
- * Gives `score(slot, states)`, for a product that has just been matched. A word counts for more
+ * Gives each term's `importances`, the `score(slot, states)` of a product that has just been matched,
+ * and `boundOf(places)`, the most that the terms at those places could score. A word counts for more
  * the rarer it is, and the fewer categories it stands in: "unscented" says less than "shampoo".
  * A product also gains from standing where the query's words do, even those that it lacks.
  */
@@ -106,7 +106,14 @@ export function createRanking(index, terms, tokens) {
   const opposite =
     (asked & AUDIENCE.men && AUDIENCE.women) | (asked & AUDIENCE.women && AUDIENCE.men);
 
-  return (slot, states) => {
+  function boundOf(places) {
+    const gains = NEIGHBOUR_BONUS + MAX_FURTHER_READINGS * FURTHER_READING_BONUS;
+    const matchable = places.filter((at) => importances[at] > 0);
+    const sum = matchable.reduce((total, at) => total + importances[at] + gains, 0);
+    return sum + HEAD_BONUS - NEIGHBOUR_BONUS + categoryBonuses.reduce((a, b) => Math.max(a, b));
+  }
+
+  function scoreOf(slot, states) {
     let score =
       categoryBonuses[index.categoryIds[slot]] - PENALTY_PER_WORD * index.nameLengths[slot];
     let previous = null;
@@ -115,8 +122,8 @@ export function createRanking(index, terms, tokens) {
       const state = states[at];
       if (state.weight === 0) continue;
       score +=
-        state.weight * importances[at] +
-        FURTHER_READING_BONUS * Math.min(state.readingCount - 1, 2);
+        (state.weight / 100) * importances[at] +
+        FURTHER_READING_BONUS * Math.min(state.readingCount - 1, MAX_FURTHER_READINGS);
       if (state.first === previous?.last + 1 && state.field <= FIELD.name) score += NEIGHBOUR_BONUS;
       hasHead ||=
         state.last === index.headPositions[slot] && state.reading.source !== SOURCE.wordList;
@@ -127,5 +134,7 @@ export function createRanking(index, terms, tokens) {
     if (audience & opposite && !(audience & asked)) score -= WRONG_AUDIENCE_PENALTY;
     if (index.drugCounts[slot] > 1) score -= COMBINATION_PENALTY;
     return score + (hasHead ? HEAD_BONUS : 0);
-  };
+  }
+
+  return { importances, boundOf, score: scoreOf };
 }

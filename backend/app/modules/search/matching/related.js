@@ -8,14 +8,14 @@ import { describeBrand } from './brands.js';
 import { createRanking } from './related-ranking.js';
 import { TermMatcher } from './term-matcher.js';
 
-// By field, how much of a term a prefix, a shared stem and a whole word answer.
+// By field, what percentage of a term a prefix, a shared stem and a whole word answer.
 const WEIGHTS = [
-  [0.8, 0.9, 1], // first word
-  [0.8, 0.9, 1], // title
-  [0.8, 0.9, 1], // rest of the name
-  [0.7, 0.8, 0.9], // ingredient
-  [0.4, 0.55, 0.6], // category
-  [0.3, 0.4, 0.45], // description
+  [80, 90, 100], // first word
+  [80, 90, 100], // title
+  [80, 90, 100], // rest of the name
+  [70, 80, 90], // ingredient
+  [40, 55, 60], // category
+  [30, 40, 45], // description
   [0, 0, 0], // said to be absent
 ].flat();
 const BRAND_SHARE = 0.8;
@@ -23,12 +23,34 @@ const PART_OF_PHRASE_SHARE = 0.8;
 // Scores are whole numbers, and products within one point are equal matches.
 const POINTS = 30;
 
+function toRelatedTerm(
+  term,
+  readings,
+  { isMaker = false, isVagueAlone = false, isVague: saysLittle },
+) {
+  const { token, span, role, lettered, mayBeNegated, isOptional } = term;
+  return {
+    token,
+    span,
+    role,
+    lettered,
+    mayBeNegated,
+    isOptional,
+    readings,
+    isMaker,
+    isVagueAlone,
+    isVague: saysLittle,
+  };
+}
+
 function readTerms(scope, terms, readingsOf) {
   return terms.map((term) => {
     const readings = readingsOf(term, SOURCE.wordList);
-    if (term.role !== 'word') return { ...term, readings, isVague: true };
+    if (term.role !== 'word') return toRelatedTerm(term, readings, { isVague: true });
     const { word } = term.token;
-    const { isMaker, ingredientWords } = describeBrand(scope, word);
+    const { isMaker, ingredientWords } = scope.lexicon.cached(`brand ${word}`, () =>
+      describeBrand(scope, word),
+    );
     if (ingredientWords.length > 0) {
       const keySets = ingredientWords.map((one) => scope.lexicon.word(one));
       readings.push(toReading(keySets, { source: SOURCE.brand, share: BRAND_SHARE }));
@@ -40,13 +62,11 @@ function readTerms(scope, terms, readingsOf) {
     }
     const isVagueAlone = (isVague(word) && !term.lettered) || Boolean(negatedWithin(word));
     const saysLittle = isVagueAlone && longPhrases.length === 0;
-    return {
-      ...term,
-      readings,
+    return toRelatedTerm(term, readings, {
       isMaker,
       isVagueAlone,
       isVague: saysLittle || (isMaker && !isEnglish(word)),
-    };
+    });
   });
 }
 
@@ -69,11 +89,10 @@ const namesProduct = (state) => {
 export function matchMost(scope, query, readingsOf, accepts) {
   const { index, isShown } = scope;
   const terms = readTerms(scope, query.terms, readingsOf);
-  const telling = terms.filter((term) => !term.isVague && term.readings.length > 0);
-  if (telling.length === 0) return null;
-  const unknown = terms.flatMap(({ role, token, readings }) =>
-    role === 'word' && readings.length === 0 ? token.word : [],
-  );
+  if (terms.every((term) => term.isVague || term.readings.length === 0)) return null;
+  const unknown = terms
+    .filter(({ role, readings }) => role === 'word' && readings.length === 0)
+    .map(({ token }) => token.word);
   // Whoever asks for a drug that the chain lacks is not offered some other medicine.
   const lacksDrug = unknown.some((word) => KNOWN_DRUG_NAMES.has(word));
   // Beside an unknown name, "potassium" is more likely that drug's salt than a medicine of its own.
@@ -81,26 +100,34 @@ export function matchMost(scope, query, readingsOf, accepts) {
 
   const matcher = new TermMatcher(index, terms, ({ readings }) => readings, WEIGHTS);
   const { states } = matcher;
-  const scoreOf = createRanking(index, terms, query.tokens);
+  const ranking = createRanking(index, terms, query.tokens);
   const withoutSalts = states.filter(({ term }) => !SALTS.has(term.token.word));
   const found = [];
   let best = null;
-  const sources = states.filter(({ term }) => telling.includes(term));
-  matcher.forEachCandidate(sources, isShown, (slot) => {
+
+  function visit(slot) {
     matcher.match(slot);
+    let matched = 0;
+    for (let at = 0; at < states.length; at += 1) if (states[at].weight > 0) matched |= 1 << at;
     const isMedicine = index.isMedicine[slot];
     const counts =
       index.needsPrescription[slot] || (lacksDrug && isMedicine) ? namesProduct : saysEnough;
     const evidence = mayLackDrug && isMedicine ? withoutSalts : states;
     if (!evidence.some(counts) || !accepts(slot)) return;
-    const score = scoreOf(slot, states);
-    const matched = states.reduce(
-      (bits, { weight }, at) => (weight > 0 ? bits | (1 << at) : bits),
-      0,
-    );
-    found.push({ slot, score, matched });
-    if (!(best?.score >= score)) best = found.at(-1);
-  });
+    const product = { slot, score: ranking.score(slot, states), matched };
+    found.push(product);
+    if (best === null || product.score > best.score) best = product;
+  }
+
+  // The weightiest terms go first, until the others together could not make a better product.
+  const left = states
+    .map((_, at) => at)
+    .sort((a, b) => ranking.importances[b] - ranking.importances[a]);
+  for (const at of left.filter((one) => !terms[one].isVague)) {
+    if (best !== null && best.score >= ranking.boundOf(left)) break;
+    for (const slot of matcher.newCandidates(states[at], isShown)) visit(slot);
+    left.splice(left.indexOf(at), 1);
+  }
   if (!best) return null;
 
   const kept = found.filter(({ matched }) => (matched & best.matched) === best.matched);

@@ -6,6 +6,7 @@ import { isForm, isVague } from '../text/word-classes.js';
 import { matchEvery } from './exact.js';
 import { matchMost } from './related.js';
 
+const always = () => true;
 const isNeeded = ({ isOptional }) => !isOptional;
 const isNeededWord = (term) => Boolean(term.token.word) && isNeeded(term);
 const hasPhrase = (kind) => (term) => term.phrases.some((phrase) => phrase.kind === kind);
@@ -29,7 +30,7 @@ export class Search {
     this.readingsOf = createReader(scope, this.query);
     const { ruledOut } = this.query;
     const isRuledOut = ruledOut.length > 0 && hasAnyOf(ruledOut, scope);
-    this.isAllowed = isRuledOut ? (slot) => !isRuledOut(slot) : () => true;
+    this.isAllowed = isRuledOut ? (slot) => !isRuledOut(slot) : always;
   }
 
   exact(accepts) {
@@ -68,9 +69,16 @@ export class Search {
     const { terms, tokens } = this.query;
     const isPlainWord = ({ role, token, phrases, lettered }) =>
       role === 'word' && !token.digits && !lettered && phrases.length === 0;
+    const guessAt = ({ token }) => {
+      const { lexicon, wordList } = this.scope;
+      const isLast = token === tokens.at(-1);
+      const key = `guesses ${wordList.id} ${isLast} ${token.word}`;
+      const { words, isSafe } = lexicon.cached(key, () => correct(token.word, this.scope, isLast));
+      return { token, words, isSafe };
+    };
     return terms
       .filter((term) => isPlainWord(term) && this.readingsOf(term, SOURCE.typed).length === 0)
-      .map(({ token }) => ({ token, ...correct(token.word, this.scope, token === tokens.at(-1)) }));
+      .map(guessAt);
   }
 
   /** Whether the query is a minor complaint, with at most vague words beside it. */
@@ -92,10 +100,10 @@ export class Search {
     return this.query.tokens.map(write).join('').trim();
   }
 
-  #matchEvery(source, isRequired, accepts = () => true) {
+  #matchEvery(source, isRequired, accepts) {
     return matchEvery(this.scope, this.query, (term) => this.readingsOf(term, source), {
       isRequired,
-      accepts: (slot) => accepts(slot) && this.isAllowed(slot),
+      accepts: accepts ? (slot) => accepts(slot) && this.isAllowed(slot) : this.isAllowed,
     });
   }
 

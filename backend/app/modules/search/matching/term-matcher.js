@@ -1,4 +1,5 @@
 import { fieldIn, idIn, ownerIn } from '../index/product-index.js';
+import { rarestKeySet } from '../query/readings.js';
 import { FIELD } from '../text/describe-product.js';
 import { KNOWN_DRUG_NAMES } from '../text/known-drugs.js';
 import { WHOLE_PRODUCT } from '../text/owners.js';
@@ -11,6 +12,7 @@ const WHOLE = 2;
 const WHOLE_PRODUCT_BIT = 1 << WHOLE_PRODUCT;
 // The words of one reading count for less where they stand apart.
 const SCATTERED = 0.8;
+const MAX_POSITION = 2 ** 20;
 
 const namesDrug = ({ word }, { ids, medicineUses }) =>
   KNOWN_DRUG_NAMES.has(word) ||
@@ -50,8 +52,9 @@ export class TermMatcher {
   #hits = [null];
   #keySetStates = new Map();
   #doses;
+  #seen;
 
-  /** `weights` has, for each field, the worth of a prefix, a shared stem and a whole word. */
+  /** `weights` has, for each field, the worth of a prefix, a shared stem and a whole word, as whole numbers. */
   constructor(index, terms, readingsOf, weights) {
     this.index = index;
     this.weights = weights;
@@ -86,12 +89,15 @@ export class TermMatcher {
     const amounts = this.states.filter(({ term }) => !term.token.word);
     this.words = this.states.filter(({ term }) => term.role === 'word');
     // In "hydrocodone 5/325" only the 5 is said of hydrocodone.
-    this.#doses = this.states.flatMap((state, at) => {
-      const { token } = state.term;
-      const isListed = at > 0 && !terms[at - 1].token.word && /[/;]/.test(token.gap);
-      if (token.word || isListed) return [];
-      return { state, beside: amounts.length > 1 ? wordsBeside(this.states, at) : [] };
-    });
+    const isListed = (at) =>
+      at > 0 && !terms[at - 1].token.word && /[/;]/.test(terms[at].token.gap);
+    this.#doses = amounts
+      .map((state) => this.states.indexOf(state))
+      .filter((at) => !isListed(at))
+      .map((at) => ({
+        state: this.states[at],
+        beside: amounts.length > 1 ? wordsBeside(this.states, at) : [],
+      }));
   }
 
   #stateOf(keySet, ignored, isTyped) {
@@ -110,23 +116,23 @@ export class TermMatcher {
     return state;
   }
 
-  /** Calls `visit(slot)` once for each product that `isShown` and that could match one of `states`. */
-  forEachCandidate(states, isShown, visit) {
+  /** The products that `isShown` and that could match a term, but for those given out before. */
+  newCandidates({ readings }, isShown) {
     const { postings } = this.index.vocabulary;
-    const seen = new Uint8Array(isShown.length);
-    for (const { reading } of states.flatMap(({ readings }) => readings)) {
-      const rarest = reading.keySets.reduce((a, b) => (b.size < a.size ? b : a));
-      for (const ids of [rarest.whole, rarest.stems, rarest.prefixes]) {
-        for (const id of ids) {
-          const slots = postings[id];
-          for (let at = 0; at < slots.length; at += 1) {
-            const slot = slots[at];
-            if (seen[slot] === 0 && isShown[slot]) visit(slot);
-            seen[slot] = 1;
-          }
+    const seen = (this.#seen ??= new Uint8Array(isShown.length));
+    const candidates = [];
+    for (const { reading } of readings) {
+      const { whole, stems, prefixes } = rarestKeySet(reading);
+      for (const id of whole.concat(stems, prefixes)) {
+        const slots = postings[id];
+        for (let at = 0; at < slots.length; at += 1) {
+          const slot = slots[at];
+          if (seen[slot] === 0 && isShown[slot]) candidates.push(slot);
+          seen[slot] = 1;
         }
       }
     }
+    return candidates;
   }
 
   match(slot) {
@@ -168,7 +174,7 @@ export class TermMatcher {
     state.weight = state.readingCount = 0;
     for (const { reading, parts } of state.readings) {
       let sum = 0;
-      let first = Infinity;
+      let first = MAX_POSITION;
       let last = 0;
       let owners = 0;
       for (const part of parts) {
@@ -184,7 +190,7 @@ export class TermMatcher {
       if (sum === 0) continue;
       state.readingCount += 1;
       const share = reading.share * (last - first < parts.length ? 1 : SCATTERED);
-      const weight = (sum / parts.length) * share;
+      const weight = Math.ceil((sum / parts.length) * share) | 0;
       if (weight <= state.weight) continue;
       state.weight = weight;
       state.reading = reading;

@@ -63,7 +63,7 @@ function wordsStartingNear(word, vocabulary) {
 
 function wordsStartingWith(word, vocabulary) {
   const ids = vocabulary.startingWith(word).filter((id) => vocabulary.isKnown(id));
-  return Array.from(ids, (id) => vocabulary.keys[id]);
+  return ids.map((id) => vocabulary.keys[id]);
 }
 
 /** "Tablet" and "tablets" are one guess, as are "amoxicillin" and "amoxicilline". */
@@ -79,7 +79,7 @@ function withoutLongerForms(words) {
  */
 export function correct(word, { index, wordList }, isLast) {
   const find = (search) =>
-    withoutLongerForms([index.vocabulary, wordList.vocabulary].flatMap(search));
+    withoutLongerForms([...search(index.vocabulary), ...search(wordList.vocabulary)]);
   if (word.length < MIN_LENGTH_FOR_ONE_EDIT) return { words: [], isSafe: false };
 
   // A known name, or the start of one, is only ever finished.

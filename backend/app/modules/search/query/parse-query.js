@@ -81,11 +81,14 @@ export function parseQuery(tokens, wordList) {
       // "Sugar free" and "non drowsy" ask for a product that says so. "Without" only rules out.
       const isClaim = ['free', 'non'].includes(negation.negation.word);
       const isOptional = !isClaim && negation.span.length < tokens.length;
-      terms.push({ ...term, role: 'absent', span: negation.span, isOptional });
+      terms.push(Object.assign(term, { role: 'absent', span: negation.span, isOptional }));
     } else if (!token.word) {
       const role = roleOfNumber(tokens, at, packSpans);
-      terms.push({ ...term, role, span: packSpans[at] ?? [token] });
-    } else if (!(token.isFiller && hasOtherWords) && !packSpans.flat().includes(token)) {
+      terms.push(Object.assign(term, { role, span: packSpans[at] ?? [token] }));
+    } else if (
+      !(token.isFiller && hasOtherWords) &&
+      !packSpans.some((span) => span?.includes(token))
+    ) {
       if (LETTERED.has(token.word) && isLetter(tokens[at + 1]))
         term.lettered = tokens.slice(at, at + 2);
       if (LETTERED.has(tokens[at - 1]?.word) && isLetter(token))
@@ -96,7 +99,7 @@ export function parseQuery(tokens, wordList) {
       // "Alcohol wipes" are not alcohol-free wipes, but "wipes alcohol fr" may become them.
       term.mayBeNegated = 'free'.startsWith(tokens[at + 1]?.text.toLowerCase() ?? '');
       terms.push(term);
-      ruledOut.push(...[negatedWithin(token.word) ?? []].flat());
+      if (negatedWithin(token.word)) ruledOut.push(negatedWithin(token.word));
     }
   });
   const isWholeQuery = ({ kind, span }) => LISTED_KINDS.has(kind) && span.length === terms.length;

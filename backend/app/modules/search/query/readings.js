@@ -23,14 +23,15 @@ const LISTED = 0.9;
 const LISTED_STEP = 0.03;
 const MIN_LISTED = 0.6;
 
-export const toReading = (keySets, more) => ({
+export const toReading = (keySets, { source = SOURCE.typed, share = 1, phrase, text } = {}) => ({
   keySets,
-  source: SOURCE.typed,
-  share: 1,
-  phrase: null,
-  text: null,
-  ...more,
+  source,
+  share,
+  phrase,
+  text,
 });
+
+export const rarestKeySet = ({ keySets }) => keySets.reduce((a, b) => (b.size < a.size ? b : a));
 
 const isPossible = ({ keySets }) => keySets.every(({ size }) => size > 0);
 
@@ -71,13 +72,6 @@ export function createReader(
   { tokens, terms },
   { wholeWords = false } = {},
 ) {
-  const found = new Map();
-  function wordSet(word, asPrefix = false) {
-    const key = asPrefix ? `${word}*` : word;
-    if (!found.has(key)) found.set(key, lexicon.word(word, { asPrefix }));
-    return found.get(key);
-  }
-
   function isPrefix({ token, phrases }) {
     const isLast = token === tokens.at(-1);
     // The "er" of "metformin er" is not ertugliflozin.
@@ -87,7 +81,18 @@ export function createReader(
     if (token.word.length <= 2 && isShortForm && terms.length > 1) return false;
     if (!wholeWords) return token.word.length > 1 || isLast;
     const isWord = token.word.length > 2 && isEnglish(token.word);
-    return !isWord && (isLast || token.word.length > 3) && wordSet(token.word).size === 0;
+    return !isWord && (isLast || token.word.length > 3) && lexicon.word(token.word).size === 0;
+  }
+
+  const joinedByLeft = new Map();
+  function asJoined(left, right) {
+    if (!left.word || !right.word || right.isFiller) return [];
+    if (!joinedByLeft.has(left)) {
+      const isUnfinished = right === tokens.at(-1) && right.word.length > 1 && !wholeWords;
+      const keySet = lexicon.joined(left.word + right.word, isUnfinished);
+      joinedByLeft.set(left, [toReading([keySet], { phrase: { span: [left, right] } })]);
+    }
+    return joinedByLeft.get(left);
   }
 
   function asTyped(term) {
@@ -99,24 +104,17 @@ export function createReader(
     if (role === 'absent') return [absence(word)];
     if (lettered) {
       const [thing, letter] = lettered;
-      const letterSet = wordSet(letter.digits ? letter.word : letterKey(letter.word));
-      return [toReading([wordSet(thing.word.replace(/s$/, ''), true), letterSet])];
+      const letterSet = lexicon.word(letter.digits ? letter.word : letterKey(letter.word));
+      return [toReading([lexicon.word(thing.word.replace(/s$/, ''), true), letterSet])];
     }
 
-    const readings = [toReading([wordSet(word, isPrefix(term))])];
+    const readings = [toReading([lexicon.word(word, isPrefix(term))])];
     if (negatedWithin(word)) readings.push(absence(negatedWithin(word)));
     if (isUnspaced(word) && !isPossible(readings[0]))
       readings.push(...splitUnspaced(word, lexicon));
     const at = tokens.indexOf(token);
-    for (const [left, right] of [
-      tokens.slice(Math.max(at - 1, 0), at + 1),
-      tokens.slice(at, at + 2),
-    ]) {
-      if (!left.word || !right?.word || right.isFiller) continue;
-      const isUnfinished = right === tokens.at(-1) && right.word.length > 1 && !wholeWords;
-      const joined = lexicon.joined(left.word + right.word, { asPrefix: isUnfinished });
-      readings.push(toReading([joined], { phrase: { span: [left, right] } }));
-    }
+    if (at > 0) readings.push(...asJoined(tokens[at - 1], token));
+    if (at < tokens.length - 1) readings.push(...asJoined(token, tokens[at + 1]));
     return readings;
   }
 
@@ -126,17 +124,24 @@ export function createReader(
     const shareAt = (at) =>
       source === SOURCE.wordList ? Math.max(LISTED - at * LISTED_STEP, MIN_LISTED) : REWRITTEN;
     // Another language adds an ending to a substance's name: "amoxicilline".
-    const keySetOf = (key) => wordSet(key, source === SOURCE.otherName && key.length > 6);
+    const keySetOf = (key) => lexicon.word(key, source === SOURCE.otherName && key.length > 6);
     const toListed = ({ keys, text }, at) =>
       toReading(keys.map(keySetOf), { source, share: shareAt(at), phrase, text });
     if (!listed.has(phrase)) listed.set(phrase, phrase.targets.map(toListed));
     return listed.get(phrase);
   }
 
+  const typed = new Map();
   /** The readings of a term that some product could match, from no farther than `farthest`. */
   return (term, farthest) => {
-    if (term.role === 'meaning') return term.phrases.flatMap(ofPhrase).filter(isPossible);
-    const phrases = term.phrases.filter(({ kind }) => SOURCE_OF_KIND[kind] <= farthest);
-    return [...asTyped(term), ...phrases.flatMap(ofPhrase)].filter(isPossible);
+    const isMeaning = term.role === 'meaning';
+    if (!typed.has(term)) typed.set(term, isMeaning ? [] : asTyped(term));
+    const phrases = term.phrases.filter(
+      ({ kind }) => isMeaning || SOURCE_OF_KIND[kind] <= farthest,
+    );
+    return typed
+      .get(term)
+      .concat(...phrases.map(ofPhrase))
+      .filter(isPossible);
   };
 }

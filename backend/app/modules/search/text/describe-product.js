@@ -2,7 +2,7 @@ import { isDose, isUnspaced, MAX_CODE_LETTERS, numberKey, PACK_WORDS } from '#mo
 import { keysOfAmount } from './amount-keys.js';
 import { KNOWN_DRUG_NAMES } from './known-drugs.js';
 import { absenceKey, findNegations, negatedWithin } from './negation.js';
-import { assignOwners, WHOLE_PRODUCT } from './owners.js';
+import { assignOwners } from './owners.js';
 import { readText } from './read-text.js';
 import { audienceOf, QUALIFIERS } from './word-classes.js';
 
@@ -51,7 +51,7 @@ function addKeys(keys, tokens, start, fieldAt, context) {
   let { followsDose } = context;
   tokens.forEach((token, at) => {
     if (!token.isFiller) position += 1;
-    const owner = token.owner ?? WHOLE_PRODUCT;
+    const { owner } = token;
     const add = (key, field) => keys.push({ key, field, owner, position });
     const field = fieldAt(at);
     const minorField = Math.max(field, FIELD.name);

@@ -16,7 +16,7 @@ function isFiller(tokens, at) {
   return FILLERS.has(word) && Boolean(next) && !isListed;
 }
 
-/** Tokens as search reads them: "children's" is one word, and each has `isFiller`. */
+/** Tokens as search reads them: "children's" is one word, and each has `isFiller`, and room for its `owner` and `position` in a product. */
 export function readText(text) {
   const tokens = [];
   for (const token of tokenize(text)) {
@@ -28,6 +28,9 @@ export function readText(text) {
       tokens.push(token);
     }
   }
-  tokens.forEach((token, at) => (token.isFiller = isFiller(tokens, at)));
+  tokens.forEach((token, at) => {
+    token.isFiller = isFiller(tokens, at);
+    token.owner = token.position = 0;
+  });
   return tokens;
 }

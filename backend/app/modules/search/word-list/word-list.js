@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { numberKey } from '#modules/catalogue';
+import { newId } from '#platform/database/ids';
 import { Vocabulary } from '../index/vocabulary.js';
 import { letterKey } from '../text/describe-product.js';
 import { namesOfSubstance, SUBSTANCE_NAMES } from '../text/known-drugs.js';
@@ -30,12 +31,11 @@ const BUILT_IN_ENTRIES = [
 
 const wordsOf = (tokens) => tokens.filter(({ isFiller }) => !isFiller);
 
+const keyOfWord = ({ word, text }) => (word ? singularOf(word) : text);
+const joinKeys = (keys) => keys.sort().join(' ');
+
 /** A phrase is known by its words, whatever their order or number: "pains in my chest". */
-const keyOf = (tokens) =>
-  tokens
-    .map(({ word, text }) => (word ? singularOf(word) : text))
-    .sort()
-    .join(' ');
+const keyOf = (tokens) => joinKeys(tokens.map(keyOfWord));
 
 export const phraseKey = (phrase) => keyOf(wordsOf(readText(phrase)));
 
@@ -55,6 +55,7 @@ const withOtherNames = (text) => [...new Set([text, ...namesOfSubstance(text.toL
 
 /** Phrases and what they stand for: the built-in ones, and a club's `entries`. */
 export class WordList {
+  id = newId();
   /** The phrases' words, into which a misspelt word may be corrected. */
   vocabulary = new Vocabulary();
   #meaningsByKey = new Map();
@@ -82,7 +83,7 @@ export class WordList {
       this.#meaningsByKey.set(key, meanings);
     }
     for (const token of tokens) {
-      const key = keyOf([token]);
+      const key = keyOfWord(token);
       this.#longestWith.set(key, Math.max(this.#longestWith.get(key) ?? 0, tokens.length));
       if (token.word) this.vocabulary.reserve(token.word);
     }
@@ -96,18 +97,23 @@ export class WordList {
   /** Every phrase among `tokens`, as `{span, kind, targets}`. */
   findPhrases(tokens) {
     const words = wordsOf(tokens);
+    const keys = words.map(keyOfWord);
     const found = [];
-    const add = (span, meanings = []) => found.push(...meanings.map((one) => ({ span, ...one })));
+    const add = (start, length, meanings = []) => {
+      for (const { kind, targets } of meanings)
+        found.push({ span: words.slice(start, start + length), kind, targets });
+    };
     words.forEach((first, start) => {
-      const longest = Math.min(this.#longestWith.get(keyOf([first])) ?? 1, words.length - start);
-      for (let length = 1; length <= longest; length += 1) {
-        const span = words.slice(start, start + length);
-        add(span, this.#meaningsByKey.get(keyOf(span)));
-      }
       const next = words[start + 1];
-      if (first.word && next?.word && !this.#meaningsByKey.has(keyOf([first, next]))) {
-        add([first, next], this.meaningsOf(first.word + next.word));
+      // Two words that were typed apart are as good as one: "pain killer".
+      let joined = first.word && next?.word ? this.meaningsOf(first.word + next.word) : [];
+      const longest = Math.min(this.#longestWith.get(keys[start]) ?? 1, words.length - start);
+      for (let length = 1; length <= longest; length += 1) {
+        const meanings = this.#meaningsByKey.get(joinKeys(keys.slice(start, start + length)));
+        add(start, length, meanings);
+        if (length === 2 && meanings) joined = [];
       }
+      add(start, 2, joined);
     });
     return found;
   }
