@@ -5,12 +5,32 @@ const REPOSITORY = 'repository\\.js$';
 
 const forbid = (name, from, to, options) => ({ name, severity: 'error', from, to, ...options });
 
+// A feature imports only those in the rows above its own. The check for circles of folders would
+// miss one that runs through subfolders.
+const FEATURE_TIERS = [
+  ['club', 'partners', 'reminders', 'units'],
+  ['products', 'update', 'wallet'],
+  ['auth', 'campaigns', 'favourites', 'push', 'scanner', 'search', 'vouchers'],
+  ['card', 'history'],
+  ['home', 'profile', 'sync'],
+];
+
+const features = (names) => `${APP}/features/(${names.join('|')})/`;
+
+const featureRules = FEATURE_TIERS.map((tier, index) =>
+  forbid(
+    'features-import-only-earlier-tiers',
+    { path: features(tier) },
+    { path: features(FEATURE_TIERS.slice(index).flat()), pathNot: `${APP}/features/$1/` },
+  ),
+);
+
 module.exports = {
   forbidden: [
     forbid('no-circle-of-files', {}, { circular: true }),
     forbid(
       'no-circle-of-folders',
-      { path: `(${BACKEND}/(modules|workflows)|${APP}/features)/[^/]+$` },
+      { path: `${BACKEND}/(modules|workflows)/[^/]+$` },
       { circular: true },
       { scope: 'folder' },
     ),
@@ -64,6 +84,12 @@ module.exports = {
       'features-import-nothing-above',
       { path: `${APP}/features/` },
       { path: `${APP}/components/` },
+    ),
+    ...featureRules,
+    forbid(
+      'feature-has-no-tier',
+      {},
+      { path: `${APP}/features/`, pathNot: features(FEATURE_TIERS.flat()) },
     ),
   ],
   options: {
