@@ -12,7 +12,7 @@ export function ReturnedBadge({ purchase }) {
   const money = useMoney();
   const { returned, refunded } = purchase;
   if (!RETURNED[returned]) return null;
-  const label = `${RETURNED[returned]}${refunded ? `, ${money(refunded)} refunded` : ''}`;
+  const label = `${RETURNED[returned]}${Number(refunded) > 0 ? `, ${money(refunded)} refunded` : ''}`;
   return <Badge label={label} tone="amber" icon="keyboard-return" />;
 }
 

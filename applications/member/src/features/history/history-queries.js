@@ -26,16 +26,10 @@ export function useHistory(list, month) {
   const failed = !online || query.errorUpdatedAt > query.dataUpdatedAt;
   if (!failed || !(whole?.dataUpdatedAt > query.dataUpdatedAt)) return query;
 
-  const copies = { whole: whole.data, older: query.data };
-  const { items, complete } = savedMonth(copies, month, dates.month);
-  if (items.length === 0 && !complete) return query;
-  return {
-    ...query,
-    data: { pages: [{ items }] },
-    dataUpdatedAt: whole.dataUpdatedAt,
-    hasNextPage: false,
-    incomplete: !complete,
-  };
+  const saved = savedMonth({ whole, older: query }, month, dates.month);
+  if (!saved) return query;
+  const { items, ...state } = saved;
+  return { ...query, ...state, data: { pages: [{ items }] }, hasNextPage: false };
 }
 
 export function usePurchase(id) {

@@ -38,17 +38,21 @@ function Countdown({ expiresAt }) {
     if (now >= Date.parse(expiresAt)) refreshWalletAndDetails(queryClient);
   }, [now, expiresAt, queryClient]);
   return (
-    <Badge
-      large
-      icon="timer-outline"
-      tone={endsSoon(expiresAt, now) ? 'amber' : 'green'}
-      label={`Until ${formatDay(expiresAt)} · ${describeTimeLeft(expiresAt, now)}`}
-      className="mt-2"
-    />
+    <View className="mt-2 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <Badge
+        large
+        icon="timer-outline"
+        tone={endsSoon(expiresAt, now) ? 'amber' : 'green'}
+        label={describeTimeLeft(expiresAt, now)}
+      />
+      <Text variant="small" tone="white">
+        Until {formatDay(expiresAt)}
+      </Text>
+    </View>
   );
 }
 
-function Ending({ label, explanation, tone, icon }) {
+function Ending({ label, explanation, outcome, tone, icon }) {
   return (
     <View role="status" className="items-center gap-1 bg-white p-6">
       <IconDisc name={icon} tone={tone} size={64} />
@@ -56,6 +60,7 @@ function Ending({ label, explanation, tone, icon }) {
         {label}
       </Text>
       <Text className="text-center">{explanation}</Text>
+      {outcome ? <Text className="mt-2 text-center">{outcome}</Text> : null}
     </View>
   );
 }

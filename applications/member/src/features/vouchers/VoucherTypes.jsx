@@ -70,7 +70,8 @@ function ConfirmType({ type, onClose }) {
         {describeDiscountTerms(type, programme, money)}
       </Text>
       <Text variant="small">
-        Cancel it in time and the points come back. If it expires unused, the points are lost.
+        Cancel it in time and its unexpired points come back. If it expires unused, the points are
+        lost.
       </Text>
     </ConfirmVoucher>
   );

@@ -29,7 +29,7 @@ const CANCELLED_BECAUSE = {
   member: 'You cancelled it.',
   staff: 'Our staff cancelled it.',
   unit_closed: 'Its unit has closed.',
-  return: 'It was cancelled to cover a purchase that was returned or never paid.',
+  return: 'A purchase that earned it was returned or cancelled.',
 };
 
 export const describeCancellation = (voucher, money) =>
@@ -44,7 +44,8 @@ export function describeUse(voucher, money) {
   return sentences(
     source === 'cashback' ? `It paid ${money(amountUsed)}.` : `It took ${money(amountUsed)} off.`,
     isAboveZero(change) && `The other ${money(change)} went back to your balance.`,
-    isAboveZero(discountLost) && `The other ${money(discountLost)} was not needed, and is lost.`,
+    isAboveZero(discountLost) &&
+      `The other ${money(discountLost)} was lost: this voucher gives no change.`,
     pointsRefund && `The whole purchase was returned. ${refund}`,
   );
 }
@@ -58,10 +59,8 @@ export function describeEnd(voucher, money, dates) {
         tone: 'green',
         icon: 'check-circle-outline',
         when: dates.day(voucher.usedAt),
-        explanation: sentences(
-          `At ${voucher.usedAtUnitName}, ${dates.timestamp(voucher.usedAt)}.`,
-          describeUse(voucher, money),
-        ),
+        explanation: `At ${voucher.usedAtUnitName}, ${dates.timestamp(voucher.usedAt)}.`,
+        outcome: describeUse(voucher, money),
       };
     case 'expired':
       return {
