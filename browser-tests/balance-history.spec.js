@@ -127,7 +127,7 @@ test('Home, Your balance and History agree after returns, voids, boosts and chan
     await button(page, /\$15\.00.* left/).click();
     await expect(main(page)).toContainText('on less than $15.00, the rest is lost');
     await giveBack(till, await sell([line('Soap', '4.00')], voucher));
-    const story = /The other \$11\.00 .* was lost.*300 points went back/;
+    const story = /The other \$11\.00 was lost.*300 points went back/;
     await expect(main(page)).toContainText(story);
     await button(page, 'See the purchase').click();
     await expect(button(page, story)).toBeVisible();
