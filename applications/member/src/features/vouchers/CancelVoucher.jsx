@@ -60,7 +60,11 @@ export function CancelVoucher({ voucher }) {
         onCancel={close}
       >
         <Text>Its code stops working. {describeExpectedRefund(voucher, money)}</Text>
-        {recheck.isPending && <Text variant="small" tone="muted">Checking that this is still so…</Text>}
+        {recheck.isPending && (
+          <Text variant="small" tone="muted">
+            Checking that this is still so…
+          </Text>
+        )}
         {cancel.isIdle && <OfflineNotice>Cancelling needs a connection.</OfflineNotice>}
       </ConfirmDialog>
     </>
