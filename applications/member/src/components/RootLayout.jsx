@@ -1,4 +1,5 @@
 import '../../global.css';
+import { Deferred } from '@shared/components';
 import { restoreClub } from '@shared/hooks/useClub';
 import { restoreSession, useSession } from '@shared/session/store';
 import { paperTheme } from '@shared/theme/paper';
@@ -11,6 +12,7 @@ import { View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { BackgroundWork } from './BackgroundWork';
 import { GuardedStack } from './GuardedStack';
+import { SavedDataFirst } from './SavedDataFirst';
 import { ToastHost } from './ToastHost';
 
 SplashScreen.preventAutoHideAsync();
@@ -39,11 +41,15 @@ export function RootLayout() {
       <StatusBar style="dark" />
       <View className="flex-1 items-center bg-line">
         <View className="w-full flex-1 web:max-w-[520px]">
-          {/* The key drops every screen's state along with the account. */}
-          <QueryClientProvider key={memberId} client={queryClient}>
-            <GuardedStack />
-            <BackgroundWork />
-          </QueryClientProvider>
+          <SavedDataFirst>
+            {/* The key drops every screen's state along with the account. */}
+            <QueryClientProvider key={memberId} client={queryClient}>
+              <GuardedStack />
+              <Deferred>
+                <BackgroundWork />
+              </Deferred>
+            </QueryClientProvider>
+          </SavedDataFirst>
           <ToastHost />
         </View>
       </View>

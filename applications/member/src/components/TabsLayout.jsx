@@ -1,3 +1,4 @@
+import { Deferred } from '@shared/components';
 import { useRequiredRoute } from '@shared/session/required-route';
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
@@ -25,7 +26,11 @@ export function TabsLayout() {
       backBehavior={homeIsClosed ? 'none' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
       screenLayout={guardTab}
-      tabBar={(props) => <AppTabBar {...props} />}
+      tabBar={(props) => (
+        <Deferred>
+          <AppTabBar {...props} />
+        </Deferred>
+      )}
     >
       {Object.keys(TABS).map((name) => (
         <Tabs.Screen key={name} name={name} />

@@ -46,6 +46,8 @@ export async function openApp(route = '/', { member } = {}) {
   }
   render(<ExpoRoot context={routes} location={route} />);
   await screen.findAllByRole('heading');
+  // What is left out of the first frame follows it.
+  await act(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
 }
 
 export const currentPath = () => store.getRouteInfo().pathname;

@@ -3,7 +3,7 @@ import { BackInStock } from '@features/products/watches/BackInStock';
 import { NextDose } from '@features/reminders/NextDose';
 import { HomeUnitCard } from '@features/units/HomeUnitCard';
 import { useWallet } from '@features/wallet/wallet-query';
-import { StaleDataNotice, Screen, SearchField, Section, Text } from '@shared/components';
+import { Deferred, StaleDataNotice, Screen, SearchField, Section, Text } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
 import { useLargeText } from '@shared/hooks/useLargeText';
 import { useNow } from '@shared/hooks/useNow';
@@ -53,15 +53,17 @@ export function MemberHomeScreen() {
       <StaleDataNotice query={query} />
       <BalanceCard query={query} />
       {wallet && <WalletNotices wallet={wallet} />}
-      <Shortcuts />
-      <NextDose />
-      <BackInStock />
-      <HeldInVouchers />
-      <NextExpiry expiry={wallet?.nextExpiry} />
-      <Section title="Your home unit" className="mt-2">
-        <HomeUnitCard unit={homeUnit} />
-      </Section>
-      <HomeCampaigns />
+      <Deferred>
+        <Shortcuts />
+        <NextDose />
+        <BackInStock />
+        <HeldInVouchers />
+        <NextExpiry expiry={wallet?.nextExpiry} />
+        <Section title="Your home unit" className="mt-2">
+          <HomeUnitCard unit={homeUnit} />
+        </Section>
+        <HomeCampaigns />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,16 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useIsRestoring } from '@tanstack/react-query';
 
-/** Mounts its children once the screen around them has been painted. */
-export function Deferred({ children }) {
-  const [painted, setPainted] = useState(false);
-  useEffect(() => {
-    let timer;
-    // The frame's callback runs just before the paint, and the timer just after it.
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setPainted(true))));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, []);
-  return painted ? children : null;
-}
+/** Leaves its children out of the app's first frame, so that the balance is drawn sooner. */
+export const Deferred = ({ children }) => (useIsRestoring() ? null : children);
