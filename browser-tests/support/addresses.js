@@ -21,10 +21,13 @@ async function addressOf(file, member) {
   return { route, address: route.replace('[id]', id), signedIn: !BEFORE_SIGN_IN.includes(route) };
 }
 
-/** An address for each of the app's route files, so that a new screen is never left out. */
+/**
+ * An address for each of the app's route files, so that a new screen is never left out.
+ * "Please update" closes the others, so it is tested apart.
+ */
 export function everyScreen(member) {
   const files = readdirSync(ROUTES, { recursive: true }).filter((file) =>
-    /(?<!_layout)\.jsx$/.test(file),
+    /(?<!_layout|^update)\.jsx$/.test(file),
   );
   return Promise.all(files.map((file) => addressOf(file, member)));
 }

@@ -16,6 +16,7 @@ function Bars({ months, chosen, onChoose }) {
   return (
     <View
       aria-hidden
+      testID="month-bars"
       style={{ height: HEIGHT + 16 }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
