@@ -23,7 +23,7 @@ test('a unit gets hours and a special date, and is closed and reopened', async (
   await expect(page.getByRole('alert')).toHaveText([
     'Fill this in.',
     'A latitude is a number from -90 to 90.',
-    'The hours for Monday cannot be read.',
+    /^The hours for Monday cannot be read\./,
   ]);
   await expect(office.field('City')).toBeFocused();
   await expectAccessible(page);

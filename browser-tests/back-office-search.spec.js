@@ -60,7 +60,7 @@ test('lists and pickers say when a strength is missing, and Enter takes no other
   await screenshot(page, 'office-picker-other-strength');
   await expect(page.getByText('The basket is empty.')).toBeVisible();
   await picker.fill('apixaban 5 mg tablets');
-  await expect(page.getByRole('option')).toHaveText(['Apixaban 5 mg tablet']);
+  await expect(page.getByRole('listbox').getByRole('option')).toHaveText(['Apixaban 5 mg tablet']);
   await picker.press('Enter');
   await expect(office.row('Apixaban 5 mg')).toBeVisible();
 });

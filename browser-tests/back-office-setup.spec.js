@@ -37,7 +37,8 @@ test('an empty club is set up through the pages alone, and a member sees it all 
 
   await page.goto('/admin');
   await office.signIn(club.login);
-  await office.follow('Add a unit');
+  await office.follow('Add units');
+  await office.follow('New unit');
   await office.fill({
     Name: 'Quay <b>x</b>',
     Code: 'Q1',
@@ -55,7 +56,7 @@ test('an empty club is set up through the pages alone, and a member sees it all 
 
   await office.goTo('Stock');
   await office.pick('Unit', 'Quay');
-  await page.getByLabel('Level of Sunscreen').selectOption('In stock');
+  await page.getByRole('combobox', { name: 'Level of Sunscreen' }).selectOption('In stock');
   await page.getByRole('button', { name: 'Save level' }).click();
   await office.announced('Stock saved');
 

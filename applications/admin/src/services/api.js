@@ -20,7 +20,9 @@ export async function callApi(
     return (await http.request({ method, url, data, ...options, headers })).data;
   } catch (cause) {
     const { message = NO_RESPONSE, code, fields } = cause.response?.data?.error ?? {};
-    if (code === 'unauthenticated') expireSession(token);
+    // Every role may read its own account, so a token that may not is no administrator's.
+    const notStaff = code === 'wrong_role' && url === '/admin/me';
+    if (code === 'unauthenticated' || notStaff) expireSession(token);
     throw Object.assign(new Error(message, { cause }), { code, fields });
   }
 }

@@ -25,19 +25,29 @@ export async function insertMessages(tx, campaignId, { afterId, limit }) {
   return { count: Number(numInsertedOrUpdatedRows), lastId };
 }
 
+const inInboxOf = (memberId) => (eb) =>
+  eb.exists(
+    eb
+      .selectFrom('inbox')
+      .select('memberId')
+      .whereRef('campaignId', '=', 'campaigns.id')
+      .where('memberId', '=', memberId),
+  );
+
+/** Also those that wait for their campaign to start. */
+export const listStoredMessages = (connection, memberId) =>
+  connection
+    .selectFrom('campaigns')
+    .select(['title', 'sentAt'])
+    .where(inInboxOf(memberId))
+    .orderBy('id')
+    .execute();
+
 export const listMessages = (connection, memberId, now) =>
   running(connection, now)
     .select(['id', 'title', 'body', 'sentAt'])
     .where('sentAt', 'is not', null)
-    .where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('inbox')
-          .select('memberId')
-          .whereRef('campaignId', '=', 'campaigns.id')
-          .where('memberId', '=', memberId),
-      ),
-    )
+    .where(inInboxOf(memberId))
     .orderBy('sentAt')
     .orderBy('id')
     .execute();

@@ -1,6 +1,8 @@
 export {
   /** `(connection)` → the number of members who take campaign messages. */
   countOptedIn,
+  /** `(connection, memberId)` → `[{title, sentAt}]`, everything in the member's inbox. */
+  listStoredMessages,
 } from './inbox-repository.js';
 export {
   /** `(club, member, campaignId)`: takes the campaign's message out of the member's inbox. */

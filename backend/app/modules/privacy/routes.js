@@ -39,6 +39,7 @@ export function privacyRoutes(api, club) {
           resource: 'privacy',
           action: 'Replaced the privacy notice',
           describe: keepFields('updatedAt'),
+          madeChange: ({ before, result }) => before.text !== result.text || !before.updatedAt,
         },
         body: z.object({ text: text(100_000, 'Write the privacy notice.') }),
         response: noticeResponse,

@@ -1,10 +1,11 @@
+import { listStoredMessages } from '#modules/campaigns';
 import { getVouchers, readLedger } from '#modules/loyalty';
 import { getPurchases } from '#modules/sales';
 import { listWatchesOf } from '#modules/stock-watches';
 import { toInstant } from '#platform/http/responses';
 import { toDecimal } from '#shared/money';
 import { loadProfile } from '#workflows/account';
-import { listFavourites, listMessages, listStaffActions } from './repository.js';
+import { listFavourites, listStaffActions } from './repository.js';
 
 // Far beyond what anyone buys in a lifetime, so one page is the whole list.
 const EVERYTHING = { limit: 1_000_000 };
@@ -26,7 +27,7 @@ export async function exportMember(club, member) {
     vouchers: (await getVouchers(club, member, EVERYTHING)).items,
     favourites: (await listFavourites(read, member.id)).map(withInstant('createdAt')),
     stockWatches: await listWatchesOf(read, member.id),
-    messages: (await listMessages(read, member.id)).map(withInstant('sentAt')),
+    messages: (await listStoredMessages(read, member.id)).map(withInstant('sentAt')),
     staffActions: (await listStaffActions(read, member.id)).map(withInstant('createdAt')),
   };
 }

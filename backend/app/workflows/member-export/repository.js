@@ -7,22 +7,6 @@ export const listFavourites = (connection, memberId) =>
     .orderBy('favourites.createdAt')
     .execute();
 
-export const listMessages = (connection, memberId) =>
-  connection
-    .selectFrom('campaigns')
-    .select(['title', 'sentAt'])
-    .where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('inbox')
-          .select('memberId')
-          .whereRef('campaignId', '=', 'campaigns.id')
-          .where('memberId', '=', memberId),
-      ),
-    )
-    .orderBy('id')
-    .execute();
-
 export const listStaffActions = (connection, memberId) =>
   connection
     .selectFrom('adminChanges')
