@@ -10,8 +10,8 @@ import { listEntries } from './word-list/entries.js';
 import { WORDS_REVISION } from './word-list/repository.js';
 import { WordList } from './word-list/word-list.js';
 
-// About ten milliseconds of work, after which waiting requests are served.
-const ROWS_PER_BATCH = 500;
+// About twenty milliseconds of work, after which waiting requests are served.
+const ROWS_PER_BATCH = 200;
 // An edit is in by then, so its author sees it at once. An import is not waited for.
 const WAIT_FOR_CHANGE_MS = 100;
 

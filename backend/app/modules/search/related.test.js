@@ -160,6 +160,16 @@ describe('ruling out', () => {
     expect(search(indexOf([product]), query).names).toEqual([]);
   });
 
+  test.each(['Non-aerosol hair spray', 'Soap free cleanser'])(
+    '%s does not rule itself out',
+    (name) => {
+      expect(search(indexOf([`Acme ${name}`]), name)).toEqual({
+        names: [`Acme ${name}`],
+        match: 'exact',
+      });
+    },
+  );
+
   test('what a product is free of does not answer a search for it', () => {
     expect(
       search(indexOf(['Alcohol free wipes', 'Wipes, 70% alcohol']), 'alcohol wipes').names,

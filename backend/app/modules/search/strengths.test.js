@@ -179,6 +179,9 @@ test.each([
   ['OLMESARTAN AND HCTZ 20MG;12.5MG', 'HCTZ; OLMESARTAN', 'olmesartan 12.5mg', 'other_strength'],
   ['OLMESARTAN AND HCTZ 12.5MG;20MG', 'HCTZ; OLMESARTAN', 'olmesartan 12.5mg', 'other_strength'],
   ['IRBESARTAN AND HCTZ 25MG/300MG', 'HCTZ; IRBESARTAN', 'irbesartan 25 mg', 'other_strength'],
+  ['Klipal codeine 300 mg/25 mg', 'Paracetamol; Codeine', 'klipal codeine 300 mg/25 mg', 'exact'],
+  ['PULMICORT 100 MCG/ACT POWDER', 'BUDESONIDE 100 MCG/ACT', 'budesonide 100 mcg', 'exact'],
+  ['CREON 25 CAPSULE', 'LIPASE 25000 UNIT', 'creon 25', 'exact'],
   ['Premarin 0.3 mg', 'Estrogens, conjugated', 'estrogens 0.3 mg', 'exact'],
 ])('in "%s" of "%s", %s is %s', (name, activeIngredient, query, match) => {
   expect(matchOf({ name, activeIngredient }, query)).toBe(match);

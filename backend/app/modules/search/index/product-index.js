@@ -3,7 +3,7 @@ import { barcodeKey } from '#shared/barcode';
 import { compactCode, fold, toAsciiDigits } from '#shared/text';
 import { describeProduct, FIELD } from '../text/describe-product.js';
 import { KNOWN_DRUG_NAMES } from '../text/known-drugs.js';
-import { compareText, mergeSorted } from './sorted.js';
+import { compareText, lowerBound, mergeSorted } from './sorted.js';
 import { Vocabulary } from './vocabulary.js';
 
 // An entry packs a key's id, its owner (5 bits) and its field (3 bits) into one small integer.
@@ -125,6 +125,14 @@ export class ProductIndex {
     const bySku = this.#slotsByCode.get(key) ?? [];
     const byBarcode = this.#slotsByCode.get(`barcode ${barcodeKey(key)}`) ?? [];
     return [...new Set([].concat(bySku, byBarcode))];
+  }
+
+  /** The slots whose whole name is `name`, whatever its case or accents. */
+  withName(name) {
+    const key = toSortKey(fold(name));
+    const start = lowerBound(this.slotsByName, (slot) => this.#sortKeys[slot] < key);
+    const end = lowerBound(this.slotsByName, (slot) => this.#sortKeys[slot] === key, start);
+    return [...this.slotsByName.subarray(start, end)];
   }
 
   /** A new price needs no new slot, which makes a whole price list quick to take in. */

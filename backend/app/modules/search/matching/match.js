@@ -42,7 +42,11 @@ function matchInOrder(search, { mayCorrect }) {
   if (search.query.needsDoctor && !search.scope.isForStaff) {
     return withNotes(NOTHING, { advice: 'doctor' });
   }
-  const result = search.exact() ?? search.byOtherName() ?? matchLoosely(search, mayCorrect);
+  const result =
+    search.exact() ??
+    search.byWholeName() ??
+    search.byOtherName() ??
+    matchLoosely(search, mayCorrect);
   return search.isComplaint() ? withNotes(result, { advice: 'pharmacist' }) : result;
 }
 

@@ -1,3 +1,4 @@
+import { isDose } from '#modules/catalogue';
 import { correct } from '../query/correction.js';
 import { parseQuery, readQuery } from '../query/parse-query.js';
 import { createReader, SOURCE } from '../query/readings.js';
@@ -26,6 +27,7 @@ function bestSlotOf({ slots, scores }, { places }) {
 export class Search {
   constructor(scope, text, tokens = readQuery(text)) {
     this.scope = scope;
+    this.text = text;
     this.query = parseQuery(tokens, scope.wordList);
     this.readingsOf = createReader(scope, this.query);
     const { ruledOut } = this.query;
@@ -36,6 +38,14 @@ export class Search {
   exact(accepts) {
     const found = this.#matchEvery(SOURCE.typed, isNeeded, accepts);
     return found && toResult(found, 'exact', {});
+  }
+
+  /** A product's own name and doses are exact for it, even where it is in doubt whose dose is which. */
+  byWholeName() {
+    if (!this.query.tokens.some(isDose)) return null;
+    const { index, isShown } = this.scope;
+    const slots = index.withName(this.text).filter((slot) => isShown[slot]);
+    return slots.length > 0 ? toResult({ slots, scores: slots.map(() => 1) }, 'exact', {}) : null;
   }
 
   byOtherName() {

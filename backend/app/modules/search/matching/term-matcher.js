@@ -58,7 +58,7 @@ export class TermMatcher {
   constructor(index, terms, readingsOf, weights) {
     this.index = index;
     this.weights = weights;
-    this.#firstHits = new Uint16Array(index.vocabulary.keys.length);
+    this.#firstHits = new Uint32Array(index.vocabulary.keys.length);
     const hasAmounts = terms.some(({ token }) => !token.word);
 
     this.states = terms.map((term) => {

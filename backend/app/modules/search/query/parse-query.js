@@ -6,7 +6,7 @@ import { LETTERED } from '../text/word-classes.js';
 const isLetter = (token) => /^[a-z]\d*$/.test(token?.word ?? '');
 
 export function readQuery(query) {
-  const tokens = readText(query.replace(/\bw\/o(ut)?\b/gi, 'without'));
+  const tokens = readText(query);
   tokens.forEach((token, at) => {
     if (token.word === 'vit' && isLetter(tokens[at + 1])) token.word = 'vitamin';
   });

@@ -53,7 +53,7 @@ function keySetOfAmount({ token, role }, lexicon) {
 export function withSynonyms(word, wordList) {
   const targets = wordList
     .meaningsOf(word)
-    .flatMap(({ kind, targets: all }) => (kind === 'complaint' ? [] : all));
+    .flatMap(({ kind, targets: all }) => (SOURCE_OF_KIND[kind] < SOURCE.wordList ? all : []));
   return [word, ...targets.flatMap(({ keys }) => (keys.length === 1 ? keys : []))];
 }
 

@@ -13,7 +13,7 @@ export const packKey = (value) => `#pack${value}`;
 export const perKey = (value) => `#per${value}`;
 
 const PERIODS = /^(h|hr|hrs|hours?|heures?|days?|jours?|months?|mois|years?|yrs?|ans?)$/;
-// No pack is sold as "Omega 3 capsules".
+// No pack is sold as "Omega 3 capsules", nor as "Creon 25 capsule".
 const MIN_UNMARKED_COUNT = 7;
 
 const isListed = (tokens, at) =>
@@ -37,7 +37,10 @@ function isPackSize(tokens, at, { followsDose, hasDose, isDescription }) {
     PACK_WORDS.has(next?.word) ||
     ['of', 'x'].includes(before?.word) ||
     COUNTED_THINGS.has(before?.word) ||
-    (hasDose && COUNTED_THINGS.has(next?.word) && token.value >= MIN_UNMARKED_COUNT)
+    (hasDose &&
+      COUNTED_THINGS.has(next?.word) &&
+      next.word.endsWith('s') &&
+      token.value >= MIN_UNMARKED_COUNT)
   );
 }
 

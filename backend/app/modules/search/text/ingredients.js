@@ -8,6 +8,9 @@ const PORTIONS = new Set(
   'actuation amp bag bot dose h heures hour hr inh packet puff sachet spray vial'.split(' '),
 );
 
+// Registers shorten the others: "50 mcg/act".
+const MAX_PORTION_LETTERS = 4;
+
 export const joins = ({ word, gap }) => JOINING_WORDS.has(word) || /[;,/+&]/.test(gap);
 
 export function splitBefore(tokens, startsPart) {
@@ -21,7 +24,8 @@ export function splitBefore(tokens, startsPart) {
 
 /** "Estrogens, conjugated" is one ingredient, so a comma divides only before a drug or after a dose. */
 function startsIngredient(token, part) {
-  if (PORTIONS.has(token.word)) return false;
+  const isPer = token.gap === '/' && !part.at(-1).word && token.word?.length <= MAX_PORTION_LETTERS;
+  if (isPer || PORTIONS.has(token.word)) return false;
   if (!token.word || !part.some(({ word }) => word && !JOINING_WORDS.has(word))) return false;
   if (KNOWN_DRUG_NAMES.has(token.word) && part.some(({ word }) => KNOWN_DRUG_NAMES.has(word))) {
     return true;

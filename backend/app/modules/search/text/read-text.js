@@ -19,7 +19,7 @@ function isFiller(tokens, at) {
 /** Tokens as search reads them: "children's" is one word, and each has `isFiller`, and room for its `owner` and `position` in a product. */
 export function readText(text) {
   const tokens = [];
-  for (const token of tokenize(text)) {
+  for (const token of tokenize(text.replace(/\bw\/o(ut)?\b/gi, 'without'))) {
     const before = tokens.at(-1);
     if (before?.word && isApostrophe(token.gap) && ENDINGS.has(token.word)) {
       before.word += token.word;
