@@ -2,16 +2,19 @@ import { readdirSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import Database from 'better-sqlite3';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { ENGINES } from '#testing/databases';
 import { runCommand } from '#testing/processes';
 import { sandboxForTest } from '#testing/scoped';
+import { outcome } from '#testing/shop';
 import { startStandIn } from '#testing/stand-in';
 import { audit } from '#workflows/audit';
 
 // Each folder is a club as one release saved it, with what that release answered. None is ever
 // edited or removed. `node backend/testing/save-release-fixture.js` adds the current version's.
 const RELEASES = path.join(import.meta.dirname, 'releases');
+const HOUR = 3_600_000;
 
 describe.each(readdirSync(RELEASES))('a club saved by version %s', (version) => {
   test.each(ENGINES)('opens whole on %s', async (engine) => {
@@ -43,4 +46,34 @@ describe.each(readdirSync(RELEASES))('a club saved by version %s', (version) => 
     });
     expect((await audit(t.club)).differences).toEqual([]);
   });
+});
+
+test.each([
+  ['in the back-office', 'units', '409 unit_closed'],
+  ['by a file, at a time that was not stored', 'imports', '201'],
+])('a unit that version 1.0.0 closed %s takes its late sales', async (how, resource, later) => {
+  const read = (name) => readFile(path.join(RELEASES, '1.0.0', name));
+  const saved = JSON.parse(await read('answers.json'));
+  const closedAt = new Date(saved.savedAt).getTime() - HOUR;
+  const sandbox = await sandboxForTest();
+  const backup = path.join(sandbox.folder, 'backup');
+  await writeFile(backup, gunzipSync(await read('club.backup.gz')));
+  new Database(backup)
+    .exec(
+      `update units set active = 0;
+       insert into "adminChanges" (id, "adminId", action, resource, "recordId", details, "createdAt")
+       select 'closing', admins.id, 'Changed', '${resource}', units.id, '{"active":false}', ${closedAt}
+       from admins, units limit 1`,
+    )
+    .close();
+  await runCommand(sandbox, ['restore', backup]);
+  const t = await startStandIn({ env: sandbox.env });
+  onTestFinished(() => t.close());
+  const sell = async (at) => {
+    const sale = { ...saved.sale.request, receiptId: String(at), date: new Date(at) };
+    return outcome(await t.as(saved.tillKey).call('POST', '/till/purchases', sale));
+  };
+  expect(await sell(t.clock.now())).toBe('409 unit_closed');
+  t.clock.set(saved.savedAt);
+  expect([await sell(closedAt - 1), await sell(closedAt)]).toEqual(['201', later]);
 });

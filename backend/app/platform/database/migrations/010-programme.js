@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { systemClock } from '#platform/clock';
 import { toAsciiDigits } from '#shared/text';
 import { addColumns, createIndex, createTable } from '../tables.js';
 
@@ -67,6 +68,26 @@ async function extendSales(db) {
   });
 }
 
+/** Only the record of changes says when a unit closed. One that a file closed counts from now. */
+async function dateEarlierClosings(db) {
+  const closings = await db
+    .selectFrom('adminChanges')
+    .select(['recordId', 'createdAt'])
+    .where('resource', '=', 'units')
+    .where('details', 'like', '%"active":false%')
+    .orderBy('createdAt')
+    .execute();
+  const recorded = new Map(closings.map(({ recordId, createdAt }) => [recordId, createdAt]));
+  for (const { id } of await db
+    .selectFrom('units')
+    .select('id')
+    .where('active', '=', 0)
+    .execute()) {
+    const closedAt = recorded.get(id) ?? systemClock.now();
+    await db.insertInto('unitClosings').values({ unitId: id, closedAt }).execute();
+  }
+}
+
 /** Tax IDs are now compared with their digits as 0 to 9. Of two that become one, the first keeps it. */
 async function rewriteTaxIdKeys(db) {
   const hasOtherScript =
@@ -82,5 +103,6 @@ async function rewriteTaxIdKeys(db) {
 export async function up(db) {
   await createProgramme(db);
   await extendSales(db);
+  await dateEarlierClosings(db);
   await rewriteTaxIdKeys(db);
 }
