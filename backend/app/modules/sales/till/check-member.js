@@ -1,14 +1,17 @@
 import { applyDueExpiry } from '#modules/loyalty';
 import { findLoyaltyAccount } from '#modules/members';
+import { givenName } from '#shared/given-name';
 import { buyerKeyOf, throwUnknownBuyer } from './basket.js';
 import { requireOpenUnit } from './closed-units.js';
 
-export const firstNameOf = ({ name }) => name.split(/\s/)[0];
+/** One word at most, since anyone may give a tax ID. */
+export const firstNameOf = ({ name }) => givenName(name).split(/\s/)[0];
 
 export async function requireBuyer(connection, basket) {
   const { column, value } = await buyerKeyOf(connection, basket);
   const buyer = await findLoyaltyAccount(connection, value, column);
-  return buyer?.deletedAt === null ? buyer : throwUnknownBuyer(connection, basket);
+  // Only a voucher can name a deleted member, and it is then refused for what became of it.
+  return buyer ?? throwUnknownBuyer(connection, basket);
 }
 
 /** Anyone may know a tax ID, so only a card number shows the balances. */

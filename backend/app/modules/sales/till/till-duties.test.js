@@ -19,6 +19,21 @@ describeOnEachDatabase('a till', (standIn) => {
     expect(outcome(unknown)).toBe('404 unknown_member');
   });
 
+  it('learns no surname or title in place of the first name', async () => {
+    for (const name of ['Souza, Ana', 'Mrs Ana Souza']) {
+      const { taxId } = await shop.addMember({ name });
+      expect((await post('member-checks', { member: { taxId } })).body.firstName).toBe('Ana');
+    }
+  });
+
+  it("is told by a quote, as by a sale, that a deleted member's voucher was cancelled", async () => {
+    const basket = shop.basket([item('5.00')], [await shop.giftCashback('2.00')], { member: null });
+    await shop.deleteAccount();
+    for (const call of ['quotes', 'purchases']) {
+      expect(outcome(await post(call, basket))).toBe('409 voucher_cancelled');
+    }
+  });
+
   it("lists a day of its unit's own zone, without the buyers", async () => {
     const till = await standIn.addTill(await standIn.addUnit({ timeZone: 'America/Sao_Paulo' }));
     for (const [total, date] of [
