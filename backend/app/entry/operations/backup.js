@@ -2,13 +2,21 @@ import { existsSync } from 'node:fs';
 import { saveValue } from '#platform/club-values-repository';
 import { copyToSqlite } from '#platform/database/copy-to-sqlite';
 import { openDatabase } from '#platform/database/database';
-import { vacuumInto } from '#platform/database/sqlite-maintenance';
+import { overwriteDeletedRows, vacuumInto } from '#platform/database/sqlite-maintenance';
 import { CommandError } from '#platform/errors';
+import { deleteUnacceptedImports } from '#workflows/import-members';
 import { writeFileAtomically } from './atomic-file.js';
 
-async function stampBackup(sqliteFile, takenAt) {
+async function finishBackup(sqliteFile, takenAt) {
   const copy = openDatabase({ sqliteFile });
-  await copy.write((tx) => saveValue(tx, 'backupTakenAt', takenAt)).finally(copy.close);
+  await copy
+    .write(async (tx) => {
+      // The rows that a killed import leaves could name a member who has since been deleted.
+      await overwriteDeletedRows(tx);
+      await deleteUnacceptedImports(tx);
+      await saveValue(tx, 'backupTakenAt', takenAt);
+    })
+    .finally(copy.close);
 }
 
 /** A backup is a SQLite file, from either engine. It is written afresh, so it holds no old data. */
@@ -19,6 +27,6 @@ export async function backUp({ db, clock }, file) {
     const takenAt = new Date(clock.now()).toISOString();
     if (db.engine === 'sqlite') await vacuumInto(db.read, sqliteFile);
     else await db.snapshot((source) => copyToSqlite(source, sqliteFile));
-    await stampBackup(sqliteFile, takenAt);
+    await finishBackup(sqliteFile, takenAt);
   });
 }

@@ -1,5 +1,6 @@
 import { toPage } from '#platform/http/paging';
 import { toInstant } from '#platform/http/responses';
+import { withoutSymbology } from '#shared/barcode';
 import { compactCode } from '#shared/text';
 import { wordsOfName } from './name-words.js';
 import {
@@ -36,7 +37,7 @@ async function listFor(connection, q, page) {
 
 /** Every way of finding a member reads an index, never the table. A whole number or tax ID leads. */
 export async function searchMembers({ db }, { q, ...page }) {
-  const exact = await listMembersWithCode(db.read, compactCode(q));
+  const exact = await listMembersWithCode(db.read, compactCode(withoutSymbology(q)));
   const listed = await listFor(db.read, q, page);
   const { items, nextCursor } = toPage(listed, page.limit, ({ sortKey, id }) => [sortKey, id]);
   const others = items.filter(({ id }) => !exact.some((member) => member.id === id));

@@ -2,6 +2,9 @@ import { sql } from 'kysely';
 
 export const vacuumInto = (connection, file) => sql`vacuum into ${file}`.execute(connection);
 
+/** From now on this connection zeroes what it deletes, whole free pages too. */
+export const overwriteDeletedRows = (tx) => sql`pragma secure_delete = on`.execute(tx);
+
 /** Checking the indexes takes most of the time, and is needless where they will be built afresh. */
 export async function isIntact(connection, { indexesToo }) {
   const check = indexesToo ? sql`pragma integrity_check(1)` : sql`pragma quick_check(1)`;

@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { afterEach, expect, test } from 'vitest';
 import { addAdmin } from '#modules/admins';
@@ -184,6 +184,36 @@ describeOnEachDatabase(
       expect((await reset(stale)).status).toBe(400);
     });
 
+    test('a later file does not undo what staff have corrected', async () => {
+      const fileWith = (name) => [
+        'memberNumber,name,email,taxId',
+        `FIXED1,${name},,`,
+        `FIXED2,${name},typo@example.com,`,
+        `FIXED3,${name},,77-1`,
+      ];
+      await importRows(fileWith('Flo'));
+      const [added, corrected, released] = await Promise.all(
+        [1, 2, 3].map((n) => find(`FIXED${n}`)),
+      );
+      await t.admin.patch(`/admin/members/${added.id}`, { email: 'added@example.com' });
+      await t.admin.patch(`/admin/members/${corrected.id}`, { email: 'right@example.com' });
+      await t.admin.delete(`/admin/members/${released.id}/tax-id`);
+      await t.addMember({ taxId: '771' });
+      const code = await codeFor(added);
+
+      expect(await importRows(fileWith('Flora'))).toMatchObject({
+        applied: true,
+        changed: 3,
+        cleared: 0,
+        warnings: [expect.stringMatching(/^Lines 3, 4: .*staff have corrected/)],
+      });
+      expect(await find('FIXED2')).toMatchObject({ name: 'Flora', email: 'right@example.com' });
+      expect((await find('FIXED3')).taxId).toBeNull();
+      expect((await reset({ email: 'added@example.com', code, acceptTerms: true })).status).toBe(
+        200,
+      );
+    });
+
     test('a deleted or replaced number never comes back, and is not kept readable', async () => {
       const lines = [
         'memberNumber,name,email,cashback',
@@ -222,6 +252,11 @@ describeOnEachDatabase(
     test('an import that dies before it is accepted adds nobody, and its rows are cleared', async () => {
       const run = await membersImporter.begin(t.club, { columns: [] });
       await run.add([{ line: 2, values: { memberNumber: 'DEAD1', name: 'Dead' } }]);
+      // Its rows could name someone who has since deleted their account.
+      await runCommand(t.sandbox, ['backup', 'backup']);
+      expect(await readFile(path.join(t.sandbox.folder, 'backup'), 'latin1')).not.toContain(
+        'DEAD1',
+      );
       t.clock.advance(DAY);
       await resumeMemberImports(t.club);
       expect([await countNamed('Dead'), await stagedBatches()]).toEqual([0, []]);

@@ -16,6 +16,7 @@ const WARNINGS = {
   retired: 'skipped, because the card was replaced or its account deleted.',
   claimed: 'skipped, because a member has claimed the account and keeps its details.',
   balances: 'the member was imported before, so the balances are not entered again.',
+  corrected: 'the e-mail address and tax ID stay as they are, because staff have corrected them.',
   taken: "imported without the e-mail address or tax ID, which became another member's meanwhile.",
 };
 const lacksBalance = (wallet) =>
@@ -79,8 +80,9 @@ async function begin(club, { columns, dryRun, changeList }) {
     homeUnit: unitCodes.get(homeUnitId),
   });
 
-  function outcomeOf({ line, member, opening, stored, skip }) {
+  function outcomeOf({ line, member, opening, stored, skip, isOverruled }) {
     if (skip) warnings[skip].add(line);
+    if (isOverruled) warnings.corrected.add(line);
     if (!stored) return skip ? 'unchanged' : 'added';
     if (opening.points > 0 || opening.cashback > 0) warnings.balances.add(line);
     if (Object.keys(changesTo(stored, member)).length === 0) return 'unchanged';

@@ -6,3 +6,7 @@ export {
   /** The importer of members files, for `runImport`. */
   membersImporter,
 } from './importer.js';
+export {
+  /** `(tx)`: deletes the rows of members files that were never accepted. Only for a copy of a club. */
+  deleteUnacceptedImports,
+} from './repository.js';

@@ -14,6 +14,8 @@ export const IDENTITIES = [
 /**
  * Compares records with the members that `findByNumbers` gives. Each gets `stored`, its account if
  * it has one; `skip`, which is `retired` or `claimed`; and `taken`, its identities that another has.
+ * Where staff have corrected an account's identities, the file's are left out, and `isOverruled` says
+ * whether they differed.
  */
 export async function planRecords(connection, records, findByNumbers) {
   const valuesOf = (key) => records.map(({ member }) => member[key]);
@@ -25,15 +27,21 @@ export async function planRecords(connection, records, findByNumbers) {
     owners[key] = await findOwners(connection, valuesOf(key));
 
   return records.map((record) => {
-    const { member } = record;
+    let { member } = record;
     const stored = accounts.get(member.memberNumber);
     if (retired.has(member.memberNumber)) return { skip: 'retired', ...record };
     if (stored && isClaimed(stored)) return { skip: 'claimed', ...record };
+    let isOverruled = false;
+    if (stored?.correctedByStaff) {
+      const { email, taxId, taxIdKey, ...others } = member;
+      isOverruled = IDENTITIES.some(({ key }) => member[key] && member[key] !== stored[key]);
+      member = others;
+    }
     const taken = IDENTITIES.filter(({ key }) => {
       const owner = owners[key].get(member[key]);
       return owner && owner.id !== stored?.id;
     });
-    return { stored, taken, ...record };
+    return { ...record, member, stored, taken, isOverruled };
   });
 }
 
