@@ -24,6 +24,10 @@ export {
   openAccounts,
 } from './ledger/open-accounts.js';
 export {
+  /** `(connection, {memberId})` → `[{points, expiresAt, purchaseId}]`, the first to expire first. */
+  listLots,
+} from './ledger/lot-repository.js';
+export {
   /** `(account)` → its balances, as `balancesResponse`. */
   presentBalances,
 } from './ledger/present.js';

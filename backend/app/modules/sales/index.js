@@ -3,6 +3,8 @@ export {
   getPurchase,
   /** `(club, member, {month?, cursor?, limit})` → a page of the member's purchases. */
   getPurchases,
+  /** `(club, member)` → the sales that History leaves out, as `voidedSaleResponse`. */
+  getVoidedSales,
 } from './purchases/get-purchases.js';
 export {
   /** `(tx, memberId)`: erases what could link the member's purchases to a card or tax ID. */
@@ -19,6 +21,8 @@ export {
 export {
   /** The response schema of a purchase, with its vouchers and returns. */
   purchaseResponse,
+  /** The response schema of a sale that was voided. */
+  voidedSaleResponse,
 } from './purchases/schemas.js';
 export {
   /** `(club, since, signal?)` → a map from product id to the units sold since that instant. */

@@ -10,7 +10,7 @@ const EXPORTED_AS = {
   inbox: 'messages',
   ledgerEntries: 'ledger',
   memberNameWords: null,
-  pointLots: null,
+  pointLots: 'pointLots',
   purchases: 'purchases',
   resetCodes: null,
   stockWatches: 'stockWatches',
@@ -97,6 +97,33 @@ describeOnEachDatabase('the helpdesk', (t) => {
     }
     expect(await recorded(member)).toEqual(["Exported a member's data"]);
     expect((await helpdesk.call('GET', `${path}/purchases/${small.purchase.id}`)).status).toBe(404);
+  });
+
+  test('an export has the voided sales, with their medicines named as in History', async () => {
+    const member = await t.addMember();
+    const items = [
+      { sku: 'RX', name: 'Lithium', qty: 1, unitPrice: 9, requiresPrescription: true },
+    ];
+    for (const basket of [{}, { member: { taxId: member.taxId } }]) {
+      const { receiptId } = await small.till.sell(member, null, { items, ...basket });
+      await small.till.post('/till/voids', { receiptId });
+    }
+    const namesIn = ({ voidedSales }) => voidedSales.map((sale) => sale.items[0].name).sort();
+    expect(namesIn(await member.get('/me/export'))).toEqual(['Lithium', 'Prescription item']);
+    const forStaff = await helpdesk.post(`/admin/members/${member.id}/exports`);
+    expect(namesIn(forStaff)).toEqual(['Prescription item', 'Prescription item']);
+  });
+
+  test('a card is found as scanned and replaced as printed, and a wrong number is refused', async () => {
+    const { id, memberNumber } = await t.addMember();
+    expect((await helpdesk.get(`/admin/members?q=%5DC0${memberNumber}`)).items).toMatchObject([
+      { id },
+    ]);
+    const replace = (number) =>
+      helpdesk.call('POST', `/admin/members/${id}/card-replacements`, { memberNumber: number });
+    expect(await replace('0000')).toMatchObject({ status: 409 });
+    const { body } = await replace(memberNumber.match(/.{4}/g).join(' '));
+    expect(body).toMatchObject({ id, memberNumber: expect.not.stringMatching(memberNumber) });
   });
 
   test('a lost phone is left with nothing that works, and a retry changes no more', async () => {

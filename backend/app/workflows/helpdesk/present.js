@@ -2,15 +2,19 @@
 
 const UNNAMED = 'Prescription item';
 
+const withMedicinesUnnamed = (sale) => ({
+  ...sale,
+  items: sale.items.map((item) =>
+    item.requiresPrescription ? { ...item, productId: null, sku: null, name: UNNAMED } : item,
+  ),
+});
+
 export function presentPurchaseToStaff(purchase) {
   const medicines = purchase.items.filter((item) => item.requiresPrescription);
   const unnamed = (item) =>
     medicines.some(({ name }) => name === item.name) ? { ...item, name: UNNAMED } : item;
   return {
-    ...purchase,
-    items: purchase.items.map((item) =>
-      item.requiresPrescription ? { ...item, productId: null, sku: null, name: UNNAMED } : item,
-    ),
+    ...withMedicinesUnnamed(purchase),
     returns: purchase.returns.map((record) => ({ ...record, items: record.items.map(unnamed) })),
   };
 }
@@ -23,6 +27,7 @@ export function presentExportToStaff(data, prescriptionSkus) {
   return {
     ...data,
     purchases: data.purchases.map(presentPurchaseToStaff),
+    voidedSales: data.voidedSales.map(withMedicinesUnnamed),
     vouchers: data.vouchers.map(presentVoucherToStaff),
     favourites: data.favourites.map(unnamed),
     stockWatches: data.stockWatches.map(unnamed),

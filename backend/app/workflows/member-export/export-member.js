@@ -1,6 +1,6 @@
 import { listStoredMessages } from '#modules/campaigns';
-import { getVouchers, readLedger } from '#modules/loyalty';
-import { getPurchases } from '#modules/sales';
+import { getVouchers, listLots, readLedger } from '#modules/loyalty';
+import { getPurchases, getVoidedSales } from '#modules/sales';
 import { listWatchesOf } from '#modules/stock-watches';
 import { toInstant } from '#platform/http/responses';
 import { toDecimal } from '#shared/money';
@@ -11,6 +11,12 @@ import { listFavourites, listStaffActions } from './repository.js';
 const EVERYTHING = { limit: 1_000_000 };
 
 const withInstant = (name) => (row) => ({ ...row, [name]: toInstant(row[name]) });
+
+const presentLot = ({ points, expiresAt, purchaseId }) => ({
+  points,
+  expiresAt: toInstant(expiresAt),
+  purchaseId,
+});
 
 export async function exportMember(club, member) {
   const { read } = club.db;
@@ -23,6 +29,8 @@ export async function exportMember(club, member) {
       : null,
     cashbackEarnedInEarlierScheme: toDecimal(member.cashbackEarnedCarried),
     purchases: (await getPurchases(club, member, EVERYTHING)).items,
+    voidedSales: await getVoidedSales(club, member),
+    pointLots: (await listLots(read, { memberId: member.id })).map(presentLot),
     ledger: (await readLedger(club, member, EVERYTHING)).items,
     vouchers: (await getVouchers(club, member, EVERYTHING)).items,
     favourites: (await listFavourites(read, member.id)).map(withInstant('createdAt')),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { entryResponse, voucherResponse } from '#modules/loyalty';
 import { memberResponse } from '#modules/members';
-import { purchaseResponse } from '#modules/sales';
+import { purchaseResponse, voidedSaleResponse } from '#modules/sales';
 import { decimalResponse, instantResponse } from '#platform/http/responses';
 
 const savedProduct = z.looseObject({
@@ -17,6 +17,10 @@ export const exportResponse = z.object({
   consent: z.object({ termsVersion: z.int(), acceptedAt: instantResponse }).nullable(),
   cashbackEarnedInEarlierScheme: decimalResponse,
   purchases: z.array(purchaseResponse),
+  voidedSales: z.array(voidedSaleResponse),
+  pointLots: z.array(
+    z.object({ points: z.int(), expiresAt: instantResponse, purchaseId: z.string().nullable() }),
+  ),
   ledger: z.array(entryResponse),
   vouchers: z.array(voucherResponse.partial({ code: true })),
   favourites: z.array(savedProduct),

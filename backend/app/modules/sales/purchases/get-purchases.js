@@ -2,8 +2,8 @@ import { findVouchersByIds, withPointsRefunds } from '#modules/loyalty';
 import { monthPeriod } from '#platform/calendar';
 import { notFound } from '#platform/errors';
 import { toPage } from '#platform/http/paging';
-import { presentPurchase } from './present.js';
-import { findPurchase, listPurchases } from './repository.js';
+import { presentPurchase, presentVoidedSale } from './present.js';
+import { findPurchase, listPurchases, listVoidedSales } from './repository.js';
 import { listReturns } from './return-repository.js';
 
 /** A list's items are whole, so that an app's saved list is all that it needs offline. */
@@ -39,3 +39,6 @@ export const getPurchase = ({ db, clock }, member, id) =>
     const [purchase] = await withVouchersAndReturns(connection, [sale], clock.now());
     return presentPurchase(purchase);
   });
+
+export const getVoidedSales = async ({ db }, member) =>
+  (await listVoidedSales(db.read, member.id)).map(presentVoidedSale);

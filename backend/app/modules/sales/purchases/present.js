@@ -64,6 +64,11 @@ const UNNAMED = { productId: null, sku: null, name: 'Prescription item' };
 const linesForMember = ({ lines, byTaxIdAlone }) =>
   lines.map((line) => (byTaxIdAlone && line.requiresPrescription ? { ...line, ...UNNAMED } : line));
 
+export const presentVoidedSale = (sale) => ({
+  ...presentSale({ ...sale, lines: linesForMember(sale) }),
+  voidedAt: toInstant(sale.voidedAt),
+});
+
 function presentUsedVoucher(voucher) {
   const { id, title, source, kind, value, pointsCost, ...use } = presentVoucher(voucher);
   const { amountUsed, change, discountLost, pointsRefund } = use;

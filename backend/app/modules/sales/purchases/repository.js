@@ -118,6 +118,17 @@ export const findPurchase = async (connection, memberId, id) =>
 export const listPurchases = async (connection, memberId, page) =>
   (await newestFirst(history(connection, memberId), ['soldAt', 'purchases.id'], page)).map(fromRow);
 
+export async function listVoidedSales(connection, memberId) {
+  const rows = await connection
+    .selectFrom('purchases')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .where('voidedAt', 'is not', null)
+    .orderBy('soldAt', 'desc')
+    .execute();
+  return rows.map(fromRow);
+}
+
 /** The newest sale that earned something and has not been returned whole. */
 export const findLatestEarning = statement((db, { memberId }) =>
   ofMember(db, memberId)

@@ -37,6 +37,8 @@ export const saleResponse = figuresResponse.extend({
   voucherIds: z.array(z.string()),
 });
 
+export const voidedSaleResponse = saleResponse.extend({ voidedAt: instantResponse });
+
 export const returnResponse = z.object({
   refund: decimalResponse.describe('The money to hand back'),
   pointsReversed: z.int(),
