@@ -1,5 +1,5 @@
 import { utimes, writeFile } from 'node:fs/promises';
-import { expect, expectAccessible, screenshot } from './support/fixtures.js';
+import { button, expect, expectAccessible, screenshot } from './support/fixtures.js';
 import { test } from './support/office.js';
 
 const FILES = {
@@ -35,6 +35,7 @@ const MATCHES = {
 test('a chain moves in from files with its own headers, and an old card earns and is claimed', async ({
   club,
   office,
+  openApp,
   openOffice,
   page,
 }, testInfo) => {
@@ -74,6 +75,8 @@ test('a chain moves in from files with its own headers, and an old card earns an
   await page.setViewportSize({ width: 1366, height: 1400 });
   await screenshot(page, 'move-in-preview');
   await expectAccessible(page);
+  await page.setViewportSize({ width: 360, height: 2400 });
+  await screenshot(page, 'move-in-preview-narrow');
 
   await writeFile(edited, FILES.products.join('\r\n'));
   await utimes(edited, new Date(), new Date(Date.now() + 60_000));
@@ -89,7 +92,17 @@ test('a chain moves in from files with its own headers, and an old card earns an
   const [{ id }] = (await club.admin.get('/admin/members?q=63310042')).items;
   const { code } = await club.admin.post(`/admin/members/${id}/reset-codes`);
 
-  const claim = { email: 'ada@example.com', code, password: 'a new password', acceptTerms: true };
-  const { member } = await club.anyone.post('/auth/password-resets', claim);
-  expect(member).toMatchObject({ cashbackBalance: '16.10', cashbackEarnedTotal: '83.60' });
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openApp('/');
+  await button(page, 'I already have a card').click();
+  await page.getByLabel('E-mail').fill('ada@example.com');
+  await button(page, 'I have a code').click();
+  await page.getByLabel('Code', { exact: true }).fill(code);
+  await page.getByLabel('New password').fill('a new password');
+  await page.getByRole('checkbox').click();
+  await button(page, 'Save and sign in').click();
+  await expect(page.getByTestId('cashback-balance')).toHaveText('$16.10');
+  await expect(page.getByTestId('points-balance')).toHaveText('620');
+  await expect(page.getByText('$83.60').first()).toBeVisible();
+  await screenshot(page, 'move-in-claimed');
 });

@@ -1,15 +1,20 @@
 import { insertRows, isOneOf } from '#platform/database/many-rows';
-import { forUpdate, statement } from '#platform/database/statement';
+import { forUpdate } from '#platform/database/statement';
 import { retiredDigestOf } from './card-numbers.js';
 import { wordsOfName } from './name-words.js';
-import { existingMembers } from './repository.js';
 
-function lookUpBy(column, finish = (db, select) => select) {
-  const query = statement((db, { values }) =>
-    finish(db, existingMembers(db).where(isOneOf(db, column, values))),
-  );
+// Not prepared: PostgreSQL would keep the plan that it made while the table was small, and scan it
+// for every batch of the import that fills it. A deleted member has none of these columns.
+const rowsWith = (connection, table, column, values) =>
+  connection
+    .selectFrom(table)
+    .selectAll()
+    .where(isOneOf(connection, column, JSON.stringify(values)));
+
+function lookUpBy(column, finish = (connection, select) => select) {
   return async (connection, values) => {
-    const rows = await query.all(connection, { values: JSON.stringify(values.filter(Boolean)) });
+    const select = rowsWith(connection, 'members', column, values.filter(Boolean));
+    const rows = await finish(connection, select).execute();
     return new Map(rows.map((row) => [row[column], row]));
   };
 }
@@ -19,18 +24,11 @@ export const lockMembersByNumbers = lookUpBy('memberNumber', forUpdate);
 export const findMembersByEmails = lookUpBy('email');
 export const findMembersByTaxIdKeys = lookUpBy('taxIdKey');
 
-const retiredAmong = statement((db, { digests }) =>
-  db
-    .selectFrom('retiredMemberNumbers')
-    .select('digest')
-    .where(isOneOf(db, 'digest', digests)),
-);
-
 export async function findRetiredNumbers(connection, numbers) {
   const byDigest = new Map(numbers.map((number) => [retiredDigestOf(number), number]));
-  const rows = await retiredAmong.all(connection, {
-    digests: JSON.stringify([...byDigest.keys()]),
-  });
+  const rows = await rowsWith(connection, 'retiredMemberNumbers', 'digest', [
+    ...byDigest.keys(),
+  ]).execute();
   return new Set(rows.map(({ digest }) => byDigest.get(digest)));
 }
 

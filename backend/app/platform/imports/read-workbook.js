@@ -27,7 +27,8 @@ function startReader() {
     const {
       value: [{ value, error }],
     } = await messages.next().catch((cause) => {
-      if (!ended.signal.aborted) throw cause;
+      // Running out of memory aborts a process. An ordinary failure exits with 1.
+      if (!ended.signal.aborted || child.exitCode === 1) throw cause;
       throw tooLarge(
         `The workbook needs over ${WORKBOOK_HEAP_MEGABYTES} MB of memory to read. Save it as CSV.`,
       );

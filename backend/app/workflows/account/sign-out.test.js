@@ -3,6 +3,7 @@ import { jwtDecode } from 'jwt-decode';
 import { expect, test } from 'vitest';
 import { readValues } from '#platform/club-values-repository';
 import { describeOnEachDatabase } from '#testing/each-database';
+import { connectApp } from '#testing/live-app';
 
 describeOnEachDatabase('ending sign-ins', (t) => {
   const signIn = async ({ email, password }) =>
@@ -17,6 +18,14 @@ describeOnEachDatabase('ending sign-ins', (t) => {
     expect(await statusesOf(phone, tablet, member)).toEqual([401, 200, 200]);
     await tablet.post('/auth/sign-out');
     expect(await statusesOf(phone, tablet, member)).toEqual([401, 401, 200]);
+  });
+
+  test("signing out closes that token's live channel", async () => {
+    const member = await t.addMember();
+    const app = await connectApp(t.url, member.token);
+    await app.next();
+    await member.post('/auth/sign-out');
+    expect(await app.closed).toBe(4401);
   });
 
   test('a token of version 1.0 works until it is signed out', async () => {
