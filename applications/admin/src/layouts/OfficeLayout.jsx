@@ -38,7 +38,7 @@ export function OfficeLayout() {
           <span className="visually-hidden">Your account</span>
           <span className="d-none d-md-inline ms-2">{admin?.email}</span>
         </Link>
-        <Button variant="outline-primary" size="sm" className="text-nowrap" onClick={signOut}>
+        <Button variant="outline-primary" size="sm" className="text-nowrap px-2" onClick={signOut}>
           Sign out
         </Button>
       </header>

@@ -122,7 +122,7 @@ export function MonthEndPage() {
     <>
       <Form.Select
         aria-label="Month"
-        className="w-auto"
+        className="mw-100 w-auto"
         value={month}
         onChange={({ target }) => setSearch({ month: target.value }, { replace: true })}
       >
