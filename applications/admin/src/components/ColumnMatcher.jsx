@@ -19,8 +19,7 @@ export function ColumnMatcher({ fileName, columns, fields, required, disabled, o
   }
 
   const tableFields = [
-    { name: 'title', label: 'Column in the file' },
-    { name: 'example', label: 'First value' },
+    { name: 'title', label: 'Column' },
     {
       label: 'Read as',
       show: ({ title, field }) => (
@@ -36,6 +35,7 @@ export function ColumnMatcher({ fileName, columns, fields, required, disabled, o
         </Form.Select>
       ),
     },
+    { name: 'example', label: 'First value' },
   ];
   return (
     <>
