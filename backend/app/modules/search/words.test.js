@@ -158,6 +158,10 @@ describe('ranking', () => {
     expect(namesFor(products, 'zinc')).toEqual(['Zinc daily', 'Daily zinc', 'C', 'B', 'A']);
   });
 
+  test('what the word list means by a word comes before what only has the word', () => {
+    expect(namesFor(['Dummy clip', 'Soft dummy pacifier'], 'dummy')[0]).toBe('Soft dummy pacifier');
+  });
+
   test('whole words beat prefixes', () => {
     expect(namesFor(['Ironclad gel', 'Iron syrup'], 'iron')[0]).toBe('Iron syrup');
     expect(namesFor(['Aa ironclad', 'Bb iron'], 'iron')[0]).toBe('Bb iron');

@@ -19,7 +19,7 @@ const SINGLE_DRUG_BONUS = 1;
 const NEIGHBOUR_BONUS = 20;
 const HEAD_BONUS = 3;
 // Of two products with "cold", the one that is also what the word list means by it comes first.
-const MEANING_BONUS = 8;
+const MEANING_BONUS = 26;
 
 function scoreOf(matcher, slot) {
   const { titleLengths, headPositions, drugCounts, isMedicine } = matcher.index;
