@@ -11,9 +11,19 @@ import { getQueryOptions } from '../services/api.js';
 
 const PATH = '/admin/programme';
 
+const SHORT_LABELS = {
+  pointsPerUnit: 'Points',
+  prescriptionsEarn: 'Rx earns',
+  cashbackPaysPrescriptions: 'Pays for Rx',
+  excludedCategories: 'Outside rewards',
+};
+
 const VERSION_FIELDS = [
   { name: 'startsAt', label: 'From', type: instant, whenEmpty: 'The start' },
-  ...PROGRAMME_FIELDS,
+  ...PROGRAMME_FIELDS.map((field) => ({
+    ...field,
+    label: SHORT_LABELS[field.name] ?? field.label,
+  })),
   { name: 'changedBy', label: 'Set by', whenEmpty: 'The server' },
 ];
 

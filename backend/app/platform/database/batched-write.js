@@ -1,11 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
 import { ApiError } from '#platform/errors';
 import { perClub } from '#platform/per-club';
 import { isDatabaseAway, isDiskFull } from './database.js';
+import { gather } from './gather.js';
 
 const MAX_BATCH = 64;
-// Enough to keep both this process and the database busy, and far fewer than the pool holds.
-const MAX_BATCHES_AT_ONCE = 3;
+// One is worked out while the database takes the other. More would only make each smaller.
+const MAX_BATCHES_AT_ONCE = 2;
 const LONGEST_PAUSE_MS = 50;
 const GIVE_UP_AFTER_MS = 10_000;
 
@@ -56,7 +56,7 @@ function createQueue(club, writeAll) {
     isGathering = true;
     running += 1;
     let batch;
-    await setImmediate();
+    await gather(waiting, MAX_BATCH);
     await write(() => {
       if (!batch) {
         batch = waiting.splice(0, MAX_BATCH);

@@ -79,7 +79,7 @@ async function load({ query, handle }, source, tables) {
 /** Copies a whole club, all or nothing, from a SQLite transaction into an unused database. */
 export async function copyToPostgres(source, databaseUrl) {
   const tables = await listTables();
-  const target = openDatabase({ databaseUrl });
+  const target = openDatabase({ databaseUrl, pipeline: false });
   try {
     await migrate(target);
     await target.write((tx) => load(tx.client, source, tables));

@@ -5,8 +5,8 @@ import { openSqlite } from './sqlite.js';
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, 'club.sqlite');
 
-function openEngine({ databaseUrl, dataDir, sqliteFile }) {
-  if (databaseUrl) return openPostgres(databaseUrl);
+function openEngine({ databaseUrl, pipeline, dataDir, sqliteFile }) {
+  if (databaseUrl) return openPostgres(databaseUrl, { pipeline });
   if (sqliteFile) return openSqlite(sqliteFile);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return openSqlite(sqliteFileIn(dataDir));

@@ -36,11 +36,13 @@ const clientOver = (pgClient) => ({
       .then(({ rows, rowCount }) => ({ rows, changes: rowCount ?? 0 }), markIfLost),
 });
 
-export function openPostgres(connectionString) {
+/** In `pipeline` mode a query is sent without waiting for the last. `COPY` cannot be used with it. */
+export function openPostgres(connectionString, { pipeline = true } = {}) {
   const pool = new pg.Pool({
     connectionString,
     Client: NamedClient,
     types,
+    pipeline,
     max: POOL_SIZE,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

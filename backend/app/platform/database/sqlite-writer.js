@@ -1,4 +1,5 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
+import { gather } from './gather.js';
 
 const WRITE_LOCK_TIMEOUT_MS = 30_000;
 const FULL_GROUP = 64;
@@ -22,7 +23,7 @@ export async function beginWriting({ handle, busyTimeoutMs }) {
  * Group commit: every write that arrived at about the same time runs in its own savepoint,
  * they share one sync to disk, and none resolves before it.
  */
-export function createWriter(client, tx, log) {
+export function createWriter(client, tx, { log, checkpoints }) {
   const waiting = [];
   let draining = null;
 
@@ -61,25 +62,16 @@ export function createWriter(client, tx, log) {
       for (const job of jobs) await runJob(job);
       client.query('commit');
       settleOnceOnDisk(jobs);
+      checkpoints?.countCommit();
     } catch (error) {
       if (client.handle.inTransaction) client.query('rollback');
       for (const job of jobs ?? waiting.splice(0)) job.reject(error);
     }
   }
 
-  /** Lets the group grow for as long as each turn of the event loop brings it more. */
-  async function gather() {
-    let size;
-    await setImmediate();
-    do {
-      size = waiting.length;
-      await setImmediate();
-    } while (waiting.length > size && waiting.length < FULL_GROUP);
-  }
-
   async function drain() {
     while (waiting.length > 0) {
-      await gather();
+      await gather(waiting, FULL_GROUP);
       await commitGroup();
     }
     draining = null;

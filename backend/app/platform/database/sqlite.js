@@ -1,5 +1,6 @@
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { Connection } from './connection.js';
+import { createCheckpoints } from './sqlite-checkpoints.js';
 import { connect } from './sqlite-client.js';
 import { createLogSync } from './sqlite-log-sync.js';
 import { connectOnThread } from './sqlite-thread.js';
@@ -20,7 +21,8 @@ const engine = {
 export function openSqlite(file) {
   const client = connect(file);
   const log = file === IN_MEMORY ? null : createLogSync(client.handle);
-  const writer = createWriter(client, new Connection(engine, client), log);
+  const checkpoints = log && createCheckpoints(file);
+  const writer = createWriter(client, new Connection(engine, client), { log, checkpoints });
 
   // Reads share the writer's client. That is safe while no transaction waits on anything but
   // its own queries, since a group then runs to its commit within one turn of the event loop.
@@ -73,6 +75,7 @@ export function openSqlite(file) {
     transact: writer.transact,
     async close() {
       await writer.idle();
+      await checkpoints?.close();
       await log?.close();
       for (const reader of idleReaders.splice(0)) reader.client.handle.close();
       client.handle.close();

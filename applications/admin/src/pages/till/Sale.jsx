@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button, Col, Form, Row } from 'react-bootstrap';
 import { FieldTable } from '../../components/FieldTable.jsx';
 import { Panel } from '../../components/Page.jsx';
-import { money, wholeNumber } from '../../fields/plain-types.jsx';
+import { money } from '../../fields/plain-types.jsx';
 import { PRODUCTS, RecordPicker } from '../../fields/record-picker.jsx';
 import { Payment } from './Payment.jsx';
 
@@ -18,14 +18,17 @@ export function Sale({ onPaid }) {
 
   const fields = [
     { name: 'name', label: 'Product' },
-    { name: 'qty', label: 'Quantity', type: wholeNumber },
-    { name: 'unitPrice', label: 'Price', type: money },
+    {
+      label: 'Price',
+      type: money,
+      show: ({ qty, unitPrice }, club) => `${qty} × ${money.show(unitPrice, club)}`,
+    },
     {
       label: 'Discount',
       show: (item) => (
         <Form.Control
           size="sm"
-          htmlSize={5}
+          htmlSize={3}
           className="w-auto"
           inputMode="decimal"
           placeholder="0.00"
@@ -38,7 +41,7 @@ export function Sale({ onPaid }) {
     {
       label: 'Change',
       show: (item) => (
-        <div className="d-flex gap-2">
+        <div className="d-flex flex-wrap gap-2">
           <Button
             variant="outline-primary"
             size="sm"

@@ -1,3 +1,4 @@
+import { inPipeline } from '#platform/database/pipeline';
 import { addToLots } from './lot-repository.js';
 import { insertEntries } from './repository.js';
 
@@ -22,10 +23,12 @@ export class PendingWrites {
     this.#lots.set(key, { memberId, number, purchaseId, expiresAt, points: total });
   }
 
-  async flush() {
+  flush() {
     const lots = [...this.#lots.values()];
     this.#lots.clear();
-    await insertEntries(this.#tx, this.#entries.splice(0));
-    await addToLots(this.#tx, lots);
+    return inPipeline(this.#tx, [
+      () => insertEntries(this.#tx, this.#entries.splice(0)),
+      () => addToLots(this.#tx, lots),
+    ]);
   }
 }

@@ -1,5 +1,6 @@
 import { saveBalances, saveNextExpiries } from '#modules/members';
 import { sum } from '#platform/arithmetic';
+import { inPipeline } from '#platform/database/pipeline';
 import { wholeCents } from '#shared/money';
 import { listDueLots, listLots, takeFromLot } from './lot-repository.js';
 import { afterDebt, lotExpiry, ownLotFirst, splitLots } from './lots.js';
@@ -116,8 +117,10 @@ export class Wallets {
       });
     }
     const moved = opened.filter((each) => each.account.nextExpiryAt !== each.#storedExpiryAt);
-    await saveBalances(tx, accountsOf(opened));
-    await saveNextExpiries(tx, accountsOf(moved));
+    await inPipeline(tx, [
+      () => saveBalances(tx, accountsOf(opened)),
+      () => saveNextExpiries(tx, accountsOf(moved)),
+    ]);
   }
 
   #lapse({ points, purchaseId }, at) {

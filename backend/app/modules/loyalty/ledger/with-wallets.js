@@ -1,4 +1,5 @@
 import { lockLoyaltyAccount } from '#modules/members';
+import { inPipeline } from '#platform/database/pipeline';
 import { expireVouchers } from '../vouchers/end-voucher.js';
 import { findOldestLot } from './lot-repository.js';
 import { PendingWrites } from './pending-writes.js';
@@ -31,8 +32,10 @@ export async function withManyWallets(tx, club, now, work) {
     if (isExpiryDue(account, now)) await applyExpiry(wallets);
     return wallets;
   });
-  await pending.flush();
-  await Wallets.saveAll(tx, club, [...opened.values()]);
+  await inPipeline(tx, [
+    () => pending.flush(),
+    () => Wallets.saveAll(tx, club, [...opened.values()]),
+  ]);
   return result;
 }
 

@@ -3,6 +3,7 @@ import { findVouchersByCodes } from '#modules/loyalty';
 import { isMemberNumber } from '#modules/members';
 import { readProgrammeHistory, rulesAt, termsOf } from '#modules/programme';
 import { sum } from '#platform/arithmetic';
+import { inPipeline } from '#platform/database/pipeline';
 import { ApiError, conflict, notFound } from '#platform/errors';
 import { toDecimal } from '#shared/money';
 import { requireVouchers, tillContextOf } from './find-vouchers.js';
@@ -43,10 +44,11 @@ export function checkSaleSize({ maxSaleCents }, items) {
 /** What `assessBasket` needs of the catalogue and the programme, read once for all `baskets`. */
 export async function readSaleFacts(connection, club, baskets) {
   const codes = baskets.flatMap(({ items }) => items.map(({ sku }) => sku));
-  return {
-    products: await findProductsByCodes(connection, codes),
-    history: await readProgrammeHistory(connection, club),
-  };
+  const [products, history] = await inPipeline(connection, [
+    () => findProductsByCodes(connection, codes),
+    () => readProgrammeHistory(connection, club),
+  ]);
+  return { products, history };
 }
 
 function toLine(item, product, rules) {

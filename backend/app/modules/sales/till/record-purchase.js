@@ -3,6 +3,7 @@ import { lockFreeLoyaltyAccounts } from '#modules/members';
 import { findUnit, NO_SUCH_UNIT } from '#modules/units';
 import { DAY_MS } from '#platform/calendar';
 import { batchedWrite, LOCKED } from '#platform/database/batched-write';
+import { inPipeline } from '#platform/database/pipeline';
 import { ApiError, invalidField } from '#platform/errors';
 import { lockFreeReceipts, readReceiptStates } from '../purchases/receipt-repository.js';
 import { findReceipt, insertPurchases } from '../purchases/repository.js';
@@ -44,11 +45,13 @@ async function recordSales(tx, club, jobs) {
   const buyerKeys = [];
   for (const request of requests) buyerKeys.push(await buyerKeyOf(tx, request));
 
-  // The locks come first, so that a retry or a void which overtook a sale is seen.
-  const holdsReceipt = await lockFreeReceipts(tx, receiptKeys);
-  const buyers = await lockFreeLoyaltyAccounts(tx, buyerKeys);
-  const receipts = await readReceiptStates(tx, receiptKeys);
-  const facts = await readSaleFacts(tx, club, requests);
+  // The receipts are locked before they are read, so that a retry or a void which overtook a sale is seen.
+  const [holdsReceipt, buyers, receipts, facts] = await inPipeline(tx, [
+    () => lockFreeReceipts(tx, receiptKeys),
+    () => lockFreeLoyaltyAccounts(tx, buyerKeys),
+    () => readReceiptStates(tx, receiptKeys),
+    () => readSaleFacts(tx, club, requests),
+  ]);
   const holdsVouchers = firstToShowVouchers(jobs);
   const now = club.clock.now();
 
