@@ -19,14 +19,19 @@ async function finishBackup(sqliteFile, takenAt) {
     .finally(copy.close);
 }
 
+function copyFromPostgres(databaseUrl, sqliteFile) {
+  const db = openDatabase({ databaseUrl, pipeline: false });
+  return db.snapshot((source) => copyToSqlite(source, sqliteFile)).finally(db.close);
+}
+
 /** A backup is a SQLite file, from either engine. It is written afresh, so it holds no old data. */
-export async function backUp({ db, clock }, file) {
+export async function backUp({ db, clock, settings }, file) {
   if (existsSync(file))
     throw new CommandError(`${file} already exists. Give the backup a new name.`);
   await writeFileAtomically(file, async (sqliteFile) => {
     const takenAt = new Date(clock.now()).toISOString();
     if (db.engine === 'sqlite') await vacuumInto(db.read, sqliteFile);
-    else await db.snapshot((source) => copyToSqlite(source, sqliteFile));
+    else await copyFromPostgres(settings.databaseUrl, sqliteFile);
     await finishBackup(sqliteFile, takenAt);
   });
 }
