@@ -15,6 +15,7 @@ import { CommandError } from '#platform/errors';
 import { withScratchFile, writeFileAtomically } from './atomic-file.js';
 
 const EVERY_KEY = 1_000_000;
+const COPY_CHUNK_BYTES = 4 * 1024 * 1024;
 
 async function openChecked(sqliteFile, backup, checks) {
   let db;
@@ -49,7 +50,10 @@ async function listAccessToReview(db) {
 
 /** Works on a copy, so that the backup itself is never migrated or otherwise touched. */
 async function restoreThrough(scratch, backup, databaseUrl) {
-  await pipeline(createReadStream(backup), createWriteStream(scratch));
+  await pipeline(
+    createReadStream(backup, { highWaterMark: COPY_CHUNK_BYTES }),
+    createWriteStream(scratch),
+  );
   const db = await openChecked(scratch, backup, { indexesToo: !databaseUrl });
   try {
     await migrate(db);

@@ -7,6 +7,8 @@ export const overwriteDeletedRows = (tx) => sql`pragma secure_delete = on`.execu
 
 /** Checking the indexes takes most of the time, and is needless where they will be built afresh. */
 export async function isIntact(connection, { indexesToo }) {
+  // Every row is looked up in every index, which the usual small cache makes slow.
+  await sql`pragma cache_size = -262144`.execute(connection);
   const check = indexesToo ? sql`pragma integrity_check(1)` : sql`pragma quick_check(1)`;
   const { rows } = await check.execute(connection);
   return Object.values(rows[0])[0] === 'ok';
