@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { openingState } from '@pharmacy-club/shared/hours/opening-state';
 import { Badge } from '@shared/components';
 import { useCurrentMinute } from '@shared/hooks/useNow';
@@ -16,7 +17,10 @@ export function useOpeningState(unit) {
   return { ...state, ...LOOKS[state.status] };
 }
 
+// A list hands a card another unit with every key, and most have the same hours.
+const SteadyBadge = memo(Badge);
+
 export function OpeningBadge({ unit, className }) {
   const { label, tone, icon } = useOpeningState(unit);
-  return <Badge large label={label} tone={tone} icon={icon} className={className} />;
+  return <SteadyBadge large label={label} tone={tone} icon={icon} className={className} />;
 }

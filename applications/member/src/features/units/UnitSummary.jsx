@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { fullAddress } from '@pharmacy-club/shared/units/address';
 import { Icon, Text } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
 
-function UnitIcon({ isHome }) {
+const UnitIcon = memo(function Disc({ isHome }) {
   if (useLargeText()) return null;
   return (
     <View
@@ -16,7 +17,7 @@ function UnitIcon({ isHome }) {
       />
     </View>
   );
-}
+});
 
 function NameAndAddress({ unit, distance, variant }) {
   const address = fullAddress(unit);

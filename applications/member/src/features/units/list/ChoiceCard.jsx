@@ -6,7 +6,7 @@ import { openUnitPage } from '../unit-links';
 import { displayNameOf } from '../unit-text';
 import { UnitSummary } from '../UnitSummary';
 
-function Pill({ isHome, isSaving }) {
+const Pill = memo(function SelectPill({ isHome, isSaving }) {
   const label = isHome ? 'Your unit' : 'Select';
   return (
     <View
@@ -17,7 +17,7 @@ function Pill({ isHome, isSaving }) {
       </Text>
     </View>
   );
-}
+});
 
 /** The whole card chooses its unit. The button in its corner opens the unit's page instead. */
 export const ChoiceCard = memo(function Choice({

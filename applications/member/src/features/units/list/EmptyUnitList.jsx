@@ -1,5 +1,6 @@
 import { EmptyState, ErrorState, SkeletonList } from '@shared/components';
-import { useFinder, useSearchText } from './UnitFinder';
+import { useFinder } from './UnitFinder';
+import { useSearchText } from './UnitSearch';
 
 /** Says why the list is empty. */
 export function EmptyUnitList() {

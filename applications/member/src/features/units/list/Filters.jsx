@@ -1,7 +1,8 @@
-import { memo } from 'react';
 import { Chip, ChipRow } from '@shared/components';
+import { useFinder } from './UnitFinder';
 
-export const Filters = memo(function FilterChips({ all, chosen, toggle }) {
+export function Filters() {
+  const { all, chosen, toggle } = useFinder().filters;
   return (
     <ChipRow className="-mx-4 mb-2">
       {all.map((filter) => (
@@ -15,4 +16,4 @@ export const Filters = memo(function FilterChips({ all, chosen, toggle }) {
       ))}
     </ChipRow>
   );
-});
+}

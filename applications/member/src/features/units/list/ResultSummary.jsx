@@ -1,8 +1,9 @@
 import { Text } from '@shared/components';
 import { pluralize } from '@shared/utils/format';
-import { useFinder, useSearchText } from './UnitFinder';
+import { useFinder } from './UnitFinder';
+import { useResults, useSearchText } from './UnitSearch';
 
-function describeResults({ matchCount, found, location }) {
+function describeResults({ matchCount, found }, position) {
   const count = pluralize(matchCount, 'unit');
   if (found?.correction) return `No exact match. ${count} for “${found.correction}”`;
   if (found?.postcodeStart) {
@@ -10,13 +11,14 @@ function describeResults({ matchCount, found, location }) {
   }
   if (matchCount < 2) return count;
   if (found) return `${count}, best match first`;
-  return `${count}, ${location.position ? 'nearest first' : 'A to Z'}`;
+  return `${count}, ${position ? 'nearest first' : 'A to Z'}`;
 }
 
 export function ResultSummary() {
-  const finder = useFinder();
+  const { position } = useFinder().location;
+  const results = useResults();
   const { stale } = useSearchText();
-  const inexact = finder.found?.correction || finder.found?.postcodeStart;
+  const inexact = results.found?.correction || results.found?.postcodeStart;
   return (
     <Text
       variant="small"
@@ -26,7 +28,7 @@ export function ResultSummary() {
       aria-busy={stale}
       className="pb-2"
     >
-      {describeResults(finder)}
+      {describeResults(results, position)}
     </Text>
   );
 }

@@ -6,8 +6,11 @@ import { formatDistance } from '../unit-text';
 import { EmptyUnitList } from './EmptyUnitList';
 import { useFinder } from './UnitFinder';
 import { UnitListHeader } from './UnitListHeader';
+import { useResults } from './UnitSearch';
 
 const PAGE_SIZE = 30;
+// Every card that is drawn, in sight or not, is drawn again for each key.
+const DRAW_DISTANCE = 100;
 const CONTENT = { paddingHorizontal: 16, paddingTop: 16, paddingBottom: 12 };
 // Keyed by position, the cards stay in reading order when a search or a location reorders them.
 const keyOf = (_, index) => String(index);
@@ -25,20 +28,27 @@ function usePagedRows(rows) {
 
 /** The finder's units under `intro`, each drawn by `Card`. */
 export function UnitList({ intro, Card, choice, mostVisitedId }) {
-  const { query, rows, location, activity, text, searchFocused, typing, reorderPending } =
-    useFinder();
+  const { query, location, activity, searchFocused, typing, reorderPending } = useFinder();
+  const { rows, text } = useResults();
   const pull = usePullToRefresh(query.refetch);
   const { data, showMore, showFirstPage } = usePagedRows(rows);
   const list = useRef(null);
   const scrollToTop = useCallback(() => {
     showFirstPage();
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (list.current?.getAbsoluteLastScrollOffset() > 0) {
+      list.current.scrollToOffset({ offset: 0, animated: false });
+    }
   }, [showFirstPage]);
   useLayoutEffect(() => {
     if (searchFocused) scrollToTop();
   }, [searchFocused, scrollToTop]);
   useLayoutEffect(scrollToTop, [text, scrollToTop]);
 
+  const hasText = text.trim() !== '';
+  const header = useMemo(
+    () => <UnitListHeader intro={intro} hasText={hasText} />,
+    [intro, hasText],
+  );
   const approximate = location.position?.approximate;
   const renderRow = useCallback(
     ({ item: { heading, unit, metres } }) =>
@@ -69,10 +79,11 @@ export function UnitList({ intro, Card, choice, mostVisitedId }) {
           keyExtractor={keyOf}
           getItemType={typeOf}
           renderItem={renderRow}
+          drawDistance={DRAW_DISTANCE}
           onEndReached={showMore}
           onEndReachedThreshold={2}
           contentContainerStyle={CONTENT}
-          ListHeaderComponent={<UnitListHeader intro={intro} />}
+          ListHeaderComponent={header}
           ListEmptyComponent={EmptyUnitList}
           {...pull}
           {...activity.scrollHandlers}

@@ -3,16 +3,16 @@ import { Filters } from './Filters';
 import { ResultSummary } from './ResultSummary';
 import { useFinder } from './UnitFinder';
 
-export function UnitListHeader({ intro }) {
-  const { query, location, filters, text, typing } = useFinder();
+export function UnitListHeader({ intro, hasText }) {
+  const { query, location, typing } = useFinder();
   const hasUnits = query.data?.length > 0;
   // The keyboard leaves room for little but the results.
-  const searching = typing || text.trim() !== '';
+  const searching = typing || hasText;
   return (
     <>
       {!searching && intro}
       {!searching && hasUnits && <LocationNotice location={location} className="mb-3" />}
-      {hasUnits && <Filters all={filters.all} chosen={filters.chosen} toggle={filters.toggle} />}
+      {hasUnits && <Filters />}
       {hasUnits && <ResultSummary />}
     </>
   );

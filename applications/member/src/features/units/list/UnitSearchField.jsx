@@ -1,6 +1,7 @@
 import { SearchField } from '@shared/components';
 import { useLargeText } from '@shared/hooks/useLargeText';
-import { useFinder, useSearchText } from './UnitFinder';
+import { useFinder } from './UnitFinder';
+import { useSearchText } from './UnitSearch';
 
 const MAX_QUERY_LENGTH = 200;
 

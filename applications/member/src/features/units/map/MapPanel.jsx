@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
 import { useMember } from '@shared/session/member';
 import { hasPosition, nearestFirst } from '../distance';
-import { matchingRows } from '../list/find-units';
+import { matchingRows, searchOf } from '../list/find-units';
 import { useFinder } from '../list/UnitFinder';
+import { useResults } from '../list/UnitSearch';
 import { regionAround } from './region';
 import { UnitsMap } from './UnitsMap';
 
@@ -44,13 +45,12 @@ const FramedMap = memo(function Framed({ rows, position, searching }) {
 
 /** The list is drawn first. The map follows, and waits for a pause in typing so as not to fly about. */
 export function MapPanel() {
-  const finder = useFinder();
-  const { position } = finder.location;
-  const settled = useDebouncedValue(finder.text, TYPING_PAUSE_MS);
-  const { candidates, search } = finder;
+  const { units, candidates, location } = useFinder();
+  const { position } = location;
+  const settled = useDebouncedValue(useResults().text, TYPING_PAUSE_MS);
   const rows = useMemo(
-    () => matchingRows(candidates, search.find(settled)),
-    [candidates, search, settled],
+    () => matchingRows(candidates, searchOf(units).find(settled)),
+    [candidates, units, settled],
   );
   const searching = settled.trim() !== '';
   const framed = useDeferredValue(
