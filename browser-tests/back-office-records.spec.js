@@ -18,12 +18,12 @@ test('a unit gets hours and a special date, and is closed and reopened', async (
   const stored = () => club.admin.get(`/admin/units/${unit.id}`);
   await openOffice('/units');
   await office.follow('Harbour');
-  await office.fill({ Monday: 'mornings', Latitude: '95', City: '' });
+  await office.fill({ Monday: '9:00-5:30', Latitude: '95', City: '' });
   await office.press('Save');
   await expect(page.getByRole('alert')).toHaveText([
     'Fill this in.',
     'A latitude is a number from -90 to 90.',
-    /^The hours for Monday cannot be read\./,
+    /^The hours for Monday cannot be read.*"09:00–17:30" or "09:00–05:30"/,
   ]);
   await expect(office.field('City')).toBeFocused();
   await expectAccessible(page);

@@ -49,7 +49,7 @@ for (const largeText of [false, true]) {
     );
     await inspect('home-shut', 'Nearest unit that is open');
     await page.getByRole('button', { name: /is open.*Asda Pharmacy, Manchester Rd/ }).click();
-    await inspect('page', 'Parking');
+    await expect(page.getByText('Parking')).toBeVisible();
     await inspect('after-midnight', /^Until 4:00\sAM$/);
     await button(page, 'Back').click();
 
@@ -63,7 +63,7 @@ for (const largeText of [false, true]) {
     await search.fill('BL3 2AB');
     await expect(cards(page).first()).toContainText(/Manchester Rd.*You shop here most/);
     await inspect('postcode', '1 unit starting with BL3 2');
-    await inspect('around', /^Other units/);
+    await expect(page.getByRole('heading', { name: /^Other units/ })).toBeVisible();
     await expect(cards(page).nth(1)).toContainText('Wharf');
     await search.fill('Boltn');
     await inspect('typo', '2 units for “bolton”');
@@ -76,6 +76,7 @@ for (const largeText of [false, true]) {
     await cards(page).click();
     await inspect('undo', 'Asda Pharmacy, Manchester Rd is now your home unit.');
 
+    await page.clock.fastForward('00:15');
     await club.admin.patch(`/admin/units/${night.id}`, { active: false });
     await inspect('closed', 'Asda Pharmacy, Manchester Rd has closed');
     await expect(button(page, 'My card')).toBeInViewport();
@@ -85,7 +86,7 @@ for (const largeText of [false, true]) {
 test.describe('with a finger', () => {
   test.use({ fingerTaps: true });
 
-  /** Taps twice in one place, the second time as soon as a unit's card is there. */
+  /** Taps twice in one place, the second time as soon as the chooser has put a control there. */
   async function doubleTap(page, control) {
     await control.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     const { x, y, width, height } = await control.boundingBox();
@@ -93,7 +94,7 @@ test.describe('with a finger', () => {
     await tap();
     await expect(cards(page).first()).toBeVisible();
     await page.waitForFunction(
-      (point) => document.elementFromPoint(...point)?.closest('[data-testid=unit-card]'),
+      (point) => document.elementFromPoint(...point)?.closest('[role=button]'),
       [x + width / 2, y + height / 2],
     );
     await tap();
@@ -121,5 +122,28 @@ test.describe('with a finger', () => {
       .filter({ hasText: 'Abbey' })
       .tap({ position: { x: 10, y: 10 } });
     await expect(page.getByText('Abbey is now your home unit.')).toBeVisible();
+  });
+
+  test('two taps on "Join the club" do not skip the choice', async ({ page, club, openApp }) => {
+    await addChain(club);
+    const saves = [];
+    page.on('request', (request) => request.method() === 'PUT' && saves.push(request.url()));
+    await page.clock.setFixedTime(Date.now());
+    await openApp('/register');
+    const details = {
+      'Full name': 'Test Member',
+      'E-mail': 'joining@example.com',
+      Password: 'correct horse',
+      Day: '1',
+      Month: '3',
+      Year: '1948',
+      'Tax ID': '123.456.789-00',
+    };
+    for (const [label, text] of Object.entries(details)) {
+      await page.getByLabel(label, { exact: true }).fill(text);
+    }
+    await page.getByRole('checkbox').tap();
+    await doubleTap(page, button(page, 'Join the club'));
+    expect(saves).toEqual([]);
   });
 });

@@ -35,7 +35,11 @@ function matchAll(index, matches) {
   const inArea = [];
   let found = false;
   for (let unit = 0; unit < scores.length; unit += 1) {
-    let [score, areaWords, before, at] = [0, 0, 0, 0];
+    if (matches[0].scores[unit] === 0) continue;
+    let score = 0;
+    let areaWords = 0;
+    let before = 0;
+    let at = 0;
     for (; at < matches.length && matches[at].scores[unit] > 0; at += 1) {
       const match = matches[at];
       score += match.scores[unit] + ((before << 1) & match.positions[unit] ? SCORES.inOrder : 0);

@@ -14,19 +14,22 @@ export function metresBetween(from, to) {
   return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** Rows whose `metresOf` is null come last, and ties keep their order. */
+export function sortByMetres(rows, metresOf) {
+  // Distance and index in one number, which sorts natively: several times quicker than a comparison function.
+  const keys = new Float64Array(rows.length);
+  rows.forEach((row, index) => {
+    keys[index] = Math.round(metresOf(row) ?? FARTHER_THAN_ANY) * rows.length + index;
+  });
+  keys.sort();
+  return rows.map((_, rank) => rows[keys[rank] % rows.length]);
+}
+
 /**
  * Returns `[{unit, index, metres}]`, where `index` is the unit's index in `units`.
  * Units without a position come last, and ties keep their order.
  */
 export function nearestFirst(units, origin) {
   const rows = units.map((unit, index) => ({ unit, index, metres: metresBetween(origin, unit) }));
-  if (!hasPosition(origin)) return rows;
-  // Distance and index in one number, which sorts natively: several times quicker than a comparison function.
-  const keys = new Float64Array(rows.length);
-  rows.forEach(
-    ({ metres, index }) =>
-      (keys[index] = Math.round(metres ?? FARTHER_THAN_ANY) * rows.length + index),
-  );
-  keys.sort();
-  return rows.map((_, rank) => rows[keys[rank] % rows.length]);
+  return hasPosition(origin) ? sortByMetres(rows, ({ metres }) => metres) : rows;
 }

@@ -8,9 +8,9 @@ import { useFinder } from './UnitFinder';
 import { UnitListHeader } from './UnitListHeader';
 import { useResults } from './UnitSearch';
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 20;
 // Every card that is drawn, in sight or not, is drawn again for each key.
-const DRAW_DISTANCE = 100;
+const DRAW_DISTANCE = 50;
 const CONTENT = { paddingHorizontal: 16, paddingTop: 16, paddingBottom: 12 };
 // Keyed by position, the cards stay in reading order when a search or a location reorders them.
 const keyOf = (_, index) => String(index);

@@ -1,5 +1,5 @@
 import { createUnitSearch } from '@pharmacy-club/shared/units/search';
-import { hasPosition, nearestFirst } from '../distance';
+import { hasPosition, metresBetween, nearestFirst, sortByMetres } from '../distance';
 
 const UNITS_PER_BATCH = 200;
 
@@ -22,10 +22,13 @@ export function prepareSearch(search) {
 /** The rows that a search `found`, best first. Equal matches keep their order. */
 export function matchingRows(rows, found) {
   if (!found) return rows;
-  const { scores } = found;
-  return rows
-    .filter(({ index }) => scores[index] > 0)
-    .sort((a, b) => scores[b.index] - scores[a.index]);
+  // There are few different scores, so grouping is far quicker than sorting.
+  const byScore = [];
+  for (const row of rows) {
+    const score = found.scores[row.index];
+    if (score > 0) (byScore[score] ??= []).push(row);
+  }
+  return [].concat(...byScore.filter(Boolean).reverse());
 }
 
 const median = (numbers) => numbers.sort((a, b) => a - b)[numbers.length >> 1];
@@ -39,7 +42,4 @@ export function middleOfArea(units, found) {
 
 /** `rows` by distance from `middle`. That is not the member's distance, so they are left without one. */
 export const rowsAround = (rows, middle) =>
-  nearestFirst(
-    rows.map(({ unit }) => unit),
-    middle,
-  ).map(({ index }) => rows[index]);
+  sortByMetres(rows, ({ unit }) => metresBetween(middle, unit));
