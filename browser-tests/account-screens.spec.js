@@ -7,6 +7,8 @@ const SIGNED_OUT = [
   ['terms', 'Joining is free'],
   ['sign-in', 'Forgot your password?'],
   ['forgot-password', 'A code lets you'],
+  ['claim-card', 'Your card and its balance'],
+  ['contact', 'App version'],
   ['no-such-page', 'There is no such page'],
 ];
 
@@ -48,5 +50,8 @@ for (const { name, width, height, largeText } of [
     await visit(SIGNED_OUT);
     const records = { campaign: await firstOf('/campaigns'), partner: await firstOf('/partners') };
     await visit(signedIn(records), { member: { ...member, token } });
+
+    await club.admin.patch('/admin/settings', { minAppVersion: '99.0.0' });
+    await visit([['', 'Please update', 'update']]);
   });
 }

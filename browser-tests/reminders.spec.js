@@ -83,7 +83,7 @@ for (const timezoneId of ['America/Sao_Paulo', 'Pacific/Auckland']) {
       await field(page, 'End date').fill('2027-03-10');
       await button(page, 'Save reminder').click();
       await expect(page.getByTestId('reminder')).toContainText(
-        /Next: Mar 10, 2027.*until Mar 10, 2027/,
+        /Next: Wednesday, Mar 10, 2027.*until Mar 10, 2027/,
       );
       expect(await stored(page)).toMatchObject([
         { startDate: '2027-03-10', endDate: '2027-03-10' },
@@ -91,3 +91,22 @@ for (const timezoneId of ['America/Sao_Paulo', 'Pacific/Auckland']) {
     });
   });
 }
+
+test('Save brings the first error into sight, and a weekly schedule is said back', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 560 });
+  await field(page, 'Medication name').fill('Methotrexate');
+  await page.getByRole('tab', { name: 'Chosen days' }).click();
+  await page.getByRole('checkbox', { name: 'Monday' }).click();
+  await field(page, 'End date').fill('2027-01-08');
+  await field(page, 'Medication name').scrollIntoViewIfNeeded();
+  await expect(field(page, 'End date')).not.toBeInViewport();
+  await button(page, 'Save reminder').click();
+  await expect(page.getByText('None of the chosen days')).toBeInViewport();
+
+  await page.getByRole('checkbox', { name: 'Thursday' }).click();
+  await expect(page.getByText('None of the chosen days')).toBeHidden();
+  await expect(page.getByTestId('schedule-summary')).toContainText('Only on Mondays and Thursdays');
+  await expectAccessible(page);
+});

@@ -2,17 +2,15 @@ import '../../global.css';
 import { Deferred } from '@shared/components';
 import { restoreClub } from '@shared/hooks/useClub';
 import { restoreSession, useSession } from '@shared/session/store';
-import { paperTheme } from '@shared/theme/paper';
 import { useFontsReady } from '@shared/theme/useFontsReady';
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 import { BackgroundWork } from './BackgroundWork';
-import { GuardedStack } from './GuardedStack';
 import { SavedDataFirst } from './SavedDataFirst';
+import { Screens } from './Screens';
 import { ToastHost } from './ToastHost';
 
 SplashScreen.preventAutoHideAsync();
@@ -37,14 +35,14 @@ export function RootLayout() {
   const memberId = useSession((session) => session.memberId);
   if (!started) return null;
   return (
-    <PaperProvider theme={paperTheme}>
+    <>
       <StatusBar style="dark" />
       <View className="flex-1 items-center bg-line">
         <View className="w-full flex-1 web:max-w-[520px]">
           <SavedDataFirst>
             {/* The key drops every screen's state along with the account. */}
             <QueryClientProvider key={memberId} client={queryClient}>
-              <GuardedStack />
+              <Screens />
               <Deferred>
                 <BackgroundWork />
               </Deferred>
@@ -53,6 +51,6 @@ export function RootLayout() {
           <ToastHost />
         </View>
       </View>
-    </PaperProvider>
+    </>
   );
 }

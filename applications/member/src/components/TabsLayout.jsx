@@ -1,4 +1,3 @@
-import { Deferred } from '@shared/components';
 import { useRequiredRoute } from '@shared/session/required-route';
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
@@ -26,11 +25,7 @@ export function TabsLayout() {
       backBehavior={homeIsClosed ? 'none' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
       screenLayout={guardTab}
-      tabBar={(props) => (
-        <Deferred>
-          <AppTabBar {...props} />
-        </Deferred>
-      )}
+      tabBar={(props) => <AppTabBar {...props} />}
     >
       {Object.keys(TABS).map((name) => (
         <Tabs.Screen key={name} name={name} />
