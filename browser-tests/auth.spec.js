@@ -15,8 +15,8 @@ test('acceptance 1: a new member registers, picks a unit and sees 0 points and 0
   await page.getByLabel('Full name').fill('New Member');
   await page.getByLabel('E-mail').fill('new@example.com');
   await page.getByLabel('Password').fill('correct horse');
-  await page.getByLabel('Day of birth').click();
-  await page.keyboard.type('01031948');
+  await page.getByLabel('Month of birth').click();
+  await page.keyboard.type('03011948');
   await page.getByLabel('Tax ID').fill('123.456.789-00');
   await button(page, 'Join the club').click();
   await inspectScreen(page, 'register-refused', page.getByText('Accept the terms to join.'));

@@ -38,7 +38,11 @@ test('the privacy notice is a public page, and Profile downloads the data', asyn
   openApp,
 }) => {
   await page.goto('/privacy');
-  await inspectScreen(page, 'privacy-page', page.getByText('Delete your account'));
+  await inspectScreen(
+    page,
+    'privacy-page',
+    page.getByRole('heading', { name: 'Delete your account' }),
+  );
 
   await openApp('/profile', { member });
   const download = page.waitForEvent('download');

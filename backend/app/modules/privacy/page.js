@@ -10,6 +10,8 @@ const STYLE = `
   body { max-width: 42rem; margin: 0 auto; padding: 1rem; font: 1.125rem/1.6 system-ui, sans-serif;
     color: ${palette.text}; overflow-wrap: anywhere; }
   h1, h2 { color: ${palette.skyInk}; line-height: 1.25; }
+  h1 { font-size: 1.5rem; }
+  h2 { font-size: 1.25rem; }
   a { color: ${palette.skyDeep}; }
   li { margin: 0.5rem 0; }
   .notice { white-space: pre-wrap; }`;

@@ -10,9 +10,9 @@ import { Field } from './Field';
 import { Input } from './Input';
 
 const PARTS = {
-  day: { label: 'Day', example: '27', length: 2, grow: 'flex-[4]' },
+  day: { label: 'Day', example: '27', length: 2, grow: 'flex-[3]' },
   month: { label: 'Month', example: '3', length: 2, grow: 'flex-[4]' },
-  year: { label: 'Year', example: '1956', length: 4, grow: 'flex-[6]' },
+  year: { label: 'Year', example: '1956', length: 4, grow: 'flex-[5]' },
 };
 const SHORT_YEAR = 'Enter all four digits of the year, such as 1956.';
 
