@@ -3,6 +3,7 @@ import { BackInStock } from '@features/products/watches/BackInStock';
 import { NextDose } from '@features/reminders/NextDose';
 import { HomeUnitCard } from '@features/units/HomeUnitCard';
 import { useWallet } from '@features/wallet/wallet-query';
+import { givenName } from '@pharmacy-club/shared/given-name';
 import { Deferred, StaleDataNotice, Screen, SearchField, Section, Text } from '@shared/components';
 import { useClub } from '@shared/hooks/useClub';
 import { useLargeText } from '@shared/hooks/useLargeText';
@@ -11,7 +12,6 @@ import { useMember } from '@shared/session/member';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { BalanceCard } from './BalanceCard';
-import { givenName } from './given-name';
 import { Shortcuts } from './Shortcuts';
 import { HeldInVouchers, NextExpiry, WalletNotices } from './WalletNotes';
 
