@@ -102,7 +102,7 @@ test('without an open home unit, the card, vouchers and Reminders are within rea
   await club.admin.patch(`/admin/units/${units.abbey.id}`, { active: false });
   await openApp('/', { member });
   await tap('Vouchers');
-  await screen.findByText('Cashback voucher');
+  await screen.findByText('$5.00');
   await waitFor(async () =>
     expect(String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).toContain(code),
   );
@@ -117,7 +117,7 @@ test('without an open home unit, the card, vouchers and Reminders are within rea
   await act(async () => router.navigate('/'));
   await arriveAt('/choose-unit');
   await tap('Vouchers');
-  await tap(/Cashback voucher/);
+  await tap(/\$5\.00/);
   await waitFor(() => expect(currentPath()).toMatch(/^\/voucher\//));
 });
 
