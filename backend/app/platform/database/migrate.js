@@ -10,11 +10,10 @@ import * as backOffice from './migrations/007-back-office.js';
 import * as search from './migrations/008-search.js';
 import * as stockWatches from './migrations/009-stock-watches.js';
 import * as programme from './migrations/010-programme.js';
-import * as wallet from './migrations/011-wallet.js';
+import * as privacy from './migrations/011-privacy.js';
 import * as unitServices from './migrations/012-unit-services.js';
 import * as memberAccounts from './migrations/013-member-accounts.js';
 import * as staff from './migrations/014-staff.js';
-import * as privacy from './migrations/015-privacy.js';
 import { advisoryLock } from './statement.js';
 
 const migrations = {
@@ -28,11 +27,10 @@ const migrations = {
   '008-search': search,
   '009-stock-watches': stockWatches,
   '010-programme': programme,
-  '011-wallet': wallet,
+  '011-privacy': privacy,
   '012-unit-services': unitServices,
   '013-member-accounts': memberAccounts,
   '014-staff': staff,
-  '015-privacy': privacy,
 };
 
 /** One transaction under one lock: servers may start together, and a failure changes nothing. */
