@@ -15,6 +15,10 @@ const RELEASES = readdirSync(path.join(__dirname, 'testing'));
 describe.each(RELEASES)('offline, the data %s', (file) => {
   const { savedAt, secureStore, storage } = require(`./testing/${file}`);
 
+  const savedQuery = (key) =>
+    JSON.parse(storage[queryPrefix(storage['session:member-id']) + JSON.stringify(key)]).data;
+  const { activeVouchers, latestEarning } = savedQuery(['wallet']);
+
   beforeEach(async () => {
     const start = performance.now();
     jest
@@ -33,7 +37,7 @@ describe.each(RELEASES)('offline, the data %s', (file) => {
     ['/vouchers', ['10%', /\$5\.00/]],
     ['/balance', ['$15.00', '-$5.00', '$10.00', '500']],
     ['/history', ['$500.00', 'Earned $15.00 and 500 points']],
-    ['/purchase/01a2e9d4-b0c3-74bd-82d0-0a6903e9de47', ['Shop goods', '$15.00']],
+    [`/purchase/${latestEarning.purchaseId}`, ['Shop goods', '$15.00']],
     ['/favourites', [/Hand cream/]],
     ['/search', ['ibuprofen']],
     ['/units', ['Hillside']],
@@ -45,8 +49,7 @@ describe.each(RELEASES)('offline, the data %s', (file) => {
   });
 
   test('shows the code of the active voucher', async () => {
-    const wallet = storage[`${queryPrefix(storage['session:member-id'])}["wallet"]`];
-    const [{ id, code }] = JSON.parse(wallet).data.activeVouchers;
+    const [{ id, code }] = activeVouchers;
     await openApp(`/voucher/${id}`);
     const spelledOut = new RegExp([...code].join('\\W*'));
     expect(await screen.findByLabelText(spelledOut)).toBeOnTheScreen();
