@@ -81,6 +81,12 @@ export default [
           importNames: ['Pressable', 'TouchableOpacity', 'TouchableHighlight'],
           message: 'Use the Pressable of @shared/components, which ignores a stray second tap.',
         },
+        {
+          name: 'react',
+          importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+          message:
+            'FlashList keeps the data of an interrupted render, and crashes. Use useDebouncedValue.',
+        },
       ],
     },
   },

@@ -1,4 +1,5 @@
-import { createContext, use, useDeferredValue, useMemo, useState } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
+import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
 import { matchingRows, middleOfArea, rowsAround, searchOf } from './find-units';
 
 const NONE = [];
@@ -18,7 +19,7 @@ export const useResults = () => use(Results);
  */
 export function UnitSearch({ units, candidates, position, children }) {
   const [typed, setText] = useState('');
-  const text = useDeferredValue(typed);
+  const text = useDebouncedValue(typed, 0);
   const found = useMemo(() => searchOf(units).find(text), [units, text]);
   const middle = useMemo(
     () => (position ? null : middleOfArea(units, found)),

@@ -1,3 +1,4 @@
+// eslint-disable-next-line no-restricted-imports -- The deferred value reaches only the map.
 import { memo, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { useDebouncedValue } from '@pharmacy-club/shared/use-debounced-value';
