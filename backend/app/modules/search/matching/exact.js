@@ -1,5 +1,6 @@
 import { rarestKeySet } from '../query/readings.js';
 import { FIELD } from '../text/describe-product.js';
+import { unaskedAudiences } from '../text/word-classes.js';
 import { TermMatcher } from './term-matcher.js';
 
 // By field, the worth of a prefix, a shared stem and a whole word.
@@ -18,13 +19,17 @@ const SINGLE_DRUG_BONUS = 1;
 // Other goods are named by phrases, whose last word says what they are. Medicines are not.
 const NEIGHBOUR_BONUS = 20;
 const HEAD_BONUS = 3;
+// "Organic coconut oil" is coconut oil, and "Coconut oil shampoo" is not.
+const PHRASE_HEAD_BONUS = 22;
+const UNASKED_AUDIENCE_PENALTY = 3;
 // Of two products with "cold", the one that is also what the word list means by it comes first.
 const MEANING_BONUS = 26;
 
-function scoreOf(matcher, slot) {
-  const { titleLengths, headPositions, drugCounts, isMedicine } = matcher.index;
+function scoreOf(matcher, slot, unasked) {
+  const { titleLengths, headPositions, drugCounts, isMedicine, audiences } = matcher.index;
   let score = drugCounts[slot] > 1 ? 0 : SINGLE_DRUG_BONUS;
   if (matcher.titleWords >= titleLengths[slot]) score += WHOLE_TITLE_BONUS;
+  if (!isMedicine[slot] && audiences[slot] & unasked) score -= UNASKED_AUDIENCE_PENALTY;
   let previous = null;
   for (const state of matcher.states) {
     if (state.weight === 0) continue;
@@ -38,7 +43,9 @@ function scoreOf(matcher, slot) {
       const follows =
         previous && (state.first === previous.last + 1 || state.first === previous.first);
       if (follows) score += NEIGHBOUR_BONUS;
-      if (state.last === headPositions[slot] && state.isWhole) score += HEAD_BONUS;
+      if (state.last === headPositions[slot] && state.isWhole) {
+score += follows ? PHRASE_HEAD_BONUS : HEAD_BONUS;
+}
     }
     previous = state;
   }
@@ -77,6 +84,7 @@ export function matchEvery({ index, isShown }, query, readingsOf, { isRequired, 
     !required.at(-1).term.lettered &&
     required.at(-1);
   const [whole, others] = [0, 1].map(() => ({ slots: [], scores: [], matcher }));
+  const unasked = unaskedAudiences(query.tokens);
   // Only the products of the rarest term need a look.
   const rarest = required.reduce((a, b) => (sizeOf(b) < sizeOf(a) ? b : a));
   for (const slot of matcher.newCandidates(rarest, isShown)) {
@@ -84,7 +92,7 @@ export function matchEvery({ index, isShown }, query, readingsOf, { isRequired, 
     if (required.some(isUnmatched) || !accepts(slot)) continue;
     const found = letter && letter.isWhole && letter.field <= FIELD.title ? whole : others;
     found.slots.push(slot);
-    found.scores.push(scoreOf(matcher, slot));
+    found.scores.push(scoreOf(matcher, slot, unasked));
   }
   return [whole, others].find(({ slots }) => slots.length > 0) ?? null;
 }

@@ -1,24 +1,31 @@
 import { rarestKeySet, SOURCE } from '../query/readings.js';
-import { FIELD } from '../text/describe-product.js';
-import { AUDIENCE, audienceOf, isForm, isPill, QUALIFIERS } from '../text/word-classes.js';
+import { FIELD, joinedKey } from '../text/describe-product.js';
+import { AUDIENCE, audienceOf, isForm, isPill, QUALIFIERS, unaskedAudiences } from '../text/word-classes.js';
 
 // How much a term counts for, beside a plain word.
 const VAGUE_SHARE = 0.45;
 const FORM_SHARE = 0.75;
-const AUDIENCE_SHARE = 0.8;
+const AUDIENCE_SHARE = 0.6;
 const NUMBER_SHARE = 0.45;
 const ABSENCE_SHARE = 0.7;
 const QUALIFIER_SHARE = 0.75;
 // For the word that says what kind of product is wanted.
-const KIND_BONUS = 1;
+const KIND_BONUS = 1.2;
 const LAST_WORD_LEAD = 0.2;
+// "Dry" in "dry shampoo" is part of the kind, once a few products are named so.
+const COMPOUND_SHARE = 1.3;
+const MIN_COMPOUND_USES = 3;
+const MIN_COMPOUND_HEAD_SHARE = 0.2;
+// Words that seldom stand apart, such as "cold pressed", say one thing and not two.
+const FIXED_PAIR_DISCOUNT = 0.4;
 
 // What a product gains or loses, in the worth of a plain word.
-const CATEGORY_WEIGHT = 0.7;
+const CATEGORY_WEIGHT = 0.6;
+const VAGUE_CATEGORY_WEIGHT = 0.3;
 const FURTHER_READING_BONUS = 0.035;
 const MAX_FURTHER_READINGS = 2;
-const PENALTY_PER_WORD = 0.012;
-const NEIGHBOUR_BONUS = 0.15;
+const PENALTY_PER_WORD = 0.008;
+const NEIGHBOUR_BONUS = 0.2;
 const HEAD_BONUS = 0.2;
 const COMBINATION_PENALTY = 0.03;
 const UNASKED_AUDIENCE_PENALTY = 0.2;
@@ -65,6 +72,24 @@ function shareOf({ role, token, isVagueAlone }) {
     : VAGUE_SHARE;
 }
 
+/** What each term counts for, given how often the catalogue has it beside its neighbours. */
+function sharesInPairs(terms, mayEndCompound, { ids, uses }) {
+  const usesOf = (key) => uses[ids.get(key)] ?? 0;
+  const pairs = terms.slice(1).map(({ token: { word } }, at) => {
+    const before = terms[at].token.word;
+    const count = before && word ? usesOf(joinedKey(before + word)) : 0;
+    return { count, bond: Math.min(1, count / (1 + Math.min(usesOf(before), usesOf(word)))) };
+  });
+  const compoundAt = pairs.findLastIndex(
+    ({ count }, at) => count >= MIN_COMPOUND_USES && !terms[at].isVague && mayEndCompound(at + 1),
+  );
+  return terms.map((_, at) => {
+    if (at === compoundAt) return COMPOUND_SHARE;
+    if (at > 0 && at === compoundAt + 1) return 1;
+    return 1 - FIXED_PAIR_DISCOUNT * Math.max(pairs[at - 1]?.bond ?? 0, pairs[at]?.bond ?? 0);
+  });
+}
+
 /**
  * Gives each term's `importances`, the `score(slot, states)` of a product that has just been matched,
  * and `boundOf(places)`, the most that the terms at those places could score. A word counts for more
@@ -85,6 +110,10 @@ export function createRanking(index, terms, tokens) {
   );
   const bestKindScore = Math.max(...kindScores);
 
+  const mayEndCompound = (at) =>
+    profiles[at].headShare > MIN_COMPOUND_HEAD_SHARE && !isQualifier(terms[at]);
+  const pairShares = sharesInPairs(terms, mayEndCompound, index.vocabulary);
+
   const categoryBonuses = new Array(index.categories.size).fill(0);
   const importances = terms.map((term, at) => {
     const { rarity, headShare, categories } = profiles[at];
@@ -92,17 +121,20 @@ export function createRanking(index, terms, tokens) {
     const kindBonus = kindScores[at] === bestKindScore ? KIND_BONUS * Math.sqrt(bestKindScore) : 0;
     const importance =
       rarity *
-      (0.7 + 0.6 * focus) *
+      (0.55 + 0.9 * focus) *
+      pairShares[at] *
       (1 + headShare / 2 + kindBonus) *
       shareOf(term) *
       (isQualifier(term) ? QUALIFIER_SHARE : 1);
     // A category with a few of a word's products is far likelier than one with none.
-    const evidence = term.token.word || term.token.scale ? CATEGORY_WEIGHT * Math.sqrt(focus) : 0;
+    const weight = term.isVague ? VAGUE_CATEGORY_WEIGHT : CATEGORY_WEIGHT;
+    const evidence = term.token.word || term.token.scale ? weight * Math.sqrt(focus) : 0;
     categories.forEach((share, id) => (categoryBonuses[id] += evidence * Math.sqrt(share)));
     return importance;
   });
 
   const asked = audienceOf(tokens);
+  const unasked = unaskedAudiences(tokens);
   const opposite =
     (asked & AUDIENCE.men && AUDIENCE.women) | (asked & AUDIENCE.women && AUDIENCE.men);
 
@@ -130,7 +162,7 @@ export function createRanking(index, terms, tokens) {
       previous = state;
     }
     const audience = index.audiences[slot];
-    if (audience & ~asked & (AUDIENCE.children | AUDIENCE.men)) score -= UNASKED_AUDIENCE_PENALTY;
+    if (audience & unasked) score -= UNASKED_AUDIENCE_PENALTY;
     if (audience & opposite && !(audience & asked)) score -= WRONG_AUDIENCE_PENALTY;
     if (index.drugCounts[slot] > 1) score -= COMBINATION_PENALTY;
     return score + (hasHead ? HEAD_BONUS : 0);

@@ -42,6 +42,7 @@ const VAGUE = setOf(`
   anti non free very really super ultra premium professional quality safe easy fast quick instant
   use used using make made work works stop prevent reduce remove rid like all only over under up out
   disposable reusable portable device item gift pack variety assorted support supply supplies
+  just dr long lasting acting advanced high potency powerful effective certified grade gmo
   size large small big bulk value bottle box set kit day daily hour oz ounce fl lb`);
 
 const isAmong = (sets, word) =>
@@ -72,3 +73,6 @@ const AUDIENCE_OF_WORD = new Map(
 /** Whom some tokens say a product is for, as bits of `AUDIENCE`. */
 export const audienceOf = (tokens) =>
   tokens.reduce((bits, { word }) => bits | AUDIENCE_OF_WORD.get(word), 0);
+
+/** Products for children or for men come later unless the query asks for them. */
+export const unaskedAudiences = (tokens) => (AUDIENCE.children | AUDIENCE.men) & ~audienceOf(tokens);
