@@ -41,7 +41,8 @@ export function guardRoutes(api, club) {
 
     async function identify(request) {
       const credential = bearerToken(request);
-      request[caller] = credential && (await CALLERS[caller].find(club, credential, findRow));
+      const findOwnRow = findRow && ((db, id) => findRow(id, request));
+      request[caller] = credential && (await CALLERS[caller].find(club, credential, findOwnRow));
       if (!request[caller]) throw await authenticationError(club, caller, credential);
       if (roles) requireRole(request.admin, roles);
     }

@@ -1,4 +1,4 @@
-import { atUnitQuery, findMemberWithHomeShelf } from '#modules/stock';
+import { atUnitQuery } from '#modules/stock';
 import { forAdmin, forMember } from '#platform/http/access';
 import { idParams } from '#platform/http/paging';
 import { getProductDetail } from './product-detail.js';
@@ -12,7 +12,7 @@ import {
   stockListQuery,
   stockListResponse,
 } from './schemas.js';
-import { listCategories, searchProducts } from './search-products.js';
+import { findSearcher, listCategories, searchProducts } from './search-products.js';
 import { listProducts, listStockOfUnit } from './staff-search.js';
 import { wordListRoutes } from './word-list/routes.js';
 
@@ -28,7 +28,7 @@ export function searchRoutes(api, club) {
         response: { 200: searchResponse },
       },
       // One round trip to the database, which is most of a search's time on PostgreSQL.
-      { config: { findRow: findMemberWithHomeShelf } },
+      { config: { findRow: (id, { query }) => findSearcher(club, id, query) } },
     ),
     async ({ query, member }, reply) => {
       const json = await searchProducts(club, member, query);

@@ -1,68 +1,64 @@
-import { requireShelf, shelfCacheOf, trustedSince } from '#modules/stock';
-import { fold } from '#shared/text';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { findMemberWithHomeShelf, requireShelf, shelfCacheOf, trustedSince } from '#modules/stock';
+import { MAX_SEARCH_LENGTH } from '#shared/schemas/product';
 import { foundNothing } from './empty-searches/list.js';
 import { emptySearchesOf } from './empty-searches/record.js';
 import { compareText } from './index/sorted.js';
 import { searchIndexOf } from './live-index.js';
 import { matchProducts } from './matching/match.js';
-import { encodeSearchCursor } from './schemas.js';
-import { byPopularity, selectPage } from './select-page.js';
+import { withShelf, writePage } from './result-page.js';
 
 /** The catalogue and a unit's stock, as current as `storedShelf`, which was just read. */
 export async function openCatalogue(club, storedShelf) {
-  const { index, wordList } = await searchIndexOf(club).get(storedShelf.catalogueRevision);
+  const catalogue = await searchIndexOf(club).get(storedShelf.catalogueRevision);
   const shelf = await shelfCacheOf(club).asOf(storedShelf);
-  const since = trustedSince(club.clock.now(), club.settings);
-  return {
-    index,
-    wordList,
-    isHeld: (number) => shelf.holds(number, since),
-    availabilityOf: (slot) => shelf.availabilityOf(index.numbers[slot], since),
-  };
+  return withShelf(catalogue, shelf, trustedSince(club.clock.now(), club.settings));
 }
 
-/** A test of whether a slot is in `category`, which every slot passes if there is none. */
-export function inCategory({ categories, categoryIds }, category) {
-  const id = category && categories.get(fold(category))?.id;
-  return (slot) => !category || categoryIds[slot] === id;
+function matchEarly(club, q) {
+  const { index, wordList } = searchIndexOf(club).peek();
+  try {
+    const matches = matchProducts({ index, wordList }, q);
+    return { q, index, version: index.version, wordList, matches };
+  } catch {
+    // The search itself reports it, once the caller is known.
+    return null;
+  }
 }
 
-/** Joined from each product's ready-made JSON, since writing 20 products takes as long as finding them. */
-function toResponseJson({ index, availabilityOf }, { slots, next }, { match, notes }) {
-  const items = slots.map((slot) => {
-    const product = index.products[slot];
-    product.json ??= JSON.stringify(product.response).slice(0, -1);
-    const { level, updatedAt } = availabilityOf(slot);
-    return `${product.json},"availability":{"level":"${level}","updatedAt":${updatedAt && `"${updatedAt}"`}},"match":"${match}"}`;
-  });
-  const rest = JSON.stringify({ nextCursor: next && encodeSearchCursor(next), ...notes });
-  return `{"items":[${items.join()}],${rest.slice(1)}`;
+const stillHolds = (early, { index, wordList }, q) =>
+  early?.q === q &&
+  early.index === index &&
+  early.version === index.version &&
+  early.wordList === wordList;
+
+/**
+ * Reads the member of a token that is validly signed, with the home unit's shelf. While PostgreSQL
+ * works on that, the query is matched, which depends on neither.
+ */
+export async function findSearcher(club, id, { q }) {
+  const reading = findMemberWithHomeShelf(club.db, id);
+  if (club.db.engine !== 'postgres' || typeof q !== 'string' || q.length > MAX_SEARCH_LENGTH) {
+    return reading;
+  }
+  // By the next pass of the event loop, the pool has sent the query.
+  const matching = yieldToEventLoop().then(() => matchEarly(club, q.trim()));
+  const [member, early] = await Promise.all([reading, matching]);
+  return member && Object.assign(member, { early });
 }
 
-/** A page as JSON text. `member` is from `findMemberWithHomeShelf`. */
-export async function searchProducts(
-  club,
-  member,
-  { q, unitId, category, inStock, limit, cursor },
-) {
+/** A page as JSON text. `member` is from `findSearcher`. */
+export async function searchProducts(club, member, query) {
+  const { q, unitId, cursor } = query;
   const isElsewhere = unitId && unitId !== member.homeUnitId;
   const catalogue = await openCatalogue(
     club,
     isElsewhere ? await requireShelf(club.db.read, unitId) : member,
   );
-  const { index, isHeld } = catalogue;
-  const matches = matchProducts(catalogue, q);
+  const { early } = member;
+  const matches = stillHolds(early, catalogue, q) ? early.matches : matchProducts(catalogue, q);
   if (!cursor) emptySearchesOf(club).note(member.id, q, q !== '' && foundNothing(matches));
-  const page = selectPage(index, matches, {
-    compare: byPopularity(index, { isBrowsing: q === '' }),
-    accepts: inCategory(index, category),
-    isLater: (slot) => index.needsPrescription[slot],
-    isHeld,
-    inStock,
-    limit,
-    cursor,
-  });
-  return toResponseJson(catalogue, page, matches);
+  return writePage(catalogue, matches, query);
 }
 
 /** The categories that hold a product on sale, largest first. */

@@ -2,7 +2,8 @@ import { requireShelf } from '#modules/stock';
 import { searchIndexOf } from './live-index.js';
 import { matchProducts } from './matching/match.js';
 import { encodeSearchCursor } from './schemas.js';
-import { inCategory, openCatalogue } from './search-products.js';
+import { inCategory } from './result-page.js';
+import { openCatalogue } from './search-products.js';
 import { selectPage } from './select-page.js';
 
 /** The members' matcher, over deactivated products too. Equal matches go by name alone. */

@@ -35,6 +35,10 @@ export {
   foundProductResponse,
 } from './schemas.js';
 export {
+  /** One unit's stock in memory. `new Shelf().with(records)` makes one. */
+  Shelf,
+} from './shelf.js';
+export {
   /** `(club)` → its stock in memory: `asOf(shelf)` reads a unit's, and `warm()` loads them all. */
   shelfCacheOf,
 } from './shelf-cache.js';

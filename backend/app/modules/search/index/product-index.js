@@ -1,6 +1,6 @@
 import { presentOffer, presentProduct } from '#modules/catalogue';
 import { barcodeKey } from '#shared/barcode';
-import { compactCode, fold, toAsciiDigits } from '#shared/text';
+import { compactCode, fold } from '#shared/text';
 import { describeProduct, FIELD } from '../text/describe-product.js';
 import { KNOWN_DRUG_NAMES } from '../text/known-drugs.js';
 import { compareText, lowerBound, mergeSorted } from './sorted.js';
@@ -18,8 +18,6 @@ const INDEXED_TEXTS = ['sku', 'barcode', 'name', 'category', 'description', 'act
 /** Names sort with their numbers by size, so that 5 mg comes before 10 mg. */
 const toSortKey = (foldedName) =>
   foldedName.replace(/(?<![.,\d])\d+/g, (digits) => `${Math.min(digits.length, 9)}${digits}`);
-
-const toCodeKey = (code) => compactCode(toAsciiDigits(code));
 
 /**
  * The catalogue in memory. Each version of a product takes a new slot, by which the lists here are
@@ -121,7 +119,7 @@ export class ProductIndex {
 
   /** The slots, replaced ones too, whose SKU or barcode is `code`. */
   withCode(code) {
-    const key = toCodeKey(code);
+    const key = compactCode(code);
     const bySku = this.#slotsByCode.get(key) ?? [];
     const byBarcode = this.#slotsByCode.get(`barcode ${barcodeKey(key)}`) ?? [];
     return [...new Set([].concat(bySku, byBarcode))];
@@ -181,8 +179,8 @@ export class ProductIndex {
       isOutdated: false,
       category,
     });
-    this.#addCode(toCodeKey(row.sku), slot);
-    if (row.barcode) this.#addCode(`barcode ${barcodeKey(toCodeKey(row.barcode))}`, slot);
+    this.#addCode(compactCode(row.sku), slot);
+    if (row.barcode) this.#addCode(`barcode ${barcodeKey(compactCode(row.barcode))}`, slot);
     return slot;
   }
 

@@ -1,6 +1,6 @@
-import { rarestKeySet } from '../query/readings.js';
 import { FIELD } from '../text/describe-product.js';
 import { unaskedAudiences } from '../text/word-classes.js';
+import { commonCandidates } from './candidates.js';
 import { TermMatcher } from './term-matcher.js';
 
 // By field, the worth of a prefix, a shared stem and a whole word.
@@ -44,8 +44,8 @@ function scoreOf(matcher, slot, unasked) {
         previous && (state.first === previous.last + 1 || state.first === previous.first);
       if (follows) score += NEIGHBOUR_BONUS;
       if (state.last === headPositions[slot] && state.isWhole) {
-score += follows ? PHRASE_HEAD_BONUS : HEAD_BONUS;
-}
+        score += follows ? PHRASE_HEAD_BONUS : HEAD_BONUS;
+      }
     }
     previous = state;
   }
@@ -54,28 +54,28 @@ score += follows ? PHRASE_HEAD_BONUS : HEAD_BONUS;
 
 const isUnmatched = ({ weight }) => weight === 0;
 
-const sizeOf = ({ readings }) =>
-  readings.reduce((sum, { reading }) => sum + rarestKeySet(reading).size, 0);
-
 /**
  * The products that match every term that `isRequired`, as `{slots, scores, matcher}`, or null.
  * `accepts(slot)` is the last word on each.
  */
-export function matchEvery({ index, isShown }, query, readingsOf, { isRequired, accepts }) {
+export function matchEvery(scope, query, readingsOf, { isRequired, accepts }) {
   const readings = new Map();
   for (const term of query.terms) {
     readings.set(term, readingsOf(term));
     if (isRequired(term) && readings.get(term).length === 0) return null;
   }
+  const needed = query.terms.filter(isRequired).map((term) => readings.get(term));
+  const candidates = needed.length > 0 ? commonCandidates(scope, needed) : [];
+  if (candidates.length === 0) return null;
+
   if (query.meaning) readings.set(query.meaning, readingsOf(query.meaning));
   const matcher = new TermMatcher(
-    index,
+    scope.index,
     [...readings.keys()],
     (term) => readings.get(term),
     WEIGHTS,
   );
   const required = matcher.states.filter(({ term }) => term !== query.meaning && isRequired(term));
-  if (required.length === 0) return null;
 
   // A last letter is the start of a word only if no product has it by itself, as Claritin-D does.
   const letter =
@@ -85,9 +85,7 @@ export function matchEvery({ index, isShown }, query, readingsOf, { isRequired, 
     required.at(-1);
   const [whole, others] = [0, 1].map(() => ({ slots: [], scores: [], matcher }));
   const unasked = unaskedAudiences(query.tokens);
-  // Only the products of the rarest term need a look.
-  const rarest = required.reduce((a, b) => (sizeOf(b) < sizeOf(a) ? b : a));
-  for (const slot of matcher.newCandidates(rarest, isShown)) {
+  for (const slot of candidates) {
     matcher.match(slot);
     if (required.some(isUnmatched) || !accepts(slot)) continue;
     const found = letter && letter.isWhole && letter.field <= FIELD.title ? whole : others;

@@ -1,6 +1,13 @@
 import { rarestKeySet, SOURCE } from '../query/readings.js';
 import { FIELD, joinedKey } from '../text/describe-product.js';
-import { AUDIENCE, audienceOf, isForm, isPill, QUALIFIERS, unaskedAudiences } from '../text/word-classes.js';
+import {
+  AUDIENCE,
+  audienceOf,
+  isForm,
+  isPill,
+  QUALIFIERS,
+  unaskedAudiences,
+} from '../text/word-classes.js';
 
 // How much a term counts for, beside a plain word.
 const VAGUE_SHARE = 0.45;

@@ -5,6 +5,7 @@ import { negatedWithin } from '../text/negation.js';
 import { isVague, SALTS } from '../text/word-classes.js';
 import { isEnglish } from '../text/word-forms.js';
 import { describeBrand } from './brands.js';
+import { newCandidates } from './candidates.js';
 import { createRanking } from './related-ranking.js';
 import { TermMatcher } from './term-matcher.js';
 
@@ -102,6 +103,7 @@ export function matchMost(scope, query, readingsOf, accepts) {
   const { states } = matcher;
   const ranking = createRanking(index, terms, query.tokens);
   const withoutSalts = states.filter(({ term }) => !SALTS.has(term.token.word));
+  const seen = new Uint8Array(isShown.length);
   const found = [];
   let best = null;
 
@@ -125,7 +127,7 @@ export function matchMost(scope, query, readingsOf, accepts) {
     .sort((a, b) => ranking.importances[b] - ranking.importances[a]);
   for (const at of left.filter((one) => !terms[one].isVague)) {
     if (best !== null && best.score >= ranking.boundOf(left)) break;
-    for (const slot of matcher.newCandidates(states[at], isShown)) visit(slot);
+    for (const slot of newCandidates(scope, terms[at].readings, seen)) visit(slot);
     left.splice(left.indexOf(at), 1);
   }
   if (!best) return null;

@@ -1,5 +1,4 @@
 import { fieldIn, idIn, ownerIn } from '../index/product-index.js';
-import { rarestKeySet } from '../query/readings.js';
 import { FIELD } from '../text/describe-product.js';
 import { KNOWN_DRUG_NAMES } from '../text/known-drugs.js';
 import { WHOLE_PRODUCT } from '../text/owners.js';
@@ -52,7 +51,6 @@ export class TermMatcher {
   #hits = [null];
   #keySetStates = new Map();
   #doses;
-  #seen;
 
   /** `weights` has, for each field, the worth of a prefix, a shared stem and a whole word, as whole numbers. */
   constructor(index, terms, readingsOf, weights) {
@@ -114,25 +112,6 @@ export class TermMatcher {
       }
     });
     return state;
-  }
-
-  /** The products that `isShown` and that could match a term, but for those given out before. */
-  newCandidates({ readings }, isShown) {
-    const { postings } = this.index.vocabulary;
-    const seen = (this.#seen ??= new Uint8Array(isShown.length));
-    const candidates = [];
-    for (const { reading } of readings) {
-      const { whole, stems, prefixes } = rarestKeySet(reading);
-      for (const id of whole.concat(stems, prefixes)) {
-        const slots = postings[id];
-        for (let at = 0; at < slots.length; at += 1) {
-          const slot = slots[at];
-          if (seen[slot] === 0 && isShown[slot]) candidates.push(slot);
-          seen[slot] = 1;
-        }
-      }
-    }
-    return candidates;
   }
 
   match(slot) {

@@ -75,4 +75,5 @@ export const audienceOf = (tokens) =>
   tokens.reduce((bits, { word }) => bits | AUDIENCE_OF_WORD.get(word), 0);
 
 /** Products for children or for men come later unless the query asks for them. */
-export const unaskedAudiences = (tokens) => (AUDIENCE.children | AUDIENCE.men) & ~audienceOf(tokens);
+export const unaskedAudiences = (tokens) =>
+  (AUDIENCE.children | AUDIENCE.men) & ~audienceOf(tokens);
