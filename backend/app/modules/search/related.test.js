@@ -74,6 +74,27 @@ describe('related results', () => {
   ])('%s finds nothing', (query) => expect(search(index, query).names).toEqual([]));
 });
 
+describe('the thing sought', () => {
+  const shop = indexOf([
+    'Coconut oil shampoo',
+    'Organic coconut oil',
+    'Kids mint mouthwash',
+    'Cool fresh mint mouthwash',
+    'Long lasting deodorant',
+    'Ocean body spray',
+    'Original petroleum jelly',
+    'Original lip therapy',
+  ]);
+
+  test.each([
+    ['coconut oil', 'Organic coconut oil'],
+    ['mouthwash', 'Cool fresh mint mouthwash'],
+    ['mouthwash for kids', 'Kids mint mouthwash'],
+    ['long lasting body spray', 'Ocean body spray'],
+    ['vaseline lip therapy', 'Original lip therapy'],
+  ])('by "%s" is %s', (query, name) => expect(search(shop, query).names[0]).toBe(name));
+});
+
 describe('the word list', () => {
   test.each(['plasters', 'sticking plaster', 'bandaids', 'plasterss'])('%s', (query) => {
     expect(search(index, query)).toMatchObject({

@@ -16,6 +16,8 @@ const AUDIENCE_SHARE = 0.6;
 const NUMBER_SHARE = 0.45;
 const ABSENCE_SHARE = 0.7;
 const QUALIFIER_SHARE = 0.75;
+// A word that only the word list knows, such as a maker's name, is a guess at what is wanted.
+const LISTED_WORD_SHARE = 0.7;
 // For the word that says what kind of product is wanted.
 const KIND_BONUS = 1.2;
 const LAST_WORD_LEAD = 0.2;
@@ -69,11 +71,13 @@ function profileOf({ readings }, index) {
   };
 }
 
-function shareOf({ role, token, isVagueAlone }) {
+const isListedWord = ({ source, phrase }) => source === SOURCE.wordList && phrase.span.length === 1;
+
+function shareOf({ role, token, isVagueAlone, readings }) {
   if (role === 'absent') return ABSENCE_SHARE;
   if (!token.word) return role === 'strength' && token.scale ? 1 : NUMBER_SHARE;
   if (audienceOf([token])) return AUDIENCE_SHARE;
-  if (!isVagueAlone) return 1;
+  if (!isVagueAlone) return readings.every(isListedWord) ? LISTED_WORD_SHARE : 1;
   return isForm(token.word) && !isPill(token.word) && token.word.length > 1
     ? FORM_SHARE
     : VAGUE_SHARE;

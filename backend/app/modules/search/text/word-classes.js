@@ -43,6 +43,7 @@ const VAGUE = setOf(`
   use used using make made work works stop prevent reduce remove rid like all only over under up out
   disposable reusable portable device item gift pack variety assorted support supply supplies
   just dr long lasting acting advanced high potency powerful effective certified grade gmo
+  individually wrapped travel
   size large small big bulk value bottle box set kit day daily hour oz ounce fl lb`);
 
 const isAmong = (sets, word) =>
