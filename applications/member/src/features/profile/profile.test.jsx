@@ -66,7 +66,7 @@ test('offline, an edit is refused, kept on the screen and not queued', async () 
   expect(await screen.findByText(/You're offline\. Check/)).toBeOnTheScreen();
 
   await goOnline();
-  await waitFor(() => expect(screen.queryByText("You're offline")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("You're offline")).not.toBeOnTheScreen());
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Renamed Member');
   expect((await member.get('/me')).name).toBe(member.name);
 });

@@ -85,7 +85,7 @@ test('refused permission leaves it saved and marked, until settings allow it', a
   await leaveApp();
   notifications.permission = 'granted';
   await returnToApp();
-  await waitFor(() => expect(screen.queryByText('Not scheduled')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Not scheduled')).not.toBeOnTheScreen());
   expect(await firingsUntil('2027-01-06 09:00')).toEqual(['2027-01-06 07:02']);
 });
 
@@ -173,7 +173,7 @@ test("correcting the start date clears the end date's error", async () => {
   await tap('Save reminder');
   await screen.findByText(error);
   await pick('Start date', '2027-03-01T12:00');
-  await waitFor(() => expect(screen.queryByText(error)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(error)).not.toBeOnTheScreen());
 });
 
 test('a 401 keeps a half-typed reminder on the screen', async () => {

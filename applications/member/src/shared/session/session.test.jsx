@@ -160,7 +160,7 @@ describe('as the token lapses', () => {
   test('the prompt can be put off, and stays away after a restart', async () => {
     await openApp('/', { member: await signedInDaysAgo(84) });
     await tap('Later');
-    await waitFor(() => expect(screen.queryByText('Stay signed in')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Stay signed in')).not.toBeOnTheScreen());
     await openApp('/');
     await screen.findAllByText('$0.00');
     expect(screen.queryByText('Stay signed in')).toBeNull();

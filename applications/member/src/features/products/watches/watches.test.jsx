@@ -46,6 +46,6 @@ test('a member who asked is told once that a product is back, and Home says so u
   await screen.findByText('In stock');
   await tap('Back');
   await tap(/^Dismiss: Paracetamol/);
-  await waitFor(() => expect(screen.queryByText(/Back in stock/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Back in stock/)).not.toBeOnTheScreen());
   expect(await listed('/me/stock-watches')).toEqual([]);
 });
