@@ -2,7 +2,7 @@ import '../../global.css';
 import { Deferred } from '@shared/components';
 import { restoreClub } from '@shared/hooks/useClub';
 import { restoreSession, useSession } from '@shared/session/store';
-import { useFontsReady } from '@shared/theme/useFontsReady';
+import { LateFonts, useFontsReady } from '@shared/theme/useFontsReady';
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -44,6 +44,7 @@ export function RootLayout() {
             <QueryClientProvider key={memberId} client={queryClient}>
               <Screens />
               <Deferred>
+                <LateFonts />
                 <BackgroundWork />
               </Deferred>
             </QueryClientProvider>

@@ -1,23 +1,13 @@
 import { MemberHomeScreen } from '@features/home/MemberHomeScreen';
 import { useRequiredRoute } from '@shared/session/required-route';
-import { paperTheme } from '@shared/theme/paper';
 import { useIsRestoring } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
-import { GuardedStack } from './GuardedStack';
+import { Navigators } from './Navigators';
 
 // Nothing can be opened before the navigators exist.
 const UNTOUCHABLE = StyleSheet.create({ view: { flex: 1, pointerEvents: 'none' } }).view;
-
-const Navigators = memo(function PaperAndStack() {
-  return (
-    <PaperProvider theme={paperTheme}>
-      <GuardedStack />
-    </PaperProvider>
-  );
-});
 
 /** A start at Home paints the saved balance by itself, and sets the navigators up after that. */
 export function Screens() {

@@ -3,7 +3,7 @@ import { UseCashbackButton } from '@features/vouchers/UseCashbackButton';
 import { ClubPanel } from '@features/wallet/ClubPanel';
 import { Figure, LabelledFigure } from '@features/wallet/Figure';
 import { useLiveRevision } from '@features/wallet/useLiveChannel';
-import { Button, Icon, Pressable, Skeleton, Text } from '@shared/components';
+import { Button, Deferred, Icon, Pressable, Skeleton, Text } from '@shared/components';
 import { useMoney } from '@shared/hooks/useMoney';
 import { useOnline } from '@shared/hooks/useOnline';
 import { formatDecimal, formatUpdatedAt } from '@shared/utils/format';
@@ -46,22 +46,26 @@ function Figures({ query }) {
         <Text weight="medium" tone="white">
           Cashback balance
         </Text>
-        <Age query={query} />
+        <Deferred>
+          <Age query={query} />
+        </Deferred>
       </View>
       <Figure testID="cashback-balance">{money(wallet.cashbackBalance)}</Figure>
-      <LatestChange wallet={wallet} />
-      <View className="mt-4 flex-row items-center border-t border-white/20 pt-3">
-        <View className="flex-1 flex-row flex-wrap gap-x-4 gap-y-2">
-          <LabelledFigure label="Total earned" testID="cashback-earned">
-            {money(wallet.cashbackEarnedTotal)}
-          </LabelledFigure>
-          <LabelledFigure label="Points" testID="points-balance">
-            {formatDecimal(wallet.pointsBalance)}
-          </LabelledFigure>
+      <Deferred>
+        <LatestChange wallet={wallet} />
+        <View className="mt-4 flex-row items-center border-t border-white/20 pt-3">
+          <View className="flex-1 flex-row flex-wrap gap-x-4 gap-y-2">
+            <LabelledFigure label="Total earned" testID="cashback-earned">
+              {money(wallet.cashbackEarnedTotal)}
+            </LabelledFigure>
+            <LabelledFigure label="Points" testID="points-balance">
+              {formatDecimal(wallet.pointsBalance)}
+            </LabelledFigure>
+          </View>
+          <Icon name="chevron-right" tone="white" />
         </View>
-        <Icon name="chevron-right" tone="white" />
-      </View>
-      <NextReward pointsBalance={wallet.pointsBalance} />
+        <NextReward pointsBalance={wallet.pointsBalance} />
+      </Deferred>
     </Pressable>
   );
 }
@@ -104,18 +108,20 @@ export function BalanceCard({ query }) {
   return (
     <ClubPanel className="gap-4 rounded-3xl p-5">
       {query.data ? <Figures query={query} /> : <MissingFigures query={query} />}
-      <View className="flex-row flex-wrap gap-2">
-        <ReadyAtTill variant="light" compact className="w-full" />
-        <Button
-          label="My card"
-          icon="barcode"
-          variant="light"
-          compact
-          className="grow"
-          onPress={() => router.push('/card')}
-        />
-        <UseCashbackButton variant="light" compact className="grow" />
-      </View>
+      <Deferred>
+        <View className="flex-row flex-wrap gap-2">
+          <ReadyAtTill variant="light" compact className="w-full" />
+          <Button
+            label="My card"
+            icon="barcode"
+            variant="light"
+            compact
+            className="grow"
+            onPress={() => router.push('/card')}
+          />
+          <UseCashbackButton variant="light" compact className="grow" />
+        </View>
+      </Deferred>
     </ClubPanel>
   );
 }

@@ -52,8 +52,8 @@ export function MemberHomeScreen() {
       <Greeting name={name} />
       <StaleDataNotice query={query} />
       <BalanceCard query={query} />
-      {wallet && <WalletNotices wallet={wallet} />}
       <Deferred>
+        {wallet && <WalletNotices wallet={wallet} />}
         <Shortcuts />
         <NextDose />
         <BackInStock />

@@ -6,3 +6,6 @@ export function useFontsReady() {
   const [loaded, error] = useFonts(fontFiles);
   return loaded || Boolean(error);
 }
+
+/** Only a browser loads its fonts after the first frame. */
+export const LateFonts = () => null;

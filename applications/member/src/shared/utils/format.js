@@ -29,22 +29,29 @@ export function formatMoney(amount, currency, { signed = false } = {}) {
   return signed && Number(amount) > 0 ? `+${shown}` : shown;
 }
 
-const uses24hourClock = getCalendars()[0].uses24hourClock;
 const DAY = { day: 'numeric', month: 'short', year: 'numeric' };
-const CLOCK = {
-  hour: 'numeric',
-  minute: '2-digit',
-  ...(uses24hourClock != null && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
-};
+
+// Reading the calendar is slow, and the balance does not need it, so it waits for the first time shown.
+let clockOptions;
+function clock() {
+  if (clockOptions) return clockOptions;
+  const { uses24hourClock } = getCalendars()[0];
+  clockOptions = {
+    hour: 'numeric',
+    minute: '2-digit',
+    ...(uses24hourClock != null && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
+  };
+  return clockOptions;
+}
 
 const formatInstant = (instant, options) =>
   formatter(Intl.DateTimeFormat, options).format(new Date(instant));
 
 /** `zone` is `{timeZone, timeZoneName?}`. Without it, the zone is the phone's. */
 export const formatDay = (instant, zone) => formatInstant(instant, { ...DAY, ...zone });
-const formatClockTime = (instant) => formatInstant(instant, CLOCK);
+const formatClockTime = (instant) => formatInstant(instant, clock());
 export const formatTimestamp = (instant, zone) =>
-  formatInstant(instant, { ...DAY, ...CLOCK, ...zone });
+  formatInstant(instant, { ...DAY, ...clock(), ...zone });
 
 export const formatUpdatedAt = (instant) =>
   `Updated at ${dayjs().isSame(instant, 'day') ? formatClockTime(instant) : formatTimestamp(instant)}`;
@@ -53,7 +60,7 @@ export const formatUpdatedAt = (instant) =>
 const formatZoneless = (iso, options) => formatInstant(`${iso}Z`, { ...options, timeZone: 'UTC' });
 
 export const formatCalendarDate = (date) => formatZoneless(`${date}T12:00:00`, DAY);
-export const formatTimeOfDay = (time) => formatZoneless(`2000-01-01T${time}:00`, CLOCK);
+export const formatTimeOfDay = (time) => formatZoneless(`2000-01-01T${time}:00`, clock());
 export const formatMonth = (month) =>
   formatZoneless(`${month}-15T12:00:00`, { month: 'long', year: 'numeric' });
 
