@@ -1,4 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -52,6 +52,9 @@ export async function startServer(sandbox, { env, bin = BIN, command = [process.
     ...createClient(url, { adminToken: await signInNewAdmin(sandbox, url, { env, bin }) }),
     pid: child.pid,
     log: () => log,
+    /** A limit on file size fails a write as a full disk does, and needs no rights. Linux only. */
+    setDiskFull: (isFull) =>
+      execFileSync('prlimit', [`--pid=${child.pid}`, `--fsize=${isFull ? 1 : 'unlimited'}:`]),
     /** Returns the exit code. */
     async stop(signal = 'SIGTERM') {
       child.kill(signal);

@@ -74,41 +74,44 @@ test('a connection that sends nothing does not keep the server from stopping', a
   expect(await server.stop()).toBe(0);
 });
 
-// A limit on file size fails a write as a full disk does, and needs no rights to set.
-const command = ['bash', '-c', 'ulimit -f 2500 && exec "$@"', 'bash', process.execPath];
+test.runIf(process.platform === 'linux')(
+  'on a full disk a member signs in and sees due expiry, and health tells',
+  async () => {
+    const sandbox = await sandboxForTest();
+    const earlier = await startStandIn({ env: sandbox.env });
+    await runNightlyJob(earlier.club);
+    earlier.clock.advance(-400 * DAY_MS);
+    const { email, password, ...buyer } = await earlier.addMember();
+    await (await earlier.addTill(await earlier.addUnit())).sell(buyer, '120.00');
+    await earlier.close();
 
-test('on a full disk a member signs in, and sees expiry that cannot be stored', async () => {
-  const sandbox = await sandboxForTest();
-  const earlier = await startStandIn({ env: sandbox.env });
-  await runNightlyJob(earlier.club);
-  earlier.clock.advance(-400 * DAY_MS);
-  const { email, password, ...buyer } = await earlier.addMember();
-  await (await earlier.addTill(await earlier.addUnit())).sell(buyer, '120.00');
-  await earlier.close();
+    const server = await serverForTest(sandbox, { env: { RATE_LIMITS: 'on' } });
+    server.setDiskFull(true);
 
-  const { server, till, member } = await shop(sandbox, { command, env: { RATE_LIMITS: 'on' } });
-  const selling = keepSelling(till, member);
-  await expect.poll(() => server.log(), { timeout: 60_000 }).toMatch(/SQLITE_(FULL|IOERR)/);
-  await selling.stop();
-  // A smaller change can fit where a sale did not.
-  while ((await member.call('PATCH', '/me', { campaignPushOptIn: true })).status === 200);
+    const signedIn = await server.anyone.post('/auth/sign-in', { email, password });
+    const reader = server.as(signedIn.token);
+    expect(signedIn.member.pointsBalance).toBe(0);
+    expect(await reader.get('/me/wallet')).toMatchObject({
+      pointsBalance: 0,
+      cashbackBalance: '3.60',
+      nextExpiry: null,
+    });
+    expect((await reader.get('/me/ledger')).items[0]).toMatchObject({
+      kind: 'points_expire',
+      amount: '-120',
+    });
 
-  const signedIn = await server.anyone.post('/auth/sign-in', { email, password });
-  const reader = server.as(signedIn.token);
-  expect(signedIn.member.pointsBalance).toBe(0);
-  expect(await reader.get('/me/wallet')).toMatchObject({
-    pointsBalance: 0,
-    cashbackBalance: '3.60',
-    nextExpiry: null,
-  });
-  expect((await reader.get('/me/ledger')).items[0]).toMatchObject({
-    kind: 'points_expire',
-    amount: '-120',
-  });
-});
+    const health = await fetch(`${server.url}/health`);
+    expect([health.status, (await health.json()).error.code]).toEqual([503, 'storage_full']);
+    server.setDiskFull(false);
+    expect((await fetch(`${server.url}/health`)).status).toBe(200);
+  },
+);
 
 test('a full disk refuses the sale, and keeps every earlier one', async () => {
   const sandbox = await sandboxForTest();
+  // A limit on file size fails a write as a full disk does, and needs no rights to set.
+  const command = ['bash', '-c', 'ulimit -f 2500 && exec "$@"', 'bash', process.execPath];
   const { server, till, member } = await shop(sandbox, { command });
   const selling = keepSelling(till, member);
   await expect.poll(() => server.log(), { timeout: 60_000 }).toMatch(/SQLITE_(FULL|IOERR)/);
@@ -122,8 +125,6 @@ test('a full disk refuses the sale, and keeps every earlier one', async () => {
   }
   expect([refused.status, refused.body.error.code]).toEqual([503, 'storage_full']);
   expect((await member.get('/me')).pointsBalance).toBe(acknowledged.length * 10);
-  const health = await fetch(`${server.url}/health`);
-  expect([health.status, (await health.json()).error.code]).toEqual([503, 'storage_full']);
   await server.stop('SIGKILL');
 
   expect((await runCommand(sandbox, ['audit'])).code).toBe(0);

@@ -49,16 +49,18 @@ test('a sale does not queue behind 100 password hashes', async () => {
   await Promise.all(hashes);
 });
 
-test('on a full disk, members sign in, and guessing is still stopped', async () => {
-  const command = ['bash', '-c', 'ulimit -f 2500 && exec "$@"', 'bash', process.execPath];
-  const server = await serverForTest(await sandboxForTest(), { command, env });
-  const [member, other] = [await server.addMember(), await server.addMember()];
-  const edit = (n) => member.call('PATCH', '/me', { campaignPushOptIn: n % 2 === 0 });
-  for (let n = 0; (await edit(n)).status === 200;) n += 1;
+test.runIf(process.platform === 'linux')(
+  'on a full disk, members sign in, and guessing is still stopped',
+  async () => {
+    const server = await serverForTest(await sandboxForTest(), { env });
+    const [member, other] = [await server.addMember(), await server.addMember()];
+    server.setDiskFull(true);
 
-  expect(await signIn(server, member.email, member.password)).toBe(200);
-  const guesses = [];
-  for (let n = 0; n < 11; n += 1) guesses.push(await signIn(server, other.email, 'a guess'));
-  expect(guesses).toEqual([...Array(10).fill(401), 429]);
-  expect((await edit(0)).body.error.code).toBe('storage_full');
-}, 120_000);
+    expect(await signIn(server, member.email, member.password)).toBe(200);
+    const guesses = [];
+    for (let n = 0; n < 11; n += 1) guesses.push(await signIn(server, other.email, 'a guess'));
+    expect(guesses).toEqual([...Array(10).fill(401), 429]);
+    const edit = await member.call('PATCH', '/me', { campaignPushOptIn: true });
+    expect(edit.body.error.code).toBe('storage_full');
+  },
+);
