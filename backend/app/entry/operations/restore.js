@@ -4,7 +4,7 @@ import { mkdir } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { listAdmins } from '#modules/admins';
 import { deleteLapsedResetCodes } from '#modules/members';
-import { getTillKeys } from '#modules/till-keys';
+import { listAllTillKeys } from '#modules/till-keys';
 import { systemClock } from '#platform/clock';
 import { deleteValue, readValues, saveValue } from '#platform/club-values-repository';
 import { copyToPostgres } from '#platform/database/copy-to-postgres';
@@ -14,7 +14,6 @@ import { isIntact } from '#platform/database/sqlite-maintenance';
 import { CommandError } from '#platform/errors';
 import { withScratchFile, writeFileAtomically } from './atomic-file.js';
 
-const EVERY_KEY = 1_000_000;
 const COPY_CHUNK_BYTES = 4 * 1024 * 1024;
 
 async function openChecked(sqliteFile, backup, checks) {
@@ -41,7 +40,7 @@ const endEverySignIn = (db) =>
   });
 
 async function listAccessToReview(db) {
-  const { items: keys } = await getTillKeys({ db }, { limit: EVERY_KEY });
+  const keys = await listAllTillKeys(db.read);
   return {
     tillKeys: keys.filter(({ revokedAt }) => !revokedAt),
     admins: await listAdmins(db.read),

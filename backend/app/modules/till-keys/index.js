@@ -3,8 +3,8 @@ export {
   addTillKey,
   /** `(club, key)` → `{id, unitId}`, or undefined. */
   findTillByKey,
-  /** `(club, {unitId?, cursor?, limit})` → a page of keys, newest first. */
-  getTillKeys,
+  /** `(connection, unitId?)` → every key, revoked ones too, newest first. */
+  listAllTillKeys,
   /** `(club, idOrKey)` → the revoked record. */
   revokeTillKey,
 } from './keys.js';

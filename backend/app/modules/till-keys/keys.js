@@ -10,6 +10,7 @@ import { presentTillKey } from './present.js';
 import { findKey, findLiveKey, insertKey, listKeys, saveRevocation } from './repository.js';
 
 const PREFIX = 'till_';
+const EVERY_KEY = 1_000_000;
 const REVOCATIONS = 'till key revocations';
 
 /** `findTillByKey(club, key)`. Revoking works at once, from any process. */
@@ -52,3 +53,6 @@ export async function getTillKeys({ db }, query) {
   const keys = await listKeys(db.read, query);
   return toPage(keys, query.limit, ({ createdAt, id }) => [createdAt, id], presentTillKey);
 }
+
+export const listAllTillKeys = async (connection, unitId) =>
+  (await listKeys(connection, { unitId, limit: EVERY_KEY })).map(presentTillKey);

@@ -1,9 +1,7 @@
-import { addTillKey, getTillKeys, newTillKey, revokeTillKey } from '#modules/till-keys';
+import { addTillKey, listAllTillKeys, newTillKey, revokeTillKey } from '#modules/till-keys';
 import { findUnitByCode } from '#modules/units';
 import { CommandError } from '#platform/errors';
 import { withExistingClub } from '../with-club.js';
-
-const EVERY_KEY = 1_000_000;
 
 async function unitIdOf(club, code) {
   const unit = await findUnitByCode(club.db.read, code);
@@ -21,8 +19,8 @@ const add = (code, { label }) =>
 const list = (code) =>
   withExistingClub(async (club) => {
     const unitId = code && (await unitIdOf(club, code));
-    const { items } = await getTillKeys(club, { unitId, limit: EVERY_KEY });
-    for (const { id, unitCode, hint, createdAt, revokedAt, label } of items) {
+    const keys = await listAllTillKeys(club.db.read, unitId);
+    for (const { id, unitCode, hint, createdAt, revokedAt, label } of keys) {
       const state = revokedAt ? 'revoked' : 'active';
       console.log([id, unitCode, `…${hint}`, createdAt, state, label].join('\t').trimEnd());
     }
